@@ -1,0 +1,32 @@
+import type { KeyValueStorage } from '../../ports/key-value-storage';
+
+const FORMAT_VERSION = 1;
+
+interface StoredValue<Value> {
+  formatVersion: number;
+  value: Value;
+}
+
+function parseStoredValue<Value>(text: string): StoredValue<Value> | null {
+  try {
+    return JSON.parse(text) as StoredValue<Value> | null;
+  } catch {
+    // The SyntaxError quotes the stored text, which must not reach a log.
+    return null;
+  }
+}
+
+/** Returns undefined for a missing key, and throws for a value that this version of the app cannot read. */
+export function readStoredValue<Value>(storage: KeyValueStorage, key: string): Value | undefined {
+  const text = storage.getString(key);
+  if (text === undefined) return undefined;
+  const stored = parseStoredValue<Value>(text);
+  if (stored?.formatVersion !== FORMAT_VERSION) {
+    throw new Error(`The value at key=${key} is not JSON with formatVersion=${FORMAT_VERSION}`);
+  }
+  return stored.value;
+}
+
+export function writeStoredValue(storage: KeyValueStorage, key: string, value: unknown): void {
+  storage.setString(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+}

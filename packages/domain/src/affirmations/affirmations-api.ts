@@ -1,0 +1,3 @@
+export interface AffirmationsApi {}
+
+export const AFFIRMATIONS_ERROR_STATUS = {} as const;

@@ -1,0 +1,2 @@
+export * from './affirmations-api.ts';
+export * from './saved-item.ts';

@@ -1,0 +1,8 @@
+export const SAVED_ITEM_KINDS = ['affirmation', 'flashcard'] as const;
+
+export interface SavedItem {
+  kind: (typeof SAVED_ITEM_KINDS)[number];
+  itemId: string;
+  /** The text of a generated affirmation; null for bundled content, which itemId identifies. */
+  text: string | null;
+}

@@ -1,0 +1,2 @@
+export * from './exam-date.ts';
+export * from './exercise-session.ts';
