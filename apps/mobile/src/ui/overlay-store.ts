@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+import type { ColorScheme } from './colors';
+
+interface OverlayState {
+  helpButtonWidth: number;
+  /** The color scheme that the focused screen forces, if any. */
+  screenColorScheme: ColorScheme | undefined;
+  /** The height of the focused screen's footer plus its tab bar or bottom inset. */
+  bottomBarHeight: number;
+}
+
+/** Layout state shared by the focused screen and the root overlays: the help button and toasts. */
+export const useOverlayStore = create<OverlayState>(() => ({
+  helpButtonWidth: 0,
+  screenColorScheme: undefined,
+  bottomBarHeight: 0,
+}));

@@ -1,0 +1,79 @@
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { HeaderRow } from './header-row';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { spacing } from './tokens';
+
+/** Wider than any title, so that a title is measured without wrapping. */
+const MEASUREMENT_WIDTH = 4000;
+
+export type ScreenNavigation = 'back' | 'close' | 'none';
+
+/** Compares the unwrapped width of title with the free width of the header row. */
+export function useTitleLayout(title: string | undefined) {
+  const { fontScale } = useTheme();
+  const measurementKey = `${fontScale}:${title}`;
+  const [measurement, setMeasurement] = useState({ key: '', width: 0 });
+  const [slotWidth, setSlotWidth] = useState(Infinity);
+  return {
+    measurementKey,
+    isOverflowing: measurement.key === measurementKey && measurement.width > slotWidth,
+    onSlotLayout: (event: LayoutChangeEvent) => setSlotWidth(event.nativeEvent.layout.width),
+    onTitleLayout: (event: LayoutChangeEvent) =>
+      setMeasurement({ key: measurementKey, width: event.nativeEvent.layout.width }),
+  };
+}
+
+interface ScreenHeaderProps {
+  title: string | undefined;
+  titleLayout: ReturnType<typeof useTitleLayout>;
+  navigation: ScreenNavigation;
+  onBack: () => void;
+  leading: ReactNode;
+  trailing: ReactNode;
+}
+
+export function ScreenHeader({ title, titleLayout, navigation, onBack, leading, trailing }: ScreenHeaderProps) {
+  const { t } = useTranslation('ui');
+  return (
+    <HeaderRow>
+      {navigation !== 'none' && (
+        <IconButton
+          icon={navigation === 'back' ? ArrowLeftIcon : XIcon}
+          label={t(navigation)}
+          onPress={onBack}
+          style={styles.navigationButton}
+        />
+      )}
+      {leading}
+      {title !== undefined && (
+        <View onLayout={titleLayout.onSlotLayout} style={styles.titleSlot}>
+          {!titleLayout.isOverflowing && (
+            <View style={styles.measurementArea}>
+              <Text
+                key={titleLayout.measurementKey}
+                role="heading"
+                variant={navigation === 'none' && !leading ? 'display' : 'heading'}
+                onLayout={titleLayout.onTitleLayout}
+              >
+                {title}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
+      {trailing}
+    </HeaderRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigationButton: { marginLeft: -spacing.xs },
+  titleSlot: { flex: 1, overflow: 'hidden' },
+  measurementArea: { width: MEASUREMENT_WIDTH, alignItems: 'flex-start' },
+});

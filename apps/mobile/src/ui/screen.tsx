@@ -1,0 +1,205 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { StatusBar } from 'expo-status-bar';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { resolveColor, type Color, type ColorScheme } from './colors';
+import { ContentColumn } from './layout';
+import { navigateBack } from './navigate-back';
+import { useOverlayStore } from './overlay-store';
+import { ScreenHeader, useTitleLayout, type ScreenNavigation } from './screen-header';
+import { ScreenScrollView } from './screen-scroll-view';
+import { useIsScreenVisible } from './screen-visibility';
+import { Text } from './text';
+import { ThemeOverride, useTheme } from './theme';
+import { motion, radii, spacing } from './tokens';
+
+interface ScreenProps {
+  title?: string;
+  navigation?: ScreenNavigation;
+  onBack?: () => void;
+  /** Header row content before and after title. */
+  headerLeading?: ReactNode;
+  headerTrailing?: ReactNode;
+  /** Pinned above the bottom inset, the tab bar or the keyboard. */
+  footer?: ReactNode;
+  /** Draws footer on a rounded panel in the theme background. */
+  hasFooterPanel?: boolean;
+  /** False when children scroll themselves or fill the screen. */
+  isScrollable?: boolean;
+  /** False removes the padding and gap around children. */
+  isPadded?: boolean;
+  /** Full-width content that starts behind the status bar and scrolls with children. */
+  hero?: ReactNode;
+  /** The color scheme of the status bar while it is over hero. */
+  heroColorScheme?: ColorScheme;
+  backgroundColor?: Color;
+  /** Fixed artwork behind the whole screen. */
+  backdrop?: ReactNode;
+  /** Forces a color scheme on the screen, the status bar and the root help button. */
+  colorScheme?: ColorScheme;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenProps) {
+  return (
+    <ThemeOverride colorScheme={props.colorScheme}>
+      <ThemedScreen {...props} />
+    </ThemeOverride>
+  );
+}
+
+function ThemedScreen({
+  title,
+  navigation = 'back',
+  onBack = navigateBack,
+  headerLeading,
+  headerTrailing,
+  footer,
+  hasFooterPanel = false,
+  isScrollable = true,
+  isPadded = true,
+  hero,
+  heroColorScheme = 'light',
+  backgroundColor = 'background',
+  backdrop,
+  colorScheme: screenColorScheme,
+  onRefresh,
+  isRefreshing = false,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const { colors, colorScheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isVisible = useIsScreenVisible();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const titleLayout = useTitleLayout(title);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const hasHero = Boolean(hero);
+  const isHeaderOverHero = hasHero && !isScrolled;
+  const backgroundStyle = { backgroundColor: resolveColor(backgroundColor, colors) };
+  // The tab bar includes the bottom inset.
+  const bottomPadding = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomOffset = tabBarHeight ?? insets.bottom;
+  const footerHeight = footer ? measuredFooterHeight : 0;
+
+  useEffect(() => {
+    if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomBarHeight: bottomOffset + footerHeight });
+  }, [isVisible, screenColorScheme, bottomOffset, footerHeight]);
+
+  const body = (
+    <>
+      {hero}
+      {titleLayout.isOverflowing && !hasHero && (
+        <ContentColumn style={styles.title}>
+          <Text role="heading" variant={navigation === 'none' ? 'display' : 'title'}>
+            {title}
+          </Text>
+        </ContentColumn>
+      )}
+      <ContentColumn
+        style={[
+          isScrollable ? styles.scrollContent : styles.fill,
+          isPadded ? styles.padded : styles.unpadded,
+          !footer && { marginBottom: bottomPadding },
+          contentStyle,
+        ]}
+      >
+        {children}
+      </ContentColumn>
+    </>
+  );
+
+  const footerBar = Boolean(footer) && (
+    <View
+      style={[
+        { paddingBottom: bottomPadding },
+        !backdrop && backgroundStyle,
+        hasFooterPanel && [styles.footerPanel, { backgroundColor: colors.background }],
+      ]}
+    >
+      <ContentColumn
+        onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, hasFooterPanel && styles.footerPanelContent]}
+      >
+        {footer}
+      </ContentColumn>
+    </View>
+  );
+
+  return (
+    <View style={[styles.screen, backgroundStyle]}>
+      {isVisible && (
+        <StatusBar style={(isHeaderOverHero ? heroColorScheme : colorScheme) === 'dark' ? 'light' : 'dark'} />
+      )}
+      {Boolean(backdrop) && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {backdrop}
+        </View>
+      )}
+      <View style={[styles.header, hasHero && styles.floatingHeader]}>
+        {hasHero && (
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              backgroundStyle,
+              {
+                opacity: isScrolled ? 1 : 0,
+                pointerEvents: isScrolled ? 'auto' : 'none',
+                transitionProperty: 'opacity',
+                transitionDuration: motion.durationMs.fast,
+              },
+            ]}
+          />
+        )}
+        <ScreenHeader
+          title={isHeaderOverHero ? undefined : title}
+          titleLayout={titleLayout}
+          navigation={navigation}
+          onBack={onBack}
+          leading={headerLeading}
+          trailing={headerTrailing}
+        />
+      </View>
+      {isScrollable ? (
+        <>
+          <ScreenScrollView
+            footerHeight={footerHeight}
+            isRefreshing={isRefreshing}
+            onRefresh={onRefresh}
+            onScrolledChange={setIsScrolled}
+          >
+            {body}
+          </ScreenScrollView>
+          <KeyboardStickyView offset={{ opened: bottomOffset }}>{footerBar}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomPadding} style={styles.fill}>
+          {body}
+          {footerBar}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  header: { paddingBottom: spacing.xs, pointerEvents: 'box-none' },
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  title: { paddingVertical: spacing.xs },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+  padded: { paddingTop: spacing.sm, gap: spacing.xl },
+  unpadded: { paddingHorizontal: 0, paddingBottom: 0 },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footerPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  footerPanelContent: { paddingTop: spacing.xxl },
+});
