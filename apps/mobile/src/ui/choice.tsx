@@ -1,0 +1,112 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { StyleSheet, View } from 'react-native';
+import { Diamond } from './diamond';
+import { Column } from './layout';
+import type { OptionValue, SingleChoiceProps } from './option';
+import { PressableScale } from './pressable-scale';
+import { SelectionDiamond } from './selection-diamond';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { layout, shapes, spacing } from './tokens';
+
+export function ChoiceMark({ isSelected }: { isSelected: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <SelectionDiamond size={32} isSelected={isSelected}>
+      {isSelected ? (
+        <CheckIcon size={16} weight="bold" color={colors.onAccent} />
+      ) : (
+        <Diamond size={24} borderColor="borderStrong" />
+      )}
+    </SelectionDiamond>
+  );
+}
+
+export function RadioGroup<Value extends OptionValue>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
+  const { colors } = useTheme();
+  return (
+    <Column role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.value}
+            role="radio"
+            label={option.label}
+            accessibilityHint={option.description}
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={[styles.row, styles.radio, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+          >
+            <ChoiceMark isSelected={isSelected} />
+            <View style={styles.text}>
+              <Text variant="bodyStrong" script={option.script} color={isSelected ? 'onPrimary' : 'textPrimary'}>
+                {option.label}
+              </Text>
+              {option.description !== undefined && (
+                <Text variant="bodySmall" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+                  {option.description}
+                </Text>
+              )}
+            </View>
+          </PressableScale>
+        );
+      })}
+    </Column>
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  description?: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({ label, description, isChecked, onChange }: CheckboxProps) {
+  const { colors } = useTheme();
+  return (
+    <PressableScale
+      role="checkbox"
+      label={label}
+      accessibilityHint={description}
+      aria-checked={isChecked}
+      haptic="selection"
+      onPress={() => onChange(!isChecked)}
+      style={[styles.row, styles.checkbox]}
+    >
+      <View
+        style={[
+          styles.box,
+          isChecked ? { backgroundColor: colors.accent } : { borderWidth: 1.5, borderColor: colors.borderStrong },
+        ]}
+      >
+        {isChecked && <CheckIcon size={16} weight="bold" color={colors.onAccent} />}
+      </View>
+      <View style={styles.text}>
+        <Text weight="medium">{label}</Text>
+        {description !== undefined && (
+          <Text variant="bodySmall" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  radio: { ...shapes.card, minHeight: 64, paddingHorizontal: 14, paddingVertical: spacing.md },
+  checkbox: { minHeight: layout.minTouchTarget, paddingVertical: spacing.xs },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 9,
+    borderBottomLeftRadius: 3,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,107 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tint } from './colors';
+import { IconDiamond } from './diamond';
+import type { Icon } from './icon';
+import { PressableScale } from './pressable-scale';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { layout, spacing } from './tokens';
+
+/** Draws a divider between its child elements. */
+export function List({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: colors.border }}>
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: Icon;
+  tint?: Tint;
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron. It may be interactive only in a row without onPress. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  tint,
+  leading,
+  value,
+  trailing,
+  onPress,
+  disabled = false,
+}: ListRowProps) {
+  const { colors, isLargeText } = useTheme();
+  const content = (
+    <>
+      {icon && !isLargeText && <IconDiamond icon={icon} tint={tint} />}
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'textPrimary'}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="bodySmall" color="textSecondary">
+              {value}
+            </Text>
+          )}
+        </View>
+        {description !== undefined && (
+          <Text variant="bodySmall" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      {trailing ?? (onPress && !disabled && <CaretRightIcon size={18} color={colors.textSecondary} />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <PressableScale
+      label={title}
+      accessibilityValue={{ text: [value, description].filter(Boolean).join(', ') }}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: layout.listRowMinHeight,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

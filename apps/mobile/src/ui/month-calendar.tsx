@@ -1,0 +1,133 @@
+import type { LocalDate } from '@wellness/domain';
+import { useCalendars } from 'expo-localization';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { announceMessage } from './announce';
+import { CalendarDay } from './calendar-day';
+import { getMonthStart, listCalendarWeeks } from './calendar-grid';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+export interface MonthCalendarProps {
+  value: LocalDate | null;
+  onChange: (localDate: LocalDate) => void;
+  today: LocalDate;
+  minDate?: LocalDate;
+  maxDate?: LocalDate;
+  markedDates?: ReadonlySet<LocalDate>;
+  /** What a screen reader says after a date in markedDates. */
+  markedLabel?: string;
+  onMonthChange?: (monthStart: LocalDate) => void;
+}
+
+function createDateFormatters(locale: string) {
+  function createFormatter(options: Intl.DateTimeFormatOptions) {
+    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return (localDate: LocalDate) => format.format(new Date(localDate));
+  }
+  return {
+    formatMonth: createFormatter({ month: 'long', year: 'numeric' }),
+    formatWeekday: createFormatter({ weekday: 'narrow' }),
+    formatDay: createFormatter({ day: 'numeric' }),
+    formatFullDate: createFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+  };
+}
+
+export function MonthCalendar({
+  value,
+  onChange,
+  today,
+  minDate = '1900-01-01',
+  maxDate = '9999-12-31',
+  markedDates,
+  markedLabel,
+  onMonthChange,
+}: MonthCalendarProps) {
+  const { t, i18n } = useTranslation('ui');
+  const { formatMonth, formatWeekday, formatDay, formatFullDate } = useMemo(
+    () => createDateFormatters(i18n.language),
+    [i18n.language],
+  );
+  const [monthStart, setMonthStart] = useState(getMonthStart(value ?? today));
+  // expo-localization numbers the weekdays from 1 for Sunday.
+  const weeks = listCalendarWeeks(monthStart, (useCalendars()[0].firstWeekday ?? 1) - 1);
+
+  function changeMonth(monthOffset: number) {
+    const newMonthStart = getMonthStart(monthStart, monthOffset);
+    setMonthStart(newMonthStart);
+    announceMessage(formatMonth(newMonthStart));
+    onMonthChange?.(newMonthStart);
+  }
+
+  function renderDay(localDate: LocalDate) {
+    if (getMonthStart(localDate) !== monthStart) return <View key={localDate} style={styles.fill} />;
+    const isMarked = markedDates?.has(localDate) ?? false;
+    const label = formatFullDate(localDate);
+    return (
+      <CalendarDay
+        key={localDate}
+        label={isMarked && markedLabel ? t('field.labelWithValue', { label, value: markedLabel }) : label}
+        dayText={formatDay(localDate)}
+        isSelected={localDate === value}
+        isToday={localDate === today}
+        isMarked={isMarked}
+        disabled={localDate < minDate || localDate > maxDate}
+        onPress={() => onChange(localDate)}
+      />
+    );
+  }
+
+  return (
+    <Column>
+      <Row>
+        <IconButton
+          icon={CaretLeftIcon}
+          label={t('calendar.previousMonth')}
+          disabled={monthStart <= minDate}
+          onPress={() => changeMonth(-1)}
+        />
+        <Text role="heading" variant="heading" align="center" maxScale={1.4} style={styles.fill}>
+          {formatMonth(monthStart)}
+        </Text>
+        <IconButton
+          icon={CaretRightIcon}
+          label={t('calendar.nextMonth')}
+          disabled={getMonthStart(monthStart, 1) > maxDate}
+          onPress={() => changeMonth(1)}
+        />
+      </Row>
+      <Column gap="xxs" role="radiogroup" aria-label={formatMonth(monthStart)} style={styles.grid}>
+        <View aria-hidden style={styles.week}>
+          {weeks[0]?.map((localDate) => (
+            <Text
+              key={localDate}
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxScale={1.3}
+              style={styles.fill}
+            >
+              {formatWeekday(localDate)}
+            </Text>
+          ))}
+        </View>
+        {weeks.map((week) => (
+          <View key={week[0]} style={styles.week}>
+            {week.map(renderDay)}
+          </View>
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Extends into the screen padding, so that seven 44-point targets fit a 320-point screen.
+  grid: { marginHorizontal: -14 },
+  week: { flexDirection: 'row' },
+});

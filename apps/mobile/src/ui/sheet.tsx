@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PageHeading } from './headings';
+import { HelpButton } from './help-button';
+import { ContentColumn } from './layout';
+import { useIsScreenVisible } from './screen-visibility';
+import { SheetPanel } from './sheet-panel';
+import { useTheme } from './theme';
+import { spacing } from './tokens';
+
+export interface BaseSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+}
+
+interface SheetProps extends BaseSheetProps {
+  message?: string;
+  /** Artwork above title. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * A native modal covers every screen, so the sheet unmounts while the crisis screen or the app lock is above its
+ * own screen. State that must survive this belongs in the component that renders the sheet.
+ */
+export function Sheet({ isVisible, onClose, title, message, header, footer, children }: SheetProps) {
+  const { isLargeText } = useTheme();
+  const isScreenVisible = useIsScreenVisible();
+  if (!isVisible || !isScreenVisible) return null;
+
+  // With large text, a pinned footer would leave no room for the content.
+  const footerBar = Boolean(footer) && <ContentColumn style={styles.footer}>{footer}</ContentColumn>;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <SheetPanel onClose={onClose}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+          >
+            <ContentColumn style={styles.content}>
+              {header}
+              <PageHeading variant={header ? 'display' : 'title'} title={title} message={message} />
+              {children}
+            </ContentColumn>
+            {isLargeText && footerBar}
+          </ScrollView>
+          {!isLargeText && footerBar}
+        </SheetPanel>
+        <HelpButton />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,0 +1,108 @@
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { FieldError, FieldFrame } from './field-frame';
+import { GraphemeCounter } from './grapheme-counter';
+import type { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { TextInput, type TextInputProps, type TextInputRef } from './text-input';
+import { useTheme } from './theme';
+import { spacing } from './tokens';
+
+interface TextFieldProps extends TextInputProps {
+  onChangeText: (text: string) => void;
+  error?: string | null;
+  hint?: string;
+  /** Shows a counter. Longer text is flagged and never truncated. */
+  maxGraphemeCount?: number;
+  isLabelHidden?: boolean;
+  icon?: Icon;
+}
+
+export function TextField({
+  label,
+  value,
+  placeholder,
+  multiline,
+  error,
+  hint,
+  maxGraphemeCount,
+  isLabelHidden = false,
+  icon: FieldIcon,
+  onFocus,
+  onBlur,
+  style,
+  ref,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors } = useTheme();
+  const inputRef = useRef<TextInputRef>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle<TextInputRef | null, TextInputRef | null>(ref, () => inputRef.current, []);
+
+  // An empty single-line field shows label at body size, with the input over it.
+  const isLabelExpanded = !isLabelHidden && !multiline && !isFocused && value === '';
+  const isHighlighted = isFocused && !error;
+
+  return (
+    <Column gap="xs">
+      <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+        <FieldFrame isFocused={isFocused} hasError={Boolean(error)} style={styles.frame}>
+          {FieldIcon && <FieldIcon size={20} color={colors.textSecondary} />}
+          <View style={[styles.content, multiline && styles.multilineContent]}>
+            {!isLabelHidden && (
+              <Text
+                aria-hidden
+                variant={isLabelExpanded ? 'body' : 'caption'}
+                weight={isHighlighted ? 'bold' : undefined}
+                color={isHighlighted ? 'focusRing' : 'textSecondary'}
+              >
+                {label}
+              </Text>
+            )}
+            <TextInput
+              {...inputProps}
+              ref={inputRef}
+              label={label}
+              accessibilityHint={error ?? hint}
+              value={value}
+              multiline={multiline}
+              placeholder={isLabelExpanded ? undefined : placeholder}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              style={[
+                multiline ? styles.multilineInput : styles.input,
+                isLabelExpanded && StyleSheet.absoluteFill,
+                style,
+              ]}
+            />
+            {maxGraphemeCount !== undefined && multiline && <GraphemeCounter text={value} limit={maxGraphemeCount} />}
+          </View>
+          {error ? <WarningCircleIcon size={22} weight="fill" color={colors.error} /> : null}
+        </FieldFrame>
+      </Pressable>
+      {maxGraphemeCount !== undefined && !multiline && <GraphemeCounter text={value} limit={maxGraphemeCount} />}
+      {error ? <FieldError message={error} /> : null}
+      {!error && hint !== undefined && (
+        <Text variant="bodySmall" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: 6 },
+  multilineContent: { gap: spacing.xxs, paddingVertical: 10 },
+  input: { minHeight: 24 },
+  multilineInput: { minHeight: 96 },
+});

@@ -1,0 +1,65 @@
+import type { HandwritingFont } from '@wellness/domain';
+import type { ComponentRef, Ref } from 'react';
+import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { paperColors, resolveColor, type Color } from './colors';
+import { detectPrimaryScript, getHandwritingStyle } from './handwriting';
+import { useTheme } from './theme';
+import { getMaxFontSizeMultiplier, getTypeStyle } from './typography';
+
+const SELECTION_ALPHA_HEX = '99';
+
+export type TextInputRef = ComponentRef<typeof NativeTextInput>;
+
+export interface TextInputProps extends NativeTextInputProps {
+  /** The accessible name. */
+  label: string;
+  value: string;
+  handwritingFont?: HandwritingFont;
+  color?: Color;
+  ref?: Ref<TextInputRef>;
+}
+
+/** A themed input without a frame. */
+export function TextInput({
+  label,
+  value,
+  handwritingFont,
+  color,
+  placeholder,
+  multiline,
+  style,
+  ...inputProps
+}: TextInputProps) {
+  const { colors, colorScheme, script, textScale } = useTheme();
+  const { lineHeight, ...fontStyle } = handwritingFont
+    ? getHandwritingStyle(detectPrimaryScript(value || (placeholder ?? '')), handwritingFont, textScale)
+    : getTypeStyle('body', script, textScale);
+  const defaultColor = handwritingFont && colorScheme === 'light' ? paperColors.text : 'textPrimary';
+
+  return (
+    <NativeTextInput
+      aria-label={label}
+      value={value}
+      placeholder={placeholder}
+      multiline={multiline}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.caret}
+      selectionColor={colors.caret + SELECTION_ALPHA_HEX}
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={getMaxFontSizeMultiplier(textScale)}
+      {...inputProps}
+      style={[
+        styles.input,
+        fontStyle,
+        { color: resolveColor(color ?? defaultColor, colors) },
+        // iOS misaligns a single-line input that has a lineHeight.
+        multiline && { lineHeight, textAlignVertical: 'top' },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});
