@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+import type { AdminContext } from './admin-context.ts';
+
+export function registerBookReportsCommands(_program: Command, _context: AdminContext): void {}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import { MINUTE_MS } from '@wellness/domain';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { AppError } from '../app-error.ts';
+import { handleError } from './error-handler.ts';
+import { registerJsonParser } from './json-parser.ts';
+
+/** A route that takes more sets its own bodyLimit. */
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+/** Long enough to upload an attachment over a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+/** Long enough for a signed token in a link. */
+const MAX_PATH_PARAMETER_LENGTH = 1024;
+
+/** Pages run no script and load nothing from another origin. */
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'none'"],
+  styleSrc: ["'self'"],
+  fontSrc: ["'self'"],
+  imgSrc: ["'self'"],
+  formAction: ["'self'"],
+  baseUri: ["'none'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Creates a Fastify instance with the parsers, headers, logging and error handling that all routes share. */
+export async function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    exposeHeadRoutes: false,
+    frameworkErrors: handleError,
+  });
+  app.decorate('accessByRoute', new Map());
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new AppError('not_found', 'No route matches the method and path');
+  });
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  // Logs the route pattern, because the URL can hold ids and link tokens.
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'request completed');
+    done();
+  });
+
+  registerJsonParser(app);
+  await app.register(formBody);
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } });
+  return app;
+}

@@ -1,0 +1,72 @@
+import { APP_NAME, isLanguage, type Language } from '@wellness/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { prepareErrorReply } from '../http/error-handler.ts';
+import { registerRawRoute, type RawRouteOptions } from '../http/routes.ts';
+import { renderTemplate } from '../render-template.ts';
+import type { ServerContext } from '../server-context.ts';
+
+export interface Page {
+  /** Relative to the server's source directory, without the .eta extension. */
+  templatePath: string;
+  language: Language;
+  title: string;
+  /** The template reads these fields, and title, from `it`. */
+  data: object;
+  statusCode?: number;
+}
+
+export type PageResult = Page | { redirectPath: string };
+
+interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCode'> {
+  body: string;
+}
+
+/** A page with an illustration, a title and one paragraph: a confirmation, or with an error status a refusal. */
+export function createMessagePage({ body, statusCode = 200, ...page }: MessagePageOptions): Page {
+  const illustration = statusCode >= 400 ? 'empty-error' : 'illustration-mail';
+  return { ...page, statusCode, templatePath: 'pages/message', data: { body, illustration } };
+}
+
+/** The first supported language in Accept-Language, for a visitor whose language is not stored. */
+export function getBrowserLanguage(request: FastifyRequest): Language {
+  const languageRanges = request.headers['accept-language']?.split(',') ?? [];
+  return languageRanges.map((range) => /[a-z]+/.exec(range)?.[0]).find(isLanguage) ?? 'en';
+}
+
+function sendPage(reply: FastifyReply, { templatePath, language, title, data, statusCode = 200 }: Page): FastifyReply {
+  const contentHtml = renderTemplate(templatePath, { title, ...data });
+  const html = renderTemplate('pages/layout', { language, title, contentHtml, appName: APP_NAME });
+  return reply.code(statusCode).type('text/html; charset=utf-8').send(html);
+}
+
+function getErrorTextKey(statusCode: number): string {
+  if (statusCode >= 500) return 'errorPage.unavailable';
+  return statusCode === 429 ? 'errorPage.rateLimited' : 'errorPage.invalid';
+}
+
+/** Registers a public HTML route. An error becomes a page too, where other routes send JSON. */
+export function registerPageRoute<Params = undefined, Query = undefined, Body = undefined>(
+  app: FastifyInstance,
+  { translator }: Pick<ServerContext, 'translator'>,
+  route: `${'GET' | 'POST'} /${string}`,
+  options: RawRouteOptions<'public', Params, Query, Body, PageResult | Promise<PageResult>>,
+): void {
+  registerRawRoute<'public', Params, Query, Body>(app, route, {
+    ...options,
+    async handler(input) {
+      const result = await options.handler(input);
+      return 'redirectPath' in result ? input.reply.redirect(result.redirectPath, 303) : sendPage(input.reply, result);
+    },
+    errorHandler(error, request, reply) {
+      prepareErrorReply(error, request, reply);
+      const { statusCode } = reply;
+      const language = getBrowserLanguage(request);
+      const t = translator.getFixedT(language, 'common');
+      const textKey = getErrorTextKey(statusCode);
+      sendPage(
+        reply,
+        createMessagePage({ language, statusCode, title: t(`${textKey}.title`), body: t(`${textKey}.body`) }),
+      );
+    },
+  });
+}

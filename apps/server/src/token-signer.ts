@@ -1,0 +1,48 @@
+import { subtle } from 'node:crypto';
+import type { Clock, Region } from '@wellness/domain';
+import { errors, jwtVerify, SignJWT } from 'jose';
+
+export interface TokenKind<Claims extends object> {
+  /** A token is accepted only for the audience that it was signed for. */
+  audience: string;
+  lifetimeMs: number;
+  /** Never set. It ties the claims type of signToken to that of verifyToken. */
+  claimsType?: Claims;
+}
+
+/** Tokens are signed and not encrypted: their holder can read the claims. */
+export interface TokenSigner {
+  signToken<Claims extends object>(kind: TokenKind<Claims>, claims: NoInfer<Claims>): Promise<string>;
+  /** Resolves to null when token is malformed, altered, expired, or of another kind or region. */
+  verifyToken<Claims extends object>(kind: TokenKind<Claims>, token: string): Promise<Claims | null>;
+}
+
+export function createTokenSigner(tokenKey: Buffer, region: Region, clock: Clock): TokenSigner {
+  // Given raw bytes, jose would import the key again for every token.
+  const importedKey = subtle.importKey('raw', new Uint8Array(tokenKey), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]);
+
+  return {
+    async signToken({ audience, lifetimeMs }, claims: object) {
+      return new SignJWT({ ...claims })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setIssuer(region)
+        .setAudience(audience)
+        .setExpirationTime(new Date(clock.getCurrentTime().getTime() + lifetimeMs))
+        .sign(await importedKey);
+    },
+
+    async verifyToken<Claims extends object>({ audience }: TokenKind<Claims>, token: string) {
+      try {
+        const options = { algorithms: ['HS256'], issuer: region, audience, currentDate: clock.getCurrentTime() };
+        const { payload } = await jwtVerify<Claims>(token, await importedKey, options);
+        return payload;
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return null;
+        throw error;
+      }
+    },
+  };
+}
