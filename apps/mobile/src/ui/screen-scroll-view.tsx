@@ -9,7 +9,7 @@ const SCROLLED_THRESHOLD = 8;
 /** Space below the focused input for its error message or counter. */
 const INPUT_CLEARANCE = 48;
 
-/** The vertical scroll offset of the enclosing Screen, or null when it does not scroll. */
+/** The vertical scroll offset for the hero of a Screen; null anywhere else. */
 export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
 
 interface ScreenScrollViewProps {
@@ -17,6 +17,7 @@ interface ScreenScrollViewProps {
   isRefreshing: boolean;
   onRefresh: (() => void) | undefined;
   onScrolledChange: (isScrolled: boolean) => void;
+  hero: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export function ScreenScrollView({
   isRefreshing,
   onRefresh,
   onScrolledChange,
+  hero,
   children,
 }: ScreenScrollViewProps) {
   const { colors } = useTheme();
@@ -55,7 +57,8 @@ export function ScreenScrollView({
         )
       }
     >
-      <ScrollOffsetContext value={scrollOffset}>{children}</ScrollOffsetContext>
+      <ScrollOffsetContext value={scrollOffset}>{hero}</ScrollOffsetContext>
+      {children}
     </KeyboardAwareScrollView>
   );
 }

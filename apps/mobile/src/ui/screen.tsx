@@ -96,7 +96,6 @@ function ThemedScreen({
 
   const body = (
     <>
-      {hero}
       {titleLayout.isOverflowing && !hasHero && (
         <ContentColumn style={styles.title}>
           <Text role="heading" variant={navigation === 'none' ? 'display' : 'title'}>
@@ -175,6 +174,7 @@ function ThemedScreen({
             isRefreshing={isRefreshing}
             onRefresh={onRefresh}
             onScrolledChange={setIsScrolled}
+            hero={hero}
           >
             {body}
           </ScreenScrollView>
@@ -182,6 +182,7 @@ function ThemedScreen({
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomPadding} style={styles.fill}>
+          {hero}
           {body}
           {footerBar}
         </KeyboardAvoidingView>

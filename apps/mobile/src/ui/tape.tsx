@@ -7,7 +7,7 @@ const STRIPES_PATH = 'M8-2-8 22M21-2 5 22M34-2 18 22M47-2 31 22M60-2 44 22M73-2 
 
 const TAPE_COLORS = {
   pink: { base: '#FACFD0', stripe: '#F29BAB' },
-  mint: { base: '#B5E0D2', stroke: '#54B5A0' },
+  mint: { base: '#B5E0D2', stripe: '#54B5A0' },
 };
 
 export type TapeColor = keyof typeof TAPE_COLORS;

@@ -1,0 +1,47 @@
+import type { Mood } from '@wellness/domain';
+import LottieView from 'lottie-react-native';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from './illustration';
+import { MOOD_ASSETS } from './mood-assets';
+import { useReduceMotion } from './reduce-motion';
+import { useIsScreenVisible } from './screen-visibility';
+
+const MIN_ANIMATED_SIZE = 40;
+
+interface MoodCharacterProps {
+  mood: Mood;
+  size: number;
+  isAnimated?: boolean;
+}
+
+/** Decorative; the parent provides the name of the mood. */
+export function MoodCharacter({ mood, size, isAnimated = true }: MoodCharacterProps) {
+  const isReduceMotionEnabled = useReduceMotion();
+  const isScreenVisible = useIsScreenVisible();
+  const { image, animation } = MOOD_ASSETS[mood];
+
+  if (!isAnimated || isReduceMotionEnabled || size < MIN_ANIMATED_SIZE) {
+    return <Illustration artwork={{ source: image, aspectRatio: 1 }} width={size} height={size} />;
+  }
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      <View style={styles.canvas}>
+        <LottieView
+          key={mood}
+          source={animation}
+          autoPlay
+          loop
+          speed={isScreenVisible ? 1 : 0}
+          style={styles.animation}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { pointerEvents: 'none' },
+  // Each animation has a 10% margin around the character, so that its motion is not clipped.
+  canvas: { position: 'absolute', top: '-10%', left: '-10%', width: '120%', height: '120%' },
+  animation: { flex: 1 },
+});
