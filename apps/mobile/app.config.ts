@@ -46,6 +46,7 @@ const config: ExpoConfig = {
       'android.permission.health.READ_STEPS',
       'android.permission.health.READ_HEART_RATE',
       'android.permission.health.READ_MINDFULNESS',
+      'android.permission.health.WRITE_MINDFULNESS',
     ],
     // Libraries declare these, but the app draws no overlay and reads photos only through the system picker.
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
@@ -57,7 +58,7 @@ const config: ExpoConfig = {
     })),
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-asset',
     'expo-font',
     'expo-image',
@@ -105,7 +106,8 @@ const config: ExpoConfig = {
         background: false,
         NSHealthShareUsageDescription:
           'Wellness shows your sleep, steps, heart rate and mindful minutes. They stay on this phone.',
-        NSHealthUpdateUsageDescription: 'Wellness only reads your health data and never changes it.',
+        NSHealthUpdateUsageDescription:
+          'Wellness can save the breathing and relaxation exercises you finish as mindful minutes.',
       },
     ],
   ],
