@@ -16,7 +16,7 @@ export type PushResult =
   /** The book does not take this writing. The phone moves it to its author's own journal. */
   | { status: 'refused_by_book' };
 
-/** The range holds only accepted records of this push, so a cursor at fromSequence can skip to toSequence. */
+/** The push's results cover every record in the range, so a cursor at fromSequence can skip to toSequence. */
 export interface CursorAdvance {
   scopeId: string;
   fromSequence: number;

@@ -42,7 +42,7 @@ export interface RecordReader {
   getRecord<Type extends RecordType>(type: Type, id: string): LocalRecord<Type> | null;
   listRecords<Type extends RecordType>(type: Type, filter?: RecordFilter): LocalRecord<Type>[];
   listRevisions<Type extends RecordType>(type: Type, id: string): LocalRecord<Type>[];
-  listRejectedRecords(): RejectedRecord[];
+  listRejectedRecords(maxCount: number): RejectedRecord[];
   getPreference<Value>(preference: Preference<Value>): Value;
 }
 
@@ -79,10 +79,11 @@ export function createRecordReader(table: RecordTable): RecordReader {
         .map((key) => readRecord<Type>(key))
         .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
     },
-    listRejectedRecords() {
+    listRejectedRecords(maxCount) {
       const rows = table
         .listKeysWithStatus('rejected')
         .sort(compareRecordKeys)
+        .slice(0, maxCount)
         .map((key) => table.readRow(key));
       return rows.map(({ record, rejectionReason }) => ({ record, reason: rejectionReason ?? 'invalid' }));
     },

@@ -2,7 +2,7 @@ import { PUSH_MAX_RECORD_COUNT, type SyncRecord } from '@wellness/domain';
 import type { RecordReplica } from '../records/record-replica';
 
 /** In UTF-16 code units, so at most three times as many bytes. A larger record is sent alone. */
-const BATCH_MAX_JSON_LENGTH = 340_000;
+const BATCH_MAX_JSON_LENGTH = 200_000;
 
 /** Reads one batch at a time. An unreadable record is passed to onReadError and skipped, so it blocks no other. */
 export function* readOutboxBatches(

@@ -1,0 +1,8 @@
+import { EXAM_NAME_MAX_GRAPHEME_COUNT, type ExamDate } from '@wellness/domain';
+import Joi from 'joi';
+import { createTextSchema, localDateSchema } from '../../../http/schemas.ts';
+
+export const examDateSchema = Joi.object<ExamDate, true>({
+  name: createTextSchema(EXAM_NAME_MAX_GRAPHEME_COUNT).allow(''),
+  date: localDateSchema,
+});
