@@ -1,0 +1,34 @@
+import { RECORD_TYPES } from '@wellness/domain';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { RecordStore } from '../../data/records/record-store';
+import { useRecordQuery } from '../../data/records/use-record-query';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { ICON_BY_SYNC_STATUS } from './sync-status-icons';
+
+const ICON_SIZE = 16;
+
+/** Renders nothing for a record that has not been saved. */
+export function RecordSyncLabel({ recordId }: { recordId: string }) {
+  const { t } = useTranslation('sync');
+  const { colors } = useTheme();
+  const readStatus = useCallback((store: RecordStore) => store.findKey(recordId)?.syncStatus, [recordId]);
+  const { data: status } = useRecordQuery(RECORD_TYPES, readStatus);
+  if (status === undefined) return null;
+
+  const StatusIcon = ICON_BY_SYNC_STATUS[status];
+  const color = status === 'rejected' ? 'error' : 'textSecondary';
+  return (
+    <Row gap="xs" align="center">
+      <StatusIcon size={ICON_SIZE} color={colors[color]} />
+      <Text variant="caption" color={color} style={styles.text}>
+        {t(`status.${status}`)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,0 +1,73 @@
+import { getPlainText, RECORD_TYPES, type SyncRecord } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { RejectedRecord } from '../../data/records/record-reader';
+import type { RecordStore } from '../../data/records/record-store';
+import { useRecordQuery } from '../../data/records/use-record-query';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Card } from '../../ui/card';
+import { IconDiamond } from '../../ui/diamond';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { ICON_BY_SYNC_STATUS } from './sync-status-icons';
+
+const MAX_CARD_COUNT = 20;
+const EXCERPT_MAX_LENGTH = 300;
+
+function readRejectedRecords(store: RecordStore): RejectedRecord[] {
+  return store.listRejectedRecords(MAX_CARD_COUNT);
+}
+
+function getExcerpt({ data }: SyncRecord): string {
+  if (data !== null && 'body' in data) return getPlainText(data.body).trim().slice(0, EXCERPT_MAX_LENGTH);
+  return data !== null && 'moodEntry' in data ? data.moodEntry.note : '';
+}
+
+function RejectedRecordCard({ record, reason }: RejectedRecord) {
+  const { t } = useTranslation('sync');
+  const { formatLocalDate } = useFormatters();
+  const excerpt = getExcerpt(record);
+  return (
+    <Card>
+      <Row gap="md" align="center">
+        <IconDiamond icon={ICON_BY_SYNC_STATUS.rejected} tint="cbt" />
+        <Column gap="xxs" style={styles.title}>
+          <Text role="heading" variant="heading">
+            {t(`recordTypes.${record.type}`)}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {formatLocalDate(record.localDate, 'dayMonthYear')}
+          </Text>
+        </Column>
+      </Row>
+      {excerpt !== '' && (
+        <Text color="textSecondary" numberOfLines={2}>
+          {excerpt}
+        </Text>
+      )}
+      <Text variant="label">{t(`rejected.advice.${reason}`)}</Text>
+    </Card>
+  );
+}
+
+export function RejectedRecordList({ totalCount }: { totalCount: number }) {
+  const { t } = useTranslation(['sync', 'common']);
+  const { data: rejectedRecords, isError, retry } = useRecordQuery(RECORD_TYPES, readRejectedRecords);
+  if (isError) {
+    const action = { label: t('common:actions.retry'), onPress: retry };
+    return <Notice kind="error" title={t('readFailed.title')} message={t('readFailed.message')} action={action} />;
+  }
+  return (
+    <Column>
+      {rejectedRecords.map((rejected) => (
+        <RejectedRecordCard key={rejected.record.id} {...rejected} />
+      ))}
+      {totalCount > MAX_CARD_COUNT && (
+        <Text color="textSecondary">{t('rejected.more', { count: totalCount - MAX_CARD_COUNT })}</Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });
