@@ -34,6 +34,13 @@ export async function listDatabaseNames(client: Client, namePrefix: string): Pro
   return rows.map((row) => row.datname);
 }
 
+export async function createDatabaseIfMissing(databaseName: string): Promise<void> {
+  await runWithMaintenanceClient(async (client) => {
+    if ((await listDatabaseNames(client, databaseName)).includes(databaseName)) return;
+    await client.query(`create database ${escapeIdentifier(databaseName)}`);
+  });
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runWithMaintenanceClient(async (client) => {
     // DROP DATABASE WITH (FORCE) is refused to a non-superuser while an autovacuum worker is connected.

@@ -3,6 +3,7 @@ import { registerAccessCodesCommands } from './access-codes-commands.ts';
 import type { AdminContext } from './admin-context.ts';
 import { registerBookReportsCommands } from './book-reports-commands.ts';
 import { registerReportsCommands } from './reports-commands.ts';
+import { registerSyncCommands } from './sync-commands.ts';
 
 /** On a usage error or after help, parseAsync rejects with a CommanderError and the process does not exit. */
 export function createAdminProgram(context: AdminContext): Command {
@@ -11,6 +12,7 @@ export function createAdminProgram(context: AdminContext): Command {
     .exitOverride();
   registerAccessCodesCommands(program, context);
   registerReportsCommands(program, context);
+  registerSyncCommands(program, context);
   registerBookReportsCommands(program, context);
   return program;
 }

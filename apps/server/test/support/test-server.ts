@@ -6,9 +6,9 @@ import type { Account, Region } from '@wellness/domain';
 import { createDevConfig } from '../../../../dev/server/src/dev-config.ts';
 import { createFakePorts } from '../../../../dev/server/src/fakes/fake-ports.ts';
 import { MessageStore } from '../../../../dev/server/src/inbox/message-store.ts';
+import { printUnexpectedErrors } from '../../../../dev/server/src/print-unexpected-errors.ts';
 import { createSampleAccount, type SampleAccountOptions } from '../../../../dev/server/src/seed/sample-account.ts';
 import { createAdminProgram } from '../../src/admin/admin-program.ts';
-import { AppError } from '../../src/app-error.ts';
 import { buildServer } from '../../src/build-server.ts';
 import { createServerContext } from '../../src/create-server-context.ts';
 import { createDeviceSession } from '../../src/features/auth/device-sessions.ts';
@@ -46,10 +46,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const config = createDevConfig({ region, databaseUrl, publicUrl: `https://${region}.example.test` });
   const context = createServerContext(config, { ...fakes, clock, logger, mailer, ...ports }, pgBoss);
   const app = await buildServer(context, trustedProxies);
-  // The server log omits error messages, which the author of a failing test needs.
-  app.addHook('onError', async (_request, _reply, error) => {
-    if (!(error instanceof AppError) && error.statusCode === undefined) console.error(error);
-  });
+  printUnexpectedErrors(app);
   await app.ready();
   // Each worker polls once at start-up. Waiting for that keeps it from taking a test's job.
   await runDueJobs();

@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@wellness/domain';
+import type { FastifyInstance } from 'fastify';
+import { createAiModel } from './adapters/ai-model/create-ai-model.ts';
+import { createAttachmentStore } from './adapters/attachment-store/create-attachment-store.ts';
+import { createMailer } from './adapters/mailer/create-mailer.ts';
+import { createPurchaseVerifier } from './adapters/purchase-verifier/create-purchase-verifier.ts';
+import { createSmsSender } from './adapters/sms-sender/create-sms-sender.ts';
+import { systemClock } from './adapters/system-clock.ts';
+import { buildServer } from './build-server.ts';
+import { runEntryPoint } from './config/run-entry-point.ts';
+import { readServerConfig } from './config/server-config.ts';
+import { createServerContext } from './create-server-context.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import { createLogger } from './logger.ts';
+
+/** Below the 30 seconds after which container platforms send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
+function registerProcessHandlers(app: FastifyInstance): void {
+  // Node's default handler prints the error message, which can quote user content.
+  process.on('uncaughtException', (error) => {
+    app.log.fatal({ err: error }, 'uncaught exception');
+    process.exit(1);
+  });
+
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, () => {
+      app.log.info({ signal }, 'shutting down');
+      setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+      void app.close();
+    });
+  }
+}
+
+await runEntryPoint(async () => {
+  const config = readServerConfig(process.env);
+  const context = createServerContext(config, {
+    clock: systemClock,
+    logger: createLogger(config.logLevel),
+    mailer: createMailer(process.env),
+    aiModel: createAiModel(process.env),
+    smsSender: createSmsSender(process.env),
+    attachmentStore: createAttachmentStore(process.env),
+    purchaseVerifier: createPurchaseVerifier(process.env),
+  });
+  await migrateDatabase(context.database);
+  const app = await buildServer(context, config.trustedProxies);
+  await app.listen({ host: config.host, port: config.port });
+  registerProcessHandlers(app);
+});

@@ -1,0 +1,13 @@
+const createKey = (byte: number) => Buffer.alloc(32, byte).toString('base64');
+
+/** Every variable that the production entry requires. A test that connects overrides the address with its own. */
+export const PRODUCTION_ENVIRONMENT = {
+  REGION: 'in',
+  PUBLIC_URL: 'https://in.example.test',
+  DATABASE_URL: 'postgresql://127.0.0.1/wellness',
+  MASTER_KEYS: `1:${createKey(1)}`,
+  HASH_KEY: createKey(2),
+  TOKEN_KEY: createKey(3),
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+  MAIL_FROM: 'no-reply@example.test',
+};

@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { InboxContext } from './inbox-context.ts';
+
+export function registerParentsTestRoutes(_app: FastifyInstance, _inboxContext: InboxContext): void {}
