@@ -1,0 +1,5 @@
+import type { AppLockPorts } from '../../ports/app-lock-ports';
+
+export function createNativeAppLockPorts(): AppLockPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AttachmentsPorts } from '../../ports/attachments-ports';
+
+export function createNativeAttachmentsPorts(): AttachmentsPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CrisisPorts } from '../../ports/crisis-ports';
+
+export function createNativeCrisisPorts(): CrisisPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DataExportPorts } from '../../ports/data-export-ports';
+
+export function createNativeDataExportPorts(): DataExportPorts {
+  return {};
+}

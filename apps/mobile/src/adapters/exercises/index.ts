@@ -1,0 +1,5 @@
+import type { ExercisesPorts } from '../../ports/exercises-ports';
+
+export function createNativeExercisesPorts(): ExercisesPorts {
+  return {};
+}

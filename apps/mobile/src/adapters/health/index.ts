@@ -1,0 +1,5 @@
+import type { HealthPorts } from '../../ports/health-ports';
+
+export function createNativeHealthPorts(): HealthPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { JournalEditorPorts } from '../../ports/journal-editor-ports';
+
+export function createNativeJournalEditorPorts(): JournalEditorPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { JournalPorts } from '../../ports/journal-ports';
+
+export function createNativeJournalPorts(): JournalPorts {
+  return {};
+}

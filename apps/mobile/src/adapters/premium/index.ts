@@ -1,0 +1,5 @@
+import type { PremiumPorts } from '../../ports/premium-ports';
+
+export function createNativePremiumPorts(): PremiumPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RemindersPorts } from '../../ports/reminders-ports';
+
+export function createNativeRemindersPorts(): RemindersPorts {
+  return {};
+}

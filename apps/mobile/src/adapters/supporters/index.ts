@@ -1,0 +1,5 @@
+import type { SupportersPorts } from '../../ports/supporters-ports';
+
+export function createNativeSupportersPorts(): SupportersPorts {
+  return {};
+}

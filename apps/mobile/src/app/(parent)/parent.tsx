@@ -1,0 +1,1 @@
+export { ParentDashboardScreen as default } from '../../features/parents/parent-dashboard-screen';

@@ -1,0 +1,1 @@
+export { ParentApprovalScreen as default } from '../../features/consent/parent-approval-screen';

@@ -1,0 +1,3 @@
+export { PrivateLayout as default } from '../../root/stack-layouts';
+
+export const unstable_settings = { anchor: 'supporter' };

@@ -1,0 +1,1 @@
+export { SupporterHomeScreen as default } from '../../features/supporters/supporter-home-screen';

@@ -1,0 +1,1 @@
+export { PublicLayout as default } from '../../root/stack-layouts';

@@ -1,0 +1,1 @@
+export { StorageFailureScreen as default } from '../features/failures/storage-failure-screen';

@@ -1,0 +1,3 @@
+export function YouScreen() {
+  return null;
+}

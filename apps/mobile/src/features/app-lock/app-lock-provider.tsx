@@ -1,0 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
+export function AppLockProvider({ children }: PropsWithChildren) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function ParentApprovalScreen() {
+  return null;
+}

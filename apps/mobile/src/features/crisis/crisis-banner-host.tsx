@@ -1,0 +1,3 @@
+export function CrisisBannerHost() {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { SyncStepDependencies } from '../../data/session/sync-step-dependencies';
+import type { SyncStep } from '../../data/sync/sync-step';
+
+export function createCrisisEventSyncStep(_dependencies: SyncStepDependencies): SyncStep {
+  return { run: () => Promise.resolve(), countPending: () => 0 };
+}

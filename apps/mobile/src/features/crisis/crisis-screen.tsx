@@ -1,0 +1,3 @@
+export function CrisisScreen() {
+  return null;
+}

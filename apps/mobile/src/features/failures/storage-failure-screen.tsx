@@ -1,0 +1,3 @@
+export function StorageFailureScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PurchaseEffects() {
+  return null;
+}

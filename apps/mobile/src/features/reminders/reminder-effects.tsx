@@ -1,0 +1,3 @@
+export function ReminderEffects() {
+  return null;
+}

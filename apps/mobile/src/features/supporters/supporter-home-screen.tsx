@@ -1,0 +1,3 @@
+export function SupporterHomeScreen() {
+  return null;
+}

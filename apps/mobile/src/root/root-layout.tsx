@@ -1,0 +1,52 @@
+import { SCRIPT_BY_LANGUAGE } from '@wellness/domain';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSessionState } from '../data/services-context';
+import { TEXT_SCALE_SETTING, THEME_SETTING } from '../data/values/device-settings';
+import { useDeviceValue } from '../data/values/use-stored-value';
+import { AppLockProvider } from '../features/app-lock/app-lock-provider';
+import { useAppFonts } from '../ui/fonts';
+import { HelpButton } from '../ui/help-button';
+import { ThemeProvider } from '../ui/theme';
+import { ToastHost } from '../ui/toast';
+import { AccountEffects } from './account-effects';
+import { RootNavigator } from './root-navigator';
+import { useAppliedLanguage } from './use-applied-language';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const sessionState = useSessionState();
+  const language = useAppliedLanguage();
+  const script = SCRIPT_BY_LANGUAGE[language ?? 'en'];
+  const areFontsLoaded = useAppFonts(script);
+  const [themeSetting] = useDeviceValue(THEME_SETTING);
+  const [textScale] = useDeviceValue(TEXT_SCALE_SETTING);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const isReady = areFontsLoaded && language !== null && sessionState.status !== 'loading';
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <ThemeProvider
+      colorScheme={themeSetting === 'system' ? systemColorScheme : themeSetting}
+      script={script}
+      textScale={textScale}
+    >
+      <SafeAreaProvider>
+        <AppLockProvider>
+          <RootNavigator />
+          {sessionState.status === 'signed_in' && <AccountEffects key={sessionState.account.id} />}
+          <ToastHost />
+          <HelpButton />
+        </AppLockProvider>
+      </SafeAreaProvider>
+    </ThemeProvider>
+  );
+}

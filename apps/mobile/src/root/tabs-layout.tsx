@@ -1,0 +1,16 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { TabBar } from '../ui/tab-bar';
+
+export function TabsLayout() {
+  const { t } = useTranslation('common');
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" options={{ title: t('tabs.home') }} />
+      <Tabs.Screen name="chat" options={{ title: t('tabs.chat') }} />
+      <Tabs.Screen name="journal" options={{ title: t('tabs.journal') }} />
+      <Tabs.Screen name="exercises" options={{ title: t('tabs.exercises') }} />
+      <Tabs.Screen name="you" options={{ title: t('tabs.you') }} />
+    </Tabs>
+  );
+}

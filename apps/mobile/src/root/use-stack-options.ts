@@ -1,0 +1,12 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import { useReduceMotion } from '../ui/reduce-motion';
+import { useTheme } from '../ui/theme';
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  const { colors } = useTheme();
+  return {
+    headerShown: false,
+    contentStyle: { backgroundColor: colors.background },
+    animation: useReduceMotion() ? 'fade' : 'default',
+  };
+}

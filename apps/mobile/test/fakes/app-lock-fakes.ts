@@ -1,0 +1,5 @@
+import type { AppLockPorts } from '../../src/ports/app-lock-ports';
+
+export function createFakeAppLockPorts() {
+  return {} satisfies AppLockPorts;
+}

@@ -1,0 +1,5 @@
+import type { JournalEditorPorts } from '../../src/ports/journal-editor-ports';
+
+export function createFakeJournalEditorPorts() {
+  return {} satisfies JournalEditorPorts;
+}

@@ -1,0 +1,5 @@
+import type { PremiumPorts } from '../../src/ports/premium-ports';
+
+export function createFakePremiumPorts() {
+  return {} satisfies PremiumPorts;
+}

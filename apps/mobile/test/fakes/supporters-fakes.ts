@@ -1,0 +1,5 @@
+import type { SupportersPorts } from '../../src/ports/supporters-ports';
+
+export function createFakeSupportersPorts() {
+  return {} satisfies SupportersPorts;
+}

@@ -1,0 +1,59 @@
+import type { Account } from '@wellness/domain';
+import { configure, renderRouter, screen } from 'expo-router/testing-library';
+import type { Services } from '../../src/data/services';
+import type { AccountServices } from '../../src/data/session/session-state';
+import { AppProviders } from '../../src/root/app-providers';
+import { createServices } from '../../src/root/create-services';
+import { createFakePorts } from '../fakes/create-fake-ports';
+import { FAKE_API_URLS } from '../fakes/fake-api';
+import { createSession } from './create-session';
+
+// The first render of a screen also transforms its modules.
+configure({ asyncUtilTimeout: 30_000 });
+
+export type FakePorts = ReturnType<typeof createFakePorts>;
+
+export interface TestApp {
+  ports: FakePorts;
+  services: Services;
+  getAccountServices: () => AccountServices;
+}
+
+interface RenderOptions {
+  /** Null starts with whatever ports holds, which for new ports is no session. */
+  account?: Partial<Account> | null;
+  /** Pass the ports of an earlier render to restart the app on the same phone. */
+  ports?: FakePorts;
+  /** Runs after sign-in and before the first render. */
+  prepare?: (app: TestApp) => unknown;
+}
+
+/** Renders the real route tree at path, on fake ports. */
+export async function renderApp(
+  path: string,
+  { account = {}, ports = createFakePorts(), prepare }: RenderOptions = {},
+) {
+  const services = createServices(ports, FAKE_API_URLS);
+  const app: TestApp = {
+    ports,
+    services,
+    getAccountServices() {
+      const state = services.sessionManager.store.getState();
+      if (state.status !== 'signed_in') throw new Error(`Expected status=signed_in, received ${state.status}`);
+      return state.accountServices;
+    },
+  };
+
+  await services.sessionManager.restoreSession();
+  if (account !== null) await services.sessionManager.signIn(createSession(account));
+  await prepare?.(app);
+
+  const view = await renderRouter('./src/app', {
+    initialUrl: path,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  // renderRouter enables fake timers.
+  jest.useRealTimers();
+  await screen.findAllByRole('button');
+  return { ...app, getPathname: () => view.getPathname(), unmount: () => view.unmount() };
+}

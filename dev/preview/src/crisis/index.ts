@@ -1,0 +1,5 @@
+import type { CrisisPorts } from '@wellness/mobile/src/ports/crisis-ports';
+
+export function createPreviewCrisisPorts(): CrisisPorts {
+  return {};
+}

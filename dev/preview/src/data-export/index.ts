@@ -1,0 +1,5 @@
+import type { DataExportPorts } from '@wellness/mobile/src/ports/data-export-ports';
+
+export function createPreviewDataExportPorts(): DataExportPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { JournalEditorPorts } from '@wellness/mobile/src/ports/journal-editor-ports';
+
+export function createPreviewJournalEditorPorts(): JournalEditorPorts {
+  return {};
+}

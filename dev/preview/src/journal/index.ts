@@ -1,0 +1,5 @@
+import type { JournalPorts } from '@wellness/mobile/src/ports/journal-ports';
+
+export function createPreviewJournalPorts(): JournalPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PremiumPorts } from '@wellness/mobile/src/ports/premium-ports';
+
+export function createPreviewPremiumPorts(): PremiumPorts {
+  return {};
+}

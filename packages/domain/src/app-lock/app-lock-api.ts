@@ -1,0 +1,3 @@
+export interface AppLockApi {}
+
+export const APP_LOCK_ERROR_STATUS = {} as const;

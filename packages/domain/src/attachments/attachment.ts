@@ -1,0 +1,4 @@
+export interface Attachment {
+  id: string;
+  kind: 'photo' | 'drawing' | 'voice';
+}

@@ -1,0 +1,3 @@
+export interface AttachmentsApi {}
+
+export const ATTACHMENTS_ERROR_STATUS = {} as const;

@@ -1,0 +1,67 @@
+import type { Account, BirthDate, CountryCode, Language, SubdivisionCode } from '../account/index.ts';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export interface SessionTokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface DeviceSession {
+  tokens: SessionTokens;
+  account: Account;
+}
+
+export interface SignUpProfile extends BirthDate {
+  displayName: string;
+  /** A parent account is created by approving a consent request. A supporter must be an adult. */
+  role: 'youth' | 'supporter';
+  countryCode: CountryCode;
+  subdivisionCode: SubdivisionCode | null;
+  timeZone: string;
+  language: Language;
+}
+
+export interface CodeRequest {
+  email: string;
+  language: Language;
+}
+
+export interface SignInRequest {
+  email: string;
+  code: string;
+  deviceName: string;
+}
+
+export interface SignUpRequest {
+  signUpToken: string;
+  profile: SignUpProfile;
+  dataConsentVersion: number;
+  deviceName: string;
+}
+
+export type SignInResult = ({ status: 'signed_in' } & DeviceSession) | { status: 'no_account'; signUpToken: string };
+
+export interface AuthApi {
+  'POST /v1/auth/code': { body: CodeRequest; response: { resendAfterSeconds: number } };
+  'POST /v1/auth/sign-in': { body: SignInRequest; response: SignInResult };
+  'POST /v1/auth/sign-up': { body: SignUpRequest; response: DeviceSession };
+  'POST /v1/auth/refresh': { body: { refreshToken: string }; response: SessionTokens };
+  'POST /v1/auth/sign-out': { response: void };
+}
+
+export const AUTH_ERROR_STATUS = {
+  email_invalid: 400,
+  code_wrong: 400,
+  code_expired: 400,
+  code_used: 400,
+  code_attempts_exceeded: 429,
+  sign_up_token_invalid: 400,
+  age_below_minimum: 400,
+  region_mismatch: 400,
+  mail_unavailable: 503,
+  /** The access token is missing, malformed or expired. The phone refreshes it and repeats the request. */
+  access_token_invalid: 401,
+  /** The device session expired or was ended. The user must sign in again. */
+  session_ended: 401,
+} as const;

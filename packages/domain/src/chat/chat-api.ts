@@ -1,0 +1,3 @@
+export interface ChatApi {}
+
+export const CHAT_ERROR_STATUS = {} as const;

@@ -1,0 +1,3 @@
+export interface ConsentApi {}
+
+export const CONSENT_ERROR_STATUS = {} as const;

@@ -1,0 +1,3 @@
+export interface ContactsApi {}
+
+export const CONTACTS_ERROR_STATUS = {} as const;

@@ -1,0 +1,3 @@
+export interface CrisisApi {}
+
+export const CRISIS_ERROR_STATUS = {} as const;

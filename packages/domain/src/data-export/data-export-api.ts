@@ -1,0 +1,3 @@
+export interface DataExportApi {}
+
+export const DATA_EXPORT_ERROR_STATUS = {} as const;

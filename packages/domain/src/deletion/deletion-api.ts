@@ -1,0 +1,3 @@
+export interface DeletionApi {}
+
+export const DELETION_ERROR_STATUS = {} as const;

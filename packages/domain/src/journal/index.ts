@@ -1,0 +1,2 @@
+export * from './journal-entry.ts';
+export * from './rich-text.ts';

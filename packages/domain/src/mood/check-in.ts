@@ -1,0 +1,21 @@
+import type { JournalEntry } from '../journal/index.ts';
+
+export const MOODS = ['happy', 'calm', 'grateful', 'okay', 'tired', 'anxious', 'sad', 'angry'] as const;
+export type Mood = (typeof MOODS)[number];
+
+export const MOOD_TAGS = ['exams', 'family', 'friends', 'sleep', 'future', 'body', 'love', 'other'] as const;
+export type MoodTag = (typeof MOOD_TAGS)[number];
+
+export const MOOD_NOTE_MAX_GRAPHEME_COUNT = 280;
+
+export interface MoodEntry {
+  mood: Mood;
+  tags: MoodTag[];
+  note: string;
+}
+
+/** One record holds both entries: they share its id and createdAt, and are stored together or not at all. */
+export interface CheckIn {
+  moodEntry: MoodEntry;
+  journalEntry: JournalEntry;
+}

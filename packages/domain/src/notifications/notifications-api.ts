@@ -1,0 +1,3 @@
+export interface NotificationsApi {}
+
+export const NOTIFICATIONS_ERROR_STATUS = {} as const;

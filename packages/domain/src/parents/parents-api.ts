@@ -1,0 +1,3 @@
+export interface ParentsApi {}
+
+export const PARENTS_ERROR_STATUS = {} as const;

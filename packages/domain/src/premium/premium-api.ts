@@ -1,0 +1,3 @@
+export interface PremiumApi {}
+
+export const PREMIUM_ERROR_STATUS = {} as const;

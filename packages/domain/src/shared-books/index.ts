@@ -1,0 +1,1 @@
+export * from './shared-books-api.ts';

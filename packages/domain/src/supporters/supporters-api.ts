@@ -1,0 +1,3 @@
+export interface SupportersApi {}
+
+export const SUPPORTERS_ERROR_STATUS = {} as const;

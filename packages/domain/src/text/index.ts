@@ -1,0 +1,2 @@
+export * from './text-length.ts';
+export * from './typed-input.ts';

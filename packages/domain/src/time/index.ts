@@ -1,0 +1,3 @@
+export * from './clock.ts';
+export * from './local-date.ts';
+export * from './time-of-day.ts';

@@ -1,0 +1,42 @@
+import { TZDate } from '@date-fns/tz';
+import { DAY_MS } from './clock.ts';
+
+/** A calendar date as YYYY-MM-DD. String order equals date order. */
+export type LocalDate = string;
+
+/** An instant in the format of Date.prototype.toISOString. String order equals time order. */
+export type Instant = string;
+
+/** Both bounds are inclusive. */
+export interface LocalDateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export function getLocalDate(time: Date, timeZone: string): LocalDate {
+  return new TZDate(time, timeZone).toISOString().slice(0, 10);
+}
+
+export function isLocalDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(Date.parse(text)) && addDaysToLocalDate(text, 0) === text;
+}
+
+export function addDaysToLocalDate(localDate: LocalDate, dayCount: number): LocalDate {
+  return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when to is before from. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function listLocalDates({ from, to }: LocalDateRange): LocalDate[] {
+  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDaysToLocalDate(from, index));
+}
+
+/** Returns the instant at which a clock in timeZone shows localDate at hour:minute. */
+export function getInstantOfLocalTime(localDate: LocalDate, timeZone: string, hour = 0, minute = 0): Date {
+  const date = new Date(localDate);
+  const zonedTime = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), hour, minute, timeZone);
+  return new Date(zonedTime.getTime());
+}

@@ -1,0 +1,11 @@
+import { TZDate } from '@date-fns/tz';
+
+export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
+export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
+
+export function getTimeOfDay(time: Date, timeZone: string): TimeOfDay {
+  const hour = new TZDate(time, timeZone).getHours();
+  if (hour < 5 || hour >= 20) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}

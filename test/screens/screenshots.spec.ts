@@ -1,0 +1,60 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { createAccount } from '../support/dev-api.ts';
+import { DEVICE_OPTIONS, openApp } from '../support/device.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { loadScreenDefinitions, type ScreenDefinition, type ScreenState } from './screen-definition.ts';
+import { createVariantSwitch, type VariantName } from './variants.ts';
+
+const THEME_VARIANTS: VariantName[] = ['light', 'dark'];
+
+// Two comma-separated lists narrow a run: SCREEN_FEATURES=mood,chat SCREEN_VARIANTS=dark
+const screens = await loadScreenDefinitions(process.env.SCREEN_FEATURES?.split(','));
+const requestedVariants = process.env.SCREEN_VARIANTS?.split(',');
+
+function listVariants(screen: ScreenDefinition, stateIndex: number): VariantName[] {
+  // A server page takes its language and text size from the request and the browser, not from the app.
+  const layoutVariants: VariantName[] = screen.route === null ? ['small'] : ['small', 'large-text', 'hi', 'ta'];
+  const variants = stateIndex === 0 ? [...THEME_VARIANTS, ...layoutVariants] : THEME_VARIANTS;
+  return variants.filter((variant) => requestedVariants?.includes(variant) ?? true);
+}
+
+async function openState(page: Page, state: ScreenState): Promise<void> {
+  const session = await createAccount(state.account);
+  const path = typeof state.path === 'string' ? state.path : await state.path({ page, session });
+  if (state.hasMotion) await page.emulateMedia({ reducedMotion: 'no-preference' });
+  if (state.time !== undefined) {
+    const today = new Date().toLocaleDateString('en-CA', { timeZone: DEVICE_OPTIONS.timezoneId });
+    await page.clock.setSystemTime(`${today}T${state.time}:00+05:30`);
+  }
+  if (URL.canParse(path)) await page.goto(path);
+  else await openApp(page, { session: state.isSignedOut ? undefined : session, path, settings: state.settings });
+  await state.prepare({ page, session });
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
+}
+
+for (const screen of screens) {
+  for (const [stateIndex, [stateName, state]] of Object.entries(screen.states).entries()) {
+    const variants = listVariants(screen, stateIndex);
+    if (variants.length === 0) continue;
+
+    test(`${screen.name}.${stateName}`, async ({ page }) => {
+      const switchVariant = await createVariantSwitch(page);
+      await openState(page, state);
+      for (const variant of variants) {
+        await switchVariant(variant);
+        await page.screenshot({ path: `screenshots/${screen.name}.${stateName}.${variant}.png` });
+        if (THEME_VARIANTS.includes(variant)) expect.soft(await listSeriousViolations(page), variant).toEqual([]);
+      }
+    });
+  }
+}
