@@ -1,1 +1,2 @@
-export {};
+export * from './journal-prompts.ts';
+export * from './prompt-selection.ts';
