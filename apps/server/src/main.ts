@@ -45,6 +45,6 @@ await runEntryPoint(async () => {
   });
   await migrateDatabase(context.database);
   const app = await buildServer(context, config.trustedProxies);
-  await app.listen({ host: config.host, port: config.port });
   registerProcessHandlers(app);
+  await app.listen({ host: config.host, port: config.port });
 });

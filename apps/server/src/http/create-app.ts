@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import { MINUTE_MS } from '@wellness/domain';
-import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { AppError } from '../app-error.ts';
 import { handleError } from './error-handler.ts';
 import { registerJsonParser } from './json-parser.ts';
+import { ContentFreeLogController } from './log-controller.ts';
 
 /** A route that takes more sets its own bodyLimit. */
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
@@ -29,7 +30,7 @@ const CONTENT_SECURITY_POLICY = {
 export async function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: logger,
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new ContentFreeLogController(),
     genReqId: () => randomUUID(),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
@@ -48,9 +49,9 @@ export async function createApp(logger: FastifyBaseLogger, trustedProxies: strin
     reply.header('cache-control', 'no-store');
     done();
   });
-  // Logs the route pattern, because the URL can hold ids and link tokens.
-  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'request completed');
+  // close() ends only the connections that are idle at that moment, and would wait out the keep-alive of the rest.
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
     done();
   });
 

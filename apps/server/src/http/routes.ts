@@ -64,7 +64,8 @@ export function registerRawRoute<Access extends RouteAccess, Params = undefined,
         request,
         reply,
       });
-      return payload === undefined && !reply.sent ? reply.code(204).send() : payload;
+      if (payload === undefined && !reply.raw.headersSent) reply.code(204);
+      return payload;
     },
   });
 }
