@@ -1,5 +1,26 @@
-import type { Account } from '@wellness/domain';
+import { addDaysToLocalDate, getInstantOfLocalTime, getLocalDate, type Account } from '@wellness/domain';
+import { createUserRecords, type NewUserRecord } from '@wellness/server/src/features/sync/create-user-records.ts';
 import type { ServerContext } from '@wellness/server/src/server-context.ts';
+import { listCheckIns } from './history/check-ins.ts';
+import { listJournalEntries } from './history/journal-entries.ts';
+import { getSeededInteger } from './history/seeded-random.ts';
 
-/** Gives account 90 days of history that end today. */
-export async function seedHistory(_context: ServerContext, _account: Account): Promise<void> {}
+/** Covers the 90 days before today, so the records are the same at every time of day. Oldest first. */
+export function listHistoryRecords(now: Date, timeZone: string): NewUserRecord[] {
+  const today = getLocalDate(now, timeZone);
+  return [...listCheckIns(), ...listJournalEntries()]
+    .map(({ daysAgo, hour, ...content }) => {
+      const localDate = addDaysToLocalDate(today, -daysAgo);
+      const minute = getSeededInteger(`${content.type}/${daysAgo}/${hour}`, 60);
+      return {
+        ...content,
+        localDate,
+        createdAt: getInstantOfLocalTime(localDate, timeZone, hour, minute).toISOString(),
+      };
+    })
+    .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+}
+
+export async function seedHistory(context: ServerContext, account: Account): Promise<void> {
+  await createUserRecords(context, account.id, listHistoryRecords(context.clock.getCurrentTime(), account.timeZone));
+}

@@ -1,4 +1,5 @@
-import type { JournalEntry } from '../journal/index.ts';
+import { createJournalEntry, type JournalEntry } from '../journal/journal-entry.ts';
+import { createRichText } from '../journal/rich-text.ts';
 
 export const MOODS = ['happy', 'calm', 'grateful', 'okay', 'tired', 'anxious', 'sad', 'angry'] as const;
 export type Mood = (typeof MOODS)[number];
@@ -18,4 +19,11 @@ export interface MoodEntry {
 export interface CheckIn {
   moodEntry: MoodEntry;
   journalEntry: JournalEntry;
+}
+
+/** The note is the text of the journal entry. An edit passes previousCheckIn, whose page keeps its other fields. */
+export function createCheckIn({ mood, tags, note }: MoodEntry, previousCheckIn?: CheckIn): CheckIn {
+  const moodEntry = { mood, tags: MOOD_TAGS.filter((tag) => tags.includes(tag)), note: note.trim() };
+  const journalEntry = previousCheckIn?.journalEntry ?? createJournalEntry('', { kind: 'mood' });
+  return { moodEntry, journalEntry: { ...journalEntry, body: createRichText(moodEntry.note) } };
 }

@@ -1,1 +1,2 @@
+export * from './check-in-time.ts';
 export * from './check-in.ts';
