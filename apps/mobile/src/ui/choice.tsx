@@ -1,5 +1,6 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { StyleSheet, View } from 'react-native';
+import { createAccessibleName } from './accessible-name';
 import { Diamond } from './diamond';
 import { Column } from './layout';
 import type { OptionValue, SingleChoiceProps } from './option';
@@ -32,8 +33,7 @@ export function RadioGroup<Value extends OptionValue>({ label, options, value, o
           <PressableScale
             key={option.value}
             role="radio"
-            label={option.label}
-            accessibilityHint={option.description}
+            label={createAccessibleName(option.label, option.description)}
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
@@ -69,8 +69,7 @@ export function Checkbox({ label, description, isChecked, onChange }: CheckboxPr
   return (
     <PressableScale
       role="checkbox"
-      label={label}
-      accessibilityHint={description}
+      label={createAccessibleName(label, description)}
       aria-checked={isChecked}
       haptic="selection"
       onPress={() => onChange(!isChecked)}

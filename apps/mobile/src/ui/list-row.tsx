@@ -1,6 +1,7 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createAccessibleName } from './accessible-name';
 import type { Tint } from './colors';
 import { IconDiamond } from './diamond';
 import type { Icon } from './icon';
@@ -77,8 +78,7 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <PressableScale
-      label={title}
-      accessibilityValue={{ text: [value, description].filter(Boolean).join(', ') }}
+      label={createAccessibleName(title, value, description)}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

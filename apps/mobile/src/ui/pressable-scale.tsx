@@ -9,8 +9,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const REDUCE_MOTION_PRESSED_OPACITY = 0.7;
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. It must contain all visible text; null derives it from the text of children. */
+  label: string | null;
   onPress: () => void;
   haptic?: Haptic;
   /** The press animation overrides transform and opacity; set those on a child. */
@@ -38,7 +38,7 @@ export function PressableScale({
   return (
     <AnimatedPressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       {...pressableProps}
       style={[style, pressStyle]}
       onPress={() => {

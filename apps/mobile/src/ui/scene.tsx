@@ -7,8 +7,8 @@ import { SceneLayers } from './scene-layers';
 import { ThemeOverride, useTheme } from './theme';
 
 const SKY_GRADIENT_LOCATIONS = [0, 0.25, 0.5, 0.75] as const;
-/** In viewBox units, from the bottom edge to the highest roof. */
-const FOREGROUND_HEIGHT = 100;
+/** In viewBox units, from the bottom edge to the top of the hills. */
+const FOREGROUND_HEIGHT = 106;
 const CONTENT_EDGE_HEIGHT = 20;
 const CONTENT_EDGE_PATH = 'M0 5Q100 19 200 11T390 3V20H0Z';
 

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,9 @@ import { useIsScreenVisible } from './screen-visibility';
 import { Text } from './text';
 import { ThemeOverride, useTheme } from './theme';
 import { motion, radii, spacing } from './tokens';
+
+/** With large text, a footer that is taller than this fraction of the window scrolls with the content. */
+const MAX_PINNED_FOOTER_FRACTION = 0.25;
 
 interface ScreenProps {
   title?: string;
@@ -74,7 +77,8 @@ function ThemedScreen({
   contentStyle,
   children,
 }: ScreenProps) {
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme, isLargeText } = useTheme();
+  const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -88,7 +92,9 @@ function ThemedScreen({
   // The tab bar includes the bottom inset.
   const bottomPadding = tabBarHeight === undefined ? insets.bottom : 0;
   const bottomOffset = tabBarHeight ?? insets.bottom;
-  const footerHeight = footer ? measuredFooterHeight : 0;
+  const isFooterInline =
+    isScrollable && isLargeText && measuredFooterHeight > windowHeight * MAX_PINNED_FOOTER_FRACTION;
+  const footerHeight = footer && !isFooterInline ? measuredFooterHeight : 0;
 
   useEffect(() => {
     if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomBarHeight: bottomOffset + footerHeight });
@@ -177,8 +183,9 @@ function ThemedScreen({
             hero={hero}
           >
             {body}
+            {isFooterInline && footerBar}
           </ScreenScrollView>
-          <KeyboardStickyView offset={{ opened: bottomOffset }}>{footerBar}</KeyboardStickyView>
+          {!isFooterInline && <KeyboardStickyView offset={{ opened: bottomOffset }}>{footerBar}</KeyboardStickyView>}
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomPadding} style={styles.fill}>

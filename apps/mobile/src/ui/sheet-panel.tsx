@@ -74,7 +74,7 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  scrim: { flexGrow: 1 },
+  scrim: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
   panel: {
     ...shadows.overlay,
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { createAccessibleName } from './accessible-name';
 import type { Tint } from './colors';
 import type { Icon } from './icon';
 import { ListRow } from './list-row';
@@ -46,8 +47,7 @@ export function Switch({ label, value, onChange, description, icon, tint, disabl
   return (
     <PressableScale
       role="switch"
-      label={label}
-      accessibilityHint={description}
+      label={createAccessibleName(label, description)}
       aria-checked={value}
       disabled={disabled}
       haptic="selection"
