@@ -204,6 +204,19 @@ describe('a restored server backup', () => {
     expect(tablet.listTexts()).toEqual(['edited', 'added']);
   });
 
+  it('receives the losing text of a conflict from a phone whose pull had failed', async () => {
+    const restoreBackup = await createServerBackup(server, phone.client.userId);
+    phone.saveEntry('earlier', { id });
+    server.clock.advanceTime(MINUTE_MS);
+    tablet.saveEntry('later', { id });
+    await tablet.runSync();
+    await phone.syncWithInterceptors(failOffline);
+    await phone.syncWithInterceptors(undefined, failOffline);
+    await restoreBackup();
+    await syncInOrder(phone, tablet);
+    expect(tablet.listTexts(REVISIONS)).toEqual(['earlier']);
+  });
+
   it('does not bring back a deleted entry', async () => {
     const restoreBackup = await createServerBackup(server, phone.client.userId);
     phone.store.deleteForever(id);

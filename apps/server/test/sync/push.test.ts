@@ -91,6 +91,17 @@ describe('validation', () => {
     await expect(pushRecords(records)).rejects.toMatchObject({ code: 'request_invalid' });
   });
 
+  it('refuses a batch whose stored versions exceed 16 MiB', async () => {
+    const records = [createRecord(), createRecord()];
+    await pushRecords(records);
+    await server.database
+      .updateTable('syncRecords')
+      .set({ encryptedContent: Buffer.alloc(9 * 2 ** 20) })
+      .where('scopeId', '=', user.userId)
+      .execute();
+    await expect(pushRecords(records)).rejects.toMatchObject({ code: 'request_too_large' });
+  });
+
   it('refuses two records with one id', async () => {
     const record = createRecord();
     await expect(pushRecords([record, record])).rejects.toMatchObject({ code: 'request_invalid' });

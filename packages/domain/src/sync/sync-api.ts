@@ -10,8 +10,11 @@ export type RecordRejectionReason = 'invalid' | 'too_large';
 export type PushResult =
   /** The server holds the record exactly as it was pushed. */
   | { status: 'accepted' }
-  /** The server holds record instead: a later version, a conflict's winner, or a copy with a clamped updatedAt. */
-  | { status: 'replaced'; record: SyncRecord }
+  /**
+   * The server holds record instead: a later version, a conflict's winner, or a copy with a clamped updatedAt.
+   * Its revisions come with it, so that a losing text never exists only on the server.
+   */
+  | { status: 'replaced'; record: SyncRecord; revisions: SyncRecord[] }
   | { status: 'rejected'; reason: RecordRejectionReason }
   /** The book does not take this writing. The phone moves it to its author's own journal. */
   | { status: 'refused_by_book' };

@@ -39,6 +39,7 @@ export function createRecordReplica({ table, notifier, userId, getDeviceId }: De
   function applyPushResult(pushed: SyncRecord, result: PushResult | undefined): void {
     const key = table.findKey(pushed.id);
     if (key === undefined || result === undefined) return;
+    if (result.status === 'replaced') result.revisions.forEach(applyPulledRecord);
     const isEditedSincePush = compareVersions(table.readRow(key).record.version, pushed.version) !== 'equal';
     if (isEditedSincePush) return;
     switch (result.status) {

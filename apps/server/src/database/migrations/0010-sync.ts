@@ -77,7 +77,8 @@ async function createRecordTable(database: Kysely<unknown>): Promise<void> {
     create index on sync_records (scope_id, sequence);
     create index on sync_records (author_id);
     create index on sync_records (book_id) where book_id is not null;
-    create index on sync_records (state, stored_at) where state in ('trashed', 'revision');
+    create index on sync_records (stored_at) where state = 'trashed';
+    create index on sync_records (scope_id, revision_of) where state = 'revision';
     create index on sync_records using gin (attachment_ids) where attachment_ids <> '{}';
 
     alter table sync_records enable row level security;

@@ -19,7 +19,7 @@ interface MergeOutcome {
 function createResult(pushed: SyncRecord, current: SyncRecord): PushResult {
   const isUnchanged =
     current.updatedAt === pushed.updatedAt && compareVersions(current.version, pushed.version) === 'equal';
-  return isUnchanged ? { status: 'accepted' } : { status: 'replaced', record: current };
+  return isUnchanged ? { status: 'accepted' } : { status: 'replaced', record: current, revisions: [] };
 }
 
 export function mergeRecord(stored: SyncRecord | undefined, pushed: SyncRecord, now: Date): MergeOutcome {
@@ -36,5 +36,9 @@ export function mergeRecord(stored: SyncRecord | undefined, pushed: SyncRecord, 
 
   const { winner, loser } = resolveRecordConflict(stored, clamped);
   const revision = needsRevision(loser, winner) ? createRevision(loser, randomUUID()) : null;
-  return { result: { status: 'replaced', record: winner }, changed: winner, revision };
+  return {
+    result: { status: 'replaced', record: winner, revisions: revision ? [revision] : [] },
+    changed: winner,
+    revision,
+  };
 }

@@ -1,5 +1,6 @@
 import type { RemovedBookRecord } from '@wellness/domain';
 import { sql } from 'kysely';
+import { AppError } from '../../app-error.ts';
 import type { Executor } from '../../database/database.ts';
 import type { EncryptedRecord } from './record-encryption.ts';
 import type { SequenceRange } from './record-write-repository.ts';
@@ -7,6 +8,9 @@ import type { SequenceRange } from './record-write-repository.ts';
 const PAGE_MAX_RECORD_COUNT = 500;
 /** A page ends with the record that reaches this size. It must arrive over a slow connection before the timeout. */
 const PAGE_TARGET_BYTE_COUNT = 384 * 1024;
+/** Bounds the memory of a small push that names many large records. */
+const MERGE_MAX_BYTE_COUNT = 16 * 1024 * 1024;
+const PLAIN_COLUMNS = ['id', 'authorId', 'bookId', 'state', 'revisionOf', 'attachmentIds'] as const;
 
 interface SyncPosition {
   syncEpoch: string;
@@ -26,8 +30,24 @@ export async function getSyncPosition(executor: Executor, userId: string): Promi
     .executeTakeFirstOrThrow();
 }
 
-export function listRecordsById(executor: Executor, scopeId: string, ids: string[]): Promise<EncryptedRecord[]> {
-  return executor.selectFrom('syncRecords').selectAll().where('scopeId', '=', scopeId).where('id', 'in', ids).execute();
+/** Throws request_too_large when the rows exceed MERGE_MAX_BYTE_COUNT. The phone then splits its batch. */
+export async function listRecordsWithRevisions(
+  executor: Executor,
+  scopeId: string,
+  ids: string[],
+): Promise<EncryptedRecord[]> {
+  const contentWithinLimit = sql<Buffer | null>`
+    case when sum(octet_length(encrypted_content)) over () <= ${MERGE_MAX_BYTE_COUNT} then encrypted_content end`;
+  const rows = await executor
+    .selectFrom('syncRecords')
+    .select([...PLAIN_COLUMNS, contentWithinLimit.as('encryptedContent')])
+    .where('scopeId', '=', scopeId)
+    .where((builder) => builder('id', 'in', ids).or(builder('state', '=', 'revision').and('revisionOf', 'in', ids)))
+    .execute();
+  return rows.map(({ encryptedContent, ...columns }) => {
+    if (encryptedContent !== null) return { ...columns, encryptedContent };
+    throw new AppError('request_too_large', `The stored versions of records exceed ${MERGE_MAX_BYTE_COUNT} bytes`);
+  });
 }
 
 /** Returns the first records of range that userId may read, and the sequence number at which the page ends. */
@@ -39,7 +59,7 @@ export async function readRecordPage(
     sum(octet_length(encrypted_content)) over (order by sequence) - octet_length(encrypted_content)`;
   const candidates = executor
     .selectFrom('syncRecords')
-    .select(['id', 'authorId', 'bookId', 'state', 'revisionOf', 'attachmentIds', 'encryptedContent', 'sequence'])
+    .select([...PLAIN_COLUMNS, 'encryptedContent', 'sequence'])
     .select(precedingByteCount.as('precedingByteCount'))
     .where('scopeId', '=', scopeId)
     .where('sequence', '>', fromSequence)

@@ -3,7 +3,7 @@ import type { DataKey } from '../../database/data-key.ts';
 import type { Executor } from '../../database/database.ts';
 import { mergeRecord } from './merge-record.ts';
 import { decryptRecord, encryptRecord } from './record-encryption.ts';
-import { listRecordsById } from './record-read-repository.ts';
+import { listRecordsWithRevisions } from './record-read-repository.ts';
 import { upsertRecords, type SequenceRange } from './record-write-repository.ts';
 
 /** One for the attempt to insert it as new, one for its merged content and one for a revision. */
@@ -19,7 +19,7 @@ interface LockedScope {
 
 export interface ScopePushOutcome {
   resultByRecord: Map<SyncRecord, PushResult>;
-  /** Null when the push created a revision, which the phone has yet to pull. */
+  /** Null when the user has no access to the scope. */
   cursorAdvance: CursorAdvance | null;
   hasNewEntry: boolean;
 }
@@ -31,35 +31,28 @@ export async function mergeIntoScope(
   records: SyncRecord[],
   now: Date,
 ): Promise<ScopePushOutcome> {
-  const rows =
-    records.length === 0
-      ? []
-      : await listRecordsById(
-          transaction,
-          scopeId,
-          records.map(({ id }) => id),
-        );
-  const storedById = new Map(rows.map((row) => [row.id, decryptRecord(dataKey, row)]));
-  const outcome: ScopePushOutcome = {
-    resultByRecord: new Map(),
-    cursorAdvance: { scopeId, ...reservedRange },
-    hasNewEntry: false,
-  };
+  const ids = records.map(({ id }) => id);
+  const rows = ids.length === 0 ? [] : await listRecordsWithRevisions(transaction, scopeId, ids);
+  const storedRecords = rows.map((row) => decryptRecord(dataKey, row));
+  // A revision that is in the batch itself gets its own result.
+  const storedRevisions = storedRecords.filter(({ id }) => !ids.includes(id));
+  const resultByRecord = new Map<SyncRecord, PushResult>();
   const writes: SyncRecord[] = [];
+  let hasNewEntry = false;
 
   for (const record of records) {
-    const stored = storedById.get(record.id);
+    const stored = storedRecords.find(({ id }) => id === record.id);
     const { result, changed, revision } = mergeRecord(stored, record, now);
-    const isRefused = changed !== null && record.state === 'live' && !acceptsWriting;
-    outcome.resultByRecord.set(record, isRefused ? { status: 'refused_by_book' } : result);
-    if (changed === null || isRefused) continue;
-    outcome.hasNewEntry ||= stored === undefined && changed.state === 'live';
-    if (revision !== null) {
-      writes.push(revision);
-      outcome.cursorAdvance = null;
+    if (result.status === 'replaced') {
+      result.revisions.push(...storedRevisions.filter(({ revisionOf }) => revisionOf === record.id));
     }
-    // After its revision, so that a phone has stored the losing text before the winner replaces it.
+    const isRefused = changed !== null && record.state === 'live' && !acceptsWriting;
+    resultByRecord.set(record, isRefused ? { status: 'refused_by_book' } : result);
+    if (changed === null || isRefused) continue;
+    // The revision is first, so that a pulling phone has stored the losing text before the winner replaces it.
+    if (revision !== null) writes.push(revision);
     writes.push(changed);
+    hasNewEntry ||= stored === undefined && changed.state === 'live';
   }
 
   await upsertRecords(
@@ -68,5 +61,5 @@ export async function mergeIntoScope(
     reservedRange,
     now,
   );
-  return outcome;
+  return { resultByRecord, cursorAdvance: { scopeId, ...reservedRange }, hasNewEntry };
 }
