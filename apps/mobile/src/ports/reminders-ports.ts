@@ -1,1 +1,5 @@
-export interface RemindersPorts {}
+import type { LocalNotifications } from './local-notifications';
+
+export interface RemindersPorts {
+  localNotifications: LocalNotifications;
+}

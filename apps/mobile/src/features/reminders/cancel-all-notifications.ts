@@ -1,3 +1,6 @@
-import type { Ports } from '../../ports/ports';
+import type { RemindersPorts } from '../../ports/reminders-ports';
 
-export async function cancelAllNotifications(_ports: Ports): Promise<void> {}
+/** The next person to use a shared phone must not receive this account's reminders or timers. */
+export function cancelAllNotifications({ localNotifications }: RemindersPorts): Promise<void> {
+  return localNotifications.cancelAllNotifications();
+}
