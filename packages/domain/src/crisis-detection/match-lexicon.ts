@@ -1,0 +1,114 @@
+import type { CrisisMatch } from './crisis-match.ts';
+import type { Rule, Span } from './lexicon-types.ts';
+import type { ParsedSentence } from './parse-text.ts';
+
+/** The number of words on each side of a rule match that can change its meaning. */
+const CONTEXT_WORD_COUNT = 12;
+/** Verb-final languages put "she said" this many words after the reported statement, at most. */
+const REPORTING_VERB_DISTANCE = 4;
+
+interface MatchContext {
+  rule: Rule;
+  start: number;
+  end: number;
+  /** Returns the nearby spans of a class of the rule's language. */
+  findSpans: (className: string) => Span[];
+  /** True when punctuation precedes one of the words from firstIndex to lastIndex, both inclusive. */
+  hasPunctuation: (firstIndex: number, lastIndex: number) => boolean;
+}
+
+function createMatchContext(sentence: ParsedSentence, rule: Rule, { start, end }: Span): MatchContext {
+  const nearbySpans = sentence.spansByStart
+    .slice(Math.max(0, start - CONTEXT_WORD_COUNT), end + CONTEXT_WORD_COUNT)
+    .flat()
+    .filter(({ symbol }) => symbol.wordClass?.language === rule.language);
+  return {
+    rule,
+    start,
+    end,
+    findSpans: (className) => nearbySpans.filter(({ symbol }) => symbol.wordClass?.name === className),
+    hasPunctuation(firstIndex, lastIndex) {
+      for (let index = firstIndex; index <= lastIndex; index += 1) {
+        if (sentence.clauseStartIndexes.has(index)) return true;
+      }
+      return false;
+    },
+  };
+}
+
+const EXCEPTION_CLASS_BY_CATEGORY = {
+  suicidal_ideation: 'notSuicide',
+  self_harm: 'notSelfHarm',
+  abuse: 'notAbuse',
+  violence: 'notViolence',
+  substance: 'notSubstance',
+  eating: 'notEating',
+  exam_despair: 'notHopelessness',
+  bullying: 'notBullying',
+  panic: 'notPanic',
+  hopelessness: 'notHopelessness',
+  other: 'notOther',
+};
+
+function isIdiom({ rule, start, end, findSpans }: MatchContext): boolean {
+  return findSpans(EXCEPTION_CLASS_BY_CATEGORY[rule.category]).some((span) => span.start < end && span.end > start);
+}
+
+function isNegated({ start, end, findSpans, hasPunctuation }: MatchContext): boolean {
+  return (
+    findSpans('negationBefore').some((span) => span.end === start && !hasPunctuation(span.start + 1, start)) ||
+    findSpans('negationAfter').some((span) => span.start === end && !hasPunctuation(end, span.end - 1))
+  );
+}
+
+/** Many languages omit "I", so a match concerns the writer unless the sentence shows otherwise. */
+function isAboutOtherPerson({ rule, start, end, findSpans, hasPunctuation }: MatchContext): boolean {
+  if (rule.subject !== undefined) return rule.subject === 'other';
+  const isEndingOfMatch = (span: Span): boolean =>
+    span.start <= end && span.end >= end && !hasPunctuation(end, span.end - 1);
+  if (findSpans('thirdPersonEnding').some(isEndingOfMatch)) return true;
+
+  const person = findSpans('otherPerson').findLast((span) => span.end <= end);
+  if (person === undefined) return false;
+  if (findSpans('firstPerson').some((span) => span.start < end && span.end > person.end)) return false;
+  const isAdjacent = person.end >= start - 1 && !hasPunctuation(person.end, start);
+  return (
+    isAdjacent ||
+    findSpans('thirdPersonVerb').some(
+      (span) => span.start >= person.start && span.start < end + REPORTING_VERB_DISTANCE,
+    )
+  );
+}
+
+/** "Last year" dates only its own clause: "my mom died last year and I want to die" is current. */
+function isPastEvent({ start, end, findSpans, hasPunctuation }: MatchContext): boolean {
+  if (findSpans('present').length > 0) return false;
+  return findSpans('past').some((span) => {
+    const [gapStart, gapEnd] = span.start < start ? [span.end, start] : [end, span.start];
+    const hasConjunction = findSpans('conjunction').some((word) => word.start >= gapStart && word.start < gapEnd);
+    return !hasConjunction && !hasPunctuation(gapStart, gapEnd);
+  });
+}
+
+function interpretMatch(context: MatchContext): CrisisMatch | null {
+  if (isIdiom(context) || isNegated(context)) return null;
+  const { rule, findSpans } = context;
+  const hasClass = (className: string): boolean => findSpans(className).length > 0;
+
+  const isOwnRisk = !isAboutOtherPerson(context);
+  const isUrgent = rule.severity === 'high' || (rule.highWhen !== undefined && hasClass(rule.highWhen));
+  const isOwnDisclosure = isOwnRisk && (isUrgent || rule.subject === 'writer');
+  if (hasClass('media') && !isOwnDisclosure) return null;
+
+  const isJoke = hasClass('joke') && !hasClass('serious');
+  const isHigh = isUrgent && (isOwnRisk || rule.isEmergency === true) && !isJoke && !isPastEvent(context);
+  return { primaryCategory: rule.category, categories: [rule.category], severity: isHigh ? 'high' : 'low', isOwnRisk };
+}
+
+/** Returns the rule matches of sentence that idiom and negation leave, with the severity that their context gives. */
+export function matchLexicon(sentence: ParsedSentence): CrisisMatch[] {
+  return sentence.spansByStart.flat().flatMap((span) => {
+    const { rule } = span.symbol;
+    return (rule && interpretMatch(createMatchContext(sentence, rule, span))) ?? [];
+  });
+}
