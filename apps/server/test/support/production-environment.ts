@@ -10,4 +10,8 @@ export const PRODUCTION_ENVIRONMENT = {
   TOKEN_KEY: createKey(3),
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'no-reply@example.test',
+  TWILIO_API_URL: 'https://twilio.example.test',
+  TWILIO_ACCOUNT_SID: `AC${'0'.repeat(32)}`,
+  TWILIO_AUTH_TOKEN: 'test-auth-token',
+  TWILIO_MESSAGING_SERVICE_SID: `MG${'0'.repeat(32)}`,
 };

@@ -1,1 +1,2 @@
-export {};
+export * from './hotline.ts';
+export * from './list-hotlines.ts';
