@@ -1,6 +1,6 @@
 import type { RecordType } from '@wellness/domain';
 
-export type ChangeOrigin = 'local' | 'sync';
+type ChangeOrigin = 'local' | 'sync';
 
 export interface ChangeNotifier {
   subscribe: (listener: (origin: ChangeOrigin) => void) => () => void;

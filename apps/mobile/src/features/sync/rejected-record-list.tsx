@@ -1,10 +1,12 @@
 import { getPlainText, RECORD_TYPES, type SyncRecord } from '@wellness/domain';
+import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { RejectedRecord } from '../../data/records/record-reader';
 import type { RecordStore } from '../../data/records/record-store';
 import { useRecordQuery } from '../../data/records/use-record-query';
 import { useFormatters } from '../../i18n/use-formatters';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconDiamond } from '../../ui/diamond';
 import { Column, Row } from '../../ui/layout';
@@ -24,10 +26,19 @@ function getExcerpt({ data }: SyncRecord): string {
   return data !== null && 'moodEntry' in data ? data.moodEntry.note : '';
 }
 
+/** Returns null for a record that has no editor. */
+function getEditorHref({ type, state, id, bookId }: SyncRecord): Href | null {
+  if (state !== 'live') return null;
+  if (type === 'journal_entry') return { pathname: '/write', params: { entryId: id, ...(bookId && { bookId }) } };
+  if (type === 'check_in') return { pathname: '/check-in', params: { id } };
+  return type === 'safety_plan' ? '/help/safety-plan' : null;
+}
+
 function RejectedRecordCard({ record, reason }: RejectedRecord) {
   const { t } = useTranslation('sync');
   const { formatLocalDate } = useFormatters();
   const excerpt = getExcerpt(record);
+  const editorHref = getEditorHref(record);
   return (
     <Card>
       <Row gap="md" align="center">
@@ -46,7 +57,10 @@ function RejectedRecordCard({ record, reason }: RejectedRecord) {
           {excerpt}
         </Text>
       )}
-      <Text variant="label">{t(`rejected.advice.${reason}`)}</Text>
+      <Text variant="label">{t(`rejected.advice.${record.state === 'trashed' ? 'trashed' : reason}`)}</Text>
+      {editorHref !== null && (
+        <Button variant="secondary" size="small" label={t('rejected.open')} onPress={() => router.push(editorHref)} />
+      )}
     </Card>
   );
 }
