@@ -10,5 +10,5 @@ export const ALERT_QUEUE: JobQueue<AlertJob> = {
   name: 'send-alert',
   jobOptions: { expireInSeconds: 20, retryLimit: 12, retryDelay: 1, retryBackoff: true, retryDelayMax: 60 },
   concurrency: 4,
-  pollingIntervalSeconds: 1,
+  pollingIntervalSeconds: 2,
 };

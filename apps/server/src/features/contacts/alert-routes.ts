@@ -59,8 +59,11 @@ export function registerAlertRoutes(app: FastifyInstance, context: ServerContext
 
   registerRoute(app, 'POST /v1/alerts/cancel', {
     access: { roles: ['youth'] },
-    handler: ({ caller }) =>
-      changeAlerts(caller, ({ transaction }) => cancelUnrequestedAlerts(transaction, caller.userId, 'user_request')),
+    async handler({ caller }) {
+      await changeAlerts(caller, ({ transaction }) =>
+        cancelUnrequestedAlerts(transaction, caller.userId, 'user_request'),
+      );
+    },
   });
 
   registerRawRoute(app, 'POST /v1/sms-status/:alertId', {

@@ -1,0 +1,25 @@
+import { SCRIPT_BY_LANGUAGE, type Language } from '@wellness/domain';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { useAlertMessage } from './use-alert-text';
+
+function AlertMessageBubble({ language }: { language: Language }) {
+  const message = useAlertMessage(language);
+  return (
+    <Card color="successContainer" style={styles.bubble}>
+      <Text script={SCRIPT_BY_LANGUAGE[language]}>{message}</Text>
+    </Card>
+  );
+}
+
+/** Shows the alert message once for each language among recipients. */
+export function AlertMessageBubbles({ recipients }: { recipients: { language: Language }[] }) {
+  const languages = [...new Set(recipients.map((recipient) => recipient.language))];
+  return languages.map((language) => <AlertMessageBubble key={language} language={language} />);
+}
+
+const styles = StyleSheet.create({
+  bubble: { alignSelf: 'flex-start', maxWidth: '90%', paddingVertical: spacing.md },
+});

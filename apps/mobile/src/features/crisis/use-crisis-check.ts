@@ -1,0 +1,78 @@
+import {
+  detectCrisis,
+  getLocalDate,
+  isExamSeason,
+  type CrisisMatch,
+  type CrisisReport,
+  type CrisisSource,
+  type LocalDate,
+} from '@wellness/domain';
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
+import type { RecordStore } from '../../data/records/record-store';
+import { useAccount, useAccountServices, useServices } from '../../data/services-context';
+import type { AccountServices } from '../../data/session/session-state';
+import { enqueueCrisisReport } from './crisis-outbox';
+import { useCrisisStore } from './crisis-store';
+
+interface ReportOptions {
+  source: CrisisSource;
+  /** A UUID. Results for one text share it. Default: a new id. */
+  eventId?: string;
+  /** Pass false for a recovered draft. */
+  canAlert?: boolean;
+}
+
+function listExamDates(recordStore: RecordStore): LocalDate[] {
+  try {
+    return recordStore.listRecords('exam_date').map((record) => record.data.date);
+  } catch {
+    // An unreadable exam date must not prevent the check.
+    return [];
+  }
+}
+
+function submitReport({ accountValues, syncEngine, apiClient }: AccountServices, report: CrisisReport): void {
+  try {
+    enqueueCrisisReport(accountValues, report);
+    void syncEngine.syncNow();
+  } catch {
+    // With a full disk there is one direct attempt. Help opens either way, and offers the SMS composer.
+    const body = { reports: [report], sentAt: report.createdAt };
+    apiClient.request('POST /v1/crisis-events', { body }).catch(() => undefined);
+  }
+}
+
+function showHelp(match: CrisisMatch): void {
+  useCrisisStore.setState({ latestMatch: match, isBannerVisible: match.severity === 'low' });
+  if (match.severity === 'low') return;
+  Keyboard.dismiss();
+  router.navigate('/help');
+}
+
+/** Both functions queue the event and open the crisis screen or the banner, so call them after your own navigation. */
+export function useCrisisCheck() {
+  const { clock, random } = useServices();
+  const accountServices = useAccountServices();
+  const { countryCode } = useAccount();
+
+  function reportMatch(options: ReportOptions & { match: CrisisMatch }): void {
+    const { match, source, eventId = random.generateId(), canAlert = true } = options;
+    // The fields are named because the server refuses a report that has any others.
+    const { primaryCategory, categories, severity, isOwnRisk } = match;
+    const createdAt = clock.getCurrentTime().toISOString();
+    const report = { id: eventId, source, primaryCategory, categories, severity, isOwnRisk, canAlert, createdAt };
+    submitReport(accountServices, report);
+    showHelp(match);
+  }
+
+  function checkText({ text, ...options }: ReportOptions & { text: string }): CrisisMatch | null {
+    const today = getLocalDate(clock.getCurrentTime(), clock.getTimeZone());
+    const examDates = listExamDates(accountServices.recordStore);
+    const match = detectCrisis(text, { isExamSeason: isExamSeason({ countryCode, today, examDates }) });
+    if (match !== null) reportMatch({ match, ...options });
+    return match;
+  }
+
+  return { checkText, reportMatch };
+}

@@ -1,0 +1,40 @@
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { LaunchFailureCard } from './launch-failure-card';
+import { useLauncher } from './use-launcher';
+
+export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) {
+  const { t } = useTranslation('hotlines');
+  const { dialNumber, failedTarget } = useLauncher();
+  return (
+    <Column>
+      <Card color="surfaceRaised" style={styles.card}>
+        <View style={styles.description}>
+          <Text variant="bodyStrong">{t('emergency.title')}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('emergency.name')}
+          </Text>
+        </View>
+        <Button
+          variant="emergency"
+          size="small"
+          icon={PhoneIcon}
+          label={t('emergency.call', { number: emergencyNumber })}
+          onPress={() => dialNumber(emergencyNumber)}
+        />
+      </Card>
+      <LaunchFailureCard target={failedTarget} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.md },
+  description: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { LaunchFailureCard } from './launch-failure-card';
+import { usePrimaryHotline, type HotlineCriteria } from './use-hotlines';
+import { useLauncher } from './use-launcher';
+
+interface HotlineCardProps extends HotlineCriteria {
+  title: string;
+  message?: string;
+  /** Replaces the link to all helplines. Null removes it. */
+  link?: ButtonProps | null;
+  onDismiss?: () => void;
+}
+
+export function HotlineCard({ title, message, link, onDismiss, ...criteria }: HotlineCardProps) {
+  const { t } = useTranslation(['hotlines', 'ui']);
+  const { name, phoneNumber } = usePrimaryHotline(criteria);
+  const { dialNumber, failedTarget } = useLauncher();
+
+  return (
+    <Card color="successContainer" style={styles.card}>
+      <Column gap="xs">
+        <Row align="flex-start">
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {onDismiss && (
+            <View style={styles.dismissButton}>
+              <IconButton variant="plain" icon={XIcon} label={t('ui:dismiss')} onPress={onDismiss} />
+            </View>
+          )}
+        </Row>
+        {message !== undefined && (
+          <Text variant="bodySmall" color="textSecondary">
+            {message}
+          </Text>
+        )}
+      </Column>
+      <Button
+        variant="call"
+        icon={PhoneIcon}
+        label={t('callHotline', { name, number: phoneNumber })}
+        onPress={() => dialNumber(phoneNumber)}
+      />
+      <LaunchFailureCard target={failedTarget} />
+      {link !== null && (
+        <Button
+          variant="link"
+          {...(link ?? { label: t('seeAll'), onPress: () => router.push('/help/hotlines') })}
+          style={styles.link}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  title: { flex: 1 },
+  dismissButton: { margin: -10 },
+  link: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,36 @@
+import type { Hotline, HotlineList } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '../../ui/headings';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { EmergencyCard } from './emergency-card';
+import { HotlineRow } from './hotline-row';
+
+function HotlineSection({ title, hotlines }: { title: string; hotlines: Hotline[] }) {
+  if (hotlines.length === 0) return null;
+  return (
+    <Column>
+      <SectionHeader variant="caption" title={title} />
+      {hotlines.map((hotline) => (
+        <HotlineRow key={hotline.id} hotline={hotline} />
+      ))}
+    </Column>
+  );
+}
+
+export function HotlineDirectory({ emergencyNumber, hotlines }: HotlineList) {
+  const { t } = useTranslation('hotlines');
+  const openHotlines = hotlines.filter((hotline) => hotline.isOpen);
+  return (
+    <Column gap="xl">
+      <EmergencyCard emergencyNumber={emergencyNumber} />
+      {openHotlines.length === 0 && <Notice message={t('noneOpen')} />}
+      <HotlineSection title={t('openNow')} hotlines={openHotlines} />
+      <HotlineSection title={t('otherTimes')} hotlines={hotlines.filter((hotline) => !hotline.isOpen)} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('hoursNote')}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import { addDaysToLocalDate, type Hotline, type HotlineOpeningPeriod } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+
+/** Any Sunday. Weekday names and clock times are formatted from dates that follow it. */
+const REFERENCE_SUNDAY = '2024-01-07';
+const MIN_DAY_COUNT_FOR_RANGE = 3;
+
+export function useHotlineText() {
+  const { t } = useTranslation('hotlines');
+  const { formatLocalDate, formatTime } = useFormatters();
+
+  function formatWeekdays(weekdays: number[]): string {
+    const names = weekdays.map((weekday) => formatLocalDate(addDaysToLocalDate(REFERENCE_SUNDAY, weekday), 'weekday'));
+    const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
+    return isConsecutive && weekdays.length >= MIN_DAY_COUNT_FOR_RANGE
+      ? t('hours.dayRange', { firstDay: names[0], lastDay: names.at(-1) })
+      : names.join(', ');
+  }
+
+  function formatClockTime(time: string): string {
+    const [hour, minute] = time.split(':').map(Number);
+    return formatTime(new Date(2024, 0, 7, hour, minute));
+  }
+
+  function formatPeriod({ weekdays, from, to }: HotlineOpeningPeriod): string {
+    const times = { from: formatClockTime(from), to: formatClockTime(to) };
+    return weekdays ? t('hours.onDays', { days: formatWeekdays(weekdays), ...times }) : t('hours.daily', times);
+  }
+
+  function formatAges({ minAge, maxAge }: Hotline): string | undefined {
+    if (minAge === undefined) return maxAge === undefined ? undefined : t('ages.upTo', { maxAge });
+    return maxAge === undefined ? t('ages.from', { minAge }) : t('ages.range', { minAge, maxAge });
+  }
+
+  function formatName({ name, topics }: Hotline): string {
+    return name ?? t(`names.${topics[0]}`);
+  }
+
+  function formatAddress({ channel, phoneNumber, smsKeyword }: Hotline): string {
+    if (phoneNumber === null) return t('addresses.webChat');
+    if (channel === 'chat') return t('addresses.whatsApp', { number: phoneNumber });
+    return smsKeyword ? t('addresses.textWithKeyword', { keyword: smsKeyword, number: phoneNumber }) : phoneNumber;
+  }
+
+  /** The topic, hours, age limits and languages. */
+  function formatDetails(hotline: Hotline): string {
+    const { name, topics, openingHours, languages } = hotline;
+    return [
+      name !== undefined && topics[0] !== 'crisis' && t(`names.${topics[0]}`),
+      ...(typeof openingHours === 'string' ? [t(`hours.${openingHours}`)] : openingHours.map(formatPeriod)),
+      formatAges(hotline),
+      languages?.map((language) => t(`languages.${language}`)).join(', '),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return { formatName, formatAddress, formatDetails };
+}

@@ -1,0 +1,90 @@
+import {
+  COUNTRY_CODES,
+  getAccountAge,
+  listHotlines,
+  type CountryCode,
+  type CrisisCategory,
+  type HotlineList,
+} from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { useOptionalAccount } from '../../data/services-context';
+import { useCurrentTime } from '../../data/use-current-time';
+import { useCountryCode } from '../../data/values/use-locale';
+import { useHotlineText } from './use-hotline-text';
+
+export interface HotlineCriteria {
+  categories?: readonly CrisisCategory[];
+  /** countryCode and age default to those of the account. */
+  countryCode?: CountryCode;
+  age?: number;
+}
+
+export interface CallOption {
+  name: string;
+  phoneNumber: string;
+  details: string;
+  isEmergency: boolean;
+}
+
+// In memory only: help must not depend on storage, and a country chosen on a trip must not outlast the trip.
+const useSelectedCountryStore = create<{ countryCode: CountryCode | null }>(() => ({ countryCode: null }));
+
+export function selectHotlineCountry(countryCode: CountryCode): void {
+  useSelectedCountryStore.setState({ countryCode });
+}
+
+/** Returns the props of a single-choice control that switches the country of every hotline in the app. */
+export function useHotlineCountryChoice() {
+  const { t } = useTranslation(['hotlines', 'places']);
+  return {
+    label: t('country'),
+    options: COUNTRY_CODES.map((value) => ({ value, label: t(`places:countries.${value}`) })),
+    value: useHotlineCountryCode(),
+    onChange: selectHotlineCountry,
+  };
+}
+
+export function useHotlineCountryCode(): CountryCode {
+  const defaultCountryCode = useCountryCode();
+  return useSelectedCountryStore((state) => state.countryCode) ?? defaultCountryCode;
+}
+
+/** Needs no account, storage or network. */
+export function useHotlines({ categories, countryCode, age }: HotlineCriteria = {}): HotlineList {
+  const account = useOptionalAccount();
+  const selectedCountryCode = useHotlineCountryCode();
+  const now = useCurrentTime();
+  return listHotlines({
+    countryCode: countryCode ?? selectedCountryCode,
+    age: age ?? (account && getAccountAge(account, now)),
+    now,
+    categories,
+  });
+}
+
+/** The numbers to try now, best first. The emergency number is always the last. */
+export function useCallOptions(criteria?: HotlineCriteria): [CallOption, ...CallOption[]] {
+  const { t } = useTranslation('hotlines');
+  const { formatName, formatAddress, formatDetails } = useHotlineText();
+  const { emergencyNumber, hotlines } = useHotlines(criteria);
+  const emergencyOption = {
+    name: t('emergency.name'),
+    phoneNumber: emergencyNumber,
+    details: t('hours.always'),
+    isEmergency: true,
+  };
+  const [firstOption, ...otherOptions] = hotlines
+    .filter(({ channel, isOpen, isRelevant }) => channel === 'call' && isOpen && isRelevant)
+    .map((hotline) => ({
+      name: formatName(hotline),
+      phoneNumber: formatAddress(hotline),
+      details: formatDetails(hotline),
+      isEmergency: false,
+    }));
+  return firstOption ? [firstOption, ...otherOptions, emergencyOption] : [emergencyOption];
+}
+
+export function usePrimaryHotline(criteria?: HotlineCriteria): CallOption {
+  return useCallOptions(criteria)[0];
+}
