@@ -1,4 +1,4 @@
-export type SecretName = 'session' | 'storageKeys';
+export type SecretName = 'session' | 'storageKeys' | 'authFlow';
 
 /** The iOS keychain or the Android keystore. Other secrets belong in the encrypted account storage. */
 export interface SecretStore {

@@ -1,3 +1,18 @@
+import { useAccount } from '../../data/services-context';
+import { Screen } from '../../ui/screen';
+import { WeekCard } from '../mood/week-card';
+import { AccountSection } from './account-section';
+import { CareSection } from './care-section';
+import { DataSection } from './data-section';
+
 export function YouScreen() {
-  return null;
+  const { displayName } = useAccount();
+  return (
+    <Screen title={displayName} navigation="none">
+      <WeekCard />
+      <CareSection />
+      <AccountSection />
+      <DataSection />
+    </Screen>
+  );
 }

@@ -1,3 +1,102 @@
-export function WelcomeScreen() {
-  return null;
+import { router, useFocusEffect } from 'expo-router';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSessionState } from '../../data/services-context';
+import { Button } from '../../ui/button';
+import { HeaderRow } from '../../ui/header-row';
+import { PageHeading } from '../../ui/headings';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Scene } from '../../ui/scene';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { useAuthFlow } from './auth-flow';
+import { useAuthFlowLifetime } from './use-auth-flow-lifetime';
+
+const ESTIMATED_CONTENT_HEIGHT = 294;
+const MIN_SCENE_HEIGHT = 230;
+/** Below this ratio of height to width, the welcome artwork loses its large kite. */
+const MIN_WELCOME_SCENE_RATIO = 1.15;
+
+/** On a shared phone, the next person must not create an account with an address that someone else verified. */
+function clearSignUpToken() {
+  useAuthFlow.setState({ signUpToken: null });
 }
+
+const openSignUp = () => router.push('/sign-up');
+const openSignIn = () => router.push('/sign-in');
+
+function Introduction() {
+  const { t } = useTranslation('auth');
+  return (
+    <>
+      <PageHeading variant="displayLarge" title={t('welcome.title')} message={t('welcome.message')} />
+      <Column gap="xxs">
+        <Button label={t('welcome.start')} onPress={openSignUp} />
+        <Button variant="link" label={t('welcome.signIn')} onPress={openSignIn} />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('welcome.disclaimer')}
+        </Text>
+      </Column>
+    </>
+  );
+}
+
+function SessionEndedNotice() {
+  const { t } = useTranslation('auth');
+  return (
+    <>
+      <PageHeading title={t('sessionEnded.title')} message={t('sessionEnded.message')} />
+      <Notice kind="success" icon={LockKeyIcon} message={t('sessionEnded.keptWriting')} />
+      <Column gap="xxs">
+        <Button label={t('sessionEnded.signIn')} onPress={openSignIn} />
+        <Button variant="link" label={t('sessionEnded.signUp')} onPress={openSignUp} />
+      </Column>
+    </>
+  );
+}
+
+export function WelcomeScreen() {
+  const { t } = useTranslation('common');
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const sessionState = useSessionState();
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+  const sceneHeight = Math.max(MIN_SCENE_HEIGHT, height - contentHeight - insets.bottom);
+  useAuthFlowLifetime();
+  useFocusEffect(clearSignUpToken);
+
+  return (
+    <Screen
+      navigation="none"
+      contentStyle={styles.screenContent}
+      hero={
+        <Scene name={sceneHeight / width < MIN_WELCOME_SCENE_RATIO ? 'morning' : 'welcome'} height={sceneHeight}>
+          <HeaderRow>
+            <Text variant="heading" script="latin" maxScale={1} style={styles.appName}>
+              {t('appName')}
+            </Text>
+          </HeaderRow>
+        </Scene>
+      }
+    >
+      <Column gap="xl" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)} style={styles.content}>
+        {sessionState.status === 'signed_out' && sessionState.wasEndedByServer ? (
+          <SessionEndedNotice />
+        ) : (
+          <Introduction />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screenContent: { paddingTop: 0, paddingBottom: 0 },
+  content: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  appName: { maxWidth: 120, fontSize: 17, lineHeight: 18 },
+});

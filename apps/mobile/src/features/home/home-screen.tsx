@@ -1,3 +1,38 @@
+import { getTimeOfDay } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/services-context';
+import { useCurrentTime } from '../../data/use-current-time';
+import { Screen } from '../../ui/screen';
+import { CheckInCard } from './check-in-card';
+import { HomeHero } from './home-hero';
+import { HomeSkeleton } from './home-skeleton';
+import { useIsFirstSyncPending } from './use-is-first-sync-pending';
+import { useRefreshHome } from './use-refresh-home';
+
+function HomeSections() {
+  return (
+    <>
+      <CheckInCard />
+    </>
+  );
+}
+
 export function HomeScreen() {
-  return null;
+  const { t } = useTranslation('common');
+  const timeOfDay = getTimeOfDay(useCurrentTime(), useServices().clock.getTimeZone());
+  const isFirstSyncPending = useIsFirstSyncPending();
+  const { mutate: refreshHome, isPending: isRefreshing } = useRefreshHome();
+
+  return (
+    <Screen
+      title={t('tabs.home')}
+      navigation="none"
+      hero={<HomeHero timeOfDay={timeOfDay} />}
+      heroColorScheme={timeOfDay === 'night' ? 'dark' : 'light'}
+      isRefreshing={isRefreshing}
+      onRefresh={() => refreshHome()}
+    >
+      {isFirstSyncPending ? <HomeSkeleton /> : <HomeSections />}
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { ChildHelplinesScreen as default } from '../../features/auth/child-helplines-screen';

@@ -1,0 +1,1 @@
+export { NoAccountScreen as default } from '../../features/auth/no-account-screen';

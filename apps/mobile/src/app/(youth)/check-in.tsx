@@ -1,0 +1,1 @@
+export { CheckInScreen as default } from '../../features/mood/check-in-screen';

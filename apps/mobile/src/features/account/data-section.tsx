@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../data/services-context';
+import { ListRow } from '../../ui/list-row';
+import { SyncStatusRow } from '../sync/sync-status-row';
+import { ListSection } from './list-section';
+
+/** On You, and in Settings for an account that has no You tab. */
+export function DataSection() {
+  const { t } = useTranslation('account');
+  const isActive = useAccount().state === 'active';
+  return (
+    <ListSection title={t('data.title')}>
+      {isActive && <SyncStatusRow />}
+      <ListRow title={t('data.export')} icon={ExportIcon} tint="breathing" onPress={() => router.push('/export')} />
+      <ListRow title={t('data.delete')} icon={TrashIcon} tint="cbt" onPress={() => router.push('/delete-account')} />
+    </ListSection>
+  );
+}

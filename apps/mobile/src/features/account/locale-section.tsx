@@ -1,0 +1,23 @@
+import { GlobeHemisphereEastIcon } from 'phosphor-react-native/src/icons/GlobeHemisphereEast';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../data/services-context';
+import { ListRow } from '../../ui/list-row';
+import { LanguageRow } from './language-row';
+import { ListSection } from './list-section';
+
+export function LocaleSection() {
+  const { t } = useTranslation(['account', 'places']);
+  const { region } = useAccount();
+  return (
+    <ListSection title={t('locale.title')}>
+      <LanguageRow />
+      <ListRow
+        title={t('locale.region')}
+        description={t('locale.regionHint')}
+        value={t(`places:regions.${region}`)}
+        icon={GlobeHemisphereEastIcon}
+        tint="grounding"
+      />
+    </ListSection>
+  );
+}

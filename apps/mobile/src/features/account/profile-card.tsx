@@ -1,0 +1,39 @@
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../data/services-context';
+import { Avatar } from '../../ui/avatar';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import { DisplayNameSheet } from './display-name-sheet';
+
+export function ProfileCard() {
+  const { t } = useTranslation('account');
+  const { isLargeText } = useTheme();
+  const { displayName, email, state } = useAccount();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <Card style={styles.card}>
+      {!isLargeText && <Avatar name={displayName} size={56} tint="study" />}
+      <View style={styles.text}>
+        <Text variant="title">{displayName}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {email}
+        </Text>
+      </View>
+      {state === 'active' && (
+        <IconButton icon={PencilSimpleIcon} label={t('name.sheetTitle')} onPress={() => setIsSheetVisible(true)} />
+      )}
+      {isSheetVisible && <DisplayNameSheet onClose={() => setIsSheetVisible(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

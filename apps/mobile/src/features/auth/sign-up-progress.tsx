@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KiteProgress } from '../../ui/kite-progress';
+
+const SIGN_UP_STEPS = ['profile', 'dataConsent', 'email', 'code'] as const;
+
+export function SignUpProgress({ stepName }: { stepName: (typeof SIGN_UP_STEPS)[number] }) {
+  const step = SIGN_UP_STEPS.indexOf(stepName) + 1;
+  // Each step is a new screen, so the kite mounts at the previous point and then moves.
+  const [displayedStep, setDisplayedStep] = useState(Math.max(1, step - 1));
+  return (
+    <View onLayout={() => setDisplayedStep(step)} style={styles.frame}>
+      <KiteProgress step={displayedStep} stepCount={SIGN_UP_STEPS.length} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { countGraphemes, MOOD_NOTE_MAX_GRAPHEME_COUNT, type LocalDate, type Mood } from '@wellness/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/button';
+import { navigateBack } from '../../ui/navigate-back';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { CheckInFields } from './check-in-fields';
+import type { CheckInRecord } from './check-in-form';
+import { DeleteCheckInButton } from './delete-check-in-button';
+import { MoodHero } from './mood-hero';
+import { MoodPickerStep } from './mood-picker-step';
+import { useCheckInForm } from './use-check-in-form';
+import { useHardwareBack } from './use-hardware-back';
+import { useSaveCheckIn, useSaveConfirmation } from './use-save-check-in';
+
+interface CheckInEditorProps {
+  /** Null creates a check-in. */
+  record: CheckInRecord | null;
+  localDate: LocalDate | null;
+}
+
+export function CheckInEditor({ record, localDate }: CheckInEditorProps) {
+  const { t } = useTranslation('mood');
+  const { colorScheme, isLargeText } = useTheme();
+  const { form, hasChanges, recoveredDraft, changeForm, discardDraft, removeDraft } = useCheckInForm(record, localDate);
+  const { mutate: saveCheckIn, isError } = useSaveCheckIn(record);
+  const confirmSave = useSaveConfirmation();
+  const [hasReturnedToPicker, setHasReturnedToPicker] = useState(false);
+  const isNew = record === null;
+  const mood = hasReturnedToPicker ? null : form.mood;
+
+  function closeEditor() {
+    navigateBack();
+  }
+
+  function handleBack() {
+    if (isNew && mood !== null) setHasReturnedToPicker(true);
+    else closeEditor();
+  }
+
+  function selectMood(selectedMood: Mood) {
+    changeForm({ mood: selectedMood });
+    setHasReturnedToPicker(false);
+  }
+
+  function handleSaved(savedRecord: CheckInRecord) {
+    removeDraft();
+    navigateBack();
+    confirmSave(savedRecord, isNew);
+  }
+
+  function handleDeleted() {
+    removeDraft();
+    navigateBack();
+  }
+
+  useHardwareBack(handleBack);
+
+  if (mood === null)
+    return <MoodPickerStep localDate={form.time?.localDate} onSelect={selectMood} onClose={closeEditor} />;
+
+  return (
+    <Screen
+      navigation={isNew ? 'back' : 'close'}
+      onBack={handleBack}
+      headerTrailing={record && <DeleteCheckInButton recordId={record.id} onDeleted={handleDeleted} />}
+      hero={<MoodHero mood={mood} onChange={selectMood} />}
+      heroColorScheme={colorScheme}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {isError && <Notice kind="error" message={t('form.saveFailed')} />}
+          <Button
+            label={t(isNew ? 'form.save' : 'form.saveChanges')}
+            disabled={!hasChanges || countGraphemes(form.note) > MOOD_NOTE_MAX_GRAPHEME_COUNT}
+            onPress={() => saveCheckIn({ ...form, mood }, { onSuccess: handleSaved })}
+          />
+          {!isLargeText && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t(isNew ? 'form.addsPage' : 'form.changesPage')}
+            </Text>
+          )}
+        </>
+      }
+    >
+      {recoveredDraft && (
+        <Notice message={t('draft.message')} action={{ label: t('draft.discard'), onPress: discardDraft }} />
+      )}
+      <CheckInFields form={form} onChange={changeForm} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});

@@ -1,0 +1,47 @@
+import { isLocalDate } from '@wellness/domain';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../data/records/use-records';
+import { navigateBack } from '../../ui/navigate-back';
+import { Screen } from '../../ui/screen';
+import { StateView } from '../../ui/state-view';
+import { motion } from '../../ui/tokens';
+import { CheckInEditor } from './check-in-editor';
+import { CheckInReadError } from './check-in-read-error';
+
+/** The fade leaves the character in position for SavedMoodOverlay. A swipe would skip the note's crisis check. */
+const SCREEN_OPTIONS = { animation: 'fade', animationDuration: motion.durationMs.fast, gestureEnabled: false } as const;
+
+export function CheckInScreen() {
+  const { t } = useTranslation(['mood', 'common']);
+  const { id = null, date = '' } = useLocalSearchParams<{ id?: string; date?: string }>();
+  const { data: record, isError, retry } = useRecord('check_in', id);
+
+  if (isError) {
+    return (
+      <Screen navigation="close">
+        <CheckInReadError onRetry={retry} />
+      </Screen>
+    );
+  }
+
+  if (id !== null && record === null) {
+    return (
+      <Screen navigation="close">
+        <StateView
+          kind="empty"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={{ label: t('common:actions.back'), onPress: navigateBack }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <CheckInEditor key={id} record={record} localDate={id === null && isLocalDate(date) ? date : null} />
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import { MOODS, type Mood } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { cubicBezier } from 'react-native-reanimated';
+import { moodColors } from '../../ui/colors';
+import { Diamond } from '../../ui/diamond';
+import { HeaderRow } from '../../ui/header-row';
+import { ContentColumn } from '../../ui/layout';
+import { MoodCharacter } from '../../ui/mood-character';
+import { PressableScale } from '../../ui/pressable-scale';
+import { useReduceMotion } from '../../ui/reduce-motion';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { layout, motion, radii, spacing } from '../../ui/tokens';
+
+const MAX_CHARACTER_SIZE = 176;
+const CHARACTER_WINDOW_FRACTION = 0.21;
+const ADJACENT_CHARACTER_SIZE = 68;
+/** Relative to the character. */
+const RING_SCALES = [3.1, 2.2, 1.4];
+
+const FADE_ANIMATION = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: motion.durationMs.reducedMotionFade,
+};
+
+function createScaleAnimation(initialScale: number) {
+  return {
+    animationName: { from: { transform: [{ scale: initialScale }] }, to: { transform: [{ scale: 1 }] } },
+    animationDuration: motion.durationMs.slow,
+    animationTimingFunction: cubicBezier(...motion.easing.standard),
+  };
+}
+
+const CHARACTER_ANIMATION = createScaleAnimation(0.48);
+const BACKGROUND_ANIMATION = createScaleAnimation(0.08);
+
+export function useHeroCharacterSize(): number {
+  return Math.min(MAX_CHARACTER_SIZE, useWindowDimensions().height * CHARACTER_WINDOW_FRACTION);
+}
+
+/** Grows from behind the character until its color fills the hero. */
+function MoodBackground({ mood, characterSize }: { mood: Mood; characterSize: number }) {
+  const { colorScheme } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const diameter = 1.5 * Math.max(width, height);
+  const { container, fill } = moodColors[mood];
+  return (
+    <Animated.View
+      style={[
+        styles.background,
+        { width: diameter, height: diameter, backgroundColor: container[colorScheme] },
+        useReduceMotion() ? FADE_ANIMATION : BACKGROUND_ANIMATION,
+      ]}
+    >
+      {RING_SCALES.map((scale) => (
+        <Diamond key={scale} size={characterSize * scale} color={fill} style={styles.ring} />
+      ))}
+    </Animated.View>
+  );
+}
+
+interface MoodHeroProps {
+  mood: Mood;
+  onChange: (mood: Mood) => void;
+}
+
+function AdjacentMoodButton({ mood, offset, onChange }: MoodHeroProps & { offset: -1 | 1 }) {
+  const { t } = useTranslation(['mood', 'common']);
+  const adjacentMood = MOODS.at((MOODS.indexOf(mood) + offset) % MOODS.length) ?? mood;
+  return (
+    <PressableScale
+      label={t('changeMood', { mood: t(`common:moods.${adjacentMood}`) })}
+      haptic="soft"
+      onPress={() => onChange(adjacentMood)}
+      style={[styles.adjacentMood, offset === -1 ? styles.previousMood : styles.nextMood]}
+    >
+      <MoodCharacter mood={adjacentMood} size={ADJACENT_CHARACTER_SIZE} isAnimated={false} />
+    </PressableScale>
+  );
+}
+
+export function MoodHero({ mood, onChange }: MoodHeroProps) {
+  const { t } = useTranslation(['mood', 'common']);
+  const { colors } = useTheme();
+  const characterSize = useHeroCharacterSize();
+  const characterAnimation = useReduceMotion() ? FADE_ANIMATION : CHARACTER_ANIMATION;
+
+  return (
+    <View style={styles.hero}>
+      <HeaderRow />
+      <View style={styles.characterRow}>
+        <View key={mood} style={styles.characterRow}>
+          <MoodBackground mood={mood} characterSize={characterSize} />
+          <Animated.View style={characterAnimation}>
+            <MoodCharacter mood={mood} size={characterSize} />
+          </Animated.View>
+        </View>
+        <AdjacentMoodButton mood={mood} offset={-1} onChange={onChange} />
+        <AdjacentMoodButton mood={mood} offset={1} onChange={onChange} />
+      </View>
+      <ContentColumn style={styles.caption}>
+        <Text role="heading" aria-live="polite" variant="displayLarge" align="center">
+          {t(`common:moods.${mood}`)}
+        </Text>
+        <Text align="center">{t(`responses.${mood}`)}</Text>
+      </ContentColumn>
+      <View style={[styles.panelEdge, { backgroundColor: colors.background }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden' },
+  characterRow: { alignItems: 'center', justifyContent: 'center' },
+  background: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: '50%',
+    pointerEvents: 'none',
+  },
+  ring: { position: 'absolute', opacity: 0.09 },
+  adjacentMood: { position: 'absolute', width: layout.minTouchTarget, overflow: 'hidden' },
+  previousMood: { left: 0, alignItems: 'flex-end' },
+  nextMood: { right: 0 },
+  caption: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  // Only the upper part shows: the form below continues the panel.
+  panelEdge: { height: 2 * radii.lg, marginBottom: -radii.lg, borderRadius: radii.lg },
+});

@@ -1,0 +1,62 @@
+import { MOODS, type Mood } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { moodColors } from '../../ui/colors';
+import { Diamond } from '../../ui/diamond';
+import { Column, Row } from '../../ui/layout';
+import { MoodCharacter } from '../../ui/mood-character';
+import { PressableScale } from '../../ui/pressable-scale';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { layout, spacing } from '../../ui/tokens';
+
+const MOOD_ROWS = [MOODS.slice(0, 3), MOODS.slice(3, 5), MOODS.slice(5)];
+const COLUMN_COUNT = 3;
+const MAX_TILE_SIZE = 116;
+const MIN_TILE_SIZE = 68;
+const CHARACTER_TO_TILE_RATIO = 0.74;
+/** The height of everything on the screen except the tiles: a fixed part, and text that scales with the font. */
+const FIXED_CONTENT_HEIGHT = 170;
+const TEXT_CONTENT_HEIGHT = 180;
+/** Larger labels would break inside a word. */
+const LABEL_MAX_SCALE = 1.35;
+
+/** The tiles shrink with the window and the text size, so that no mood is hidden behind a scroll. */
+export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
+  const { t } = useTranslation('common');
+  const { colorScheme, fontScale } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const cellWidth = (Math.min(width, layout.maxContentWidth) - 2 * spacing.md) / COLUMN_COUNT;
+  const rowHeight = (height - FIXED_CONTENT_HEIGHT - TEXT_CONTENT_HEIGHT * fontScale) / MOOD_ROWS.length;
+  const tileSize = Math.max(MIN_TILE_SIZE, Math.min(MAX_TILE_SIZE, cellWidth, rowHeight));
+
+  return (
+    <Column gap={tileSize === MAX_TILE_SIZE ? 'xl' : 'sm'} align="center">
+      {MOOD_ROWS.map((moods) => (
+        <Row key={moods[0]} align="flex-start" style={styles.row}>
+          {moods.map((mood) => (
+            <PressableScale
+              key={mood}
+              label={t(`moods.${mood}`)}
+              haptic="soft"
+              onPress={() => onSelect(mood)}
+              style={[styles.tile, { width: cellWidth }]}
+            >
+              <Diamond size={tileSize} color={moodColors[mood].container[colorScheme]}>
+                <MoodCharacter mood={mood} size={tileSize * CHARACTER_TO_TILE_RATIO} />
+              </Diamond>
+              <Text variant="heading" align="center" maxScale={LABEL_MAX_SCALE}>
+                {t(`moods.${mood}`)}
+              </Text>
+            </PressableScale>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0 },
+  tile: { alignItems: 'center', gap: spacing.xxs },
+});

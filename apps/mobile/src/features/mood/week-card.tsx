@@ -1,0 +1,93 @@
+import { addDaysToLocalDate, listLocalDates } from '@wellness/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRecords } from '../../data/records/use-records';
+import { useToday } from '../../data/use-current-time';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Card } from '../../ui/card';
+import { moodColors } from '../../ui/colors';
+import { Diamond } from '../../ui/diamond';
+import { SectionHeader } from '../../ui/headings';
+import { Column } from '../../ui/layout';
+import { MoodCharacter } from '../../ui/mood-character';
+import { PressableScale } from '../../ui/pressable-scale';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { CheckInReadError } from './check-in-read-error';
+import { WeekSheet, type CheckInDay } from './week-sheet';
+
+const DAY_COUNT = 7;
+const MAX_CHARACTER_SIZE = 39;
+const CHARACTER_WINDOW_FRACTION = 0.1;
+
+const findLatestMood = ({ records }: CheckInDay) => records.at(-1)?.data.moodEntry.mood;
+
+function DayColumn({ day, isToday }: { day: CheckInDay; isToday: boolean }) {
+  const { formatLocalDate } = useFormatters();
+  const size = Math.min(MAX_CHARACTER_SIZE, useWindowDimensions().width * CHARACTER_WINDOW_FRACTION);
+  const mood = findLatestMood(day);
+  return (
+    <Column gap="xxs" align="center">
+      <View style={[styles.character, { width: size, height: size }]}>
+        {mood ? <MoodCharacter mood={mood} size={size} /> : <Diamond size={size * 0.6} color="overlay" />}
+      </View>
+      <Text variant="caption" weight="bold" color={isToday ? 'textPrimary' : 'textSecondary'} maxScale={1.5}>
+        {formatLocalDate(day.localDate, 'narrowWeekday')}
+      </Text>
+    </Column>
+  );
+}
+
+/** Shows the latest mood of each of the last seven days. */
+export function WeekCard() {
+  const { t } = useTranslation(['mood', 'common']);
+  const { colorScheme } = useTheme();
+  const { formatLocalDate } = useFormatters();
+  const today = useToday();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const range = { from: addDaysToLocalDate(today, 1 - DAY_COUNT), to: today };
+  const { data: records, isError, retry } = useRecords('check_in', { range });
+  if (isError) return <CheckInReadError isCompact onRetry={retry} />;
+
+  const days = listLocalDates(range).map((localDate) => ({
+    localDate,
+    records: records.filter((record) => record.localDate === localDate),
+  }));
+
+  function describeDay(day: CheckInDay): string {
+    const mood = findLatestMood(day);
+    const moodName = mood ? t(`common:moods.${mood}`) : t('week.noCheckIn');
+    return t('week.day', { day: formatLocalDate(day.localDate, 'weekday'), mood: moodName });
+  }
+
+  return (
+    <Card color={moodColors.calm.container[colorScheme]}>
+      <SectionHeader
+        title={t('week.title')}
+        action={{ label: t('week.trends'), onPress: () => router.push('/trends') }}
+      />
+      <PressableScale
+        label={t('week.open', { days: days.map(describeDay).join(', ') })}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.days}
+      >
+        {days.map((day) => (
+          <DayColumn key={day.localDate} day={day} isToday={day.localDate === today} />
+        ))}
+      </PressableScale>
+      {records.length === 0 && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('week.empty')}
+        </Text>
+      )}
+      <WeekSheet days={days} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row', justifyContent: 'space-between' },
+  character: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,118 @@
+import type { Page } from '@playwright/test';
+import { enterCode, fillProfile, requestCode, signIn, submitDataConsent, submitProfile } from '../e2e/support/auth.ts';
+import { callApi, generateEmail } from '../support/dev-api.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+
+const waitForHeading = (page: Page, name: string) => page.getByRole('heading', { name }).waitFor();
+
+function createSignedOutState(path: string, prepare: (page: Page) => Promise<unknown>): ScreenState {
+  return { isSignedOut: true, path, prepare: ({ page }) => prepare(page) };
+}
+
+async function openEmailStep(page: Page) {
+  await submitProfile(page, { age: 19 });
+  await submitDataConsent(page);
+  await waitForHeading(page, 'What’s your e-mail?');
+}
+
+async function openCodeStep(page: Page) {
+  await openEmailStep(page);
+  return requestCode(page, generateEmail());
+}
+
+async function submitEmail(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Your e-mail' }).fill(text);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await page.getByRole('alert').waitFor();
+}
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'welcome',
+    route: '(signed-out)/welcome',
+    states: {
+      default: createSignedOutState('/', (page) => waitForHeading(page, 'Room for every kind of day.')),
+      'session-ended': {
+        path: ({ session }) => callApi(session, 'POST /v1/auth/sign-out').then(() => '/'),
+        prepare: ({ page }) => waitForHeading(page, 'You’ve been signed out'),
+      },
+    },
+  },
+  {
+    name: 'sign-up',
+    route: '(signed-out)/sign-up',
+    states: {
+      filled: createSignedOutState('/sign-up', (page) => fillProfile(page, { age: 16 })),
+      invalid: createSignedOutState('/sign-up', async (page) => {
+        await page.getByRole('radio', { name: 'United States' }).click();
+        await page.getByRole('button', { name: 'Continue' }).click();
+        await page.getByText('Pick your state.').waitFor();
+      }),
+      'member-state': createSignedOutState('/sign-up', async (page) => {
+        await page.getByRole('radio', { name: 'European Union' }).click();
+        await page.getByRole('button', { name: 'Which country?' }).click();
+        await page.getByRole('radio', { name: 'Austria' }).waitFor();
+      }),
+    },
+  },
+  {
+    name: 'data-consent',
+    route: '(signed-out)/data-consent',
+    states: {
+      default: createSignedOutState('/', async (page) => {
+        await submitProfile(page, { age: 19 });
+        await waitForHeading(page, 'What we keep, and where');
+      }),
+    },
+  },
+  {
+    name: 'email',
+    route: '(signed-out)/email',
+    states: {
+      default: createSignedOutState('/', openEmailStep),
+      invalid: createSignedOutState('/', (page) => openEmailStep(page).then(() => submitEmail(page, 'meera@example'))),
+    },
+  },
+  {
+    name: 'code',
+    route: '(signed-out)/code',
+    states: {
+      typing: createSignedOutState('/', (page) => openCodeStep(page).then(() => enterCode(page, '482'))),
+      wrong: createSignedOutState('/', async (page) => {
+        await enterCode(page, (await openCodeStep(page)) === '482913' ? '482914' : '482913');
+        await page.getByRole('alert').waitFor();
+      }),
+    },
+  },
+  {
+    name: 'sign-in',
+    route: '(signed-out)/sign-in',
+    states: {
+      default: { ...createSignedOutState('/sign-in', (page) => waitForHeading(page, 'Welcome back')), time: '18:10' },
+      offline: {
+        ...createSignedOutState('/sign-in', (page) => submitEmail(page, 'meera@example.test')),
+        settings: { isAirplaneMode: true },
+      },
+    },
+  },
+  {
+    name: 'no-account',
+    route: '(signed-out)/no-account',
+    states: {
+      default: createSignedOutState('/', async (page) => {
+        await signIn(page, generateEmail());
+        await waitForHeading(page, 'No account here yet');
+      }),
+    },
+  },
+  {
+    name: 'child-helplines',
+    route: '(signed-out)/child-helplines',
+    states: {
+      default: createSignedOutState('/', async (page) => {
+        await submitProfile(page, { age: 11 });
+        await waitForHeading(page, 'Someone will listen');
+      }),
+    },
+  },
+];

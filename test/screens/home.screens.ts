@@ -1,0 +1,52 @@
+import { failCheckInStorage, saveSampleCheckIn, selectMood } from '../e2e/support/check-ins.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+
+const waitForCheckInCard: ScreenState['prepare'] = ({ page }) => page.getByText('How are you right now?').waitFor();
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'home',
+    route: '(youth)/(tabs)/index',
+    states: {
+      morning: { path: '/', time: '07:41', prepare: waitForCheckInCard },
+      'long-name': {
+        account: { displayName: 'Venkata Lakshmi Narasimha Subramanian' },
+        path: '/',
+        time: '14:05',
+        prepare: waitForCheckInCard,
+      },
+      'saved-offline': {
+        path: '/',
+        time: '18:20',
+        settings: { isAirplaneMode: true },
+        async prepare({ page }) {
+          await selectMood(page, 'Grateful');
+          await page.getByRole('button', { name: 'Save check-in' }).click();
+          await page.getByText('Saved on this phone. Not backed up yet.').waitFor();
+        },
+      },
+      'checked-in': {
+        path: '/',
+        time: '21:30',
+        async prepare({ page }) {
+          await saveSampleCheckIn(page);
+          await page.getByText('Exams · Sleep').waitFor();
+        },
+      },
+      loading: {
+        path: ({ page }) => page.route('**/v1/sync/pull', () => undefined).then(() => '/'),
+        time: '18:20',
+        prepare: ({ page }) => page.getByRole('progressbar', { name: 'Loading' }).waitFor(),
+      },
+      'read-error': {
+        path: '/',
+        time: '07:41',
+        async prepare({ page }) {
+          await failCheckInStorage(page, 'getItem');
+          await saveSampleCheckIn(page);
+          await page.getByRole('heading', { name: 'That got stuck' }).waitFor();
+        },
+      },
+    },
+  },
+];
