@@ -1,9 +1,16 @@
-import { SCREENING_TOOLS, type ScreeningResult } from '@wellness/domain';
+import { scoreScreening, SCREENING_TOOLS, type ScreeningResult } from '@wellness/domain';
 import Joi from 'joi';
 
-export const screeningResultSchema = Joi.object<ScreeningResult, true>({
+/** Joi reports an exception, here or in scoreScreening, as a validation error. */
+function verifyScore(result: ScreeningResult): ScreeningResult {
+  const { score, band } = scoreScreening(result.tool, result.answers);
+  if (result.score !== score || result.band !== band) throw new RangeError('score and band must match answers');
+  return result;
+}
+
+export const screeningResultSchema = Joi.object<ScreeningResult>({
   tool: Joi.string().valid(...SCREENING_TOOLS),
-  answers: Joi.array().max(10).items(Joi.number().integer().min(0).max(5).allow(null)),
-  score: Joi.number().integer().min(0).max(100),
-  band: Joi.string().max(64),
-});
+  answers: Joi.array(),
+  score: Joi.number().allow(null),
+  band: Joi.string(),
+}).custom(verifyScore);
