@@ -2,7 +2,7 @@ import type { LocalDate } from '@wellness/domain';
 import { useCalendars } from 'expo-localization';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { announceMessage } from './announce';
@@ -21,7 +21,10 @@ export interface MonthCalendarProps {
   markedDates?: ReadonlySet<LocalDate>;
   /** What a screen reader says after a date in markedDates. */
   markedLabel?: string;
+  /** The first date of the visible month. Without it, the calendar keeps the month itself. */
+  month?: LocalDate;
   onMonthChange?: (monthStart: LocalDate) => void;
+  renderDay?: (localDate: LocalDate, dayProps: ComponentProps<typeof CalendarDay>) => ReactNode;
 }
 
 function createDateFormatters(locale: string) {
@@ -45,40 +48,41 @@ export function MonthCalendar({
   maxDate = '9999-12-31',
   markedDates,
   markedLabel,
+  month,
   onMonthChange,
+  renderDay = (_localDate, dayProps) => <CalendarDay {...dayProps} />,
 }: MonthCalendarProps) {
   const { t, i18n } = useTranslation('ui');
   const { formatMonth, formatWeekday, formatDay, formatFullDate } = useMemo(
     () => createDateFormatters(i18n.language),
     [i18n.language],
   );
-  const [monthStart, setMonthStart] = useState(getMonthStart(value ?? today));
+  const [uncontrolledMonth, setUncontrolledMonth] = useState(getMonthStart(value ?? today));
+  const monthStart = month ?? uncontrolledMonth;
   // expo-localization numbers the weekdays from 1 for Sunday.
   const weeks = listCalendarWeeks(monthStart, (useCalendars()[0].firstWeekday ?? 1) - 1);
 
   function changeMonth(monthOffset: number) {
     const newMonthStart = getMonthStart(monthStart, monthOffset);
-    setMonthStart(newMonthStart);
+    setUncontrolledMonth(newMonthStart);
     announceMessage(formatMonth(newMonthStart));
     onMonthChange?.(newMonthStart);
   }
 
-  function renderDay(localDate: LocalDate) {
+  function renderCell(localDate: LocalDate) {
     if (getMonthStart(localDate) !== monthStart) return <View key={localDate} style={styles.fill} />;
     const isMarked = markedDates?.has(localDate) ?? false;
     const label = formatFullDate(localDate);
-    return (
-      <CalendarDay
-        key={localDate}
-        label={isMarked && markedLabel ? t('field.labelWithValue', { label, value: markedLabel }) : label}
-        dayText={formatDay(localDate)}
-        isSelected={localDate === value}
-        isToday={localDate === today}
-        isMarked={isMarked}
-        disabled={localDate < minDate || localDate > maxDate}
-        onPress={() => onChange(localDate)}
-      />
-    );
+    const day = renderDay(localDate, {
+      label: isMarked && markedLabel ? t('field.labelWithValue', { label, value: markedLabel }) : label,
+      dayText: formatDay(localDate),
+      isSelected: localDate === value,
+      isToday: localDate === today,
+      isMarked,
+      disabled: localDate < minDate || localDate > maxDate,
+      onPress: () => onChange(localDate),
+    });
+    return <Fragment key={localDate}>{day}</Fragment>;
   }
 
   return (
@@ -117,7 +121,7 @@ export function MonthCalendar({
         </View>
         {weeks.map((week) => (
           <View key={week[0]} style={styles.week}>
-            {week.map(renderDay)}
+            {week.map(renderCell)}
           </View>
         ))}
       </Column>

@@ -1,5 +1,14 @@
-import type { JournalPorts } from '../../src/ports/journal-ports';
+import type { SkImage } from '@shopify/react-native-skia';
+import type { JournalPorts, ViewCapture } from '../../src/ports/journal-ports';
+
+class FakeViewCapture implements ViewCapture {
+  image: SkImage | null = null;
+
+  async captureView(): Promise<SkImage | null> {
+    return this.image;
+  }
+}
 
 export function createFakeJournalPorts() {
-  return {} satisfies JournalPorts;
+  return { viewCapture: new FakeViewCapture() } satisfies JournalPorts;
 }

@@ -1,0 +1,1 @@
+export { PromptPickerScreen as default } from '../../features/prompts/prompt-picker-screen';

@@ -1,0 +1,1 @@
+export { RevisionsScreen as default } from '../../features/journal/recovery/revisions-screen';

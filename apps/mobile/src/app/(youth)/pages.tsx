@@ -1,0 +1,1 @@
+export { PagesScreen as default } from '../../features/journal/search/pages-screen';

@@ -1,0 +1,65 @@
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { ListMagnifyingGlassIcon } from 'phosphor-react-native/src/icons/ListMagnifyingGlass';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { useAnnouncement } from '../../../ui/announce';
+import { IconButton } from '../../../ui/icon-button';
+import { Text } from '../../../ui/text';
+import { useTheme } from '../../../ui/theme';
+import type { TurnDirection } from '../page-curl/curl-geometry';
+
+const MIN_HINT_WINDOW_WIDTH = 360;
+
+interface ReaderFooterProps {
+  pageIndex: number;
+  pageCount: number;
+  onTurn: (direction: TurnDirection) => void;
+  onShowList: () => void;
+  onWrite: () => void;
+}
+
+export function ReaderFooter({ pageIndex, pageCount, onTurn, onShowList, onWrite }: ReaderFooterProps) {
+  const { t } = useTranslation('journal');
+  const { formatNumber } = useFormatters();
+  const { isLargeText } = useTheme();
+  const hasHint = useWindowDimensions().width >= MIN_HINT_WINDOW_WIDTH && !isLargeText && pageCount > 1;
+  const position = t('reader.position', { number: formatNumber(pageIndex + 1), total: formatNumber(pageCount) });
+  useAnnouncement(position);
+
+  return (
+    <View style={styles.footer}>
+      <IconButton
+        icon={CaretLeftIcon}
+        label={t('reader.previous')}
+        disabled={pageIndex === 0}
+        onPress={() => onTurn(-1)}
+      />
+      <IconButton variant="plain" icon={ListMagnifyingGlassIcon} label={t('reader.showList')} onPress={onShowList} />
+      <View style={styles.position}>
+        <Text variant="label" align="center" maxScale={1.4}>
+          {position}
+        </Text>
+        {hasHint && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('reader.hint')}
+          </Text>
+        )}
+      </View>
+      <IconButton variant="plain" icon={NotePencilIcon} label={t('writePage')} onPress={onWrite} />
+      <IconButton
+        icon={CaretRightIcon}
+        label={t('reader.next')}
+        disabled={pageIndex === pageCount - 1}
+        onPress={() => onTurn(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  position: { flex: 1 },
+});

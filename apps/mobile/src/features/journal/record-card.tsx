@@ -1,0 +1,118 @@
+import { createSearchExcerpt } from '@wellness/domain';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Card, PressableCard } from '../../ui/card';
+import { moodColors, type Color, type ColorScheme } from '../../ui/colors';
+import { HandwritingText } from '../../ui/handwriting-text';
+import { Column, Row } from '../../ui/layout';
+import { MoodCharacter } from '../../ui/mood-character';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import { getRecordEntry, getWrittenText, type JournalRecord } from './journal-records';
+import { RecordBadges } from './record-badges';
+import { useJournalRecord } from './use-journal-records';
+import { useRecordTitle } from './use-record-title';
+
+interface RecordCardProps {
+  recordId: string;
+  /** Search terms to highlight. */
+  terms?: readonly string[];
+  /** A card has either onPress or renderActions, because pressables must not nest. */
+  onPress?: (recordId: string) => void;
+  renderActions?: (record: JournalRecord) => ReactNode;
+}
+
+function getCardColor(record: JournalRecord, colorScheme: ColorScheme): Color {
+  if (record.type === 'check_in') return moodColors[record.data.moodEntry.mood].container[colorScheme];
+  return record.data.kind === 'supporter' ? 'accentContainer' : 'surface';
+}
+
+/** Reads its own record, so that a list reads only the rows that it mounts. */
+export function RecordCard({ recordId, ...summaryProps }: RecordCardProps) {
+  const { t } = useTranslation(['journal', 'common']);
+  const { data: record, isError, retry } = useJournalRecord(recordId);
+  if (!isError) return record && <RecordSummary record={record} {...summaryProps} />;
+  return (
+    <Notice
+      kind="error"
+      isAnnounced={false}
+      message={t('readError.page.title')}
+      action={{ label: t('common:actions.retry'), onPress: retry }}
+    />
+  );
+}
+
+function RecordSummary({
+  record,
+  terms,
+  onPress,
+  renderActions,
+}: Omit<RecordCardProps, 'recordId'> & { record: JournalRecord }) {
+  const { t } = useTranslation('journal');
+  const { formatLocalDate, formatTime } = useFormatters();
+  const { colors, colorScheme, isLargeText } = useTheme();
+  const title = useRecordTitle()(record);
+  const excerpt = useMemo(() => createSearchExcerpt(getWrittenText(record), terms ?? []), [record, terms]);
+  const entry = getRecordEntry(record);
+  const time = formatTime(record.createdAt);
+  const cardProps = { color: getCardColor(record, colorScheme), style: styles.card };
+
+  const content = (
+    <Row gap="md">
+      <Column gap="xxs" style={styles.fill}>
+        <Row wrap style={styles.heading}>
+          <Text variant="heading">{formatLocalDate(record.localDate, 'weekdayDay')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {time}
+          </Text>
+          <RecordBadges entry={entry} />
+        </Row>
+        {title !== '' && (
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+        {excerpt.length > 0 && (
+          <NativeText numberOfLines={isLargeText ? 4 : 2}>
+            {excerpt.map(({ text, isMatch }, index) => (
+              <HandwritingText
+                key={index}
+                font={entry.font}
+                scale={0.9}
+                color={isMatch ? 'onAccent' : 'textPrimary'}
+                style={isMatch && { backgroundColor: colors.accent }}
+              >
+                {text}
+              </HandwritingText>
+            ))}
+          </NativeText>
+        )}
+      </Column>
+      {record.type === 'check_in' && <MoodCharacter mood={record.data.moodEntry.mood} size={48} isAnimated={false} />}
+    </Row>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <Card {...cardProps}>
+        {content}
+        {renderActions?.(record)}
+      </Card>
+    );
+  }
+  return (
+    <PressableCard {...cardProps} label={null} onPress={() => onPress(record.id)}>
+      {content}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  fill: { flex: 1 },
+  heading: { rowGap: 0 },
+});

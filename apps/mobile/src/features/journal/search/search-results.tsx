@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { useAnnouncement } from '../../../ui/announce';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { StateView } from '../../../ui/state-view';
+import { Text } from '../../../ui/text';
+import { spacing } from '../../../ui/tokens';
+import { RecordList } from '../record-list';
+import noResults from './no-results.svg';
+import type { usePageSearch } from './use-page-search';
+
+interface SearchResultsProps {
+  results: NonNullable<ReturnType<typeof usePageSearch>>;
+  onSelect: (recordId: string) => void;
+  onClear: () => void;
+}
+
+export function SearchResults({ results: { criteria, keys, unreadableCount }, onSelect, onClear }: SearchResultsProps) {
+  const { t } = useTranslation('journal');
+  const { formatNumber } = useFormatters();
+  const summary = t('search.resultCount', { count: keys.length, total: formatNumber(keys.length) });
+  const emptyKind = criteria.filter === 'favorite' && criteria.terms.length === 0 ? 'noFavorites' : 'noResults';
+  useAnnouncement(summary);
+
+  return (
+    <RecordList
+      // New criteria start at the top of the list.
+      key={JSON.stringify(criteria)}
+      keys={keys}
+      terms={criteria.terms}
+      onPress={onSelect}
+      header={
+        <Column>
+          {unreadableCount > 0 && <Notice kind="error" message={t('search.unreadable', { count: unreadableCount })} />}
+          {keys.length > 0 && <Text variant="label">{summary}</Text>}
+        </Column>
+      }
+      emptyView={
+        <View style={styles.empty}>
+          <StateView
+            kind="empty"
+            isCompact
+            artwork={emptyKind === 'noResults' ? { source: noResults, aspectRatio: 200 / 160 } : undefined}
+            title={t(`search.${emptyKind}.title`)}
+            message={t(`search.${emptyKind}.message`)}
+            secondaryAction={{ label: t('search.showAll'), onPress: onClear }}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ empty: { paddingTop: spacing.xxxl } });

@@ -1,0 +1,19 @@
+/** Half of a frame at 60 Hz. */
+const SLICE_DURATION_MS = 8;
+
+/** Yields to the event loop between slices, so that typing and the help button respond. Rejects once signal aborts. */
+export async function visitInTimeSlices<Item>(
+  items: readonly Item[],
+  signal: AbortSignal,
+  visitItem: (item: Item) => void,
+): Promise<void> {
+  let deadline = performance.now() + SLICE_DURATION_MS;
+  for (const item of items) {
+    if (performance.now() >= deadline) {
+      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      if (signal.aborted) throw new Error('signal was aborted before every item was visited');
+      deadline = performance.now() + SLICE_DURATION_MS;
+    }
+    visitItem(item);
+  }
+}

@@ -1,3 +1,0 @@
-export function ShelfScreen() {
-  return null;
-}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../ui/layout';
+import { List, ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { PromptOfDayCard } from '../../prompts/prompt-of-day-card';
+import { EmptyBookView } from '../empty-book-view';
+import { ReadErrorView } from '../read-error-view';
+import { useBook, useNewestKeys } from '../use-journal-records';
+import { BrowseTiles } from './browse-tiles';
+import { Shelf } from './shelf';
+import { WriteButtons } from './write-buttons';
+
+export function ShelfScreen() {
+  const { t } = useTranslation('journal');
+  const book = useBook(null);
+  return (
+    <Screen title={t('title')} navigation="none">
+      {book.isError ? <ReadErrorView onRetry={book.retry} /> : <ShelfContent pageCount={book.data.pages.length} />}
+    </Screen>
+  );
+}
+
+function ShelfContent({ pageCount }: { pageCount: number }) {
+  const { t } = useTranslation('journal');
+  const trashedCount = useNewestKeys({ state: 'trashed' }).keys.length;
+  const hasPages = pageCount > 0;
+  return (
+    <>
+      {hasPages ? (
+        <>
+          <Shelf pageCount={pageCount} />
+          <Column gap="md">
+            <WriteButtons />
+            <PromptOfDayCard />
+            <BrowseTiles />
+          </Column>
+        </>
+      ) : (
+        <EmptyBookView bookId={null} />
+      )}
+      <List>
+        {hasPages && (
+          <ListRow
+            icon={LightbulbIcon}
+            title={t('shelf.prompts')}
+            description={t('shelf.promptsDetail')}
+            onPress={() => router.push('/prompts')}
+          />
+        )}
+        {(hasPages || trashedCount > 0) && (
+          <ListRow
+            icon={TrashIcon}
+            tint="grounding"
+            title={t('trash.title')}
+            description={trashedCount > 0 ? t('shelf.trashCount', { count: trashedCount }) : t('trash.emptyTitle')}
+            onPress={() => router.push('/trash')}
+          />
+        )}
+      </List>
+    </>
+  );
+}
