@@ -56,7 +56,7 @@ export function Button({
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
   const { foreground, background, pressedBackground = background, border } = getButtonColors(variant, disabled);
   const currentBackground = isPressed ? pressedBackground : background;
@@ -80,7 +80,7 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!loading && ButtonIcon && (
+      {!loading && !isLargeText && ButtonIcon && (
         <ButtonIcon size={20} weight={iconWeight} color={colors[foreground]} style={styles.icon} />
       )}
       <Text

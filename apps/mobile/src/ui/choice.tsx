@@ -15,7 +15,10 @@ export function ChoiceMark({ isSelected }: { isSelected: boolean }) {
   return (
     <SelectionDiamond size={32} isSelected={isSelected}>
       {isSelected ? (
-        <CheckIcon size={16} weight="bold" color={colors.onAccent} />
+        // The outline separates the mark from a selected row where accent equals primary.
+        <Diamond size={32} borderColor={colors.accent === colors.primary ? 'onAccent' : undefined}>
+          <CheckIcon size={16} weight="bold" color={colors.onAccent} />
+        </Diamond>
       ) : (
         <Diamond size={24} borderColor="borderStrong" />
       )}

@@ -5,7 +5,7 @@ import { HouseSimpleIcon } from 'phosphor-react-native/src/icons/HouseSimple';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Icon } from './icon';
 import { PressableScale } from './pressable-scale';
 import { SelectionDiamond } from './selection-diamond';
@@ -14,6 +14,7 @@ import { useTheme } from './theme';
 import { layout, spacing } from './tokens';
 
 const LABEL_MAX_SCALE = 1.2;
+const MIN_WIDTH_FOR_SCALED_LABELS = 380;
 
 const ICON_BY_ROUTE_NAME: Record<string, Icon> = {
   index: HouseSimpleIcon,
@@ -25,6 +26,7 @@ const ICON_BY_ROUTE_NAME: Record<string, Icon> = {
 
 export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const labelMaxScale = useWindowDimensions().width < MIN_WIDTH_FOR_SCALED_LABELS ? 1 : LABEL_MAX_SCALE;
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function handleTabPress(routeKey: string, isSelected: boolean) {
@@ -69,7 +71,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
                 variant="caption"
                 weight={isSelected ? 'bold' : 'medium'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
-                maxScale={LABEL_MAX_SCALE}
+                maxScale={labelMaxScale}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
@@ -96,7 +98,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: 48,
     alignItems: 'center',
     paddingTop: spacing.xs,
     paddingBottom: spacing.xxs,

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { createAccessibleName } from './accessible-name';
+import { PressableCard } from './card';
+import type { Color } from './colors';
+import { Illustration, type Artwork } from './illustration';
+import { Column } from './layout';
+import { Text } from './text';
+import { useTheme } from './theme';
+
+const ARTWORK_HEIGHT = 88;
+
+interface ArtworkTileProps {
+  caption?: string;
+  title: string;
+  summary: string;
+  artwork: Artwork;
+  color: Color;
+  /** Puts the artwork beside the text, for a tile that fills the width of the screen. */
+  isWide?: boolean;
+  onPress: () => void;
+}
+
+export function ArtworkTile({ caption, title, summary, artwork, color, isWide = false, onPress }: ArtworkTileProps) {
+  const { isLargeText } = useTheme();
+  const isRow = isWide && !isLargeText;
+  return (
+    <PressableCard label={createAccessibleName(caption, title, summary)} color={color} onPress={onPress} style={[styles.tile, isRow ? styles.row : styles.column]}>
+      <Column gap="xxs" style={isRow && styles.fill}>
+        {caption !== undefined && <Text variant="caption">{caption}</Text>}
+        <Text variant="heading">{title}</Text>
+        <Text variant="bodySmall">{summary}</Text>
+      </Column>
+      <Illustration artwork={artwork} height={ARTWORK_HEIGHT} style={!isRow && styles.artwork} />
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: 14 },
+  column: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
+  fill: { flex: 1 },
+  artwork: { alignSelf: 'flex-end' },
+});
