@@ -56,7 +56,12 @@ export function splitScriptRuns(text: string): ScriptRun[] {
   return runText === '' ? runs : [...runs, { script: runScript ?? 'latin', text: runText }];
 }
 
+/** The scripts that occur in text, Latin first. */
+export function listScripts(text: string): Script[] {
+  return SCRIPT_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([script]) => script);
+}
+
 /** Picks one script for the whole of text. An Indic script takes priority, because its fonts also cover Latin. */
 export function detectPrimaryScript(text: string): Script {
-  return SCRIPT_PATTERNS.findLast(([, pattern]) => pattern.test(text))?.[0] ?? 'latin';
+  return listScripts(text).at(-1) ?? 'latin';
 }

@@ -1,5 +1,12 @@
 import type { JournalEditorPorts } from '@wellness/mobile/src/ports/journal-editor-ports';
+import { Asset } from 'expo-asset';
+import { IframeRichTextEditor } from './iframe-rich-text-editor';
+import { scriptedDictation } from './scripted-dictation';
 
 export function createPreviewJournalEditorPorts(): JournalEditorPorts {
-  return {};
+  return {
+    RichTextEditor: IframeRichTextEditor,
+    loadEditorFontUrl: (assetId) => Promise.resolve(Asset.fromModule(assetId).uri),
+    dictation: scriptedDictation,
+  };
 }

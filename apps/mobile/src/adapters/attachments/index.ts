@@ -1,5 +1,16 @@
 import type { AttachmentsPorts } from '../../ports/attachments-ports';
+import { nativeFileCipher } from './native-file-cipher';
+import { nativePhotoPicker } from './native-photo-picker';
+import { nativePrivateFiles } from './native-private-files';
+import { nativeVoicePlayer } from './native-voice-player';
+import { nativeVoiceRecorder } from './native-voice-recorder';
 
 export function createNativeAttachmentsPorts(): AttachmentsPorts {
-  return {};
+  return {
+    privateFiles: nativePrivateFiles,
+    fileCipher: nativeFileCipher,
+    photoPicker: nativePhotoPicker,
+    voiceRecorder: nativeVoiceRecorder,
+    voicePlayer: nativeVoicePlayer,
+  };
 }

@@ -1,3 +1,6 @@
 import type { Ports } from '../../ports/ports';
 
-export async function removeAttachmentFiles(_ports: Ports, _userId: string): Promise<void> {}
+/** Their key and index are in the account's storage, which is deleted with them. */
+export function removeAttachmentFiles({ privateFiles }: Ports, userId: string): Promise<void> {
+  return privateFiles.deleteAllFiles(userId);
+}

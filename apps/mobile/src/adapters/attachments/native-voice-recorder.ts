@@ -1,0 +1,73 @@
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type RecordingOptions,
+} from 'expo-audio';
+import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { VoiceRecorder } from '../../ports/attachments-ports';
+import { consumeTemporaryFile } from './temporary-media';
+
+const KEEP_AWAKE_TAG = 'voice-recording';
+const SILENCE_DECIBELS = -50;
+
+/** AAC in MP4; three minutes take about 1.5 MB. */
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+
+export const nativeVoiceRecorder: VoiceRecorder = {
+  async isMicrophoneDenied() {
+    const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+    return !granted && !canAskAgain;
+  },
+
+  async startRecording() {
+    if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
+
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+
+    async function releaseRecorder(): Promise<void> {
+      recorder.release();
+      // A failure here must not discard the recording.
+      await Promise.allSettled([
+        deactivateKeepAwake(KEEP_AWAKE_TAG),
+        setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+      ]);
+    }
+
+    try {
+      // A screen that locks by itself would end the recording.
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      // Only this call, and not the constructor, applies the ios and android sections of the options.
+      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      recorder.record();
+    } catch (error) {
+      await releaseRecorder();
+      throw error;
+    }
+    const { uri } = recorder;
+
+    return {
+      getStatus() {
+        const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+        const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
+        return { isRecording, durationMs: durationMillis, level };
+      },
+      pause: () => recorder.pause(),
+      resume: () => recorder.record(),
+      async stop() {
+        await recorder.stop().finally(releaseRecorder);
+        if (uri === null) throw new Error('The recorder has no output file');
+        return consumeTemporaryFile(new File(uri));
+      },
+    };
+  },
+};

@@ -1,0 +1,49 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import type { AttachmentFailure } from './attachment-failure';
+
+const ICON_BY_FAILURE = {
+  offline: CloudSlashIcon,
+  notUploaded: CloudArrowUpIcon,
+  corrupt: ImageBrokenIcon,
+  unknown: ArrowClockwiseIcon,
+};
+
+interface AttachmentPlaceholderProps {
+  /** Null while loading. */
+  failure: AttachmentFailure | null;
+  /** Omits the explanation, for a thumbnail. */
+  isCompact?: boolean;
+}
+
+/** Fills the place of a photo or drawing that cannot be shown yet. */
+export function AttachmentPlaceholder({ failure, isCompact = false }: AttachmentPlaceholderProps) {
+  const { t } = useTranslation('attachments');
+  const { colors } = useTheme();
+  const FailureIcon = failure && ICON_BY_FAILURE[failure];
+  return (
+    <View style={[styles.placeholder, { backgroundColor: colors.surface }]}>
+      {FailureIcon ? (
+        <FailureIcon size={24} color={colors.textSecondary} />
+      ) : (
+        <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />
+      )}
+      {failure !== null && !isCompact && (
+        <Text variant="caption" color="textSecondary" align="center" maxScale={1.15}>
+          {t(`failures.${failure}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xs },
+});

@@ -1,0 +1,61 @@
+import { getPointBounds, type DrawingAttachment, type DrawingStroke } from '@wellness/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { radii } from '../../ui/tokens';
+import { getAttachmentFailure } from './attachment-failure';
+import type { AttachmentOwner } from './attachment-files';
+import { AttachmentPlaceholder } from './attachment-placeholder';
+import { getStrokePath, STYLE_BY_TOOL } from './stroke-path';
+import { requireDrawing, useAttachmentContent } from './use-attachment-content';
+
+/** Half of the widest stroke. */
+const CROP_MARGIN = 16;
+
+const CroppedStrokes = memo(function CroppedStrokes(props: { strokes: DrawingStroke[]; isCompact: boolean }) {
+  const { strokes, isCompact } = props;
+  const points = strokes.flatMap((stroke) => stroke.points);
+  const { left, top, right, bottom } = getPointBounds(points, CROP_MARGIN);
+  const width = right - left;
+  const height = bottom - top;
+  return (
+    <View style={isCompact ? styles.thumbnail : [styles.drawing, { maxWidth: width }]}>
+      <View style={isCompact ? styles.thumbnail : { aspectRatio: width / height }}>
+        <Svg width="100%" height="100%" viewBox={`${left} ${top} ${width} ${height}`}>
+          {strokes.map((stroke, index) => (
+            <Path
+              key={index}
+              d={getStrokePath(stroke)}
+              fill={stroke.color}
+              fillOpacity={STYLE_BY_TOOL[stroke.tool].opacity}
+            />
+          ))}
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+interface DrawingImageProps {
+  owner: AttachmentOwner;
+  drawing: DrawingAttachment;
+  /** Fills its parent. Otherwise it takes its own height, and is never larger than it was drawn. */
+  isCompact?: boolean;
+}
+
+/** Its parent supplies the accessible name. */
+export function DrawingImage({ owner, drawing, isCompact = false }: DrawingImageProps) {
+  const { data: strokes, error } = useAttachmentContent(owner, drawing, requireDrawing);
+  if (strokes) return <CroppedStrokes strokes={strokes} isCompact={isCompact} />;
+  return (
+    <View style={isCompact ? styles.thumbnail : styles.placeholder}>
+      <AttachmentPlaceholder failure={error && getAttachmentFailure(error)} isCompact={isCompact} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { flex: 1 },
+  drawing: { alignSelf: 'center', width: '100%' },
+  placeholder: { height: 120, borderRadius: radii.sm, overflow: 'hidden' },
+});

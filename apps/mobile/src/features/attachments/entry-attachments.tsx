@@ -1,0 +1,106 @@
+import type { JournalEntry } from '@wellness/domain';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountServices } from '../../data/services-context';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { PressableScale } from '../../ui/pressable-scale';
+import { spacing } from '../../ui/tokens';
+import type { AttachmentOwner } from './attachment-files';
+import { DrawingImage } from './drawing-image';
+import { listIndexedFiles } from './file-index';
+import { PhotoPrint } from './photo-print';
+import { PhotoViewer } from './photo-viewer';
+import { VoiceClipPlayer } from './voice-clip-player';
+
+function useUploadFailure({ attachments }: JournalEntry) {
+  const { accountValues } = useAccountServices();
+  return useSyncExternalStore(accountValues.subscribe, () => {
+    const failedFiles = listIndexedFiles(accountValues, 'over_quota', 'rejected');
+    return failedFiles.find((file) => attachments.some(({ id }) => id === file.id))?.status;
+  });
+}
+
+/** The photos, drawing and voice clip of a saved entry, as they lie on its page. */
+export function EntryAttachments({ record }: { record: AttachmentOwner & { data: JournalEntry } }) {
+  const { t } = useTranslation('attachments');
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const uploadFailure = useUploadFailure(record.data);
+  const { attachments, font } = record.data;
+  if (attachments.length === 0) return null;
+
+  const photos = attachments.filter((attachment) => attachment.kind === 'photo');
+  const drawing = attachments.find((attachment) => attachment.kind === 'drawing');
+  const clip = attachments.find((attachment) => attachment.kind === 'voice');
+  const isSinglePhoto = photos.length === 1 && !drawing;
+
+  return (
+    <Column gap="lg">
+      {(photos.length > 0 || drawing) && (
+        <View style={styles.pictures}>
+          {photos.map((photo, index) => (
+            <PressableScale
+              key={photo.id}
+              label={t(photo.caption ? 'photo.openWithCaption' : 'photo.open', {
+                number: index + 1,
+                caption: photo.caption,
+              })}
+              onPress={() => setViewedIndex(index)}
+              style={isSinglePhoto ? styles.singlePhoto : styles.halfWidth}
+            >
+              <PhotoPrint owner={record} photo={photo} font={font} />
+            </PressableScale>
+          ))}
+          {drawing && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('drawing.name')}
+              style={photos.length % 2 === 1 ? styles.halfWidth : styles.fullWidth}
+            >
+              <DrawingImage owner={record} drawing={drawing} />
+            </View>
+          )}
+        </View>
+      )}
+      {clip && (
+        <View style={styles.clip}>
+          <VoiceClipPlayer key={clip.id} owner={record} clip={clip} />
+        </View>
+      )}
+      {uploadFailure !== undefined && (
+        <Notice
+          icon={CloudSlashIcon}
+          message={t(uploadFailure === 'over_quota' ? 'errors.attachment_quota_exceeded' : 'uploadRejected')}
+        />
+      )}
+      {viewedIndex !== null && (
+        <PhotoViewer
+          owner={record}
+          photos={photos}
+          font={font}
+          index={viewedIndex}
+          onIndexChange={setViewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.xxl,
+    paddingTop: spacing.lg,
+  },
+  singlePhoto: { width: '78%' },
+  halfWidth: { width: '48%' },
+  fullWidth: { width: '100%' },
+  clip: { maxWidth: 264 },
+});

@@ -1,0 +1,42 @@
+import type { HandwritingFont, PhotoAttachment } from '@wellness/domain';
+import { StyleSheet, View } from 'react-native';
+import { HandwritingText } from '../../ui/handwriting-text';
+import { getSeededRotation } from '../../ui/seeded-style';
+import { Tape } from '../../ui/tape';
+import { shadows, spacing } from '../../ui/tokens';
+import type { AttachmentOwner } from './attachment-files';
+import { PhotoImage } from './photo-image';
+
+export const PRINT_COLOR = '#FFFFFF';
+
+const MIN_ASPECT_RATIO = 0.8;
+const MAX_ASPECT_RATIO = 1.25;
+
+interface PhotoPrintProps {
+  owner: AttachmentOwner;
+  photo: PhotoAttachment;
+  font: HandwritingFont;
+}
+
+/** A photo as an instant print, taped to the page at a slight angle. */
+export function PhotoPrint({ owner, photo, font }: PhotoPrintProps) {
+  const rotation = getSeededRotation(photo.sha256);
+  const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, photo.width / photo.height));
+  return (
+    <View style={[styles.print, { transform: [{ rotate: `${rotation}deg` }] }]}>
+      <View style={{ aspectRatio }}>
+        <PhotoImage owner={owner} photo={photo} />
+      </View>
+      <HandwritingText font={font} scale={0.75} numberOfLines={3} style={styles.caption}>
+        {photo.caption}
+      </HandwritingText>
+      <Tape color={rotation < 0 ? 'pink' : 'mint'} style={styles.tape} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  print: { ...shadows.paper, padding: 7, paddingBottom: spacing.xs, backgroundColor: PRINT_COLOR },
+  caption: { minHeight: spacing.lg, marginTop: spacing.xxs, textAlign: 'center' },
+  tape: { position: 'absolute', top: -11, alignSelf: 'center', transform: [{ rotate: '-3deg' }] },
+});

@@ -1,0 +1,82 @@
+import type { HandwritingFont, PhotoAttachment } from '@wellness/domain';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colorsByScheme } from '../../ui/colors';
+import { HandwritingText } from '../../ui/handwriting-text';
+import { HeaderRow } from '../../ui/header-row';
+import { HelpButton } from '../../ui/help-button';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { useIsScreenVisible } from '../../ui/screen-visibility';
+import { Text } from '../../ui/text';
+import { ThemeOverride } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import type { AttachmentOwner } from './attachment-files';
+import { PhotoImage } from './photo-image';
+import { ZoomableView } from './zoomable-view';
+
+interface PhotoViewerProps {
+  owner: AttachmentOwner;
+  photos: PhotoAttachment[];
+  font: HandwritingFont;
+  index: number;
+  onIndexChange: (index: number) => void;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose }: PhotoViewerProps) {
+  const { t } = useTranslation('attachments');
+  const insets = useSafeAreaInsets();
+  // A native modal would cover the crisis screen and the app lock.
+  const isScreenVisible = useIsScreenVisible();
+  const photo = photos[index];
+  if (!photo || !isScreenVisible) return null;
+
+  const title = t('photo.position', { number: index + 1, total: photos.length });
+  const hasSeveralPhotos = photos.length > 1;
+  const showAdjacentPhoto = (step: number) => onIndexChange((index + step + photos.length) % photos.length);
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <ThemeOverride colorScheme="dark">
+        <GestureHandlerRootView style={[styles.viewer, { paddingBottom: insets.bottom }]}>
+          <HeaderRow>
+            <IconButton icon={XIcon} label={t('photo.close')} onPress={onClose} />
+            <Text role="heading" variant="heading" maxScale={1.2} style={styles.fill}>
+              {title}
+            </Text>
+          </HeaderRow>
+          <View role="img" aria-label={photo.caption || title} style={styles.fill}>
+            <ZoomableView key={photo.id} onSwipe={showAdjacentPhoto}>
+              <PhotoImage owner={owner} photo={photo} contentFit="contain" />
+            </ZoomableView>
+          </View>
+          <Row gap="md" style={styles.footer}>
+            {hasSeveralPhotos && (
+              <IconButton icon={CaretLeftIcon} label={t('photo.previous')} onPress={() => showAdjacentPhoto(-1)} />
+            )}
+            <HandwritingText font={font} color="textPrimary" maxFontSizeMultiplier={1.4} style={styles.caption}>
+              {photo.caption}
+            </HandwritingText>
+            {hasSeveralPhotos && (
+              <IconButton icon={CaretRightIcon} label={t('photo.next')} onPress={() => showAdjacentPhoto(1)} />
+            )}
+          </Row>
+          <HelpButton />
+        </GestureHandlerRootView>
+      </ThemeOverride>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, gap: spacing.sm, backgroundColor: colorsByScheme.dark.background },
+  fill: { flex: 1 },
+  footer: { minHeight: 88, padding: spacing.lg },
+  caption: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import { decodeDrawing, SECOND_MS, type AttachmentFile, type DrawingStroke } from '@wellness/domain';
+import { useMemo } from 'react';
+import { useAccountServices, useServices } from '../../data/services-context';
+import type { Bytes } from '../../ports/attachments-ports';
+import {
+  CorruptAttachmentError,
+  readAttachmentBytes,
+  type AttachmentDependencies,
+  type AttachmentOwner,
+} from './attachment-files';
+
+/** Decrypted content stays in memory for this long after its page has been turned. */
+const CONTENT_RETENTION_MS = 20 * SECOND_MS;
+const BASE64_CHUNK_BYTE_COUNT = 8192;
+
+export function useAttachmentDependencies(): AttachmentDependencies {
+  const services = useServices();
+  const accountServices = useAccountServices();
+  return useMemo(() => ({ ...services, ...accountServices }), [services, accountServices]);
+}
+
+export function useAttachmentContent<Content>(
+  owner: AttachmentOwner,
+  attachment: AttachmentFile,
+  decode: (bytes: Bytes) => Content,
+  isEnabled = true,
+) {
+  const dependencies = useAttachmentDependencies();
+  return useQuery({
+    queryKey: ['attachment', attachment.id],
+    queryFn: async () => decode(await readAttachmentBytes(dependencies, owner, attachment)),
+    enabled: isEnabled,
+    staleTime: Infinity,
+    gcTime: CONTENT_RETENTION_MS,
+  });
+}
+
+/** A data URL shows a photo without writing it to disk unencrypted. */
+export function encodePhotoUrl(bytes: Bytes): string {
+  let binaryText = '';
+  for (let offset = 0; offset < bytes.length; offset += BASE64_CHUNK_BYTE_COUNT) {
+    binaryText += String.fromCharCode(...bytes.subarray(offset, offset + BASE64_CHUNK_BYTE_COUNT));
+  }
+  return `data:image/jpeg;base64,${btoa(binaryText)}`;
+}
+
+export function requireDrawing(bytes: Bytes): DrawingStroke[] {
+  const strokes = decodeDrawing(bytes);
+  if (strokes === null) throw new CorruptAttachmentError('The file is not a drawing');
+  return strokes;
+}

@@ -1,0 +1,96 @@
+import { PHOTO_CAPTION_MAX_GRAPHEME_COUNT, type Attachment, type HandwritingFont } from '@wellness/domain';
+import { ScribbleLoopIcon } from 'phosphor-react-native/src/icons/ScribbleLoop';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { paperColors } from '../../ui/colors';
+import { Grid } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { TextField } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { radii, spacing } from '../../ui/tokens';
+import { DrawingImage } from '../attachments/drawing-image';
+import { PhotoImage } from '../attachments/photo-image';
+import { VoiceClipPlayer } from '../attachments/voice-clip-player';
+import { addAttachment } from './attach-media';
+import type { EditorSession } from './editor-session';
+import { removeNullCharacters } from './normalize-rich-text';
+import type { EditorTools } from './use-editor-tools';
+
+interface AttachmentSheetProps {
+  session: EditorSession;
+  tools: EditorTools;
+  attachment: Attachment;
+  font: HandwritingFont;
+}
+
+/** Shows one attachment of the draft, to caption, edit, play or remove. */
+export function AttachmentSheet({ session, tools, attachment, font }: AttachmentSheetProps) {
+  const { t } = useTranslation('journal-editor');
+  const { owner } = session;
+  const { kind } = attachment;
+
+  function changeCaption(text: string): void {
+    const caption = removeNullCharacters(text);
+    session.updateAttachments((attachments) =>
+      attachments.map((other) => (other.id === attachment.id ? { ...other, caption } : other)),
+    );
+  }
+
+  function removeAttachment(): void {
+    session.updateAttachments((attachments) => attachments.filter(({ id }) => id !== attachment.id));
+    session.setProblem(null);
+    tools.closeSheet();
+    const action = { label: t('commands.undo'), onPress: () => addAttachment(session, attachment) };
+    showToast({ kind: 'info', message: t(`attachments.${kind}.removed`), action });
+  }
+
+  return (
+    <Sheet
+      isVisible
+      onClose={tools.closeSheet}
+      title={t(`attachments.${kind}.title`)}
+      message={kind === 'voice' ? t('attachments.voice.message') : undefined}
+      footer={
+        <Grid columnCount={2}>
+          <Button variant="secondary" icon={TrashIcon} label={t('attachments.remove')} onPress={removeAttachment} />
+          {kind === 'drawing' ? (
+            <Button icon={ScribbleLoopIcon} label={t('attachments.edit')} onPress={() => void tools.startDrawing()} />
+          ) : (
+            <Button label={t('attachments.keep')} onPress={tools.closeSheet} />
+          )}
+        </Grid>
+      }
+    >
+      {kind === 'photo' && !tools.isKeyboardVisible && (
+        <View style={styles.picture}>
+          <PhotoImage owner={owner} photo={attachment} />
+        </View>
+      )}
+      {kind === 'photo' && (
+        <TextField
+          label={t('attachments.photo.caption')}
+          placeholder={t('attachments.photo.captionPlaceholder')}
+          value={attachment.caption}
+          onChangeText={changeCaption}
+          maxGraphemeCount={PHOTO_CAPTION_MAX_GRAPHEME_COUNT}
+          handwritingFont={font}
+          returnKeyType="done"
+          onSubmitEditing={tools.closeSheet}
+        />
+      )}
+      {kind === 'drawing' && (
+        <View style={[styles.picture, styles.drawing]}>
+          <DrawingImage owner={owner} drawing={attachment} isCompact />
+        </View>
+      )}
+      {kind === 'voice' && <VoiceClipPlayer owner={owner} clip={attachment} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: 240, overflow: 'hidden', borderRadius: radii.md },
+  drawing: { padding: spacing.md, backgroundColor: paperColors.dotted },
+});

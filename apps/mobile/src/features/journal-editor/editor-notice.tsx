@@ -1,0 +1,34 @@
+import { ENTRY_MAX_GRAPHEME_COUNT } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Notice } from '../../ui/notice';
+import type { EditorSession } from './editor-session';
+import { countExcessGraphemes } from './save-draft';
+
+/** Shows the most serious of the session's problems, if it has any. */
+export function EditorNotice({ session }: { session: EditorSession }) {
+  const { t } = useTranslation('journal-editor');
+  const { formatNumber } = useFormatters();
+  const { draft, draftStatus, problem } = useStore(session.store);
+  const excessCount = countExcessGraphemes(draft.entry);
+
+  if (draftStatus === 'failed') return <Notice kind="error" message={t('problems.draftFailed')} />;
+  if (excessCount > 0) {
+    const values = {
+      count: excessCount,
+      excess: formatNumber(excessCount),
+      limit: formatNumber(ENTRY_MAX_GRAPHEME_COUNT),
+    };
+    return <Notice kind="error" message={t('problems.tooLong', values)} />;
+  }
+  if (problem === null) return null;
+  return (
+    <Notice
+      isAnnounced
+      kind={problem === 'photoLimit' ? 'info' : 'error'}
+      message={t(`problems.${problem}`)}
+      action={{ label: t('problems.dismiss'), onPress: () => session.setProblem(null) }}
+    />
+  );
+}

@@ -1,0 +1,143 @@
+import { getChangedSentences, type Attachment, type JournalEntry } from '@wellness/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { deleteLocalFile, type AttachmentDependencies, type AttachmentOwner } from '../attachments/attachment-files';
+import { listIndexedFiles } from '../attachments/file-index';
+import { defineDraftValue, type EntryDraft } from './entry-draft';
+import { createDraftOfRecord, getTypedText } from './open-draft';
+import { countExcessGraphemes, hasOverlongCaption, isEntryEmpty, saveDraftAsRecord } from './save-draft';
+
+export type EditorProblem =
+  | 'photoLimit'
+  | 'photoUnreadable'
+  | 'captionTooLong'
+  | 'drawingUnavailable'
+  | 'recordingFailed'
+  | 'attachmentDiskFull'
+  | 'saveFailed';
+
+export type EditorOutcome = 'saved' | 'trashed' | 'unchanged' | 'discarded';
+
+interface EditorState {
+  draft: EntryDraft;
+  /** 'unchanged': there is nothing to store. 'failed': the latest changes exist in memory only. */
+  draftStatus: 'unchanged' | 'stored' | 'failed';
+  /** How many attachments are being prepared. */
+  taskCount: number;
+  problem: EditorProblem | null;
+  /** Set once. The session takes no edits afterwards. */
+  outcome: EditorOutcome | null;
+}
+
+/** One visit to the editor. Every edit is stored in the draft at once; only saveEntry writes to the journal. */
+export interface EditorSession {
+  dependencies: AttachmentDependencies;
+  owner: AttachmentOwner;
+  store: Omit<StoreApi<EditorState>, 'setState'>;
+  updateDraft: (change: Partial<EntryDraft>) => void;
+  updateEntry: (change: Partial<JournalEntry>) => void;
+  updateAttachments: (update: (attachments: Attachment[]) => Attachment[]) => void;
+  setProblem: (problem: EditorProblem | null) => void;
+  /** Runs tasks one at a time, ahead of a later saveEntry. A rejection is shown as failureProblem. */
+  runTask: (failureProblem: EditorProblem, task: () => Promise<void>) => Promise<void>;
+  /** Sets outcome. Otherwise the state says why it could not, and the draft is kept. */
+  saveEntry: () => Promise<void>;
+  discardDraft: () => void;
+  /** Returns the sentences that no crisis check has seen, and marks them as seen. */
+  takeUncheckedText: () => string;
+}
+
+const serializeContent = ({ localDate, entry }: EntryDraft) => JSON.stringify([localDate, entry]);
+
+export function createEditorSession(dependencies: AttachmentDependencies, initialDraft: EntryDraft): EditorSession {
+  const { accountValues, recordStore, userId } = dependencies;
+  const { entryId } = initialDraft;
+  const draftValue = defineDraftValue(entryId);
+  const record = recordStore.getRecord('journal_entry', entryId);
+  const savedContent = record && serializeContent(createDraftOfRecord(record));
+  const store = createStore<EditorState>(() => ({
+    draft: initialDraft,
+    draftStatus: accountValues.getValue(draftValue) === null ? 'unchanged' : 'stored',
+    taskCount: 0,
+    problem: null,
+    outcome: null,
+  }));
+  let taskQueue = Promise.resolve();
+
+  function hasChanges(draft: EntryDraft): boolean {
+    if (draft.canvasStrokes !== null) return true;
+    return savedContent === null ? !isEntryEmpty(draft.entry) : serializeContent(draft) !== savedContent;
+  }
+
+  function storeDraft(draft: EntryDraft): EditorState['draftStatus'] {
+    try {
+      if (hasChanges(draft)) {
+        accountValues.setValue(draftValue, draft);
+        return 'stored';
+      }
+      if (store.getState().draftStatus !== 'unchanged') accountValues.removeValue(draftValue);
+      return 'unchanged';
+    } catch {
+      return 'failed';
+    }
+  }
+
+  function updateDraft(change: Partial<EntryDraft>): void {
+    if (store.getState().outcome !== null) return;
+    const draft = { ...store.getState().draft, ...change };
+    store.setState({ draft, draftStatus: storeDraft(draft) });
+  }
+
+  function updateEntry(change: Partial<JournalEntry>): void {
+    updateDraft({ entry: { ...store.getState().draft.entry, ...change } });
+  }
+
+  function closeSession(outcome: EditorOutcome): void {
+    if (store.getState().draftStatus !== 'unchanged') accountValues.removeValue(draftValue);
+    store.setState({ outcome });
+    // The sync step collects a file that cannot be deleted now.
+    const unusedFiles = listIndexedFiles(accountValues, 'draft').filter(({ recordId }) => recordId === entryId);
+    void Promise.allSettled(unusedFiles.map(({ id }) => deleteLocalFile(dependencies, id)));
+  }
+
+  return {
+    dependencies,
+    owner: { id: entryId, authorId: userId },
+    store,
+    updateDraft,
+    updateEntry,
+    updateAttachments: (update) => updateEntry({ attachments: update(store.getState().draft.entry.attachments) }),
+    setProblem: (problem) => store.setState({ problem }),
+    discardDraft: () => closeSession('discarded'),
+
+    runTask(failureProblem, task) {
+      store.setState(({ taskCount }) => ({ taskCount: taskCount + 1, problem: null }));
+      taskQueue = taskQueue
+        .then(task)
+        .catch(() => store.setState({ problem: failureProblem }))
+        .finally(() => store.setState(({ taskCount }) => ({ taskCount: taskCount - 1 })));
+      return taskQueue;
+    },
+
+    async saveEntry() {
+      const visibleProblem = store.getState().problem;
+      await taskQueue;
+      const { draft, outcome, problem } = store.getState();
+      // Leaving now would hide that an attachment has just failed.
+      if (outcome !== null || problem !== visibleProblem || countExcessGraphemes(draft.entry) > 0) return;
+      if (hasOverlongCaption(draft.entry)) return store.setState({ problem: 'captionTooLong' });
+      try {
+        closeSession(hasChanges(draft) ? saveDraftAsRecord(dependencies, draft) : 'unchanged');
+      } catch {
+        store.setState({ problem: 'saveFailed' });
+      }
+    },
+
+    takeUncheckedText() {
+      const { entry, checkedText } = store.getState().draft;
+      const text = getTypedText(entry);
+      if (text === checkedText) return '';
+      updateDraft({ checkedText: text });
+      return getChangedSentences(checkedText, text);
+    },
+  };
+}

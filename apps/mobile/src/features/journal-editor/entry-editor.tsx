@@ -1,0 +1,131 @@
+import { Stack } from 'expo-router';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useDeviceValue } from '../../data/values/use-stored-value';
+import type { EditorCommandState, RichTextHandle } from '../../ports/journal-editor-ports';
+import { Button } from '../../ui/button';
+import { paperColors } from '../../ui/colors';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import { DrawingScreen } from '../attachments/drawing-screen';
+import { PaperBackground } from '../journal/paper-background';
+import { EditorFooter } from './editor-footer';
+import { EditorNotice } from './editor-notice';
+import type { EditorSession } from './editor-session';
+import { EditorSheets } from './editor-sheets';
+import { PageAudience } from './page-audience';
+import { PageHeadingRow } from './page-heading-row';
+import { IS_PLAIN_EDITOR_ENABLED } from './page-options-panel';
+import { PagePrompt } from './page-prompt';
+import { PlainTextArea } from './plain-text-area';
+import { RichTextArea } from './rich-text-area';
+import { isEntryEmpty } from './save-draft';
+import { useEditorExit } from './use-editor-exit';
+import { useEditorTools } from './use-editor-tools';
+
+function DoneControl({ session, onDone }: { session: EditorSession; onDone: () => Promise<void> }) {
+  const { t } = useTranslation(['journal-editor', 'common']);
+  const draftStatus = useStore(session.store, (state) => state.draftStatus);
+  return (
+    <>
+      <Button
+        size="small"
+        icon={CheckIcon}
+        label={t('common:actions.done')}
+        onPress={() => void onDone()}
+        style={styles.done}
+      />
+      {draftStatus === 'stored' && (
+        <Text variant="caption" color={paperColors.textSecondary} maxScale={1} numberOfLines={1} style={styles.status}>
+          {t('draftStored')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function EntryEditor({ session, initialTool }: { session: EditorSession; initialTool: string | undefined }) {
+  const { t } = useTranslation('journal-editor');
+  const { colorScheme } = useTheme();
+  const [isPlain] = useDeviceValue(IS_PLAIN_EDITOR_ENABLED);
+  const { draft, problem } = useStore(session.store);
+  const [commandState, setCommandState] = useState<EditorCommandState>({});
+  const textRef = useRef<RichTextHandle>(null);
+  const tools = useEditorTools(session, textRef, initialTool);
+  useEditorExit(session, tools);
+
+  const { entry } = draft;
+  const { drawing } = tools;
+  const TextArea = isPlain ? PlainTextArea : RichTextArea;
+  const discardCanvasAction = { label: t('discard.drawing'), onPress: drawing.discardCanvas };
+
+  return (
+    <>
+      {/* On iOS a stroke to the right would otherwise start the back gesture. */}
+      <Stack.Screen options={{ gestureEnabled: drawing.initialStrokes === null }} />
+      {drawing.initialStrokes ? (
+        <DrawingScreen
+          initialStrokes={drawing.initialStrokes}
+          onChange={(canvasStrokes) => session.updateDraft({ canvasStrokes })}
+          headerLeading={<DoneControl session={session} onDone={drawing.closeCanvas} />}
+          audience={<PageAudience bookId={draft.bookId} />}
+          notice={problem && <Notice kind="error" message={t(`problems.${problem}`)} action={discardCanvasAction} />}
+        />
+      ) : (
+        <Screen
+          navigation="none"
+          colorScheme="light"
+          backgroundColor={paperColors[entry.paper]}
+          backdrop={<PaperBackground paper={entry.paper} hasRuling={false} />}
+          isScrollable={isPlain}
+          isPadded={false}
+          headerLeading={<DoneControl session={session} onDone={tools.finishEditing} />}
+          footer={
+            <EditorFooter
+              session={session}
+              tools={tools}
+              commandState={isPlain ? null : commandState}
+              appColorScheme={colorScheme}
+            />
+          }
+        >
+          <PageHeadingRow draft={draft} tools={tools} />
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            alwaysBounceVertical={false}
+            style={styles.cards}
+            contentContainerStyle={styles.cardsContent}
+          >
+            <EditorNotice session={session} />
+            <PagePrompt
+              promptId={entry.promptId}
+              isCompact={tools.isKeyboardVisible}
+              onRemove={() => session.updateEntry({ kind: 'free', promptId: null })}
+            />
+          </ScrollView>
+          <TextArea
+            ref={textRef}
+            entry={entry}
+            autoFocus={!initialTool && isEntryEmpty(entry)}
+            onChange={(body) => session.updateEntry({ body })}
+            onCommandStateChange={setCommandState}
+          />
+        </Screen>
+      )}
+      <EditorSheets session={session} tools={tools} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  done: { marginLeft: -spacing.xs },
+  status: { flex: 1 },
+  cards: { flexGrow: 0 },
+  cardsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

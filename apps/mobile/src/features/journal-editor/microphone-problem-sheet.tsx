@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/services-context';
+import { artworks } from '../../ui/artworks';
+import { Button } from '../../ui/button';
+import { Illustration } from '../../ui/illustration';
+import { Sheet } from '../../ui/sheet';
+import type { DictationProblem } from './use-dictation';
+
+interface MicrophoneProblemSheetProps {
+  problem: DictationProblem | null;
+  onClose: () => void;
+}
+
+export function MicrophoneProblemSheet({ problem, onClose }: MicrophoneProblemSheetProps) {
+  const { t } = useTranslation(['journal-editor', 'common']);
+  const { deviceSystem } = useServices();
+  if (problem === null) return null;
+
+  function openSettings(): void {
+    onClose();
+    void deviceSystem.openAppSettings();
+  }
+
+  const isDenied = problem === 'denied';
+  return (
+    <Sheet
+      isVisible
+      onClose={onClose}
+      header={
+        <Illustration artwork={isDenied ? artworks.emptyPermission : artworks.emptyError} width="100%" height={160} />
+      }
+      title={t(`microphoneProblems.${problem}.title`)}
+      message={t(`microphoneProblems.${problem}.message`)}
+      footer={
+        <>
+          <Button label={t('microphoneProblems.keepTyping')} onPress={onClose} />
+          {isDenied && <Button variant="link" label={t('common:actions.openSettings')} onPress={openSettings} />}
+        </>
+      }
+    />
+  );
+}

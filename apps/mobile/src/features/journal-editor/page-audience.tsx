@@ -1,0 +1,29 @@
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+
+/** Says who will see the page. */
+export function PageAudience({ bookId }: { bookId: string | null }) {
+  const { t } = useTranslation('journal-editor');
+  const { colors } = useTheme();
+  const isShared = bookId !== null;
+  const AudienceIcon = isShared ? UsersIcon : LockSimpleIcon;
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: isShared ? colors.accentContainer : colors.surface }]}>
+      <AudienceIcon size={14} weight="bold" color={colors.textPrimary} />
+      <Text variant="caption" weight="semibold" maxScale={1.3} style={styles.text}>
+        {t(isShared ? 'audience.book' : 'audience.personal')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '55%', paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.full },
+  text: { flexShrink: 1 },
+});

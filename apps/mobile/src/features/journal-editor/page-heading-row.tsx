@@ -1,0 +1,49 @@
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { CaretLineDownIcon } from 'phosphor-react-native/src/icons/CaretLineDown';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../data/use-current-time';
+import { useFormatters } from '../../i18n/use-formatters';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { PressableScale } from '../../ui/pressable-scale';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { layout, spacing } from '../../ui/tokens';
+import type { EntryDraft } from './entry-draft';
+import { PageAudience } from './page-audience';
+import { getTextPadding } from './page-css';
+import type { EditorTools } from './use-editor-tools';
+
+/** The page's date, which opens the calendar, and its audience. */
+export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: EditorTools }) {
+  const { t } = useTranslation('journal-editor');
+  const { colors } = useTheme();
+  const { localDate, bookId, entry } = draft;
+  const isCurrentYear = localDate.slice(0, 4) === useToday().slice(0, 4);
+  const date = useFormatters().formatLocalDate(localDate, isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear');
+  return (
+    <Row style={[styles.row, { paddingLeft: getTextPadding(entry.paper, entry.font, 1).paddingLeft }]}>
+      <PressableScale
+        label={t('date.change', { date })}
+        onPress={() => tools.openSheet({ name: 'date' })}
+        style={styles.date}
+      >
+        <Text variant="heading" maxScale={1.2} style={styles.dateText}>
+          {date}
+        </Text>
+        <CaretDownIcon size={14} weight="bold" color={colors.textPrimary} />
+      </PressableScale>
+      <PageAudience bookId={bookId} />
+      {tools.isKeyboardVisible && (
+        <IconButton icon={CaretLineDownIcon} variant="plain" label={t('hideKeyboard')} onPress={tools.hideKeyboard} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.lg },
+  date: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: layout.minTouchTarget },
+  dateText: { flexShrink: 1 },
+});
