@@ -36,7 +36,7 @@ export const FORMATTED_ENTRY = createEntryInput('walk', '2027-01-07', '', {
       createParagraph(createSpan('Tomorrow, maybe', 'italic')),
       createList('orderedList', 'Call Nani', 'One chapter, not five'),
       createParagraph(),
-      createParagraph('Note to self: take the long way more often.'),
+      createParagraph('Note to self: take the long way.'),
     ],
   },
 });

@@ -2,7 +2,7 @@ import { getGraphemePrefix } from './grapheme-prefix.ts';
 import { getPlainText, type RichText, type RichTextMarkType, type RichTextNode } from './rich-text.ts';
 
 /** In UTF-16 code units. A native text view lays out all of its text at once, which blocks a frame when it is long. */
-export const TEXT_BLOCK_MAX_LENGTH = 2000;
+const TEXT_BLOCK_MAX_LENGTH = 2000;
 
 /** In order of preference: up to the last sentence end or line break, then up to the last whitespace. */
 const BLOCK_PATTERNS = [/^[^]*(?:[.!?।॥]\s|\n)/, /^[^]*\s/];

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountServices } from '../../data/services-context';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Chip } from '../../ui/chip';
-import { paperColors } from '../../ui/colors';
+import { artworkColors, paperColors } from '../../ui/colors';
 import { IconButton } from '../../ui/icon-button';
 import { PressableScale } from '../../ui/pressable-scale';
 import { useTheme } from '../../ui/theme';
@@ -79,7 +79,7 @@ function FavoriteToggle({ record }: { record: JournalRecord }) {
       <HeartIcon
         size={20}
         weight={isFavorite ? 'fill' : 'regular'}
-        color={isFavorite ? colors.help : colors.textPrimary}
+        color={isFavorite ? artworkColors.coral : colors.textPrimary}
       />
     </PressableScale>
   );

@@ -35,6 +35,12 @@ interface PaperPageProps<Section extends PageSection> {
   footer?: ReactNode;
 }
 
+/** Omits the empty lines at the end, which are all of a body without text. */
+function listWrittenBlocks(body: RichText): TextBlock[] {
+  const blocks = listTextBlocks(body);
+  return blocks.slice(0, blocks.findLastIndex(({ spans }) => spans.length > 0) + 1);
+}
+
 function countInitialBlocks(blocks: readonly TextBlock[]): number {
   let textLength = 0;
   for (const [index, block] of blocks.slice(0, INITIAL_ROW_COUNT).entries()) {
@@ -54,7 +60,7 @@ export function PaperPage<Section extends PageSection>({
 }: PaperPageProps<Section>) {
   const ruledStyle = [pagePadding, getRulingStyle(paper, HANDWRITING_LINE_HEIGHT * useTheme().fontScale)];
   const listSections = useMemo(
-    () => sections.map((source) => ({ key: source.key, source, data: listTextBlocks(source.body) })),
+    () => sections.map((source) => ({ key: source.key, source, data: listWrittenBlocks(source.body) })),
     [sections],
   );
 

@@ -1,28 +1,14 @@
-import { getTextBlockText, type HandwritingFont, type Script, type TextBlock } from '@wellness/domain';
+import { getTextBlockText, type HandwritingFont, type TextBlock } from '@wellness/domain';
 import { memo } from 'react';
 import { Platform, StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { paperColors } from '../../ui/colors';
 import { getHandwritingStyle, HANDWRITING_LINE_HEIGHT, splitScriptRuns } from '../../ui/handwriting';
 import { HandwritingText } from '../../ui/handwriting-text';
 import { useTheme } from '../../ui/theme';
-import { RULE_POSITION } from './paper-ruling';
+import { getBaselineShift, ITALIC_INK_COLOR } from './paper-ruling';
 
 const LIST_INDENT = 22;
 const MAX_INDENT_COUNT = 4;
-const RULED_BASELINE = HANDWRITING_LINE_HEIGHT * RULE_POSITION - 1;
-
-/** Where each face has its baseline when it is centered in a line of 32, from its ascent and descent. */
-const BASELINE_BY_FACE: Record<HandwritingFont | Exclude<Script, 'latin'>, number> = {
-  quick: 24,
-  neat: 21,
-  pen: 23.5,
-  marker: 22,
-  devanagari: 21,
-  tamil: 21.5,
-  telugu: 22.5,
-  kannada: 22.5,
-  bengali: 21.5,
-};
 
 interface RuledTextProps {
   block: TextBlock;
@@ -33,10 +19,8 @@ interface RuledTextProps {
 export const RuledText = memo(function RuledText({ block, font }: RuledTextProps) {
   const { textScale, fontScale } = useTheme();
   const script = splitScriptRuns(getTextBlockText(block))[0]?.script ?? 'latin';
-  const getBaselineStyle = (face: keyof typeof BASELINE_BY_FACE) => ({
-    top: (RULED_BASELINE - BASELINE_BY_FACE[face]) * fontScale,
-  });
   const markerStyle = {
+    top: getBaselineShift(font) * fontScale,
     minWidth: LIST_INDENT * fontScale,
     marginLeft: Math.min(block.listDepth - 1, MAX_INDENT_COUNT) * LIST_INDENT,
   };
@@ -44,7 +28,7 @@ export const RuledText = memo(function RuledText({ block, font }: RuledTextProps
   return (
     <View style={[styles.block, { minHeight: HANDWRITING_LINE_HEIGHT * fontScale }]}>
       {block.listDepth > 0 && (
-        <HandwritingText font={font} style={[styles.marker, markerStyle, getBaselineStyle(font)]}>
+        <HandwritingText font={font} style={[styles.marker, markerStyle, block.listMarker === '•' && markStyles.bold]}>
           {block.listMarker ?? ''}
         </HandwritingText>
       )}
@@ -53,7 +37,7 @@ export const RuledText = memo(function RuledText({ block, font }: RuledTextProps
         style={[
           styles.text,
           getHandwritingStyle(script, font, textScale),
-          getBaselineStyle(script === 'latin' ? font : script),
+          { top: getBaselineShift(script === 'latin' ? font : script) * fontScale },
         ]}
       >
         {block.spans.map(({ text, marks }, index) => (
@@ -72,13 +56,13 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-// Each face has one style. iOS synthesizes no bold or italic, so it gets a doubled stroke and a second ink.
 const markStyles = StyleSheet.create({
+  // Each face has one weight. iOS synthesizes no other, so it draws each stroke twice.
   bold: Platform.select<TextStyle>({
     ios: { textShadowColor: paperColors.text, textShadowOffset: { width: 0.8, height: 0 }, textShadowRadius: 0 },
     default: { fontWeight: 'bold' },
   }),
-  italic: Platform.select<TextStyle>({ ios: { color: '#6B2447' }, default: { fontStyle: 'italic' } }),
+  italic: { fontStyle: 'italic', color: ITALIC_INK_COLOR },
   underline: { textDecorationLine: 'underline' },
   highlight: { backgroundColor: '#F8B63080' },
 });

@@ -25,7 +25,7 @@ export function PromptCard({ prompt, ageGroup, rotationDegrees, onPress }: Promp
   const theme = t(`themes.${prompt.theme}`);
   const otherAgeCaption = t(ageGroup === '13-17' ? 'picker.forOlder' : 'picker.forYounger', { theme });
   return (
-    <PressableScale label={text} onPress={onPress} style={styles.target}>
+    <PressableScale label={null} onPress={onPress} style={styles.target}>
       <Card
         color={TINT_BY_PROMPT_THEME[prompt.theme]}
         style={[styles.card, { transform: [{ rotate: `${rotationDegrees}deg` }] }]}

@@ -28,10 +28,9 @@ function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-export function getDragDirection({ translationX, velocityX }: Drag): TurnDirection {
+export function getDragDirection({ translationX }: Drag): TurnDirection {
   'worklet';
-  // translationX restarts from 0 when the gesture activates.
-  return (translationX === 0 ? velocityX : translationX) < 0 ? 1 : -1;
+  return translationX < 0 ? 1 : -1;
 }
 
 /** From 0 to 1. Going forward the finger holds the free edge; going back it holds the fold, which moves half as far. */

@@ -34,9 +34,9 @@ float getShadowFalloff(float edgeDistance, float shadowWidth) {
   return remainder * remainder;
 }
 
-// The right margin has no text, and at most one of the two samples lies on a rule or a dot.
+// The left margin has no text, and at most one of the two samples lies on a rule or a dot.
 half3 getPaperColor() {
-  return max(page.eval(float2(size.x - 6, 20)).rgb, page.eval(float2(size.x - 6, 26)).rgb);
+  return max(page.eval(float2(6, 20)).rgb, page.eval(float2(6, 26)).rgb);
 }
 
 half4 main(float2 position) {

@@ -78,12 +78,21 @@ export function usePageTurn({ size, hasPreviousPage, hasNextPage, captureTurning
     trackingFactor.set(0);
   }
 
+  /** A drag that begins during another turn takes hold of its page when that turn has ended. */
+  function startDragCurl(direction: TurnDirection) {
+    'worklet';
+    if (!hasPage(direction) || !canStartCurl()) return;
+    startCurl();
+    dragDirection.set(direction);
+    scheduleOnRN(showSnapshot, direction);
+  }
+
   function animateCurl(direction: TurnDirection, isCompleted: boolean, timing: WithTimingConfig) {
     'worklet';
     targetProgress.set(withTiming(isCompleted ? 1 : 0, timing, () => scheduleOnRN(finishTurn, direction, isCompleted)));
   }
 
-  /** During another turn the page changes at once, so that no quick tap or swipe is lost. */
+  /** During another turn the page changes at once, so that no quick tap or flick is lost. */
   function turnPage(direction: TurnDirection) {
     if (!hasPage(direction)) return;
     if (!canStartCurl()) return changePage(direction);
@@ -96,14 +105,8 @@ export function usePageTurn({ size, hasPreviousPage, hasNextPage, captureTurning
     testID: 'page-turn',
     activeOffsetX: [-8, 8],
     failOffsetY: [-16, 16],
-    onActivate: (drag) => {
-      const direction = getDragDirection(drag);
-      if (!hasPage(direction) || !canStartCurl()) return;
-      startCurl();
-      dragDirection.set(direction);
-      scheduleOnRN(showSnapshot, direction);
-    },
     onUpdate: (drag) => {
+      if (drag.translationX !== 0) startDragCurl(getDragDirection(drag));
       const direction = dragDirection.get();
       if (direction === null) return;
       targetProgress.set(getTurnProgress(drag, direction, size));

@@ -49,7 +49,14 @@ const styles = StyleSheet.create({
     backgroundImage: 'linear-gradient(to right, #00000059, #FFFFFF24 45%, #0000004D 85%, #00000000)',
   },
   labelArea: { position: 'absolute', top: 0, bottom: 0, left: '8.5%', right: '4.5%', justifyContent: 'center' },
-  label: { minHeight: '31%', padding: 5, borderRadius: radii.xs, backgroundColor: artworkColors.cream },
+  label: {
+    // The spread covers the two rows of the pattern that lie behind the label.
+    boxShadow: `0 0 0 3px ${artworkColors.darkGreen}`,
+    minHeight: '31%',
+    padding: 5,
+    borderRadius: radii.xs,
+    backgroundColor: artworkColors.cream,
+  },
   labelBorder: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
+import { DraftRecoveryCard } from '../../journal-editor/draft-recovery-card';
 import { PromptOfDayCard } from '../../prompts/prompt-of-day-card';
 import { EmptyBookView } from '../empty-book-view';
 import { ReadErrorView } from '../read-error-view';
@@ -29,6 +30,7 @@ function ShelfContent({ pageCount }: { pageCount: number }) {
   const hasPages = pageCount > 0;
   return (
     <>
+      <DraftRecoveryCard />
       {hasPages ? (
         <>
           <Shelf pageCount={pageCount} />

@@ -1,0 +1,146 @@
+import { Skia } from '@shopify/react-native-skia';
+import { addDaysToLocalDate, createCheckIn, createJournalEntry } from '@wellness/domain';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { createFakePorts } from '../fakes/create-fake-ports';
+import { MemoryStorage } from '../fakes/memory-storage';
+import { renderApp } from '../support/render-app';
+
+const BOOK_ID = '7b0c1c0e-3a57-4c55-9d0b-5f0a6f1f2a10';
+
+/** One entry a day, up to 8 January 2027. */
+function createEntries(entryCount) {
+  return Array.from({ length: entryCount }, (_, index) => ({
+    type: 'journal_entry',
+    id: `entry-${index + 1}`,
+    localDate: addDaysToLocalDate('2027-01-08', index + 1 - entryCount),
+    data: createJournalEntry(`Text ${index + 1}`),
+  }));
+}
+
+/** The phone is offline, so that sync neither reads nor writes a record. */
+function renderJournal(path, records, { prepare, ...options } = {}) {
+  const ports = createFakePorts();
+  ports.networkMonitor.setOnline(false);
+  return renderApp(path, {
+    ...options,
+    ports,
+    prepare(app) {
+      app.getAccountServices().recordStore.saveRecords(records);
+      prepare?.(app);
+    },
+  });
+}
+
+function listEntryIds(storageSpy) {
+  const keys = storageSpy.mock.calls.map(([key]) => key).filter((key) => key.startsWith('journal_entry/'));
+  return [...new Set(keys.map((key) => key.split('/')[2]))].sort();
+}
+
+function replaceStoredEntries(replaceValue) {
+  return jest.spyOn(MemoryStorage.prototype, 'getString').mockImplementation(function (key) {
+    const value = this.valueByKey.get(key);
+    return key.startsWith('journal_entry/') ? replaceValue(value) : value;
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the reader at 10,000 entries', () => {
+  it('mounts and reads three pages', async () => {
+    let readSpy;
+    await renderJournal('/book?entryId=entry-5000', createEntries(10_000), {
+      prepare: () => (readSpy = jest.spyOn(MemoryStorage.prototype, 'getString')),
+    });
+    await screen.findByText('Page 5,000 of 10,000');
+    expect(screen.getAllByTestId('book-page', { includeHiddenElements: true })).toHaveLength(3);
+    expect(listEntryIds(readSpy)).toEqual(['entry-4999', 'entry-5000', 'entry-5001']);
+  });
+});
+
+describe('the reader', () => {
+  it('does not render during the frames of a drag', async () => {
+    const onRender = jest.fn();
+    await renderJournal('/book?entryId=entry-1', createEntries(2), {
+      onRender,
+      prepare: ({ ports }) => (ports.viewCapture.image = Skia.Surface.Make(1, 1).makeImageSnapshot()),
+    });
+    await fireEvent(screen.getByTestId('page-turner'), 'layout', {
+      nativeEvent: { layout: { width: 360, height: 600 } },
+    });
+    const drag = createGestureController('page-turn');
+    await act(() => drag.begin());
+    await act(() => drag.activate({ translationX: -10 }));
+    await waitFor(() => expect(screen.container.queryAll(({ type }) => type === 'skShader')).toHaveLength(1));
+
+    onRender.mockClear();
+    for (let frameIndex = 1; frameIndex <= 60; frameIndex += 1) {
+      await act(() => drag.update({ translationX: -3 * frameIndex, y: 300 }));
+    }
+    const [shader] = screen.container.queryAll(({ type }) => type === 'skShader');
+    await waitFor(() => expect(Math.round(shader.props.uniforms.get().origin[0])).toBe(223));
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('exposes only the current page to a screen reader', async () => {
+    await renderJournal('/book?entryId=entry-2', createEntries(3));
+    expect(screen.getByText(/^Text \d$/)).toHaveTextContent('Text 2');
+  });
+
+  it('writes no entry when pages are opened and turned', async () => {
+    let writeSpy;
+    await renderJournal('/book', createEntries(3), {
+      prepare: () => (writeSpy = jest.spyOn(MemoryStorage.prototype, 'setString')),
+    });
+    await fireEvent.press(screen.getByRole('button', { name: 'Previous page' }));
+    await screen.findByText('Page 2 of 3');
+    expect(listEntryIds(writeSpy)).toEqual([]);
+  });
+
+  it('mounts only the start of an entry of 100,000 characters', async () => {
+    await renderJournal('/book', [{ type: 'journal_entry', data: createJournalEntry('word '.repeat(20_000)) }]);
+    expect(screen.getAllByTestId('ruled-text')).toHaveLength(2);
+  });
+
+  it('shows the last of 200 entries on retry after a failed read', async () => {
+    let readSpy;
+    await renderJournal('/book', createEntries(200), { prepare: () => (readSpy = replaceStoredEntries(() => '{')) });
+    await screen.findByText('This page won’t open');
+    readSpy.mockRestore();
+    await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    expect(screen.getByText('Text 200')).toBeOnTheScreen();
+  });
+
+  it('reports a change that the disk refuses', async () => {
+    await renderJournal('/book', createEntries(1));
+    jest.spyOn(MemoryStorage.prototype, 'setString').mockImplementationOnce(() => {
+      throw new Error('No space left on device');
+    });
+    await fireEvent.press(screen.getByRole('checkbox', { name: 'Favourite' }));
+    expect(await screen.findByText(/That change wasn’t saved/)).toBeOnTheScreen();
+  });
+
+  it('offers no action on a page by another author', async () => {
+    await renderJournal(`/book?bookId=${BOOK_ID}`, [{ ...createEntries(1)[0], bookId: BOOK_ID }], {
+      prepare: () => replaceStoredEntries((value) => value.replace(/"authorId":"[^"]+"/, '"authorId":"other-user"')),
+    });
+    await screen.findByText('Text 1');
+    expect(screen.queryByRole('button', { name: /this page/ })).toBeNull();
+  });
+
+  it('keeps the date of a check-in from 00:15 in Kolkata after travel to Los Angeles', async () => {
+    const data = createCheckIn({ mood: 'tired', tags: [], note: '' });
+    await renderJournal('/book', [{ type: 'check_in', createdAt: '2026-11-03T00:15:00+05:30', data }], {
+      prepare: ({ ports }) => (ports.clock.timeZone = 'America/Los_Angeles'),
+    });
+    expect(screen.getByRole('heading', { name: /^(Tuesday,? 3|3 Tuesday)$/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the mood calendar', () => {
+  it('marks exactly the days that have pages', async () => {
+    await renderJournal('/calendar', createEntries(3));
+    const labels = screen.getAllByLabelText(/has pages/).map(({ props }) => props.accessibilityLabel);
+    expect(labels.map((label) => /\d+/.exec(label)[0])).toEqual(['6', '7', '8']);
+  });
+});
