@@ -11,6 +11,7 @@ import { registerContactsFeature } from './features/contacts/contacts-feature.ts
 import { registerCrisisFeature } from './features/crisis/crisis-feature.ts';
 import { registerDataExportFeature } from './features/data-export/data-export-feature.ts';
 import { registerDeletionFeature } from './features/deletion/deletion-feature.ts';
+import { registerHotlinesFeature } from './features/hotlines/hotlines-feature.ts';
 import { registerLegalFeature } from './features/legal/legal-feature.ts';
 import { registerNotificationsFeature } from './features/notifications/notifications-feature.ts';
 import { registerParentsFeature } from './features/parents/parents-feature.ts';
@@ -38,6 +39,7 @@ const FEATURES: ((app: FastifyInstance, context: ServerContext) => void | Promis
   registerCrisisFeature,
   registerDataExportFeature,
   registerDeletionFeature,
+  registerHotlinesFeature,
   registerLegalFeature,
   registerNotificationsFeature,
   registerParentsFeature,

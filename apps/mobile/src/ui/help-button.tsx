@@ -13,12 +13,12 @@ import { layout, radii, spacing } from './tokens';
 const LABEL_MAX_SCALE = 1.2;
 const BORDER_ALPHA_HEX = '55';
 
-function openHelp(): void {
+export function openHelp(): void {
   Keyboard.dismiss();
   router.navigate('/help');
 }
 
-export function HelpButton() {
+export function HelpButton({ onPress = openHelp }: { onPress?: () => void }) {
   const { t } = useTranslation('ui');
   const insets = useSafeAreaInsets();
   const { colorScheme } = useTheme();
@@ -30,7 +30,7 @@ export function HelpButton() {
       label={t('getHelpNow')}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={t('getHelpNow')}
-      onPress={openHelp}
+      onPress={onPress}
       onLayout={(event) => useOverlayStore.setState({ helpButtonWidth: event.nativeEvent.layout.width })}
       style={[styles.target, { top: insets.top, right: insets.right + layout.helpButton.right }]}
     >

@@ -4,6 +4,7 @@ import { prepareErrorReply } from '../http/error-handler.ts';
 import { registerRawRoute, type RawRouteOptions } from '../http/routes.ts';
 import { renderTemplate } from '../render-template.ts';
 import type { ServerContext } from '../server-context.ts';
+import type { Translator } from '../translator.ts';
 
 export interface Page {
   /** Relative to the server's source directory, without the .eta extension. */
@@ -33,9 +34,14 @@ export function getBrowserLanguage(request: FastifyRequest): Language {
   return languageRanges.map((range) => /[a-z]+/.exec(range)?.[0]).find(isLanguage) ?? 'en';
 }
 
-function sendPage(reply: FastifyReply, { templatePath, language, title, data, statusCode = 200 }: Page): FastifyReply {
+function sendPage(
+  translator: Translator,
+  reply: FastifyReply,
+  { templatePath, language, title, data, statusCode = 200 }: Page,
+): FastifyReply {
   const contentHtml = renderTemplate(templatePath, { title, ...data });
-  const html = renderTemplate('pages/layout', { language, title, contentHtml, appName: APP_NAME });
+  const helpLabel = translator.getFixedT(language, 'common')('getHelpNow');
+  const html = renderTemplate('pages/layout', { language, title, contentHtml, helpLabel, appName: APP_NAME });
   return reply.code(statusCode).type('text/html; charset=utf-8').send(html);
 }
 
@@ -55,7 +61,9 @@ export function registerPageRoute<Params = undefined, Query = undefined, Body = 
     ...options,
     async handler(input) {
       const result = await options.handler(input);
-      return 'redirectPath' in result ? input.reply.redirect(result.redirectPath, 303) : sendPage(input.reply, result);
+      return 'redirectPath' in result
+        ? input.reply.redirect(result.redirectPath, 303)
+        : sendPage(translator, input.reply, result);
     },
     errorHandler(error, request, reply) {
       prepareErrorReply(error, request, reply);
@@ -64,6 +72,7 @@ export function registerPageRoute<Params = undefined, Query = undefined, Body = 
       const t = translator.getFixedT(language, 'common');
       const textKey = getErrorTextKey(statusCode);
       sendPage(
+        translator,
         reply,
         createMessagePage({ language, statusCode, title: t(`${textKey}.title`), body: t(`${textKey}.body`) }),
       );

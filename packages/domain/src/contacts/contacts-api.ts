@@ -19,7 +19,7 @@ export interface ContactsApi {
   'POST /v1/alerts': { body: { id: string; contactId: string }; response: AlertList };
   'POST /v1/alerts/send-now': { body: { alertIds: string[] }; response: AlertList };
   /** Cancels every automatic alert that has not been sent, and every alert that awaits confirmation. */
-  'POST /v1/alerts/cancel': { response: void };
+  'POST /v1/alerts/cancel': { response: AlertList };
 }
 
 export const CONTACTS_ERROR_STATUS = {

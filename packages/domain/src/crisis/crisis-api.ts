@@ -1,3 +1,4 @@
+import type { AlertList } from '../contacts/index.ts';
 import type { Instant } from '../time/index.ts';
 import type { CrisisEvent, CrisisReport } from './crisis-event.ts';
 
@@ -8,7 +9,7 @@ export interface CrisisReportBatch {
 }
 
 export interface CrisisApi {
-  'POST /v1/crisis-events': { body: CrisisReportBatch; response: void };
+  'POST /v1/crisis-events': { body: CrisisReportBatch; response: AlertList };
   /** The events whose crisis window is open, newest first. */
   'GET /v1/crisis-events': { response: { events: CrisisEvent[] } };
 }

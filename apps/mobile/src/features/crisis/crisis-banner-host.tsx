@@ -1,3 +1,37 @@
+import { usePathname } from 'expo-router';
+import { use, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentColumn } from '../../ui/layout';
+import { ContentHiddenContext } from '../../ui/screen-visibility';
+import { layout, spacing } from '../../ui/tokens';
+import { AlertBanner } from '../contacts/alert-banner';
+import { CrisisBanner } from './crisis-banner';
+import { clearCrisisState, useCrisisStore } from './crisis-store';
+import { useCanShowAlerts } from './use-personal-help';
+
+/** Shows banners below the header of whichever screen is open. It unmounts at sign-out. */
 export function CrisisBannerHost() {
-  return null;
+  const { latestMatch, isBannerVisible } = useCrisisStore();
+  const canShowAlerts = useCanShowAlerts();
+  const insets = useSafeAreaInsets();
+  const isHelpOpen = usePathname().startsWith('/help');
+  const isContentHidden = use(ContentHiddenContext);
+
+  useEffect(() => clearCrisisState, []);
+
+  if (isHelpOpen || isContentHidden) return null;
+  return (
+    <View style={[styles.host, { top: insets.top + layout.headerHeight + spacing.xs }]}>
+      <ContentColumn style={styles.banners}>
+        {isBannerVisible && latestMatch && <CrisisBanner match={latestMatch} />}
+        {canShowAlerts && <AlertBanner />}
+      </ContentColumn>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 0, right: 0, maxHeight: '70%', pointerEvents: 'box-none' },
+  banners: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+});

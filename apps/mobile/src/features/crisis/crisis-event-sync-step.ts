@@ -2,6 +2,7 @@ import { CRISIS_EVENT_BATCH_MAX_COUNT } from '@wellness/domain';
 import { hasErrorCode } from '../../data/api/api-error';
 import type { SyncStepDependencies } from '../../data/session/sync-step-dependencies';
 import type { SyncStep } from '../../data/sync/sync-step';
+import { storeAlertList } from '../contacts/stored-alerts';
 import { CRISIS_OUTBOX, updateCrisisOutbox } from './crisis-outbox';
 
 type Dependencies = Pick<SyncStepDependencies, 'accountValues' | 'apiClient' | 'clock'>;
@@ -9,7 +10,8 @@ type Dependencies = Pick<SyncStepDependencies, 'accountValues' | 'apiClient' | '
 export function createCrisisEventSyncStep({ accountValues, apiClient, clock }: Dependencies): SyncStep {
   async function sendCancellation(): Promise<void> {
     const sentCount = accountValues.getValue(CRISIS_OUTBOX).cancellationCount;
-    await apiClient.request('POST /v1/alerts/cancel');
+    const alertList = await apiClient.request('POST /v1/alerts/cancel');
+    storeAlertList(accountValues, alertList, clock.getCurrentTime());
     updateCrisisOutbox(accountValues, ({ cancellationCount }) => ({
       cancellationCount: cancellationCount - sentCount,
     }));
@@ -18,7 +20,8 @@ export function createCrisisEventSyncStep({ accountValues, apiClient, clock }: D
   async function sendReports(): Promise<void> {
     const batch = accountValues.getValue(CRISIS_OUTBOX).reports.slice(0, CRISIS_EVENT_BATCH_MAX_COUNT);
     const sentAt = clock.getCurrentTime().toISOString();
-    await apiClient.request('POST /v1/crisis-events', { body: { reports: batch, sentAt } });
+    const alertList = await apiClient.request('POST /v1/crisis-events', { body: { reports: batch, sentAt } });
+    storeAlertList(accountValues, alertList, clock.getCurrentTime());
     updateCrisisOutbox(accountValues, ({ reports }) => ({ reports: reports.slice(batch.length) }));
   }
 

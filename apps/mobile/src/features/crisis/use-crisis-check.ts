@@ -7,11 +7,10 @@ import {
   type CrisisSource,
   type LocalDate,
 } from '@wellness/domain';
-import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
 import type { RecordStore } from '../../data/records/record-store';
 import { useAccount, useAccountServices, useServices } from '../../data/services-context';
 import type { AccountServices } from '../../data/session/session-state';
+import { openHelp } from '../../ui/help-button';
 import { enqueueCrisisReport } from './crisis-outbox';
 import { useCrisisStore } from './crisis-store';
 
@@ -45,9 +44,7 @@ function submitReport({ accountValues, syncEngine, apiClient }: AccountServices,
 
 function showHelp(match: CrisisMatch): void {
   useCrisisStore.setState({ latestMatch: match, isBannerVisible: match.severity === 'low' });
-  if (match.severity === 'low') return;
-  Keyboard.dismiss();
-  router.navigate('/help');
+  if (match.severity === 'high') openHelp();
 }
 
 /** Both functions queue the event and open the crisis screen or the banner, so call them after your own navigation. */

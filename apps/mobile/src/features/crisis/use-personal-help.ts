@@ -16,3 +16,9 @@ export function useLatestCrisisMatch(): CrisisMatch | null {
   const latestMatch = useCrisisStore((state) => state.latestMatch);
   return useCanShowPersonalHelp() ? latestMatch : null;
 }
+
+/** The server sends alerts only for an active account. */
+export function useCanShowAlerts(): boolean {
+  const isActive = useOptionalAccount()?.state === 'active';
+  return useCanShowPersonalHelp() && isActive;
+}

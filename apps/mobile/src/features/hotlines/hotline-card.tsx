@@ -1,3 +1,4 @@
+import type { CrisisCategory } from '@wellness/domain';
 import { router } from 'expo-router';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -10,20 +11,21 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from './launch-failure-card';
-import { usePrimaryHotline, type HotlineCriteria } from './use-hotlines';
+import { usePrimaryHotline } from './use-hotlines';
 import { useLauncher } from './use-launcher';
 
-interface HotlineCardProps extends HotlineCriteria {
+interface HotlineCardProps {
   title: string;
   message?: string;
+  categories?: readonly CrisisCategory[];
   /** Replaces the link to all helplines. Null removes it. */
   link?: ButtonProps | null;
   onDismiss?: () => void;
 }
 
-export function HotlineCard({ title, message, link, onDismiss, ...criteria }: HotlineCardProps) {
+export function HotlineCard({ title, message, categories, link, onDismiss }: HotlineCardProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
-  const { name, phoneNumber } = usePrimaryHotline(criteria);
+  const { name, phoneNumber } = usePrimaryHotline(categories);
   const { dialNumber, failedTarget } = useLauncher();
 
   return (

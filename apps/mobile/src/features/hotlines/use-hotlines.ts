@@ -13,13 +13,6 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { useCountryCode } from '../../data/values/use-locale';
 import { useHotlineText } from './use-hotline-text';
 
-export interface HotlineCriteria {
-  categories?: readonly CrisisCategory[];
-  /** countryCode and age default to those of the account. */
-  countryCode?: CountryCode;
-  age?: number;
-}
-
 export interface CallOption {
   name: string;
   phoneNumber: string;
@@ -30,10 +23,6 @@ export interface CallOption {
 // In memory only: help must not depend on storage, and a country chosen on a trip must not outlast the trip.
 const useSelectedCountryStore = create<{ countryCode: CountryCode | null }>(() => ({ countryCode: null }));
 
-export function selectHotlineCountry(countryCode: CountryCode): void {
-  useSelectedCountryStore.setState({ countryCode });
-}
-
 /** Returns the props of a single-choice control that switches the country of every hotline in the app. */
 export function useHotlineCountryChoice() {
   const { t } = useTranslation(['hotlines', 'places']);
@@ -41,7 +30,7 @@ export function useHotlineCountryChoice() {
     label: t('country'),
     options: COUNTRY_CODES.map((value) => ({ value, label: t(`places:countries.${value}`) })),
     value: useHotlineCountryCode(),
-    onChange: selectHotlineCountry,
+    onChange: (countryCode: CountryCode) => useSelectedCountryStore.setState({ countryCode }),
   };
 }
 
@@ -51,23 +40,18 @@ export function useHotlineCountryCode(): CountryCode {
 }
 
 /** Needs no account, storage or network. */
-export function useHotlines({ categories, countryCode, age }: HotlineCriteria = {}): HotlineList {
+export function useHotlines(categories?: readonly CrisisCategory[]): HotlineList {
   const account = useOptionalAccount();
-  const selectedCountryCode = useHotlineCountryCode();
+  const countryCode = useHotlineCountryCode();
   const now = useCurrentTime();
-  return listHotlines({
-    countryCode: countryCode ?? selectedCountryCode,
-    age: age ?? (account && getAccountAge(account, now)),
-    now,
-    categories,
-  });
+  return listHotlines({ countryCode, age: account && getAccountAge(account, now), now, categories });
 }
 
 /** The numbers to try now, best first. The emergency number is always the last. */
-export function useCallOptions(criteria?: HotlineCriteria): [CallOption, ...CallOption[]] {
+export function useCallOptions(categories?: readonly CrisisCategory[]): [CallOption, ...CallOption[]] {
   const { t } = useTranslation('hotlines');
   const { formatName, formatAddress, formatDetails } = useHotlineText();
-  const { emergencyNumber, hotlines } = useHotlines(criteria);
+  const { emergencyNumber, hotlines } = useHotlines(categories);
   const emergencyOption = {
     name: t('emergency.name'),
     phoneNumber: emergencyNumber,
@@ -85,6 +69,6 @@ export function useCallOptions(criteria?: HotlineCriteria): [CallOption, ...Call
   return firstOption ? [firstOption, ...otherOptions, emergencyOption] : [emergencyOption];
 }
 
-export function usePrimaryHotline(criteria?: HotlineCriteria): CallOption {
-  return useCallOptions(criteria)[0];
+export function usePrimaryHotline(categories?: readonly CrisisCategory[]): CallOption {
+  return useCallOptions(categories)[0];
 }

@@ -1,7 +1,9 @@
-import type { AlertCancellationReason, ContactAlert } from '@wellness/domain';
+import type { AlertCancellationReason, AlertList, ContactAlert } from '@wellness/domain';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database, Executor } from '../../database/database.ts';
 import type { DataOwner } from './contact-repository.ts';
+
+const HISTORY_MAX_COUNT = 100;
 
 type AlertTable = Database['contactAlerts'];
 export type AlertRow = Selectable<AlertTable>;
@@ -80,4 +82,8 @@ export async function listAlerts(
     dueAt: row.dueAt.toISOString(),
     sentAt: row.sentAt?.toISOString() ?? null,
   }));
+}
+
+export async function getAlertList(executor: Executor, owner: DataOwner, now: Date): Promise<AlertList> {
+  return { alerts: await listAlerts(executor, owner, HISTORY_MAX_COUNT), serverTime: now.toISOString() };
 }

@@ -1,8 +1,7 @@
-import type { AlertList } from '@wellness/domain';
+import { CONTACT_MAX_COUNT, type AlertList } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { AppError } from '../../app-error.ts';
-import type { Executor } from '../../database/database.ts';
 import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import { registerRawRoute, registerRoute } from '../../http/routes.ts';
@@ -10,39 +9,36 @@ import { uuidSchema } from '../../http/schemas.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { listCrisisEvents } from '../crisis/crisis-repository.ts';
 import { getStatusCallbackUrl, recordDeliveryStatus } from './alert-delivery.ts';
-import { cancelUnrequestedAlerts, listAlerts } from './alert-repository.ts';
+import { cancelUnrequestedAlerts, getAlertList } from './alert-repository.ts';
 import { scheduleManualAlert, sendAlertNow, type SchedulingScope } from './alert-scheduling.ts';
 import { lockUser } from './contact-repository.ts';
-
-const HISTORY_MAX_COUNT = 100;
 
 export function registerAlertRoutes(app: FastifyInstance, context: ServerContext): void {
   const { database, clock, jobs, smsSender } = context;
 
-  async function getAlertList(transaction: Executor, caller: Caller): Promise<AlertList> {
-    const alerts = await listAlerts(transaction, caller, HISTORY_MAX_COUNT);
-    return { alerts, serverTime: clock.getCurrentTime().toISOString() };
-  }
-
-  function changeAlerts(caller: Caller, applyChange: (scope: SchedulingScope) => Promise<void>): Promise<AlertList> {
+  // A read takes the lock too, so of two responses the one with the later serverTime has the newer alerts.
+  function runAlertTransaction(
+    caller: Caller,
+    applyChange?: (scope: SchedulingScope) => Promise<void>,
+  ): Promise<AlertList> {
     return runUserTransaction(database, caller.userId, async (transaction) => {
       await lockUser(transaction, caller.userId);
-      await applyChange({ jobs, transaction, owner: caller, now: clock.getCurrentTime() });
-      return getAlertList(transaction, caller);
+      const now = clock.getCurrentTime();
+      await applyChange?.({ jobs, transaction, owner: caller, now });
+      return getAlertList(transaction, caller, now);
     });
   }
 
   registerRoute(app, 'GET /v1/alerts', {
     access: { roles: ['youth'] },
-    handler: ({ caller }) =>
-      runUserTransaction(database, caller.userId, (transaction) => getAlertList(transaction, caller)),
+    handler: ({ caller }) => runAlertTransaction(caller),
   });
 
   registerRoute(app, 'POST /v1/alerts', {
     access: { roles: ['youth'] },
     body: Joi.object<{ id: string; contactId: string }, true>({ id: uuidSchema, contactId: uuidSchema }),
     handler: ({ caller, body }) =>
-      changeAlerts(caller, async (scope) => {
+      runAlertTransaction(caller, async (scope) => {
         const [latestEvent] = await listCrisisEvents(scope.transaction, caller, { windowOpenAt: scope.now });
         await scheduleManualAlert(scope, { ...body, eventId: latestEvent?.id ?? null });
       }),
@@ -50,20 +46,19 @@ export function registerAlertRoutes(app: FastifyInstance, context: ServerContext
 
   registerRoute(app, 'POST /v1/alerts/send-now', {
     access: { roles: ['youth'] },
-    body: Joi.object<{ alertIds: string[] }, true>({ alertIds: Joi.array().max(HISTORY_MAX_COUNT).items(uuidSchema) }),
+    body: Joi.object<{ alertIds: string[] }, true>({ alertIds: Joi.array().max(CONTACT_MAX_COUNT).items(uuidSchema) }),
     handler: ({ caller, body }) =>
-      changeAlerts(caller, async (scope) => {
+      runAlertTransaction(caller, async (scope) => {
         for (const alertId of body.alertIds) await sendAlertNow(scope, alertId);
       }),
   });
 
   registerRoute(app, 'POST /v1/alerts/cancel', {
     access: { roles: ['youth'] },
-    async handler({ caller }) {
-      await changeAlerts(caller, ({ transaction }) =>
+    handler: ({ caller }) =>
+      runAlertTransaction(caller, ({ transaction }) =>
         cancelUnrequestedAlerts(transaction, caller.userId, 'user_request'),
-      );
-    },
+      ),
   });
 
   registerRawRoute(app, 'POST /v1/sms-status/:alertId', {

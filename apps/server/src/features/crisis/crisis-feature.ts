@@ -15,6 +15,7 @@ import { runUserTransaction } from '../../database/user-transaction.ts';
 import { registerRoute } from '../../http/routes.ts';
 import { instantSchema, uuidSchema } from '../../http/schemas.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { getAlertList } from '../contacts/alert-repository.ts';
 import { listCrisisEvents } from './crisis-repository.ts';
 import { recordCrisisEvent } from './crisis-service.ts';
 
@@ -60,6 +61,7 @@ export function registerCrisisFeature(app: FastifyInstance, context: ServerConte
         for (const report of convertToServerTime(body, clock.getCurrentTime())) {
           await recordCrisisEvent(context, transaction, caller, report);
         }
+        return getAlertList(transaction, caller, clock.getCurrentTime());
       }),
   });
 

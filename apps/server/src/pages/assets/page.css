@@ -46,6 +46,19 @@ a {
   border-radius: 10px;
 }
 
+.help-link {
+  flex: none;
+  max-width: 50%;
+  margin-left: auto;
+  padding: 11px 16px;
+  border: 1px solid color-mix(in srgb, var(--help) 33%, transparent);
+  border-radius: 22px;
+  background: var(--help-container);
+  color: var(--help);
+  font: 700 0.875rem/1.43 var(--font-body);
+  text-decoration: none;
+}
+
 .hero {
   text-align: center;
 }
@@ -186,4 +199,9 @@ select {
 .button.secondary:hover,
 .button.secondary:active {
   background: var(--surface);
+}
+
+.button.emergency {
+  background: var(--help-container);
+  color: var(--help);
 }

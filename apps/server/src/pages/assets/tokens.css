@@ -35,6 +35,8 @@
   --accent: #f8b630;
   --accent-container: #fce3a4;
   --link: #14605c;
+  --help: #922f1c;
+  --help-container: #ffe6da;
   --success: #1b6650;
   --success-container: #d5eada;
   --error: #a62b24;
@@ -56,6 +58,8 @@
     --accent: #f8be4a;
     --accent-container: #4a382c;
     --link: #8fd8c6;
+    --help: #ffcdb9;
+    --help-container: #48292a;
     --success: #9bddc2;
     --success-container: #173e3a;
     --error: #ffac9c;

@@ -1,0 +1,1 @@
+export { EditSafetyPlanScreen as default } from '../../features/safety-plan/edit-safety-plan-screen';

@@ -1,0 +1,1 @@
+export { HotlinesScreen as default } from '../../features/hotlines/hotlines-screen';

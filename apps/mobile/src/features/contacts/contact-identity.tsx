@@ -1,0 +1,30 @@
+import type { EmergencyContact } from '@wellness/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/avatar';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+const VISIBLE_DIGIT_COUNT = 4;
+
+/** The number is masked, because others may see the screen. */
+export function ContactIdentity({ contact, action }: { contact: EmergencyContact; action: ReactNode }) {
+  return (
+    <Row gap="md">
+      <Avatar name={contact.name} />
+      <View style={styles.text}>
+        <Text role="heading" variant="heading">
+          {contact.name}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {`•••••• ${contact.phoneNumber.slice(-VISIBLE_DIGIT_COUNT)}`}
+        </Text>
+      </View>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../data/api/api-error';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { SkeletonList } from '../../ui/skeleton';
+import { StateView } from '../../ui/state-view';
+import source from './two-kites.svg';
+
+const TWO_KITES_ARTWORK = { source, aspectRatio: 200 / 160 };
+
+export function NoContactsView() {
+  const { t } = useTranslation('contacts');
+  return (
+    <StateView
+      isCompact
+      kind="empty"
+      artwork={TWO_KITES_ARTWORK}
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  );
+}
+
+/** The loading, offline or error view of a query that has no data. */
+export function MissingListView({ query, errorTitle }: { query: UseQueryResult; errorTitle: string }) {
+  const { t } = useTranslation('common');
+  const getErrorMessage = useErrorMessage();
+  if (!query.isError) return <SkeletonList rowCount={3} />;
+  return (
+    <StateView
+      isCompact
+      kind={hasErrorCode(query.error, 'network_unavailable') ? 'offline' : 'error'}
+      title={errorTitle}
+      message={getErrorMessage(query.error)}
+      action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { PhoneCallIcon } from 'phosphor-react-native/src/icons/PhoneCall';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { artworks } from '../../ui/artworks';
+import { PressableCard } from '../../ui/card';
+import { Illustration } from '../../ui/illustration';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { shapes, spacing } from '../../ui/tokens';
+import { LaunchFailureCard } from '../hotlines/launch-failure-card';
+import { useHotlineCountryCode, type CallOption } from '../hotlines/use-hotlines';
+import { useLauncher } from '../hotlines/use-launcher';
+
+const SHORT_NUMBER_MAX_LENGTH = 7;
+const ARTWORK_WIDTH = 112;
+const MIN_WINDOW_WIDTH_FOR_ARTWORK = 360;
+
+/** The whole card dials. */
+export function CallCard({ name, phoneNumber, details }: CallOption) {
+  const { t } = useTranslation(['hotlines', 'places']);
+  const { colors, fontScale } = useTheme();
+  const countryCode = useHotlineCountryCode();
+  const { dialNumber, failedTarget } = useLauncher();
+  const isShortNumber = phoneNumber.length <= SHORT_NUMBER_MAX_LENGTH;
+  const hasArtwork = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK && isShortNumber;
+
+  return (
+    <>
+      <PressableCard color="call" label={null} onPress={() => dialNumber(phoneNumber)} style={styles.card}>
+        {hasArtwork && <Illustration artwork={artworks.help} width={ARTWORK_WIDTH} style={styles.artwork} />}
+        <View style={styles.description}>
+          <Text variant="bodyStrong" color="onCall" style={hasArtwork && styles.nameBesideArtwork}>
+            {t('nameAndCountry', { name, country: t(`places:countries.${countryCode}`) })}
+          </Text>
+          <Text variant={isShortNumber ? 'numeral' : 'displayLarge'} script="latin" color="onCall" maxScale={1.2}>
+            {phoneNumber}
+          </Text>
+          <Text variant="bodySmall" color="onCall">
+            {details}
+          </Text>
+        </View>
+        <Row justify="center" style={[styles.action, { backgroundColor: colors.onCall }]}>
+          <PhoneCallIcon size={26} weight="fill" color={colors.call} />
+          <Text variant="heading" weight="bold" color="call" style={styles.actionLabel}>
+            {t('callNow')}
+          </Text>
+        </Row>
+      </PressableCard>
+      <LaunchFailureCard target={failedTarget} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14, paddingTop: spacing.xl },
+  artwork: { position: 'absolute', top: spacing.lg, right: spacing.lg },
+  description: { paddingHorizontal: spacing.xs },
+  nameBesideArtwork: { marginRight: ARTWORK_WIDTH / 2 },
+  action: { ...shapes.button, minHeight: 66, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  actionLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import type { CrisisCategory, CrisisMatch } from '@wellness/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { announceMessage } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { spacing } from '../../ui/tokens';
+import { EmergencyCard } from '../hotlines/emergency-card';
+import { useCallOptions, useHotlines } from '../hotlines/use-hotlines';
+import { CallCard } from './call-card';
+
+/** At high severity these mean an overdose, a medical emergency or danger to others. */
+const EMERGENCY_CATEGORIES: CrisisCategory[] = ['substance', 'other', 'violence'];
+
+export function CallSection({ match }: { match: CrisisMatch | null }) {
+  const { t } = useTranslation('crisis');
+  const { emergencyNumber } = useHotlines();
+  const options = useCallOptions(match?.categories);
+  const [skippedCount, setSkippedCount] = useState(0);
+  const option = options[skippedCount % options.length] ?? options[0];
+  const nextOption = options[(skippedCount + 1) % options.length] ?? options[0];
+  const isEmergencyFirst =
+    match?.severity === 'high' && match.categories.some((category) => EMERGENCY_CATEGORIES.includes(category));
+  const emergencyCard = !option.isEmergency && <EmergencyCard emergencyNumber={emergencyNumber} />;
+
+  function showNextOption(): void {
+    setSkippedCount(skippedCount + 1);
+    announceMessage(`${nextOption.name}\n${nextOption.phoneNumber}`);
+  }
+
+  return (
+    <>
+      {isEmergencyFirst && emergencyCard}
+      <CallCard key={option.phoneNumber} {...option} />
+      {options.length > 1 && (
+        <Button
+          variant="link"
+          label={t('noAnswer', { name: nextOption.name })}
+          onPress={showNextOption}
+          style={styles.link}
+        />
+      )}
+      {!isEmergencyFirst && emergencyCard}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -spacing.sm },
+});

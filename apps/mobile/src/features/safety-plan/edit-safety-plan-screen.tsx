@@ -1,0 +1,94 @@
+import { SAFETY_PLAN_SECTIONS, type SafetyPlanSection } from '@wellness/domain';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../data/services-context';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { PageHeading } from '../../ui/headings';
+import { KiteProgress } from '../../ui/kite-progress';
+import { Screen } from '../../ui/screen';
+import { PersonalHelpGate } from '../crisis/personal-help-gate';
+import { EditableItems } from './editable-items';
+import { ItemFields } from './item-fields';
+import { ItemSuggestions } from './item-suggestions';
+import { PlanReadError } from './plan-read-error';
+import { useItemForm } from './use-item-form';
+import { useSafetyPlan } from './use-safety-plan';
+
+interface SectionEditorProps {
+  section: SafetyPlanSection;
+  isLast: boolean;
+  onBack: () => void;
+  onNext: () => void;
+}
+
+function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) {
+  const { t } = useTranslation(['safety-plan', 'common']);
+  const form = useItemForm(section);
+  const question = t(`sections.${section}.question`);
+  useAnnouncement(question);
+
+  function handleNext(): void {
+    if (form.submitDraft()) onNext();
+  }
+
+  return (
+    <Screen
+      onBack={onBack}
+      headerLeading={
+        <KiteProgress
+          step={SAFETY_PLAN_SECTIONS.indexOf(section) + 1}
+          stepCount={SAFETY_PLAN_SECTIONS.length}
+          style={styles.progress}
+        />
+      }
+      footer={<Button label={t(isLast ? 'common:actions.done' : 'common:actions.next')} onPress={handleNext} />}
+    >
+      <PageHeading title={question} message={t(`sections.${section}.hint`)} />
+      <EditableItems section={section} form={form} />
+      <ItemFields section={section} form={form} />
+      <ItemSuggestions section={section} />
+    </Screen>
+  );
+}
+
+/** Edits the one section that the route names, or else every section in turn. */
+function PlanEditor() {
+  const params = useLocalSearchParams<{ section?: string }>();
+  const isActive = useAccount().state === 'active';
+  const { isError, retry } = useSafetyPlan();
+  const [index, setIndex] = useState(0);
+  const sections = SAFETY_PLAN_SECTIONS.filter((name) => params.section === undefined || name === params.section);
+  const section = sections[index];
+
+  function openSection(nextIndex: number): void {
+    if (sections[nextIndex] === undefined) router.dismissTo('/help/safety-plan');
+    else setIndex(nextIndex);
+  }
+
+  if (!isActive || section === undefined) return <Redirect href="/help/safety-plan" />;
+  if (isError) return <PlanReadError onRetry={retry} />;
+  return (
+    <SectionEditor
+      key={section}
+      section={section}
+      isLast={index === sections.length - 1}
+      onBack={() => openSection(index - 1)}
+      onNext={() => openSection(index + 1)}
+    />
+  );
+}
+
+export function EditSafetyPlanScreen() {
+  return (
+    <PersonalHelpGate>
+      <PlanEditor />
+    </PersonalHelpGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1 },
+});

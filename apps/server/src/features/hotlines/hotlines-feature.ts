@@ -1,0 +1,71 @@
+import {
+  COUNTRY_CODES,
+  getDialString,
+  getRegion,
+  isCountryCode,
+  listHotlines,
+  type CountryCode,
+  type Hotline,
+  type Language,
+  type Region,
+} from '@wellness/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { TFunction } from 'i18next';
+import Joi from 'joi';
+import { getBrowserLanguage, registerPageRoute } from '../../pages/page-routes.ts';
+import type { ServerContext } from '../../server-context.ts';
+
+const DEFAULT_COUNTRY_CODE_BY_REGION: Record<Region, CountryCode> = { in: 'IN', eu: 'GB', us: 'US' };
+
+/** The first country of region in Accept-Language. Many browsers outside the US send en-US. */
+function getDefaultCountryCode(request: FastifyRequest, region: Region): CountryCode {
+  const countryCodes = request.headers['accept-language']?.match(/[A-Z]{2}/g)?.filter(isCountryCode);
+  return countryCodes?.find((code) => getRegion(code) === region) ?? DEFAULT_COUNTRY_CODE_BY_REGION[region];
+}
+
+function describeHotline(hotline: Hotline, t: TFunction, language: Language): Record<string, string> {
+  const { name, topics, channel, phoneNumber, chatUrl, smsKeyword, minAge, maxAge, languages = [] } = hotline;
+  const languageNames = new Intl.DisplayNames(language, { type: 'language' });
+  const details = [
+    minAge && t('minAge', { age: minAge }),
+    maxAge && t('maxAge', { age: maxAge }),
+    ...languages.map((code) => languageNames.of(code)),
+  ];
+  return {
+    name: name ?? t(topics.includes('youth') ? 'names.youth' : 'names.crisis'),
+    details: details.filter(Boolean).join(' · '),
+    actionLabel: t(`actions.${smsKeyword ? 'textWithKeyword' : channel}`, { number: phoneNumber, keyword: smsKeyword }),
+    url: chatUrl ?? `${channel === 'call' ? 'tel' : 'sms'}:${getDialString(phoneNumber ?? '')}`,
+  };
+}
+
+/** "Get help now" for visitors of server-rendered pages, who may not have the app. */
+export function registerHotlinesFeature(app: FastifyInstance, context: ServerContext): void {
+  registerPageRoute(app, context, 'GET /help', {
+    access: 'public',
+    // No query is refused: a damaged link must still show help.
+    query: Joi.object<{ country?: unknown }>().unknown(),
+    handler({ query, request }) {
+      const language = getBrowserLanguage(request);
+      const t = context.translator.getFixedT(language, 'hotlines');
+      const countryCode = isCountryCode(query.country) ? query.country : getDefaultCountryCode(request, context.region);
+      const countryNames = new Intl.DisplayNames(language, { type: 'region' });
+      const { emergencyNumber, hotlines } = listHotlines({
+        countryCode,
+        age: null,
+        now: context.clock.getCurrentTime(),
+      });
+      const data = {
+        t,
+        countryCode,
+        countryName: countryNames.of(countryCode),
+        countries: COUNTRY_CODES.map((code) => ({ code, name: countryNames.of(code) })),
+        emergencyNumber,
+        lines: hotlines
+          .filter(({ isOpen, isRelevant }) => isOpen && isRelevant)
+          .map((hotline) => describeHotline(hotline, t, language)),
+      };
+      return { templatePath: 'features/hotlines/help', language, title: t('title'), data };
+    },
+  });
+}
