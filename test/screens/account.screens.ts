@@ -8,7 +8,7 @@ async function openSheet(page: Page, buttonName: RegExp) {
 }
 
 async function waitForHistory(page: Page) {
-  await page.getByRole('button', { name: /last 7 days.*Calm/ }).waitFor();
+  await page.getByRole('button', { name: /day: Happy/ }).waitFor();
 }
 
 const waitForSettings: ScreenState['prepare'] = ({ page }) => page.getByRole('button', { name: 'Sign out' }).waitFor();
@@ -23,7 +23,7 @@ export const screens: ScreenDefinition[] = [
       week: {
         account: { hasHistory: true },
         path: '/you',
-        prepare: ({ page }) => waitForHistory(page).then(() => openSheet(page, /last 7 days/)),
+        prepare: ({ page }) => waitForHistory(page).then(() => openSheet(page, /Monday: /)),
       },
     },
   },

@@ -61,7 +61,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       default: createSignedOutState('/', async (page) => {
         await submitProfile(page, { age: 19 });
-        await waitForHeading(page, 'What we keep, and where');
+        await waitForHeading(page, 'What we keep');
       }),
     },
   },

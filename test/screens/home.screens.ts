@@ -22,7 +22,7 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await selectMood(page, 'Grateful');
           await page.getByRole('button', { name: 'Save check-in' }).click();
-          await page.getByText('Saved on this phone. Not backed up yet.').waitFor();
+          await page.getByText('Saved on this phone for now').waitFor();
         },
       },
       'checked-in': {

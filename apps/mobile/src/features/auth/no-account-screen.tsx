@@ -1,4 +1,5 @@
 import { Redirect, router } from 'expo-router';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useTranslation } from 'react-i18next';
 import { useCountryCode } from '../../data/values/use-locale';
@@ -39,14 +40,10 @@ export function NoAccountScreen() {
         </>
       }
     >
-      <StateView
-        kind="empty"
-        artwork={GLOBE_ARTWORK}
-        title={t('noAccount.title')}
-        message={t('noAccount.message', { email: sentCode.email })}
-      >
+      <StateView kind="empty" artwork={GLOBE_ARTWORK} title={t('noAccount.title')} message={t('noAccount.message')}>
         <Column align="center">
-          <IconLine icon={MapPinIcon}>{t('noAccount.country', { country: t(`places:markets.${country}`) })}</IconLine>
+          <IconLine icon={EnvelopeSimpleIcon}>{sentCode.email}</IconLine>
+          <IconLine icon={MapPinIcon}>{t(`places:markets.${country}`)}</IconLine>
         </Column>
       </StateView>
     </Screen>

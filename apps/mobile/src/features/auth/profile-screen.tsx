@@ -3,6 +3,7 @@ import { Redirect, router } from 'expo-router';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../data/use-current-time';
 import { useCountryCode, useLanguage } from '../../data/values/use-locale';
 import { Button } from '../../ui/button';
@@ -13,9 +14,10 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { DisplayNameField } from '../account/display-name-field';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
-import { useHotlineCountryChoice } from '../hotlines/use-hotlines';
+import { selectHotlineCountry } from '../hotlines/use-hotlines';
 import { resetAuthFlow, useAuthFlow } from './auth-flow';
 import { BirthDateFields, ResidenceFields } from './profile-fields';
 import { createProfileForm, findCountryCode, parseProfileForm, type ProfileForm } from './profile-form';
@@ -28,7 +30,6 @@ export function ProfileScreen() {
   const deviceCountryCode = useCountryCode();
   const [language, setLanguage] = useLanguage();
   const { isSignUpBlocked, blockSignUp } = useSignUpBlock();
-  const { onChange: selectHotlineCountry } = useHotlineCountryChoice();
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
   const form = useAuthFlow((flow) => flow.profileForm) ?? createProfileForm(deviceCountryCode);
   const profile = parseProfileForm(form, today);
@@ -58,6 +59,7 @@ export function ProfileScreen() {
   return (
     <Screen
       headerLeading={<SignUpProgress stepName="profile" />}
+      contentStyle={styles.content}
       footer={
         <>
           {shouldShowErrors && profile === null && <FieldError message={t('profile.incomplete')} align="center" />}
@@ -81,3 +83,7 @@ export function ProfileScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

@@ -9,32 +9,30 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { CheckInFields } from './check-in-fields';
-import type { CheckInRecord } from './check-in-form';
+import type { CheckInRecord, CheckInTarget } from './check-in-form';
 import { DeleteCheckInButton } from './delete-check-in-button';
 import { MoodHero } from './mood-hero';
 import { MoodPickerStep } from './mood-picker-step';
 import { useCheckInForm } from './use-check-in-form';
 import { useHardwareBack } from './use-hardware-back';
+import { useNoteCrisisCheck } from './use-note-crisis-check';
 import { useSaveCheckIn, useSaveConfirmation } from './use-save-check-in';
 
-interface CheckInEditorProps {
-  /** Null creates a check-in. */
-  record: CheckInRecord | null;
-  localDate: LocalDate | null;
-}
-
-export function CheckInEditor({ record, localDate }: CheckInEditorProps) {
+export function CheckInEditor(target: CheckInTarget) {
+  const { record } = target;
   const { t } = useTranslation('mood');
   const { colorScheme, isLargeText } = useTheme();
-  const { form, hasChanges, recoveredDraft, changeForm, discardDraft, removeDraft } = useCheckInForm(record, localDate);
-  const { mutate: saveCheckIn, isError } = useSaveCheckIn(record);
+  const { form, hasChanges, recoveredDraft, changeForm, discardDraft, removeDraft } = useCheckInForm(target);
+  const { mutate: saveCheckIn, isError } = useSaveCheckIn(target);
   const confirmSave = useSaveConfirmation();
+  const checkNote = useNoteCrisisCheck(record, recoveredDraft?.note ?? '');
   const [hasReturnedToPicker, setHasReturnedToPicker] = useState(false);
   const isNew = record === null;
   const mood = hasReturnedToPicker ? null : form.mood;
 
   function closeEditor() {
     navigateBack();
+    checkNote(form.note, { isSaved: false });
   }
 
   function handleBack() {
@@ -50,6 +48,7 @@ export function CheckInEditor({ record, localDate }: CheckInEditorProps) {
   function handleSaved(savedRecord: CheckInRecord) {
     removeDraft();
     navigateBack();
+    checkNote(form.note, { isSaved: true });
     confirmSave(savedRecord, isNew);
   }
 

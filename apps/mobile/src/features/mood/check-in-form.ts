@@ -1,4 +1,4 @@
-import type { CheckInTime, Mood, MoodTag, VersionVector } from '@wellness/domain';
+import type { CheckInTime, LocalDate, Mood, MoodTag, VersionVector } from '@wellness/domain';
 import type { LocalRecord } from '../../data/records/record-reader';
 import { defineValue, DRAFT_KEY_PREFIX, type ValueDefinition } from '../../data/values/value-store';
 
@@ -14,6 +14,15 @@ export interface CheckInForm {
   baseVersion?: VersionVector;
 }
 
+export interface CheckInTarget {
+  /** Null for a new check-in. */
+  recordId: string | null;
+  /** Also null when the record was deleted while it had a draft. Saving then creates it again. */
+  record: CheckInRecord | null;
+  /** Backdates a new check-in. */
+  localDate: LocalDate | null;
+}
+
 export type CompleteCheckInForm = CheckInForm & { mood: Mood };
 
 export function createCheckInForm(record: CheckInRecord | null): CheckInForm {
@@ -22,6 +31,6 @@ export function createCheckInForm(record: CheckInRecord | null): CheckInForm {
   return { ...data.moodEntry, time: { localDate, createdAt }, baseVersion: version };
 }
 
-export function defineCheckInDraft(record: CheckInRecord | null): ValueDefinition<CheckInForm | null> {
-  return defineValue(`${DRAFT_KEY_PREFIX}check-in/${record?.id ?? 'new'}`, null);
+export function defineCheckInDraft(recordId: string | null): ValueDefinition<CheckInForm | null> {
+  return defineValue(`${DRAFT_KEY_PREFIX}check-in/${recordId ?? 'new'}`, null);
 }

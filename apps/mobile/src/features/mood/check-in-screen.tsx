@@ -2,11 +2,13 @@ import { isLocalDate } from '@wellness/domain';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../data/records/use-records';
+import { useAccountValue } from '../../data/values/use-stored-value';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { motion } from '../../ui/tokens';
 import { CheckInEditor } from './check-in-editor';
+import { defineCheckInDraft } from './check-in-form';
 import { CheckInReadError } from './check-in-read-error';
 
 /** The fade leaves the character in position for SavedMoodOverlay. A swipe would skip the note's crisis check. */
@@ -16,6 +18,7 @@ export function CheckInScreen() {
   const { t } = useTranslation(['mood', 'common']);
   const { id = null, date = '' } = useLocalSearchParams<{ id?: string; date?: string }>();
   const { data: record, isError, retry } = useRecord('check_in', id);
+  const [draft] = useAccountValue(defineCheckInDraft(id));
 
   if (isError) {
     return (
@@ -25,7 +28,7 @@ export function CheckInScreen() {
     );
   }
 
-  if (id !== null && record === null) {
+  if (id !== null && record === null && draft === null) {
     return (
       <Screen navigation="close">
         <StateView
@@ -41,7 +44,12 @@ export function CheckInScreen() {
   return (
     <>
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <CheckInEditor key={id} record={record} localDate={id === null && isLocalDate(date) ? date : null} />
+      <CheckInEditor
+        key={id}
+        recordId={id}
+        record={record}
+        localDate={id === null && isLocalDate(date) ? date : null}
+      />
     </>
   );
 }

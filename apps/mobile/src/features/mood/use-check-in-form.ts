@@ -1,13 +1,13 @@
-import { changeCheckInTime, getCurrentCheckInTime, type LocalDate } from '@wellness/domain';
+import { changeCheckInTime, getCurrentCheckInTime } from '@wellness/domain';
 import { useState } from 'react';
 import { useAccountServices, useServices } from '../../data/services-context';
-import { createCheckInForm, defineCheckInDraft, type CheckInForm, type CheckInRecord } from './check-in-form';
+import { createCheckInForm, defineCheckInDraft, type CheckInForm, type CheckInTarget } from './check-in-form';
 
-/** Keeps the form as a draft while its note differs from the saved one. localDate backdates a new check-in. */
-export function useCheckInForm(record: CheckInRecord | null, localDate: LocalDate | null) {
+/** Keeps the form as a draft while its note differs from the saved one. */
+export function useCheckInForm({ recordId, record, localDate }: CheckInTarget) {
   const { clock } = useServices();
   const { accountValues } = useAccountServices();
-  const draftDefinition = defineCheckInDraft(record);
+  const draftDefinition = defineCheckInDraft(recordId);
   const [recoveredDraft, setRecoveredDraft] = useState(() => accountValues.getValue(draftDefinition));
   const [form, setForm] = useState(() => applyLocalDate(recoveredDraft ?? createCheckInForm(record)));
 

@@ -7,15 +7,14 @@ import { useIsOnline } from '../../data/api/query-client';
 import { useAccountServices, useServices } from '../../data/services-context';
 import { playHaptic } from '../../ui/haptics';
 import { showToast } from '../../ui/toast';
-import type { CheckInRecord, CompleteCheckInForm } from './check-in-form';
+import type { CheckInRecord, CheckInTarget, CompleteCheckInForm } from './check-in-form';
 import { playSavedMoodAnimation } from './saved-mood-overlay';
 
-/** Replaces record, or creates a check-in when it is null. */
-export function useSaveCheckIn(record: CheckInRecord | null) {
+export function useSaveCheckIn({ recordId, record }: CheckInTarget) {
   const { random } = useServices();
   const { recordStore } = useAccountServices();
   // One id for the life of the form, so that a double tap saves one record.
-  const [id] = useState(() => record?.id ?? random.generateId());
+  const [id] = useState(() => recordId ?? random.generateId());
   return useMutation({
     mutationFn({ time, baseVersion, ...moodEntry }: CompleteCheckInForm) {
       const data = createCheckIn(moodEntry, record?.data);

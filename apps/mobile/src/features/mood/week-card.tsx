@@ -22,14 +22,17 @@ const DAY_COUNT = 7;
 const MAX_CHARACTER_SIZE = 39;
 const CHARACTER_WINDOW_FRACTION = 0.1;
 
-const findLatestMood = ({ records }: CheckInDay) => records.at(-1)?.data.moodEntry.mood;
-
 function DayColumn({ day, isToday }: { day: CheckInDay; isToday: boolean }) {
+  const { t } = useTranslation(['mood', 'common']);
   const { formatLocalDate } = useFormatters();
   const size = Math.min(MAX_CHARACTER_SIZE, useWindowDimensions().width * CHARACTER_WINDOW_FRACTION);
-  const mood = findLatestMood(day);
+  const mood = day.records.at(-1)?.data.moodEntry.mood;
+  const label = t('week.day', {
+    day: formatLocalDate(day.localDate, 'weekday'),
+    mood: mood ? t(`common:moods.${mood}`) : t('week.noCheckIn'),
+  });
   return (
-    <Column gap="xxs" align="center">
+    <Column role="img" aria-label={label} gap="xxs" align="center">
       <View style={[styles.character, { width: size, height: size }]}>
         {mood ? <MoodCharacter mood={mood} size={size} /> : <Diamond size={size * 0.6} color="overlay" />}
       </View>
@@ -42,9 +45,8 @@ function DayColumn({ day, isToday }: { day: CheckInDay; isToday: boolean }) {
 
 /** Shows the latest mood of each of the last seven days. */
 export function WeekCard() {
-  const { t } = useTranslation(['mood', 'common']);
+  const { t } = useTranslation('mood');
   const { colorScheme } = useTheme();
-  const { formatLocalDate } = useFormatters();
   const today = useToday();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const range = { from: addDaysToLocalDate(today, 1 - DAY_COUNT), to: today };
@@ -56,12 +58,6 @@ export function WeekCard() {
     records: records.filter((record) => record.localDate === localDate),
   }));
 
-  function describeDay(day: CheckInDay): string {
-    const mood = findLatestMood(day);
-    const moodName = mood ? t(`common:moods.${mood}`) : t('week.noCheckIn');
-    return t('week.day', { day: formatLocalDate(day.localDate, 'weekday'), mood: moodName });
-  }
-
   return (
     <Card color={moodColors.calm.container[colorScheme]}>
       <SectionHeader
@@ -69,7 +65,8 @@ export function WeekCard() {
         action={{ label: t('week.trends'), onPress: () => router.push('/trends') }}
       />
       <PressableScale
-        label={t('week.open', { days: days.map(describeDay).join(', ') })}
+        label={null}
+        accessibilityHint={t('week.openHint')}
         onPress={() => setIsSheetVisible(true)}
         style={styles.days}
       >

@@ -7,7 +7,7 @@ interface EntryRow extends Partial<JournalEntry> {
   lines: string[];
 }
 
-const ROWS: EntryRow[] = [
+const FREE_ROWS: EntryRow[] = [
   {
     daysAgo: 89,
     hour: 22,
@@ -174,8 +174,53 @@ const ROWS: EntryRow[] = [
   },
 ];
 
+const PROMPT_ROWS: EntryRow[] = [
+  {
+    daysAgo: 80,
+    hour: 20,
+    kind: 'prompt',
+    promptId: 6,
+    paper: 'plain',
+    lines: [
+      'Curd rice with too much pickle. It tastes like the last day of school, on the kitchen floor, with the fan on full.',
+    ],
+  },
+  {
+    daysAgo: 48,
+    hour: 21,
+    kind: 'prompt',
+    promptId: 14,
+    paper: 'kraft',
+    lines: [
+      'I went to the bank alone, was sent to three counters, and came out with the account fixed. Nobody at home knows I rehearsed it in the auto.',
+    ],
+  },
+  {
+    daysAgo: 25,
+    hour: 22,
+    kind: 'prompt',
+    promptId: 37,
+    paper: 'dotted',
+    font: 'neat',
+    isFavorite: true,
+    lines: [
+      'Dear Meera, you know more than it feels like right now. Hall ticket is in the blue folder. Close the book and go to sleep.',
+    ],
+  },
+  {
+    daysAgo: 6,
+    hour: 17,
+    kind: 'prompt',
+    promptId: 17,
+    paper: 'lined',
+    lines: [
+      'That I can fix a table fan. That I notice when someone goes quiet. That I explained Fourier series to Kabir with two spoons and he finally got it.',
+    ],
+  },
+];
+
 export function listJournalEntries(): HistoryRecord[] {
-  return ROWS.map(({ daysAgo, hour, lines, ...overrides }) => ({
+  return [...FREE_ROWS, ...PROMPT_ROWS].map(({ daysAgo, hour, lines, ...overrides }) => ({
     type: 'journal_entry',
     daysAgo,
     hour,

@@ -1,0 +1,133 @@
+import { createCheckIn, createJournalEntry, listLocalDates } from '@wellness/domain';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { isRecordKey, parseRecordKey } from '../../src/data/records/record-key';
+import { createRecordStore } from '../../src/data/records/record-store';
+import { openAccountStorage } from '../../src/data/session/account-storage';
+import { createFakePorts } from '../fakes/create-fake-ports';
+import { createSession } from '../support/create-session';
+import { renderApp } from '../support/render-app';
+
+const HIGH_RISK_NOTE = 'I want to kill myself';
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const typeNote = (note) => fireEvent.changeText(screen.getByLabelText('Note'), note);
+const listCheckIns = (app, filter = {}) => app.getAccountServices().recordStore.listRecords('check_in', filter);
+
+async function fillCheckIn(note) {
+  const app = await renderApp('/check-in');
+  await pressButton('Anxious');
+  await typeNote(note);
+  return app;
+}
+
+async function restartApp({ ports, unmount }) {
+  await unmount();
+  return renderApp('/check-in', { account: null, ports });
+}
+
+async function waitForCrisisReport({ ports }) {
+  await waitFor(() => expect(ports.api.listRequests('POST /v1/crisis-events')).not.toEqual([]));
+  return ports.api.listRequests('POST /v1/crisis-events')[0].body.reports[0];
+}
+
+describe('storage reads', () => {
+  /** The history is written through another record store, so the app starts with no cached value. */
+  async function renderHomeWithHistory() {
+    const ports = createFakePorts();
+    const userId = createSession().account.id;
+    const storage = await openAccountStorage(ports, userId);
+    createRecordStore({ ...ports, storage, userId }).saveRecords(
+      listLocalDates({ from: '2026-10-11', to: '2027-01-08' }).flatMap((localDate) => [
+        {
+          type: 'check_in',
+          localDate,
+          createdAt: `${localDate}T01:00:00.000Z`,
+          data: createCheckIn({ mood: 'calm', tags: [], note: '' }),
+        },
+        { type: 'journal_entry', localDate, data: createJournalEntry('A page') },
+      ]),
+    );
+    const getString = jest.spyOn(storage, 'getString');
+    // Sync would read the unsynced history in order to upload it.
+    const disableSync = ({ getAccountServices }) =>
+      Object.assign(getAccountServices().syncEngine, { start: jest.fn(), syncNow: jest.fn() });
+    await renderApp('/', { ports, prepare: disableSync });
+    await screen.findByText('Calm');
+    return function listReadRecords() {
+      const keys = getString.mock.calls.flat().filter(isRecordKey).map(parseRecordKey);
+      return [...new Set(keys.map(({ type, localDate }) => `${type}/${localDate}`))];
+    };
+  }
+
+  it('reads only the check-ins of today for Home', async () => {
+    const listReadRecords = await renderHomeWithHistory();
+    expect(listReadRecords()).toEqual(['check_in/2027-01-08']);
+  });
+
+  it('reads no record of another date for a save', async () => {
+    const listReadRecords = await renderHomeWithHistory();
+    await pressButton(/Checked in/);
+    await pressButton('Anxious');
+    await pressButton('Save check-in');
+    await screen.findByRole('button', { name: /Checked in.*Anxious/ });
+    expect(listReadRecords()).toEqual(['check_in/2027-01-08']);
+  });
+});
+
+describe('check-in note', () => {
+  it('stays in the form when storage is full', async () => {
+    const app = await fillCheckIn('Physics');
+    jest.spyOn(app.getAccountServices().storage, 'setString').mockImplementation(() => {
+      throw new Error('No space left');
+    });
+    await typeNote('Physics mock');
+    await pressButton('Save check-in');
+    await screen.findByText(/That didn’t save/);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Physics mock');
+  });
+
+  it('returns after a restart', async () => {
+    await restartApp(await fillCheckIn('Physics mock'));
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Physics mock');
+  });
+
+  it('leaves no draft after saving', async () => {
+    const app = await fillCheckIn('Physics mock');
+    await pressButton('Save check-in');
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+    expect(app.getAccountServices().accountValues.listKeys('draft/')).toEqual([]);
+  });
+
+  it('is not saved above 280 graphemes', async () => {
+    const app = await fillCheckIn('a'.repeat(281));
+    await pressButton('Save check-in');
+    expect(listCheckIns(app)).toEqual([]);
+  });
+
+  it('opens help after saving a high risk', async () => {
+    const app = await fillCheckIn(HIGH_RISK_NOTE);
+    await pressButton('Save check-in');
+    await waitFor(() => expect(app.getPathname()).toBe('/help'));
+    expect(listCheckIns(app)).toHaveLength(1);
+  });
+
+  it('reports a high risk without an alert when it is abandoned', async () => {
+    const app = await fillCheckIn(HIGH_RISK_NOTE);
+    await pressButton('Back');
+    await pressButton('Close');
+    expect(await waitForCrisisReport(app)).toMatchObject({ source: 'mood_note', severity: 'high', canAlert: false });
+  });
+
+  it('reports a high risk without an alert when it is saved from a recovered draft', async () => {
+    const app = await restartApp(await fillCheckIn(HIGH_RISK_NOTE));
+    await pressButton('Save check-in');
+    expect(await waitForCrisisReport(app)).toMatchObject({ severity: 'high', canAlert: false });
+  });
+
+  it('allows an alert for a high risk that is added to a recovered draft', async () => {
+    const app = await restartApp(await fillCheckIn('Physics mock.'));
+    await typeNote(`Physics mock. ${HIGH_RISK_NOTE}`);
+    await pressButton('Save check-in');
+    expect(await waitForCrisisReport(app)).toMatchObject({ severity: 'high', canAlert: true });
+  });
+});
