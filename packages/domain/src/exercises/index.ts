@@ -1,2 +1,13 @@
+export * from './ambient-sound.ts';
+export * from './breathing-cycle.ts';
+export * from './catalogue.ts';
+export { FIVE_SENSES_EXERCISE } from './content/grounding.ts';
 export * from './exam-date.ts';
+export * from './exercise.ts';
 export * from './exercise-session.ts';
+export * from './focus-timer.ts';
+export * from './guided-step.ts';
+export * from './stopwatch.ts';
+export * from './suggestions.ts';
+export * from './timeline.ts';
+export * from './worksheet.ts';

@@ -1,1 +1,1 @@
-export { CatalogueScreen as default } from '../../../features/exercises/catalogue-screen';
+export { CatalogueScreen as default } from '../../../features/exercises/catalogue/catalogue-screen';

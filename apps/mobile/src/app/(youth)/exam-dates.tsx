@@ -1,0 +1,1 @@
+export { ExamDatesScreen as default } from '../../features/exercises/exam-dates/exam-dates-screen';

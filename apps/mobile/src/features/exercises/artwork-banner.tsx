@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/card';
+import type { Tint } from '../../ui/colors';
+import { Illustration, type Artwork } from '../../ui/illustration';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+
+interface ArtworkBannerProps {
+  title: string;
+  message: string;
+  caption?: string;
+  artwork: Artwork;
+  tint: Tint;
+}
+
+export function ArtworkBanner({ title, message, caption, artwork, tint }: ArtworkBannerProps) {
+  const { isLargeText } = useTheme();
+  return (
+    <Card color={tint} style={styles.card}>
+      <Column gap="xs" justify="center" style={styles.text}>
+        {caption !== undefined && <Text variant="caption">{caption}</Text>}
+        <Text variant="heading">{title}</Text>
+        <Text variant="bodySmall">{message}</Text>
+      </Column>
+      {!isLargeText && <Illustration artwork={artwork} width="42%" style={styles.artwork} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  text: { flex: 1 },
+  artwork: { alignSelf: 'flex-end', marginRight: -spacing.sm, marginBottom: -spacing.lg },
+});

@@ -1,3 +1,0 @@
-export function CatalogueScreen() {
-  return null;
-}

@@ -1,0 +1,36 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Tint } from '../../ui/colors';
+import { Diamond } from '../../ui/diamond';
+import { HeaderRow } from '../../ui/header-row';
+import { Illustration, type Artwork } from '../../ui/illustration';
+import { useTheme } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+
+const ARTWORK_WINDOW_FRACTION = 0.19;
+
+/** For the hero prop of Screen. */
+export function TintedHero({ tint, artwork }: { tint: Tint; artwork: Artwork }) {
+  const { colors } = useTheme();
+  const artworkHeight = useWindowDimensions().height * ARTWORK_WINDOW_FRACTION;
+  const haloSize = 2.1 * artworkHeight;
+  return (
+    <View style={[styles.hero, { backgroundColor: colors[tint] }]}>
+      <Diamond size={haloSize} color={`${colors.background}55`} style={[styles.halo, { bottom: -haloSize / 2.3 }]} />
+      <HeaderRow />
+      <Illustration artwork={artwork} height={artworkHeight} style={styles.artwork} />
+      <View style={[styles.contentEdge, { backgroundColor: colors.background }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden' },
+  halo: { position: 'absolute', alignSelf: 'center' },
+  artwork: { alignSelf: 'center' },
+  contentEdge: {
+    height: radii.sheet,
+    marginBottom: -spacing.lg,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+});
