@@ -26,7 +26,17 @@ export function ChoiceMark({ isSelected }: { isSelected: boolean }) {
   );
 }
 
-export function RadioGroup<Value extends OptionValue>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
+interface RadioGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
+  isCompact?: boolean;
+}
+
+export function RadioGroup<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact = false,
+}: RadioGroupProps<Value>) {
   const { colors } = useTheme();
   return (
     <Column role="radiogroup" aria-label={label}>
@@ -40,7 +50,12 @@ export function RadioGroup<Value extends OptionValue>({ label, options, value, o
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={[styles.row, styles.radio, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+            style={[
+              styles.row,
+              styles.radio,
+              isCompact && styles.compactRadio,
+              { backgroundColor: isSelected ? colors.primary : colors.surface },
+            ]}
           >
             <ChoiceMark isSelected={isSelected} />
             <View style={styles.text}>
@@ -101,6 +116,7 @@ export function Checkbox({ label, description, isChecked, onChange }: CheckboxPr
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   radio: { ...shapes.card, minHeight: 64, paddingHorizontal: 14, paddingVertical: spacing.md },
+  compactRadio: { minHeight: 48, paddingVertical: spacing.sm },
   checkbox: { minHeight: layout.minTouchTarget, paddingVertical: spacing.xs },
   box: {
     width: 26,

@@ -1,6 +1,6 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from './theme';
@@ -13,6 +13,7 @@ const INPUT_CLEARANCE = 48;
 export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
 
 interface ScreenScrollViewProps {
+  resetKey: string | number | undefined;
   footerHeight: number;
   isRefreshing: boolean;
   onRefresh: (() => void) | undefined;
@@ -22,6 +23,7 @@ interface ScreenScrollViewProps {
 }
 
 export function ScreenScrollView({
+  resetKey,
   footerHeight,
   isRefreshing,
   onRefresh,
@@ -30,6 +32,7 @@ export function ScreenScrollView({
   children,
 }: ScreenScrollViewProps) {
   const { colors } = useTheme();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     const wasScrolled = scrollOffset.get() > SCROLLED_THRESHOLD;
@@ -38,8 +41,13 @@ export function ScreenScrollView({
     if (isScrolled !== wasScrolled) scheduleOnRN(onScrolledChange, isScrolled);
   });
 
+  useEffect(() => {
+    if (resetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       tabIndex={0}
       bottomOffset={footerHeight + INPUT_CLEARANCE}
       keyboardShouldPersistTaps="handled"

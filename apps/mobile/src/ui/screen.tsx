@@ -32,6 +32,8 @@ interface ScreenProps {
   hasFooterPanel?: boolean;
   /** False when children scroll themselves or fill the screen. */
   isScrollable?: boolean;
+  /** The content scrolls to the top when this changes, for a screen that shows one step at a time. */
+  scrollResetKey?: string | number;
   /** False removes the padding and gap around children. */
   isPadded?: boolean;
   /** Full-width content that starts behind the status bar and scrolls with children. */
@@ -66,6 +68,7 @@ function ThemedScreen({
   footer,
   hasFooterPanel = false,
   isScrollable = true,
+  scrollResetKey,
   isPadded = true,
   hero,
   heroColorScheme = 'light',
@@ -176,6 +179,7 @@ function ThemedScreen({
       {isScrollable ? (
         <>
           <ScreenScrollView
+            resetKey={scrollResetKey}
             footerHeight={footerHeight}
             isRefreshing={isRefreshing}
             onRefresh={onRefresh}
