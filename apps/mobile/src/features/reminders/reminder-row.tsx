@@ -1,14 +1,12 @@
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
 import { ListRow } from '../../ui/list-row';
 import { ReminderSheet } from './reminder-sheet';
 import { useReminders } from './use-reminders';
 
 export function ReminderRow() {
   const { t } = useTranslation('reminders');
-  const { formatTime } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const state = useReminders();
 
@@ -17,7 +15,7 @@ export function ReminderRow() {
     if (enabledReminders.length === 0) return t('summary.off');
     if (state.isBlocked) return t('summary.blocked');
     if (state.hasScheduleFailed) return t('summary.failed');
-    return enabledReminders.map(({ nextOccurrence }) => formatTime(nextOccurrence.time)).join(', ');
+    return enabledReminders.map(({ timeText }) => timeText).join(', ');
   }
 
   return (

@@ -1,4 +1,4 @@
-import { addDaysToLocalDate, getInstantOfLocalTime, getLocalDate } from '@wellness/domain';
+import { getInstantOfLocalTime, getLocalDate } from '@wellness/domain';
 import { defineValue } from '../../data/values/value-store';
 
 export const REMINDER_NAMES = ['morning', 'evening'] as const;
@@ -16,14 +16,7 @@ export const REMINDER_SETTINGS = defineValue<Record<ReminderName, Reminder>>('re
   evening: { isEnabled: false, hour: 21, minute: 30 },
 });
 
-interface ReminderOccurrence {
-  day: 'today' | 'tomorrow';
-  time: Date;
-}
-
-export function getNextOccurrence({ hour, minute }: Reminder, now: Date, timeZone: string): ReminderOccurrence {
-  const today = getLocalDate(now, timeZone);
-  const timeToday = getInstantOfLocalTime(today, timeZone, hour, minute);
-  if (timeToday > now) return { day: 'today', time: timeToday };
-  return { day: 'tomorrow', time: getInstantOfLocalTime(addDaysToLocalDate(today, 1), timeZone, hour, minute) };
+export function getNextOccurrenceDay({ hour, minute }: Reminder, now: Date, timeZone: string): 'today' | 'tomorrow' {
+  const timeToday = getInstantOfLocalTime(getLocalDate(now, timeZone), timeZone, hour, minute);
+  return timeToday > now ? 'today' : 'tomorrow';
 }

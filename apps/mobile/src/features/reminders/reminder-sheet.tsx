@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services-context';
-import { useFormatters } from '../../i18n/use-formatters';
 import { FieldButton } from '../../ui/field-button';
 import { List } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -32,15 +31,14 @@ interface ReminderSheetProps {
 export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const { deviceSystem } = useServices();
-  const { formatTime } = useFormatters();
   const [editedName, setEditedName] = useState<ReminderName | null>(null);
   const { reminders, isBlocked, hasScheduleFailed, hasUpdateFailed, updateReminder, retrySchedule } = state;
 
-  function describeReminder({ isEnabled, nextOccurrence }: RemindersState['reminders'][number]): string {
+  function describeReminder({ isEnabled, nextDay, timeText }: RemindersState['reminders'][number]): string {
     if (!isEnabled) return t('summary.off');
     if (isBlocked) return t('summary.blocked');
     if (hasScheduleFailed) return t('summary.failed');
-    return t(`next.${nextOccurrence.day}`, { time: formatTime(nextOccurrence.time) });
+    return t(`next.${nextDay}`, { time: timeText });
   }
 
   return (
@@ -78,7 +76,7 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
                 <FieldButton
                   icon={ClockIcon}
                   label={t(`${name}.time`)}
-                  valueText={formatTime(reminder.nextOccurrence.time)}
+                  valueText={reminder.timeText}
                   onPress={() => setEditedName(name)}
                 />
               )}

@@ -4,7 +4,7 @@ import { useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { useAccountValue } from '../../data/values/use-stored-value';
 import type { NotificationPermission } from '../../ports/local-notifications';
-import { getNextOccurrence, REMINDER_NAMES, REMINDER_SETTINGS, type ReminderName } from './reminder-settings';
+import { getNextOccurrenceDay, REMINDER_NAMES, REMINDER_SETTINGS, type ReminderName } from './reminder-settings';
 
 /**
  * Keeps the phone's daily triggers equal to the stored settings. Each reminder has a fixed id, so scheduling is
@@ -55,7 +55,7 @@ export function useReminderSchedule() {
     reminders: REMINDER_NAMES.map((name) => ({
       ...settings[name],
       name,
-      nextOccurrence: getNextOccurrence(settings[name], now, timeZone),
+      nextDay: getNextOccurrenceDay(settings[name], now, timeZone),
     })),
   };
 }

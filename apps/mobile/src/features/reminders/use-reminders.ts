@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccountServices, useServices } from '../../data/services-context';
+import { useFormatters } from '../../i18n/use-formatters';
 import { REMINDER_SETTINGS, type Reminder, type ReminderName } from './reminder-settings';
 import { useReminderSchedule } from './use-reminder-schedule';
 
@@ -7,6 +8,7 @@ export type RemindersState = ReturnType<typeof useReminders>;
 
 export function useReminders() {
   const { localNotifications } = useServices();
+  const { formatTime } = useFormatters();
   const { accountValues } = useAccountServices();
   const { reminders, permission, isError, rescheduleReminders } = useReminderSchedule();
 
@@ -24,7 +26,11 @@ export function useReminders() {
 
   const hasEnabledReminder = reminders.some(({ isEnabled }) => isEnabled);
   return {
-    reminders,
+    reminders: reminders.map((reminder) => ({
+      ...reminder,
+      // formatTime ignores the date.
+      timeText: formatTime(new Date(2024, 0, 1, reminder.hour, reminder.minute)),
+    })),
     isBlocked: permission === 'denied' || (permission === 'undetermined' && hasEnabledReminder),
     hasScheduleFailed: isError,
     hasUpdateFailed: update.isError,

@@ -1,0 +1,1 @@
+export { DeckListScreen as default } from '../../../features/flashcards/deck-list-screen';

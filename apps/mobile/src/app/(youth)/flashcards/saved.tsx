@@ -1,0 +1,1 @@
+export { SavedCardsScreen as default } from '../../../features/flashcards/saved-cards-screen';

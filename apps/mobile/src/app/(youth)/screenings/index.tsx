@@ -1,0 +1,1 @@
+export { ScreeningListScreen as default } from '../../../features/screenings/screening-list-screen';

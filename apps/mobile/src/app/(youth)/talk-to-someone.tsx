@@ -1,0 +1,1 @@
+export { TalkToSomeoneScreen as default } from '../../features/screenings/talk-to-someone-screen';

@@ -1,0 +1,37 @@
+import { getCssrsTier } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { PageHeading } from '../../ui/headings';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { HotlineCard } from '../hotlines/hotline-card';
+import { INSTRUMENTS } from './instruments';
+import { NextSteps } from './next-steps';
+import type { ResultRecord } from './score-history';
+
+/** Gives advice only. It names no risk level, and never tells the user that they are safe. */
+export function CssrsResultView({ record }: { record: ResultRecord }) {
+  const { t } = useTranslation('screenings');
+  const { formatLocalDate } = useFormatters();
+  const tier = getCssrsTier(record.data.answers);
+
+  return (
+    <>
+      <Column>
+        <Text variant="label" weight="bold" color="link">
+          {t('result.source', {
+            instrument: INSTRUMENTS.cssrs.name,
+            date: formatLocalDate(record.localDate, 'dayMonth'),
+          })}
+        </Text>
+        <PageHeading title={t(`safetyResult.${tier}.headline`)} message={t(`safetyResult.${tier}.message`)} />
+      </Column>
+      <HotlineCard
+        title={t(`safetyResult.${tier}.helpTitle`)}
+        message={t(`safetyResult.${tier}.helpMessage`)}
+        categories={['suicidal_ideation']}
+      />
+      <NextSteps stepNames={tier === 'none' ? ['talk', 'safetyPlan'] : ['help', 'safetyPlan', 'talk']} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { SCREENING_FORMATS } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { KiteProgress } from '../../ui/kite-progress';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import { HotlineCard } from '../hotlines/hotline-card';
+import { Question } from './question';
+import { useQuestionnaire, type QuestionnaireOptions } from './use-questionnaire';
+
+export function Questionnaire(props: QuestionnaireOptions) {
+  const { t } = useTranslation(['screenings', 'common']);
+  const { isLargeText } = useTheme();
+  const { tool } = props;
+  const { itemIndex, questionNumber, answer, isLastItem, hasRiskAnswer, hasSaveFailed, ...actions } =
+    useQuestionnaire(props);
+  useAnnouncement(hasRiskAnswer ? t('question.helpTitle') : null);
+
+  const footer = (
+    <>
+      {hasSaveFailed && <Notice kind="error" message={t('question.saveFailed')} />}
+      <Row align="stretch">
+        <Button
+          variant="secondary"
+          label={t('common:actions.back')}
+          onPress={actions.showPreviousItem}
+          style={styles.backButton}
+        />
+        <Button
+          label={t(isLastItem ? 'question.finish' : 'common:actions.next')}
+          disabled={answer === null}
+          onPress={actions.confirmAnswer}
+          style={styles.nextButton}
+        />
+      </Row>
+      {!isLargeText && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('question.footnote')}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(`tools.${tool}.title`)}
+      navigation="close"
+      footer={footer}
+      scrollResetKey={itemIndex}
+      contentStyle={styles.content}
+    >
+      {tool !== 'cssrs' && <KiteProgress step={questionNumber} stepCount={SCREENING_FORMATS[tool].itemCount} />}
+      <Question
+        key={itemIndex}
+        tool={tool}
+        itemIndex={itemIndex}
+        questionNumber={questionNumber}
+        answer={answer}
+        onAnswer={actions.selectAnswer}
+      />
+      {hasRiskAnswer && <HotlineCard title={t('question.helpTitle')} categories={['suicidal_ideation']} link={null} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  backButton: { minWidth: '30%' },
+  nextButton: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { getMaxScreeningScore } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { BandScale } from './band-scale';
+import { INSTRUMENTS } from './instruments';
+import type { ScoredResult } from './score-history';
+
+interface ScoreCardProps {
+  result: ScoredResult;
+  /** Without it the card is subdued, for a screen that leads with support. */
+  explanation?: string;
+}
+
+export function ScoreCard({ result, explanation }: ScoreCardProps) {
+  const { t } = useTranslation('screenings');
+  const { formatLocalDate } = useFormatters();
+  const { tool, localDate, score, band } = result;
+  const isProminent = explanation !== undefined;
+  const bandName = t(`bands.${band.name}`);
+
+  return (
+    <Card color={isProminent ? 'breathing' : 'surface'} style={styles.card}>
+      <View>
+        <Text variant="caption">
+          {t('result.source', { instrument: INSTRUMENTS[tool].name, date: formatLocalDate(localDate, 'dayMonth') })}
+        </Text>
+        <Row wrap align="baseline" justify="space-between">
+          <Text role="heading" variant={isProminent ? 'display' : 'heading'}>
+            {isProminent ? t('result.bandRange', { band: bandName }) : bandName}
+          </Text>
+          <Text variant="display">
+            {score} <Text>{t('result.maxScore', { maxScore: getMaxScreeningScore(tool) })}</Text>
+          </Text>
+        </Row>
+      </View>
+      <BandScale result={result} />
+      {isProminent && <Text variant="bodySmall">{explanation}</Text>}
+      {tool === 'who5' && <Text variant="bodySmall">{t('result.higherIsBetter')}</Text>}
+      <Text variant="bodySmall" weight={isProminent ? 'semibold' : 'regular'}>
+        {t('result.rangeNote', { minScore: band.minScore, maxScore: band.maxScore })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xl },
+});
