@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { isRecordKey, parseRecordKey } from '../../src/data/records/record-key';
 import { createRecordStore } from '../../src/data/records/record-store';
 import { openAccountStorage } from '../../src/data/session/account-storage';
+import { saveCheckpoint } from '../../src/data/sync/sync-checkpoint';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { createSession } from '../support/create-session';
 import { renderApp } from '../support/render-app';
@@ -47,6 +48,7 @@ describe('storage reads', () => {
         { type: 'journal_entry', localDate, data: createJournalEntry('A page') },
       ]),
     );
+    saveCheckpoint(storage, { syncEpoch: 'epoch-1', cursor: {} });
     const getString = jest.spyOn(storage, 'getString');
     // Sync would read the unsynced history in order to upload it.
     const disableSync = ({ getAccountServices }) =>

@@ -17,7 +17,7 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { DisplayNameField } from '../account/display-name-field';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
-import { selectHotlineCountry } from '../hotlines/use-hotlines';
+import { useHotlineCountryChoice } from '../hotlines/use-hotlines';
 import { resetAuthFlow, useAuthFlow } from './auth-flow';
 import { BirthDateFields, ResidenceFields } from './profile-fields';
 import { createProfileForm, findCountryCode, parseProfileForm, type ProfileForm } from './profile-form';
@@ -30,6 +30,7 @@ export function ProfileScreen() {
   const deviceCountryCode = useCountryCode();
   const [language, setLanguage] = useLanguage();
   const { isSignUpBlocked, blockSignUp } = useSignUpBlock();
+  const { onChange: selectHotlineCountry } = useHotlineCountryChoice();
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
   const form = useAuthFlow((flow) => flow.profileForm) ?? createProfileForm(deviceCountryCode);
   const profile = parseProfileForm(form, today);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/services-context';
 import { useLanguage } from '../../data/values/use-locale';
 import { showToast } from '../../ui/toast';
-import { selectHotlineCountry } from '../hotlines/use-hotlines';
+import { useHotlineCountryChoice } from '../hotlines/use-hotlines';
 import { useAuthFlow, type CodeRecipient } from './auth-flow';
 import { useCreateAccount } from './use-create-account';
 
@@ -13,6 +13,7 @@ export function useSubmitCode({ email, region }: CodeRecipient) {
   const { t } = useTranslation('auth');
   const { getPublicApiClient, sessionManager, deviceSystem } = useServices();
   const [, setLanguage] = useLanguage();
+  const { onChange: selectHotlineCountry } = useHotlineCountryChoice();
   const { mutateAsync: createAccount } = useCreateAccount();
   const { profile, hasDataConsent, signUpToken: storedSignUpToken } = useAuthFlow();
 
