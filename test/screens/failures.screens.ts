@@ -1,3 +1,4 @@
+import { corruptStoredValue } from '../e2e/support/crisis.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
 
 export const screens: ScreenDefinition[] = [
@@ -8,6 +9,39 @@ export const screens: ScreenDefinition[] = [
       default: {
         path: '/unknown-path',
         prepare: ({ page }) => page.getByRole('heading', { name: 'That link leads nowhere' }).waitFor(),
+      },
+    },
+  },
+  {
+    name: 'storage-failure',
+    route: 'storage-failure',
+    states: {
+      default: {
+        path: '/',
+        async prepare({ page }) {
+          await corruptStoredValue(page, 'secret/storageKeys');
+          await page.getByText('We couldn’t open your things').waitFor();
+        },
+      },
+    },
+  },
+  {
+    name: 'crash',
+    route: null,
+    states: {
+      default: {
+        path: '/',
+        async prepare({ page }) {
+          await corruptStoredValue(page, 'storage/device/theme');
+          await page.getByText('That got stuck').waitFor();
+        },
+      },
+      help: {
+        path: '/',
+        async prepare({ page }) {
+          await corruptStoredValue(page, 'storage/device/theme');
+          await page.getByRole('button', { name: 'Get help now' }).click();
+        },
       },
     },
   },

@@ -26,13 +26,17 @@ export function showToast(options: ToastOptions): void {
   announceMessage(options.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastMessage({ message, kind = 'success', action }: ToastOptions) {
   const { colors } = useTheme();
   const bottomBarHeight = useOverlayStore((state) => state.bottomBarHeight);
   const KindIcon = ICON_BY_KIND[kind];
 
   function handleActionPress() {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 

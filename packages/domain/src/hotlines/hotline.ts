@@ -42,6 +42,8 @@ export interface Hotline {
   isRelevant: boolean;
   /** Default: the languages of the country. */
   languages?: HotlineLanguage[];
+  /** For a line with too many languages to list. */
+  languageCount?: number;
   /** Both limits are inclusive. */
   minAge?: number;
   maxAge?: number;

@@ -42,8 +42,8 @@ export function getAlertPanelState(input: AlertPanelInput): AlertPanelState {
   const queuedAt = queuedReports.filter(shouldAlertAutomatically).at(-1)?.createdAt;
   const isQueued = queuedAt !== undefined && phoneTime.getTime() - Date.parse(queuedAt) < ALERT_MAX_AGE_MS;
   const undecidedAlerts = alerts.filter(
-    ({ status, dueAt }) =>
-      status === 'awaiting_confirmation' || (status === 'scheduled' && new Date(dueAt) > serverTime),
+    ({ status, isAutomatic, dueAt }) =>
+      status === 'awaiting_confirmation' || (status === 'scheduled' && isAutomatic && new Date(dueAt) > serverTime),
   );
 
   return {

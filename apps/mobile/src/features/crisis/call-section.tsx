@@ -33,12 +33,7 @@ export function CallSection({ match }: { match: CrisisMatch | null }) {
       {isEmergencyFirst && emergencyCard}
       <CallCard key={option.phoneNumber} {...option} />
       {options.length > 1 && (
-        <Button
-          variant="link"
-          label={t('noAnswer', { name: nextOption.name })}
-          onPress={showNextOption}
-          style={styles.link}
-        />
+        <Button variant="link" label={t('noAnswer')} onPress={showNextOption} style={styles.link} />
       )}
       {!isEmergencyFirst && emergencyCard}
     </>

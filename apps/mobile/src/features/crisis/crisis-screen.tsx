@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../ui/announce';
@@ -8,6 +8,7 @@ import { Column } from '../../ui/layout';
 import { OptionSheet } from '../../ui/option-sheet';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { hideToast } from '../../ui/toast';
 import { AlertPanel } from '../contacts/alert-panel';
 import { useHotlineCountryChoice, usePrimaryHotline } from '../hotlines/use-hotlines';
 import { CallSection } from './call-section';
@@ -25,12 +26,19 @@ export function CrisisScreen() {
   const message = t(areHotlinesClosed ? 'messageWhenClosed' : 'message');
   useAnnouncement(`${t('title')}\n${message}`);
 
+  // The toast of the save that led here would cover the emergency number.
+  useEffect(hideToast, []);
+
+  // Alerts from earlier must not push the call button down.
+  const alertPanel = canShowAlerts && <AlertPanel match={match} />;
+
   return (
     <Screen navigation="close" backgroundColor="crisisBackground">
       <PageHeading title={t('title')} message={message} />
       <Column>
-        {canShowAlerts && <AlertPanel match={match} />}
+        {match !== null && alertPanel}
         <CallSection key={countryChoice.value} match={match} />
+        {match === null && alertPanel}
         {canShowPersonalHelp ? <PersonalHelpOptions match={match} /> : <HelpOptions match={match} />}
       </Column>
       <Column gap="xxs" style={styles.footnote}>

@@ -45,15 +45,16 @@ export function useHotlineText() {
 
   /** The topic, hours, age limits and languages. */
   function formatDetails(hotline: Hotline): string {
-    const { name, topics, openingHours, languages } = hotline;
+    const { name, topics, openingHours, languages, languageCount } = hotline;
     return [
       name !== undefined && topics[0] !== 'crisis' && t(`names.${topics[0]}`),
       ...(typeof openingHours === 'string' ? [t(`hours.${openingHours}`)] : openingHours.map(formatPeriod)),
       formatAges(hotline),
+      languageCount && t('languageCount', { languageCount }),
       languages?.map((language) => t(`languages.${language}`)).join(', '),
     ]
       .filter(Boolean)
-      .join(' · ');
+      .join(typeof openingHours === 'string' ? ' · ' : '\n');
   }
 
   return { formatName, formatAddress, formatDetails };
