@@ -53,7 +53,7 @@ export async function drawKite(page: Page) {
   for (const { tools, points } of KITE_STROKES) {
     for (const name of tools) await page.getByRole('radio', { name, exact: true }).click();
     for (let index = 0; index < points.length; index += 2) {
-      await page.mouse.move(x + points[index] * scale, y + points[index + 1] * scale, { steps: index === 0 ? 1 : 3 });
+      await page.mouse.move(x + points[index] * scale, y + points[index + 1] * scale, { steps: index === 0 ? 1 : 4 });
       if (index === 0) await page.mouse.down();
     }
     await page.mouse.up();

@@ -34,7 +34,8 @@ export interface RichTextEditorProps {
   /** CSS by name. It must hold no user input, backtick or backslash. */
   styleSheets: Record<string, string>;
   autoFocus: boolean;
-  onChange: (document: EditorNode) => void;
+  /** Read on mount only. */
+  onChange: (root: EditorNode) => void;
   onCommandStateChange: (state: EditorCommandState) => void;
   /** The system ended the web view's process. The view stays blank until it is mounted again. */
   onTerminate: () => void;

@@ -2,7 +2,7 @@ import { PHOTO_JPEG_QUALITY, PHOTO_MAX_EDGE_LENGTH } from '@wellness/domain';
 import type { PhotoPicker } from '@wellness/mobile/src/ports/attachments-ports';
 import { readPreviewSetting } from '../preview-controls';
 
-function chooseImageFiles(attributes: Partial<HTMLInputElement>): Promise<string[]> {
+function chooseImageFiles(attributes: { multiple?: boolean; capture?: string }): Promise<string[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' }, attributes);
   return new Promise((resolve) => {
     input.addEventListener('change', () => resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file))));

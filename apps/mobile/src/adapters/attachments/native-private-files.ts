@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PrivateFiles } from '../../ports/attachments-ports';
-import { deleteIfPresent, deleteTemporaryMedia } from './temporary-media';
+import { deleteIfPresent, deleteLeftoverMedia, deleteLeftoverPicks } from './temporary-media';
 
 const getUserDirectory = (userId: string) => new Directory(Paths.document, 'attachments', userId);
 
@@ -23,7 +23,8 @@ export const nativePrivateFiles: PrivateFiles = {
 
   deleteAllFiles(userId) {
     deleteIfPresent(getUserDirectory(userId));
-    deleteTemporaryMedia();
+    deleteLeftoverMedia();
+    deleteLeftoverPicks();
     return Promise.resolve();
   },
 };

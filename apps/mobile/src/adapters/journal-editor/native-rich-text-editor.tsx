@@ -1,4 +1,5 @@
 import { RichText } from '@10play/tentap-editor';
+import { StyleSheet } from 'react-native';
 import type { RichTextEditorProps } from '../../ports/journal-editor-ports';
 import { useTentapEditor } from './use-tentap-editor';
 
@@ -13,6 +14,11 @@ export function NativeRichTextEditor(props: RichTextEditorProps) {
       overScrollMode="never"
       onContentProcessDidTerminate={onTerminate}
       onRenderProcessGone={onTerminate}
+      style={styles.webView}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  webView: { flex: 1, backgroundColor: 'transparent' },
+});

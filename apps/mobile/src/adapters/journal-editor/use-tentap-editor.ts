@@ -11,15 +11,25 @@ import {
   OrderedListBridge,
   PlaceholderBridge,
   UnderlineBridge,
-  useBridgeState,
   useEditorBridge,
-  type BridgeState,
   type CoreMessages,
   type EditorBridge,
 } from '@10play/tentap-editor';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import type { EditorCommand, EditorNode, RichTextEditorProps } from '../../ports/journal-editor-ports';
-import { createInsertTextScript, createSetupScript } from './editor-scripts';
+import type {
+  EditorCommand,
+  EditorCommandState,
+  EditorNode,
+  RichTextEditorProps,
+} from '../../ports/journal-editor-ports';
+import {
+  COMMAND_STATE_MESSAGE,
+  createInsertTextScript,
+  createSetupScript,
+  TOGGLE_HIGHLIGHT_SCRIPT,
+} from './editor-scripts';
+
+type EditorMessage = CoreMessages | { type: typeof COMMAND_STATE_MESSAGE; payload: EditorCommandState };
 
 /** With only these, the editor turns a pasted heading, link, quote or table into ordinary text. */
 const BRIDGES = [
@@ -35,62 +45,46 @@ const BRIDGES = [
   PlaceholderBridge.configureCSS(''),
 ];
 
-const THEME = { webview: { backgroundColor: 'transparent' } };
-
 const ACTION_BY_COMMAND: Record<EditorCommand, (editor: EditorBridge) => void> = {
   bold: (editor) => editor.toggleBold(),
   italic: (editor) => editor.toggleItalic(),
   underline: (editor) => editor.toggleUnderline(),
-  // The style sheet colours a highlight.
-  highlight: (editor) =>
-    isHighlightActive(editor.getEditorState()) ? editor.unsetHighlight() : editor.setHighlight('transparent'),
+  highlight: (editor) => editor.injectJS(TOGGLE_HIGHLIGHT_SCRIPT),
   bulletList: (editor) => editor.toggleBulletList(),
   orderedList: (editor) => editor.toggleOrderedList(),
   undo: (editor) => editor.undo(),
   redo: (editor) => editor.redo(),
 };
 
-/** activeHighlight is null for a stored highlight, which has no colour. */
-function isHighlightActive({ activeHighlight }: BridgeState): boolean {
-  return activeHighlight !== undefined;
-}
-
-function useCommandStateReport(editor: EditorBridge, onChange: RichTextEditorProps['onCommandStateChange']): void {
-  const state = useBridgeState(editor);
-  const { isBoldActive: bold, isItalicActive: italic, isUnderlineActive: underline } = state;
-  const { isBulletListActive: bulletList, isOrderedListActive: orderedList, canUndo: undo, canRedo: redo } = state;
-  const highlight = isHighlightActive(state);
-  useEffect(() => {
-    onChange({ bold, italic, underline, highlight, bulletList, orderedList, undo, redo });
-  }, [onChange, bold, italic, underline, highlight, bulletList, orderedList, undo, redo]);
-}
-
 /** Connects RichTextEditorProps to a tentap bridge. The caller renders the view that hosts the editor's document. */
 export function useTentapEditor(props: RichTextEditorProps): EditorBridge {
-  const { ref, label, placeholder, styleSheets, autoFocus, onChange, onCommandStateChange } = props;
+  const { ref, initialContent, label, placeholder, styleSheets, autoFocus, onChange, onCommandStateChange } = props;
   // On iOS, tentap loads its document twice.
   const [loadCount, setLoadCount] = useState(0);
-  const [initialContent] = useState(props.initialContent);
+  const [commandState, setCommandState] = useState<EditorCommandState>({});
   const [bridgeExtensions] = useState(() => {
-    const loadListener = new BridgeExtension<object, object, CoreMessages>({
-      forceName: 'loadListener',
-      onEditorMessage({ type }) {
-        if (type === CoreEditorActionType.EditorReady) setLoadCount((count) => count + 1);
+    const messageListener = new BridgeExtension<object, object, EditorMessage>({
+      forceName: 'messageListener',
+      onEditorMessage(message) {
+        if (message.type === COMMAND_STATE_MESSAGE) setCommandState(message.payload);
+        else if (message.type === CoreEditorActionType.EditorReady) setLoadCount((count) => count + 1);
         return false;
       },
     });
-    return [...BRIDGES, loadListener];
+    return [...BRIDGES, messageListener];
   });
   const injectedStyleSheets = useRef<Record<string, string>>({});
 
-  const editor: EditorBridge = useEditorBridge({
+  const latestBridge: EditorBridge = useEditorBridge({
     bridgeExtensions,
     initialContent,
     autofocus: autoFocus,
     disableColorHighlight: true,
-    theme: THEME,
     onChange: () => void reportContent(),
   });
+
+  // tentap returns a new bridge on each render, and on Android reconfigures the document for each, even mid-composition.
+  const [editor] = useState(latestBridge);
 
   async function reportContent(): Promise<void> {
     onChange((await editor.getJSON()) as EditorNode);
@@ -117,7 +111,9 @@ export function useTentapEditor(props: RichTextEditorProps): EditorBridge {
     if (loadCount > 0) injectStyleSheets();
   }, [loadCount, styleSheets]);
 
-  useCommandStateReport(editor, onCommandStateChange);
+  useEffect(() => {
+    onCommandStateChange(commandState);
+  }, [commandState, onCommandStateChange]);
 
   useImperativeHandle(ref, () => ({
     runCommand: (command) => ACTION_BY_COMMAND[command](editor),

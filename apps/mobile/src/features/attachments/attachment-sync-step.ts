@@ -39,6 +39,16 @@ export function createAttachmentSyncStep(dependencies: AttachmentDependencies): 
     updateIndexedFiles(accountValues, missingFiles, { status: 'pending' });
   }
 
+  async function uploadPendingFiles(): Promise<void> {
+    let status: UploadStatus = 'pending';
+    for (const file of listIndexedFiles(accountValues, 'pending')) {
+      if (recordStore.findKey(file.recordId)?.syncStatus !== 'synced') continue;
+      // Past the quota, sending the remaining files would only use up mobile data.
+      if (status !== 'over_quota') status = await uploadFile(dependencies, file.id);
+      updateIndexedFiles(accountValues, [file], { status });
+    }
+  }
+
   /** Reads no record, so a routine sync stays cheap with thousands of files. */
   function needsVerification({ status, recordId }: IndexedFile): boolean {
     const recordState = recordStore.findKey(recordId)?.state ?? 'deleted';
@@ -50,11 +60,7 @@ export function createAttachmentSyncStep(dependencies: AttachmentDependencies): 
       await collectFiles(dependencies, accountValues.getValue(FILE_INDEX).filter(needsVerification));
       if (!hasVerifiedAllFiles) await queueMissingFiles();
       hasVerifiedAllFiles = true;
-
-      for (const file of listIndexedFiles(accountValues, 'pending')) {
-        if (recordStore.findKey(file.recordId)?.syncStatus !== 'synced') continue;
-        updateIndexedFiles(accountValues, [file], { status: await uploadFile(dependencies, file.id) });
-      }
+      await uploadPendingFiles();
     },
 
     countPending: () => listIndexedFiles(accountValues, 'pending', 'over_quota', 'rejected').length,

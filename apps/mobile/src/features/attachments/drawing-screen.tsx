@@ -75,6 +75,6 @@ export function DrawingScreen({ initialStrokes, onChange, headerLeading, audienc
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   spacer: { flex: 1 },
 });

@@ -49,10 +49,13 @@ export function attachDrawing(session: EditorSession): Promise<void> {
 
 export function attachVoiceClip(session: EditorSession, pendingClip: Promise<RecordedClip>): Promise<void> {
   const settledClip = pendingClip.catch(() => null);
-  return session.runTask('attachmentDiskFull', async () => {
+  return session.runTask('recordingFailed', async () => {
     const clip = await settledClip;
     if (clip === null || clip.bytes.length === 0) return session.setProblem('recordingFailed');
     const { bytes, durationMs, waveform } = clip;
-    addAttachment(session, { kind: 'voice', ...(await storeFile(session, bytes)), durationMs, waveform });
+    const file = await storeFile(session, bytes).catch(() => null);
+    // Unlike a photo, a recording cannot be picked again.
+    if (file === null) session.setProblem('attachmentDiskFull', () => attachVoiceClip(session, pendingClip));
+    else addAttachment(session, { kind: 'voice', ...file, durationMs, waveform });
   });
 }

@@ -8,9 +8,9 @@ import { countExcessGraphemes } from './save-draft';
 
 /** Shows the most serious of the session's problems, if it has any. */
 export function EditorNotice({ session }: { session: EditorSession }) {
-  const { t } = useTranslation('journal-editor');
+  const { t } = useTranslation(['journal-editor', 'common']);
   const { formatNumber } = useFormatters();
-  const { draft, draftStatus, problem } = useStore(session.store);
+  const { draft, draftStatus, problem, retryTask } = useStore(session.store);
   const excessCount = countExcessGraphemes(draft.entry);
 
   if (draftStatus === 'failed') return <Notice kind="error" message={t('problems.draftFailed')} />;
@@ -28,7 +28,11 @@ export function EditorNotice({ session }: { session: EditorSession }) {
       isAnnounced
       kind={problem === 'photoLimit' ? 'info' : 'error'}
       message={t(`problems.${problem}`)}
-      action={{ label: t('problems.dismiss'), onPress: () => session.setProblem(null) }}
+      action={
+        retryTask
+          ? { label: t('common:actions.retry'), onPress: () => void retryTask() }
+          : { label: t('problems.dismiss'), onPress: () => session.setProblem(null) }
+      }
     />
   );
 }

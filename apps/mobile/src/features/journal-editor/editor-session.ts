@@ -24,6 +24,8 @@ interface EditorState {
   /** How many attachments are being prepared. */
   taskCount: number;
   problem: EditorProblem | null;
+  /** Repeats the task that caused problem, where its input is still at hand. */
+  retryTask: (() => Promise<void>) | null;
   /** Set once. The session takes no edits afterwards. */
   outcome: EditorOutcome | null;
 }
@@ -36,7 +38,7 @@ export interface EditorSession {
   updateDraft: (change: Partial<EntryDraft>) => void;
   updateEntry: (change: Partial<JournalEntry>) => void;
   updateAttachments: (update: (attachments: Attachment[]) => Attachment[]) => void;
-  setProblem: (problem: EditorProblem | null) => void;
+  setProblem: (problem: EditorProblem | null, retryTask?: EditorState['retryTask']) => void;
   /** Runs tasks one at a time, ahead of a later saveEntry. A rejection is shown as failureProblem. */
   runTask: (failureProblem: EditorProblem, task: () => Promise<void>) => Promise<void>;
   /** Sets outcome. Otherwise the state says why it could not, and the draft is kept. */
@@ -59,6 +61,7 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     draftStatus: accountValues.getValue(draftValue) === null ? 'unchanged' : 'stored',
     taskCount: 0,
     problem: null,
+    retryTask: null,
     outcome: null,
   }));
   let taskQueue = Promise.resolve();
@@ -91,6 +94,10 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     updateDraft({ entry: { ...store.getState().draft.entry, ...change } });
   }
 
+  function setProblem(problem: EditorProblem | null, retryTask: EditorState['retryTask'] = null): void {
+    store.setState({ problem, retryTask });
+  }
+
   function closeSession(outcome: EditorOutcome): void {
     if (store.getState().draftStatus !== 'unchanged') accountValues.removeValue(draftValue);
     store.setState({ outcome });
@@ -106,14 +113,15 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     updateDraft,
     updateEntry,
     updateAttachments: (update) => updateEntry({ attachments: update(store.getState().draft.entry.attachments) }),
-    setProblem: (problem) => store.setState({ problem }),
+    setProblem,
     discardDraft: () => closeSession('discarded'),
 
     runTask(failureProblem, task) {
-      store.setState(({ taskCount }) => ({ taskCount: taskCount + 1, problem: null }));
+      setProblem(null);
+      store.setState(({ taskCount }) => ({ taskCount: taskCount + 1 }));
       taskQueue = taskQueue
         .then(task)
-        .catch(() => store.setState({ problem: failureProblem }))
+        .catch(() => setProblem(failureProblem))
         .finally(() => store.setState(({ taskCount }) => ({ taskCount: taskCount - 1 })));
       return taskQueue;
     },
@@ -124,11 +132,11 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
       const { draft, outcome, problem } = store.getState();
       // Leaving now would hide that an attachment has just failed.
       if (outcome !== null || problem !== visibleProblem || countExcessGraphemes(draft.entry) > 0) return;
-      if (hasOverlongCaption(draft.entry)) return store.setState({ problem: 'captionTooLong' });
+      if (hasOverlongCaption(draft.entry)) return setProblem('captionTooLong');
       try {
         closeSession(hasChanges(draft) ? saveDraftAsRecord(dependencies, draft) : 'unchanged');
       } catch {
-        store.setState({ problem: 'saveFailed' });
+        setProblem('saveFailed');
       }
     },
 

@@ -3,10 +3,7 @@ import { artworkColors, paperColors } from '../../ui/colors';
 import { getHandwritingStyle } from '../../ui/handwriting';
 import { layout } from '../../ui/tokens';
 import { pagePadding } from '../journal/page-layout';
-import { getRulingStyle } from '../journal/paper-ruling';
-
-/** The distance, in points, that each face must move down to sit on the rules. */
-const BASELINE_SHIFT_BY_FONT: Record<HandwritingFont, number> = { quick: 0, neat: 3, pen: 0, marker: 2 };
+import { getBaselineShift, getRulingStyle, ITALIC_INK_COLOR } from '../journal/paper-ruling';
 
 /** Latin comes first, so its metrics position every line. The others supply the characters that it lacks. */
 const FONT_FAMILIES = [...new Set<Script>(['latin', ...Object.values(SCRIPT_BY_LANGUAGE)])].map(getFontFamily);
@@ -18,7 +15,7 @@ function getFontFamily(script: Script): string {
 /** The padding of the text area, whose top edge is the top of a ruled line. */
 export function getTextPadding(paper: Paper, font: HandwritingFont, fontScale: number) {
   return {
-    paddingTop: BASELINE_SHIFT_BY_FONT[font] * fontScale,
+    paddingTop: getBaselineShift(font) * fontScale,
     paddingLeft: paper === 'lined' ? pagePadding.paddingLeft : layout.screenPadding,
     paddingRight: layout.screenPadding,
   };
@@ -50,10 +47,11 @@ export function createPageCss(paper: Paper, font: HandwritingFont, fontScale: nu
     }
     .ProseMirror p { margin: 0; }
     .ProseMirror ul, .ProseMirror ol { margin: 0; padding-left: ${lineHeight}px; }
+    .ProseMirror em { color: ${ITALIC_INK_COLOR}; }
     .ProseMirror u { text-underline-offset: 3px; }
     .ProseMirror mark {
       color: inherit;
-      background: linear-gradient(transparent 30%, ${artworkColors.marigold}99 30% 88%, transparent 88%) !important;
+      background: linear-gradient(transparent 30%, ${artworkColors.marigold}80 30% 88%, transparent 88%) !important;
     }
     .ProseMirror .is-editor-empty:first-child::before {
       content: var(--placeholder);
