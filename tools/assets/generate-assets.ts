@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MOODS, TIMES_OF_DAY } from '@wellness/domain';
 import { renderAppIcons } from './app-icons.ts';
+import { createBreathingAnimation } from './breathing-animation.ts';
 import { createMoodAnimation } from './mood-animation.ts';
 import { splitSceneLayers } from './scene-layers.ts';
 import { readSvgFile } from './svg-element.ts';
@@ -26,3 +27,6 @@ const iconSvg = await readSvgFile(path.join(sourceDirectory, 'app-icon.svg'));
 for (const [fileName, image] of Object.entries(renderAppIcons(iconSvg))) {
   await image.png({ compressionLevel: 9 }).toFile(path.join(outputDirectory, 'icons', fileName));
 }
+
+const breathingSvg = await readSvgFile(path.join(sourceDirectory, 'breathing.svg'));
+await writeFile(path.join(outputDirectory, 'illustrations', 'breathing.json'), createBreathingAnimation(breathingSvg));

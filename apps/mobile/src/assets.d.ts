@@ -7,3 +7,8 @@ declare module '*.svg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.m4a' {
+  const assetId: number;
+  export default assetId;
+}
