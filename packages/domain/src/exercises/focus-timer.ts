@@ -30,13 +30,14 @@ export function listFocusPhases({
     .slice(0, -1);
 }
 
+/** Starts the next phase at now, also when timer is paused. */
 export function skipFocusPhase(timer: FocusTimer, now: Date): FocusTimer {
-  const { stopwatch, skippedMs } = timer;
-  const { remainingMs } = getTimelinePosition(listFocusPhases(timer), getStopwatchElapsedMs(stopwatch, now));
+  const elapsedMs = getStopwatchElapsedMs(timer.stopwatch, now);
+  const { remainingMs } = getTimelinePosition(listFocusPhases(timer), elapsedMs);
   return {
     ...timer,
-    stopwatch: { ...stopwatch, accumulatedMs: stopwatch.accumulatedMs + remainingMs },
-    skippedMs: skippedMs + remainingMs,
+    stopwatch: { accumulatedMs: elapsedMs + remainingMs, resumedAtMs: now.getTime() },
+    skippedMs: timer.skippedMs + remainingMs,
   };
 }
 

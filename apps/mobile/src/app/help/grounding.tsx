@@ -1,0 +1,1 @@
+export { GroundingScreen as default } from '../../features/exercises/grounding-screen';

@@ -1,0 +1,53 @@
+import type { Exercise } from '@wellness/domain';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/button';
+import { PageHeading } from '../../../ui/headings';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { getExerciseArtwork } from '../exercise-artwork';
+import { TintedHero } from '../tinted-hero';
+import { useExerciseText } from '../use-exercise-text';
+
+interface IntroductionViewProps {
+  exercise: Exercise;
+  onStart: () => void;
+  startLabel?: string;
+  canStart?: boolean;
+  /** The player's options. */
+  children?: ReactNode;
+}
+
+export function IntroductionView({ exercise, onStart, startLabel, canStart = true, children }: IntroductionViewProps) {
+  const { t } = useTranslation('exercises');
+  const getText = useExerciseText(exercise.id);
+  const { category, minutes, caution } = exercise;
+  return (
+    <Screen
+      title={getText('title')}
+      navigation="close"
+      hero={<TintedHero tint={category} artwork={getExerciseArtwork(exercise)} />}
+      footer={
+        <Button
+          label={startLabel ?? t('start')}
+          icon={PlayIcon}
+          iconWeight="fill"
+          disabled={!canStart}
+          onPress={onStart}
+        />
+      }
+    >
+      <Column gap="xs">
+        <Text variant="label" color="link">
+          {t('categoryAndMinutes', { category: t(`categories.${category}.title`), minutes })}
+        </Text>
+        <PageHeading title={getText('title')} message={getText('introduction')} />
+      </Column>
+      {caution !== null && <Notice message={t(`cautions.${caution}`)} />}
+      <Column gap="md">{children}</Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Exercise } from '@wellness/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from '../../../ui/illustration';
+import { Screen } from '../../../ui/screen';
+import { getExerciseArtwork } from '../exercise-artwork';
+import { useExerciseText } from '../use-exercise-text';
+
+const MIN_ARTWORK_HEIGHT = 90;
+const MAX_ARTWORK_HEIGHT = 250;
+
+interface TintedPlayerScreenProps {
+  exercise: Exercise;
+  footer: ReactNode;
+  hasArtwork?: boolean;
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+/** The artwork stands on the footer panel, in whatever height children leave free. */
+export function TintedPlayerScreen({
+  exercise,
+  footer,
+  hasArtwork = true,
+  onClose,
+  children,
+}: TintedPlayerScreenProps) {
+  const getText = useExerciseText(exercise.id);
+  const [freeHeight, setFreeHeight] = useState(0);
+  return (
+    <Screen
+      title={getText('title')}
+      navigation="close"
+      onBack={onClose}
+      backgroundColor={exercise.category}
+      hasFooterPanel
+      footer={footer}
+      contentStyle={hasArtwork && styles.content}
+    >
+      {children}
+      {hasArtwork && (
+        <View onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)} style={styles.freeArea}>
+          {freeHeight >= MIN_ARTWORK_HEIGHT && (
+            <Illustration
+              artwork={getExerciseArtwork(exercise)}
+              height={Math.min(freeHeight, MAX_ARTWORK_HEIGHT)}
+              style={styles.artwork}
+            />
+          )}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  freeArea: { flexGrow: 1 },
+  artwork: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+});

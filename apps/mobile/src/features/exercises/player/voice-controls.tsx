@@ -1,0 +1,29 @@
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
+import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../ui/icon-button';
+import { Switch } from '../../../ui/switch';
+import type { Voice } from './use-voice';
+
+export function VoiceButton({ voice: { isEnabled, setIsEnabled } }: { voice: Voice }) {
+  const { t } = useTranslation('exercises');
+  return (
+    <IconButton
+      icon={isEnabled ? SpeakerHighIcon : SpeakerSlashIcon}
+      label={t(isEnabled ? 'controls.voiceOff' : 'controls.voiceOn')}
+      onPress={() => setIsEnabled(!isEnabled)}
+    />
+  );
+}
+
+export function VoiceSwitch({ voice }: { voice: Voice }) {
+  const { t } = useTranslation('exercises');
+  return (
+    <Switch
+      label={t('controls.voice')}
+      description={t('controls.voiceDescription')}
+      value={voice.isEnabled}
+      onChange={voice.setIsEnabled}
+    />
+  );
+}

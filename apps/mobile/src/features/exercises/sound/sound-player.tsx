@@ -1,0 +1,106 @@
+import { isStopwatchRunning, MINUTE_MS, type SoundExercise } from '@wellness/domain';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { IconButton } from '../../../ui/icon-button';
+import { Illustration } from '../../../ui/illustration';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { OptionSheet } from '../../../ui/option-sheet';
+import { Screen } from '../../../ui/screen';
+import backdropSource from '../artwork/sound-backdrop.svg';
+import { CountdownTrack } from '../player/countdown-track';
+import { IntroductionView } from '../player/introduction-view';
+import { useTrackSize } from '../player/kite-track';
+import { MinuteSegments } from '../player/option-segments';
+import { PlayerCaption, PlayerControls } from '../player/player-controls';
+import type { PlayerProps } from '../player/player-props';
+import { useElapsedMs, useOnEnd } from '../player/use-elapsed-time';
+import { useExerciseText } from '../use-exercise-text';
+import { MixerControls } from './mixer-controls';
+import type { SoundMixer } from './sound-mixer';
+import { useSoundMixer } from './use-sound-mixer';
+
+const BACKDROP = { source: backdropSource, aspectRatio: 390 / 844 };
+const SLEEP_TIMER_MINUTE_OPTIONS = [5, 15, 30, 60];
+const RESERVED_HEIGHT = 630;
+
+function SoundSession({ exercise, mixer, onComplete }: PlayerProps<SoundExercise> & { mixer: SoundMixer }) {
+  const { t } = useTranslation(['exercises', 'common']);
+  const getText = useExerciseText(exercise.id);
+  const trackSize = useTrackSize(RESERVED_HEIGHT);
+  const { mix, stopwatch, endMs, hasFailed } = useStore(mixer.store);
+  const elapsedMs = useElapsedMs(stopwatch);
+  const [isTimerSheetVisible, setIsTimerSheetVisible] = useState(false);
+  const isRunning = isStopwatchRunning(stopwatch);
+  const finishSession = () => onComplete({ durationMs: Math.min(elapsedMs, endMs) });
+  useOnEnd(elapsedMs >= endMs, finishSession);
+
+  return (
+    <Screen
+      title={getText('title')}
+      navigation="close"
+      colorScheme="dark"
+      backdrop={<Illustration artwork={BACKDROP} width="100%" height="100%" contentFit="cover" />}
+      footer={
+        <PlayerControls
+          isRunning={isRunning}
+          onTogglePause={isRunning ? mixer.pause : mixer.play}
+          leading={
+            <IconButton icon={TimerIcon} label={t('sound.sleepTimer')} onPress={() => setIsTimerSheetVisible(true)} />
+          }
+          trailing={<IconButton icon={CheckIcon} label={t('controls.finish')} onPress={finishSession} />}
+          caption={t('sound.keepsPlaying')}
+        />
+      }
+    >
+      {hasFailed && (
+        <Notice
+          kind="error"
+          message={t('sound.failed')}
+          action={{ label: t('common:actions.retry'), onPress: mixer.play }}
+        />
+      )}
+      <Column gap="xs" align="center">
+        <CountdownTrack size={trackSize} remainingMs={endMs - elapsedMs} durationMs={endMs} />
+        <PlayerCaption>{t(isRunning ? 'sound.untilFade' : 'controls.paused')}</PlayerCaption>
+      </Column>
+      <MixerControls mix={mix} onLevelChange={mixer.setLevel} />
+      <OptionSheet
+        isVisible={isTimerSheetVisible}
+        onClose={() => setIsTimerSheetVisible(false)}
+        title={t('sound.sleepTimer')}
+        options={SLEEP_TIMER_MINUTE_OPTIONS.map((count) => ({ value: count, label: t('minutes', { count }) }))}
+        value={null}
+        onChange={(minutes) => mixer.setSleepTimer(minutes * MINUTE_MS)}
+      />
+    </Screen>
+  );
+}
+
+export function SoundPlayer({ exercise, onComplete }: PlayerProps<SoundExercise>) {
+  const { t } = useTranslation('exercises');
+  const mixer = useSoundMixer(exercise.mix, exercise.minutes * MINUTE_MS);
+  const [minutes, setMinutes] = useState(exercise.minutes);
+  const [hasStarted, setHasStarted] = useState(false);
+
+  function handleStart() {
+    mixer.setSleepTimer(minutes * MINUTE_MS);
+    mixer.play();
+    setHasStarted(true);
+  }
+
+  if (hasStarted) return <SoundSession exercise={exercise} mixer={mixer} onComplete={onComplete} />;
+  return (
+    <IntroductionView exercise={{ ...exercise, minutes }} onStart={handleStart}>
+      <MinuteSegments
+        label={t('sound.sleepTimer')}
+        minuteOptions={SLEEP_TIMER_MINUTE_OPTIONS}
+        value={minutes}
+        onChange={setMinutes}
+      />
+    </IntroductionView>
+  );
+}
