@@ -1,5 +1,6 @@
 import { openPath } from '../support/device.ts';
 import { corruptRecord, createEntryInput, dragPage } from '../support/journal.ts';
+import { addDrawing, addPhotos, recordVoiceClip } from '../support/journal-editor.ts';
 import { saveRecords } from '../support/records.ts';
 import {
   CHECK_INS,
@@ -69,6 +70,15 @@ function createRadioStep(name) {
   return (page) => page.getByRole('radio', { name }).last().click();
 }
 
+async function attachMedia(page) {
+  await pressButton(page, 'Edit this page');
+  await addPhotos(page, 1);
+  await addDrawing(page);
+  await recordVoiceClip(page);
+  await pressButton(page, 'Done');
+  await page.getByRole('button', { name: 'Edit this page' }).waitFor();
+}
+
 function trashSamples(page) {
   return page.evaluate(() => {
     const { recordStore } = window.previewServices.sessionManager.store.getState().accountServices;
@@ -116,6 +126,7 @@ export const screens: ScreenDefinition[] = [
       ...Object.fromEntries([...paperStates, ...scriptStates]),
       'curl-forward': defineCurlState('/book?entryId=walk', [0.96, 0.9], [0.5, 0.75]),
       'curl-back': defineCurlState('/book', [0.1, 0.85], [0.75, 0.8]),
+      attachments: defineState('/book', [ENTRY_BY_PAPER.kraft], 'Backed up', attachMedia),
       'check-ins': defineState('/book', CHECK_INS, 'Backed up'),
       'supporter-note': defineState('/book', [SUPPORTER_NOTE], 'Backed up'),
       'offline-conflict': defineConflictState('/book', 'This page has another version'),

@@ -1,5 +1,6 @@
 import type { Account } from '@wellness/domain';
 import { configure, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import type { Services } from '../../src/data/services';
 import type { AccountServices } from '../../src/data/session/session-state';
 import { AppProviders } from '../../src/root/app-providers';
@@ -26,12 +27,14 @@ interface RenderOptions {
   ports?: FakePorts;
   /** Runs after sign-in and before the first render. */
   prepare?: (app: TestApp) => unknown;
+  /** Called for every React commit. */
+  onRender?: () => void;
 }
 
 /** Renders the real route tree at path, on fake ports. */
 export async function renderApp(
   path: string,
-  { account = {}, ports = createFakePorts(), prepare }: RenderOptions = {},
+  { account = {}, ports = createFakePorts(), prepare, onRender = () => {} }: RenderOptions = {},
 ) {
   const services = createServices(ports, FAKE_API_URLS);
   const app: TestApp = {
@@ -50,7 +53,11 @@ export async function renderApp(
 
   const view = await renderRouter('./src/app', {
     initialUrl: path,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onRender}>
+        <AppProviders services={services}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   // renderRouter enables fake timers.
   jest.useRealTimers();

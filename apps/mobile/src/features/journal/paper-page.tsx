@@ -20,6 +20,8 @@ import { RuledText } from './ruled-text';
 const INITIAL_ROW_COUNT = 30;
 const INITIAL_TEXT_LENGTH = 2000;
 
+const HEADER_MAX_LINE_COUNT = 12;
+
 interface PageSection {
   key: string;
   body: RichText;
@@ -58,7 +60,8 @@ export function PaperPage<Section extends PageSection>({
   renderSectionHeader,
   footer,
 }: PaperPageProps<Section>) {
-  const ruledStyle = [pagePadding, getRulingStyle(paper, HANDWRITING_LINE_HEIGHT * useTheme().fontScale)];
+  const lineHeight = HANDWRITING_LINE_HEIGHT * useTheme().fontScale;
+  const ruledStyle = [pagePadding, getRulingStyle(paper, lineHeight)];
   const listSections = useMemo(
     () => sections.map((source) => ({ key: source.key, source, data: listWrittenBlocks(source.body) })),
     [sections],
@@ -78,7 +81,14 @@ export function PaperPage<Section extends PageSection>({
         bounces={false}
         indicatorStyle="black"
         contentContainerStyle={styles.grow}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {paper === 'dotted' && (
+              <View style={[ruledStyle, styles.headerDots, { height: HEADER_MAX_LINE_COUNT * lineHeight }]} />
+            )}
+            {header}
+          </View>
+        }
         ListFooterComponent={<View style={[ruledStyle, styles.footer]}>{footer}</View>}
         ListFooterComponentStyle={styles.grow}
         renderSectionHeader={({ section }) => renderSectionHeader?.(section.source) ?? null}
@@ -95,5 +105,8 @@ export function PaperPage<Section extends PageSection>({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   grow: { flexGrow: 1 },
+  header: { overflow: 'hidden' },
+  // Whole lines from the bottom edge, so that the dots continue those of the first row.
+  headerDots: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   footer: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

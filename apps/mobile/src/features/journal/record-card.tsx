@@ -19,6 +19,8 @@ import { useRecordTitle } from './use-record-title';
 
 interface RecordCardProps {
   recordId: string;
+  /** False below a heading that names the date. */
+  hasDate?: boolean;
   /** Search terms to highlight. */
   terms?: readonly string[];
   /** A card has either onPress or renderActions, because pressables must not nest. */
@@ -48,6 +50,7 @@ export function RecordCard({ recordId, ...summaryProps }: RecordCardProps) {
 
 function RecordSummary({
   record,
+  hasDate = true,
   terms,
   onPress,
   renderActions,
@@ -65,10 +68,12 @@ function RecordSummary({
     <Row gap="md">
       <Column gap="xxs" style={styles.fill}>
         <Row wrap style={styles.heading}>
-          <Text variant="heading">{formatLocalDate(record.localDate, 'weekdayDay')}</Text>
-          <Text variant="caption" color="textSecondary">
-            {time}
-          </Text>
+          <Text variant="heading">{hasDate ? formatLocalDate(record.localDate, 'weekdayDay') : time}</Text>
+          {hasDate && (
+            <Text variant="caption" color="textSecondary">
+              {time}
+            </Text>
+          )}
           <RecordBadges entry={entry} />
         </Row>
         {title !== '' && (

@@ -46,7 +46,7 @@ function DayRecords({ date }: { date: LocalDate }) {
       <SectionHeader title={formatLocalDate(date, 'weekdayDayMonth')} />
       {keys?.length === 0 && <Text color="textSecondary">{t('calendar.emptyDay')}</Text>}
       {keys?.map(({ id }) => (
-        <RecordCard key={id} recordId={id} onPress={openBookAtRecord} />
+        <RecordCard key={id} recordId={id} hasDate={false} onPress={openBookAtRecord} />
       ))}
       <Grid columnCount={2}>
         <Button

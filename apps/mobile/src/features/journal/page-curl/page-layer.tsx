@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ReduceMotion, useAnimatedStyle, withTiming, type DerivedValue } from 'react-native-reanimated';
 import type { ViewInstance } from '../../../ports/journal-ports';
 import { useReduceMotion } from '../../../ui/reduce-motion';
+import { ContentHiddenContext } from '../../../ui/screen-visibility';
 import { motion } from '../../../ui/tokens';
 
 const FADE_TIMING = { duration: motion.durationMs.reducedMotionFade, reduceMotion: ReduceMotion.Never };
@@ -24,6 +25,8 @@ interface PageLayerProps {
 export function PageLayer({ slot, hasSnapshot, isSnapshotDrawn, ref, children }: PageLayerProps) {
   const isReduceMotionEnabled = useReduceMotion();
   const isCovered = slot !== 'current';
+  // Stops a voice clip when its page is turned.
+  const isContentHidden = use(ContentHiddenContext) || isCovered;
   const opacityStyle = useAnimatedStyle(() => {
     if (isReduceMotionEnabled) return { opacity: withTiming(isCovered ? 0 : 1, FADE_TIMING) };
     return { opacity: hasSnapshot && isSnapshotDrawn.get() ? 0 : 1 };
@@ -39,7 +42,7 @@ export function PageLayer({ slot, hasSnapshot, isSnapshotDrawn, ref, children }:
       ]}
     >
       <View ref={ref} testID="book-page" collapsable={false} {...focusProps} style={styles.page}>
-        {children}
+        <ContentHiddenContext value={isContentHidden}>{children}</ContentHiddenContext>
       </View>
     </Animated.View>
   );

@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { Easing, useDerivedValue, useSharedValue, withTiming, type WithTimingConfig } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -32,7 +32,7 @@ export function usePageTurn({ size, hasPreviousPage, hasNextPage, captureTurning
   const isReduceMotionEnabled = useReduceMotion();
   const [snapshot, setSnapshot] = useState<{ image: SkImage; direction: TurnDirection } | null>(null);
   const isTurning = useSharedValue(false);
-  const finishedTurnCount = useSharedValue(0);
+  const turnNumberRef = useRef(0);
   const dragDirection = useSharedValue<TurnDirection | null>(null);
   const targetProgress = useSharedValue(0);
   const tilt = useSharedValue(0);
@@ -41,10 +41,10 @@ export function usePageTurn({ size, hasPreviousPage, hasNextPage, captureTurning
   const progress = useDerivedValue(() => targetProgress.get() * trackingFactor.get());
 
   async function showSnapshot(direction: TurnDirection) {
-    const turnNumber = finishedTurnCount.get();
+    const turnNumber = turnNumberRef.current;
     const image = await captureTurningPage(direction);
     // Without an image the turn still ends, and the page changes with no curl.
-    if (image === null || turnNumber !== finishedTurnCount.get()) return;
+    if (image === null || turnNumber !== turnNumberRef.current) return;
     setSnapshot({ image, direction });
     trackingFactor.set(withTiming(1, { duration: motion.durationMs.fast }));
   }
@@ -55,7 +55,7 @@ export function usePageTurn({ size, hasPreviousPage, hasNextPage, captureTurning
   }
 
   function finishTurn(direction: TurnDirection, isCompleted: boolean) {
-    finishedTurnCount.set((count) => count + 1);
+    turnNumberRef.current += 1;
     isTurning.set(false);
     setSnapshot(null);
     if (isCompleted) changePage(direction);

@@ -1,4 +1,4 @@
-import { findNearestPageIndex, type BookPage } from '@wellness/domain';
+import { findNearestPageIndex, type BookPage, type LocalDate } from '@wellness/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../ui/sheet';
@@ -41,7 +41,7 @@ export function OpenBook({ bookId, book, currentPage, position, onShowList }: Op
     setActionsRecordId(recordId);
   }
 
-  function jumpToDate(localDate: string) {
+  function jumpToDate(localDate: LocalDate) {
     const index = findNearestPageIndex(pages, localDate);
     setIsCalendarVisible(false);
     position.showPage(index);

@@ -7,9 +7,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-current-time';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { ConfirmSheet } from '../../../ui/confirm-sheet';
-import { DatePickerSheet } from '../../../ui/date-picker-sheet';
+import { Button } from '../../../ui/button';
+import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list-row';
+import { MonthCalendar } from '../../../ui/month-calendar';
 import { Sheet } from '../../../ui/sheet';
 import { openRecordEditor } from '../journal-navigation';
 import { getRecordEntry, toggleFavorite, type JournalRecord } from '../journal-records';
@@ -25,7 +26,7 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
   const { formatLocalDate } = useFormatters();
   const today = useToday();
   const writeJournal = useJournalWrite();
-  const [innerSheet, setInnerSheet] = useState<'date' | 'delete' | null>(null);
+  const [step, setStep] = useState<'menu' | 'date' | 'delete'>('menu');
   const { id, type, data, version } = record;
   const { kind, isFavorite } = getRecordEntry(record);
   const subject = type === 'check_in' ? 'checkIn' : 'page';
@@ -58,6 +59,34 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
     });
   }
 
+  // Every step returns a Sheet at the root, so that one native modal stays open from step to step.
+  if (step === 'date') {
+    return (
+      <Sheet isVisible onClose={onClose} title={t('actions.changeDate')}>
+        <MonthCalendar value={record.localDate} today={today} maxDate={today} onChange={handleDateChange} />
+      </Sheet>
+    );
+  }
+  if (step === 'delete') {
+    return (
+      <Sheet
+        isVisible
+        onClose={onClose}
+        title={t(`actions.${subject}.deleteTitle`)}
+        message={t('actions.deleteMessage', { count: TRASH_RETENTION_DAY_COUNT })}
+      >
+        <Column>
+          <Button
+            variant="destructive"
+            icon={TrashIcon}
+            label={t(`actions.${subject}.delete`)}
+            onPress={handleDelete}
+          />
+          <Button variant="secondary" label={t('keepIt')} onPress={onClose} />
+        </Column>
+      </Sheet>
+    );
+  }
   return (
     <Sheet isVisible onClose={onClose} title={t(`actions.${subject}.title`)}>
       <List>
@@ -75,35 +104,15 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
           tint="study"
           title={t('actions.changeDate')}
           description={formatLocalDate(record.localDate, 'dayMonthYear')}
-          onPress={() => setInnerSheet('date')}
+          onPress={() => setStep('date')}
         />
         <ListRow
           icon={TrashIcon}
           tint="relaxation"
           title={t('actions.moveToTrash')}
-          onPress={() => setInnerSheet('delete')}
+          onPress={() => setStep('delete')}
         />
       </List>
-      <DatePickerSheet
-        isVisible={innerSheet === 'date'}
-        onClose={() => setInnerSheet(null)}
-        title={t('actions.changeDate')}
-        value={record.localDate}
-        today={today}
-        maxDate={today}
-        onChange={handleDateChange}
-      />
-      <ConfirmSheet
-        isVisible={innerSheet === 'delete'}
-        onClose={() => setInnerSheet(null)}
-        title={t(`actions.${subject}.deleteTitle`)}
-        message={t('actions.deleteMessage', { count: TRASH_RETENTION_DAY_COUNT })}
-        isDestructive
-        confirmIcon={TrashIcon}
-        confirmLabel={t(`actions.${subject}.delete`)}
-        cancelLabel={t('keepIt')}
-        onConfirm={handleDelete}
-      />
     </Sheet>
   );
 }
