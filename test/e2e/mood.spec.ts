@@ -30,7 +30,7 @@ test(
     await expect(page.getByRole('button', { name: `Checked in at ${time} Anxious` })).toBeVisible();
 
     await page.getByRole('tab', { name: 'Journal' }).click();
-    await page.getByRole('button', { name: /Physics mock on Monday/ }).click();
+    await page.getByRole('button', { name: /^Open your journal/ }).click();
     await expect(page.getByRole('heading', { name: 'Anxious', exact: true })).toBeVisible();
     await expect(page.getByText(time, { exact: true }).filter({ visible: true })).toBeVisible();
   },

@@ -1,4 +1,5 @@
-import { failCheckInStorage, saveSampleCheckIn, selectMood } from '../e2e/support/check-ins.ts';
+import { saveSampleCheckIn, selectMood } from '../e2e/support/check-ins.ts';
+import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 
 const waitForCheckInCard: ScreenState['prepare'] = ({ page }) => page.getByText('How are you right now?').waitFor();
@@ -42,7 +43,7 @@ export const screens: ScreenDefinition[] = [
         path: '/',
         time: '07:41',
         async prepare({ page }) {
-          await failCheckInStorage(page, 'getItem');
+          await failStorage(page, 'getItem', '/check_in/');
           await saveSampleCheckIn(page);
           await page.getByRole('heading', { name: 'That got stuck' }).waitFor();
         },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { CHECK_IN_ID, failCheckInStorage, saveSampleCheckIn } from '../e2e/support/check-ins.ts';
+import { CHECK_IN_ID, saveSampleCheckIn } from '../e2e/support/check-ins.ts';
 import { openPath } from '../support/device.ts';
+import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
 
 const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
@@ -56,7 +57,7 @@ export const screens: ScreenDefinition[] = [
         path: '/check-in',
         async prepare({ page }) {
           await fillCheckIn(page, 'Tired');
-          await failCheckInStorage(page, 'setItem');
+          await failStorage(page, 'setItem', '/check_in/');
           await clickButton(page, 'Save check-in');
           await page.getByRole('alert').waitFor();
         },

@@ -6,11 +6,13 @@ import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row';
+import { ParentNotesRow, useHasParentNotesRow } from '../parents/parent-notes-row';
 import { ReminderRow } from '../reminders/reminder-row';
 import { ListSection } from './list-section';
 
 export function CareSection() {
   const { t } = useTranslation('account');
+  const hasParentNotesRow = useHasParentNotesRow();
   return (
     <ListSection title={t('care.title')}>
       <ListRow
@@ -39,6 +41,7 @@ export function CareSection() {
         tint="breathing"
         onPress={() => router.push('/exercise-history')}
       />
+      {hasParentNotesRow && <ParentNotesRow />}
     </ListSection>
   );
 }

@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { Screen } from '../../ui/screen';
+import { ExerciseSuggestions } from '../exercises/exercise-suggestions';
+import { NotificationList } from '../notifications/notification-list';
+import { FormerParentContactCard } from '../parents/former-parent-contact-card';
+import { ParentNoteCard } from '../parents/parent-note-card';
 import { CheckInCard } from './check-in-card';
 import { HomeHero } from './home-hero';
 import { HomeSkeleton } from './home-skeleton';
@@ -13,6 +17,10 @@ function HomeSections() {
   return (
     <>
       <CheckInCard />
+      <NotificationList />
+      <FormerParentContactCard />
+      <ParentNoteCard />
+      <ExerciseSuggestions />
     </>
   );
 }
