@@ -58,6 +58,7 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
         <>
           {error && !isNumberError && <Notice kind="error" message={getErrorMessage(error)} />}
           <Button label={t('common:actions.save')} loading={isPending} onPress={handleSave} />
+          {contact && <RemoveContactButton contact={contact} onRemoved={onComplete} />}
         </>
       }
     >
@@ -81,7 +82,6 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
         <Text variant="label">{t('form.language')}</Text>
         <ChipGroup label={t('form.language')} options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
       </Column>
-      {contact && <RemoveContactButton contact={contact} onRemoved={onComplete} />}
     </Sheet>
   );
 }

@@ -4,28 +4,43 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { Grid } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { useDeleteContact } from './use-contacts';
 
 export function RemoveContactButton({ contact, onRemoved }: { contact: EmergencyContact; onRemoved: () => void }) {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'common']);
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate: deleteContact, isPending, error } = useDeleteContact();
+
+  if (!isConfirming) {
+    return <Button variant="link" icon={TrashIcon} label={t('form.remove')} onPress={() => setIsConfirming(true)} />;
+  }
   return (
     <>
-      <Button variant="link" icon={TrashIcon} label={t('form.remove')} onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
-        isDestructive
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+      <Notice
+        isAnnounced
+        icon={TrashIcon}
         title={t('remove.title', { name: contact.name })}
         message={t('remove.message')}
-        confirmLabel={t('remove.confirm')}
-        loading={isPending}
-        error={error && getErrorMessage(error)}
-        onConfirm={() => deleteContact(contact.id, { onSuccess: onRemoved })}
       />
+      {error && <Notice kind="error" message={getErrorMessage(error)} />}
+      <Grid columnCount={2}>
+        <Button
+          variant="destructive"
+          size="small"
+          label={t('remove.confirm')}
+          loading={isPending}
+          onPress={() => deleteContact(contact.id, { onSuccess: onRemoved })}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('common:actions.cancel')}
+          onPress={() => setIsConfirming(false)}
+        />
+      </Grid>
     </>
   );
 }

@@ -15,17 +15,17 @@ export function CrisisBannerHost() {
   const { latestMatch, isBannerVisible } = useCrisisStore();
   const canShowAlerts = useCanShowAlerts();
   const insets = useSafeAreaInsets();
-  const isHelpOpen = usePathname().startsWith('/help');
+  const pathname = usePathname();
   const isContentHidden = use(ContentHiddenContext);
 
   useEffect(() => clearCrisisState, []);
 
-  if (isHelpOpen || isContentHidden) return null;
+  if (pathname.startsWith('/help') || isContentHidden) return null;
   return (
     <View style={[styles.host, { top: insets.top + layout.headerHeight + spacing.xs }]}>
       <ContentColumn style={styles.banners}>
         {isBannerVisible && latestMatch && <CrisisBanner match={latestMatch} />}
-        {canShowAlerts && <AlertBanner />}
+        {canShowAlerts && pathname !== '/alert-history' && <AlertBanner />}
       </ContentColumn>
     </View>
   );
