@@ -13,6 +13,7 @@ import { registerDataExportFeature } from './features/data-export/data-export-fe
 import { registerDeletionFeature } from './features/deletion/deletion-feature.ts';
 import { registerHotlinesFeature } from './features/hotlines/hotlines-feature.ts';
 import { registerLegalFeature } from './features/legal/legal-feature.ts';
+import { registerLinksFeature } from './features/links/links-feature.ts';
 import { registerNotificationsFeature } from './features/notifications/notifications-feature.ts';
 import { registerParentsFeature } from './features/parents/parents-feature.ts';
 import { registerPremiumFeature } from './features/premium/premium-feature.ts';
@@ -41,6 +42,7 @@ const FEATURES: ((app: FastifyInstance, context: ServerContext) => void | Promis
   registerDeletionFeature,
   registerHotlinesFeature,
   registerLegalFeature,
+  registerLinksFeature,
   registerNotificationsFeature,
   registerParentsFeature,
   registerPremiumFeature,

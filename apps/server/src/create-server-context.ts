@@ -21,6 +21,7 @@ export function createServerContext(
   return {
     region: config.region,
     publicUrl: config.publicUrl,
+    appLinks: config.appLinks,
     database: connectDatabase(config.databaseUrl, config.databasePoolSize, logger),
     contentCipher,
     tokenSigner: createTokenSigner(config.tokenKey, config.region, clock),

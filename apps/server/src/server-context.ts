@@ -1,6 +1,7 @@
 import type { Clock, Region } from '@wellness/domain';
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
+import type { AppLinkConfig } from './config/app-link-config.ts';
 import type { ContentCipher } from './database/content-cipher.ts';
 import type { Database } from './database/database.ts';
 import type { Jobs } from './database/jobs.ts';
@@ -31,6 +32,7 @@ export interface ServerContext extends ServerPorts {
   region: Region;
   /** The origin in links, with no trailing slash. */
   publicUrl: string;
+  appLinks: AppLinkConfig;
   /** Connects as the table owner, which bypasses row-level security. See runUserTransaction. */
   database: Kysely<Database>;
   contentCipher: ContentCipher;

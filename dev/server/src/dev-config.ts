@@ -13,5 +13,11 @@ export function createDevConfig(settings: Pick<ServerConfig, 'region' | 'databas
     masterKeyByVersion: new Map([[1, deriveKey('master')]]),
     hashKey: deriveKey('hash'),
     tokenKey: deriveKey('token'),
+    // No phone reads these: link verification needs HTTPS.
+    appLinks: {
+      iosAppId: 'ABCDE12345.test.example.app',
+      androidPackageName: 'test.example.app',
+      androidFingerprints: [],
+    },
   };
 }

@@ -9,6 +9,7 @@ import { CONTACTS_ERROR_STATUS, type ContactsApi } from './contacts/index.ts';
 import { CRISIS_ERROR_STATUS, type CrisisApi } from './crisis/index.ts';
 import { DATA_EXPORT_ERROR_STATUS, type DataExportApi } from './data-export/index.ts';
 import { DELETION_ERROR_STATUS, type DeletionApi } from './deletion/index.ts';
+import { LINK_ERROR_STATUS } from './links/index.ts';
 import { NOTIFICATIONS_ERROR_STATUS, type NotificationsApi } from './notifications/index.ts';
 import { PARENTS_ERROR_STATUS, type ParentsApi } from './parents/index.ts';
 import { PREMIUM_ERROR_STATUS, type PremiumApi } from './premium/index.ts';
@@ -59,6 +60,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...CRISIS_ERROR_STATUS,
   ...DATA_EXPORT_ERROR_STATUS,
   ...DELETION_ERROR_STATUS,
+  ...LINK_ERROR_STATUS,
   ...NOTIFICATIONS_ERROR_STATUS,
   ...PARENTS_ERROR_STATUS,
   ...PREMIUM_ERROR_STATUS,

@@ -17,6 +17,7 @@ export * from './flashcards/index.ts';
 export * from './health/index.ts';
 export * from './hotlines/index.ts';
 export * from './journal/index.ts';
+export * from './links/index.ts';
 export * from './mood/index.ts';
 export * from './notifications/index.ts';
 export * from './parents/index.ts';

@@ -1,6 +1,7 @@
 import { REGIONS, type Region } from '@wellness/domain';
 import Joi from 'joi';
 import type { LevelWithSilent } from 'pino';
+import { readAppLinkConfig, type AppLinkConfig } from './app-link-config.ts';
 import { createServiceUrlSchema, httpsUrlSchema, readVariables, type Environment } from './environment.ts';
 
 const KEY_PATTERN = /^[A-Za-z0-9+/]{43}=$/;
@@ -18,6 +19,7 @@ export interface ServerConfig extends StorageConfig {
   /** The origin in links, with no trailing slash. */
   publicUrl: string;
   tokenKey: Buffer;
+  appLinks: AppLinkConfig;
 }
 
 interface ProcessConfig {
@@ -99,6 +101,7 @@ export function readServerConfig(environment: Environment): ServerConfig & Proce
     ...storageConfig,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     tokenKey: variables.TOKEN_KEY,
+    appLinks: readAppLinkConfig(environment),
     host: variables.HOST,
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,

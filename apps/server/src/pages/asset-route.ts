@@ -11,6 +11,7 @@ const FONT_URLS = [
   import.meta.resolve('@fontsource/young-serif/files/young-serif-latin-400-normal.woff2'),
   import.meta.resolve('@fontsource/figtree/files/figtree-latin-400-normal.woff2'),
   import.meta.resolve('@fontsource/figtree/files/figtree-latin-700-normal.woff2'),
+  import.meta.resolve('@fontsource/caveat/files/caveat-latin-500-normal.woff2'),
 ];
 const CONTENT_TYPE_BY_EXTENSION: Record<string, string> = {
   '.css': 'text/css; charset=utf-8',

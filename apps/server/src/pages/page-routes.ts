@@ -1,7 +1,9 @@
 import { APP_NAME, isLanguage, type Language } from '@wellness/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import Joi from 'joi';
 import { prepareErrorReply } from '../http/error-handler.ts';
 import { registerRawRoute, type RawRouteOptions } from '../http/routes.ts';
+import { languageSchema } from '../http/schemas.ts';
 import { renderTemplate } from '../render-template.ts';
 import type { ServerContext } from '../server-context.ts';
 import type { Translator } from '../translator.ts';
@@ -20,12 +22,18 @@ export type PageResult = Page | { redirectPath: string };
 
 interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCode'> {
   body: string;
+  link?: { label: string; path: string };
 }
 
+/** Ignores other parameters, which mail clients append to links. */
+export const languageQuerySchema = Joi.object<{ language?: Language }, true>({
+  language: languageSchema.optional(),
+}).unknown();
+
 /** A page with an illustration, a title and one paragraph: a confirmation, or with an error status a refusal. */
-export function createMessagePage({ body, statusCode = 200, ...page }: MessagePageOptions): Page {
+export function createMessagePage({ body, link, statusCode = 200, ...page }: MessagePageOptions): Page {
   const illustration = statusCode >= 400 ? 'empty-error' : 'illustration-mail';
-  return { ...page, statusCode, templatePath: 'pages/message', data: { body, illustration } };
+  return { ...page, statusCode, templatePath: 'pages/message', data: { body, link, illustration } };
 }
 
 /** The first supported language in Accept-Language, for a visitor whose language is not stored. */

@@ -1,1 +1,2 @@
+export * from './notification-item.ts';
 export * from './notifications-api.ts';

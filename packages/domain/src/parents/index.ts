@@ -1,1 +1,3 @@
+export * from './alert-guide.ts';
+export * from './parent-note.ts';
 export * from './parents-api.ts';

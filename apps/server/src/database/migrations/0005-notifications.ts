@@ -8,8 +8,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users on delete cascade,
       kind text not null,
       subject_id uuid not null,
-      created_at timestamptz not null,
-      read_at timestamptz
+      created_at timestamptz not null
     );
     create index on notifications (user_id, created_at);
   `.execute(database);

@@ -56,6 +56,17 @@ export function findAccountById(context: Context, executor: Executor, userId: st
   return findAccount(context, selectUsersWithDataKey(executor).where('users.id', '=', userId));
 }
 
+/** For acting on a user who is not the caller. Rejects when userId has no account. */
+export async function loadAccount(
+  { contentCipher }: Context,
+  executor: Executor,
+  userId: string,
+): Promise<{ userId: string; account: Account; dataKey: DataKey }> {
+  const row = await selectUsersWithDataKey(executor).where('users.id', '=', userId).executeTakeFirstOrThrow();
+  const dataKey = contentCipher.unwrapDataKey(row);
+  return { userId, account: decryptAccount(row, dataKey), dataKey };
+}
+
 export function findAccountByEmail(context: Context, executor: Executor, email: string): Promise<Account | undefined> {
   return findAccount(context, selectUsersWithDataKey(executor).where('emailHash', '=', hashEmail(context, email)));
 }

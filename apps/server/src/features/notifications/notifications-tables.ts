@@ -1,11 +1,9 @@
-interface NotificationTable {
-  id: string;
+import type { NotificationItem } from '@wellness/domain';
+
+/** A row exists until its user reads it. */
+interface NotificationTable extends NotificationItem {
   userId: string;
-  kind:
-    'parent_note' | 'supporter_note' | 'join_request' | 'shared_entry' | 'contact_offer' | 'contact_offer_withdrawn';
-  subjectId: string;
   createdAt: Date;
-  readAt: Date | null;
 }
 
 export interface NotificationsTables {

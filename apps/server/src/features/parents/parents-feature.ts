@@ -1,4 +1,16 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../server-context.ts';
+import { registerChildRoutes } from './child-routes.ts';
+import { registerLinkRenewalPages } from './link-renewal-pages.ts';
+import { deleteOldParentPageTokens, PARENT_PAGE_MAIL_QUEUE, sendParentPageMail } from './parent-page-links.ts';
+import { registerParentPages } from './parent-pages.ts';
+import { registerParentRoutes } from './parent-routes.ts';
 
-export function registerParentsFeature(_app: FastifyInstance, _context: ServerContext): void {}
+export function registerParentsFeature(app: FastifyInstance, context: ServerContext): void {
+  registerParentRoutes(app, context);
+  registerChildRoutes(app, context);
+  registerParentPages(app, context);
+  registerLinkRenewalPages(app, context);
+  context.jobs.registerWorker(PARENT_PAGE_MAIL_QUEUE, ({ parentId }) => sendParentPageMail(context, parentId));
+  context.jobs.registerCronJob('delete-old-parent-page-tokens', '41 2 * * *', () => deleteOldParentPageTokens(context));
+}

@@ -15,11 +15,20 @@
   font-display: swap;
   src: url('figtree-latin-700-normal.woff2');
 }
+@font-face {
+  font-family: Caveat;
+  font-weight: 500;
+  font-display: swap;
+  /* Caveat is small for its font size, and the fallback for other scripts is not. */
+  size-adjust: 140%;
+  src: url('caveat-latin-500-normal.woff2');
+}
 
 :root {
   color-scheme: light dark;
   --font-display: 'Young Serif', Georgia, serif;
   --font-body: Figtree, system-ui, sans-serif;
+  --font-handwriting: Caveat, system-ui, sans-serif;
   --radius-card: 24px 24px 24px 6px;
   --radius-button: 28px 28px 28px 6px;
   --background: #fbf3e4;

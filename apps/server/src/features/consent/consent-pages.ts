@@ -1,0 +1,102 @@
+import {
+  LANGUAGES,
+  LINK_ERROR_STATUS,
+  NATIVE_NAME_BY_LANGUAGE,
+  type ConsentAnswer,
+  type ErrorCode,
+  type Language,
+} from '@wellness/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import Joi from 'joi';
+import { prepareErrorReply } from '../../http/error-handler.ts';
+import { languageSchema, typedInputSchema } from '../../http/schemas.ts';
+import {
+  createMessagePage,
+  getBrowserLanguage,
+  languageQuerySchema,
+  registerPageRoute,
+  type Page,
+} from '../../pages/page-routes.ts';
+import type { ServerContext } from '../../server-context.ts';
+import { linkParamsSchema } from '../links/link-tokens.ts';
+import { answerConsentRequest, previewConsentLink } from './consent-answer-service.ts';
+
+interface AnswerForm extends Omit<ConsentAnswer, 'isAdultConfirmed'> {
+  adultConfirmation?: string;
+}
+
+interface FormState extends Partial<AnswerForm> {
+  errorCode?: ErrorCode;
+  statusCode?: number;
+}
+
+const answerFormSchema = Joi.object<AnswerForm, true>({
+  decision: Joi.string().valid('approved', 'declined'),
+  adultConfirmation: Joi.string().valid('on').optional(),
+  parentName: typedInputSchema.optional().default(''),
+  language: languageSchema,
+});
+
+/** The form of an open link, otherwise what happened to the link and what to do. */
+async function createConsentPage(
+  context: ServerContext,
+  request: FastifyRequest,
+  token: string,
+  form: FormState,
+): Promise<Page> {
+  const preview = await previewConsentLink(context, token);
+  const language = form.language ?? preview.language ?? getBrowserLanguage(request);
+  const t = context.translator.getFixedT(language, 'consent-message');
+
+  if (preview.errorCode !== null) {
+    const parentPageLink = { label: t('parents:openPage'), path: `/parent?language=${language}` };
+    return createMessagePage({
+      language,
+      statusCode: LINK_ERROR_STATUS[preview.errorCode],
+      title: t(`linkErrors.${preview.errorCode}.title`),
+      body: t(`linkErrors.${preview.errorCode}.body`),
+      link: preview.errorCode === 'link_used' ? parentPageLink : undefined,
+    });
+  }
+
+  const languages = LANGUAGES.map((code) => ({ code, name: NATIVE_NAME_BY_LANGUAGE[code] }));
+  return {
+    templatePath: 'features/consent/approval',
+    language,
+    statusCode: form.statusCode,
+    title: t('request.title', { name: preview.childName }),
+    data: { ...preview, t, language, languages, form },
+  };
+}
+
+export function registerConsentPages(app: FastifyInstance, context: ServerContext): void {
+  registerPageRoute(app, context, 'GET /consent/:token', {
+    access: 'public',
+    params: linkParamsSchema,
+    query: languageQuerySchema,
+    handler: ({ params, query, request }) =>
+      createConsentPage(context, request, params.token, { language: query.language }),
+  });
+
+  registerPageRoute(app, context, 'POST /consent/:token', {
+    access: 'public',
+    params: linkParamsSchema,
+    body: answerFormSchema,
+    async handler({ params: { token }, body, request, reply }) {
+      const { decision, language } = body;
+      const answer = { ...body, isAdultConfirmed: body.adultConfirmation !== undefined };
+      const t = context.translator.getFixedT(language, 'consent-message');
+      try {
+        const name = await answerConsentRequest(context, token, answer, 'email_link_in_browser');
+        return createMessagePage({
+          language,
+          title: t(`result.${decision}.title`, { name }),
+          body: t(`result.${decision}.body`, { name }),
+        });
+      } catch (error) {
+        const errorCode = prepareErrorReply(error, request, reply).code;
+        return createConsentPage(context, request, token, { ...body, errorCode, statusCode: reply.statusCode });
+      }
+    },
+  });
+}

@@ -1,0 +1,194 @@
+:is(h1, h2):not(:lang(en)) {
+  font-family: var(--font-body);
+  font-weight: 700;
+  line-height: 1.5;
+}
+
+h1:not(:lang(en)) {
+  font-size: 1.5rem;
+}
+
+summary {
+  padding: 9px 0;
+  font-weight: 700;
+  cursor: pointer;
+}
+
+.actions {
+  margin-top: 24px;
+}
+
+.button.destructive {
+  background: var(--error-container);
+  color: var(--error);
+}
+
+.text-link {
+  display: inline-block;
+  padding: 10px 0;
+}
+
+.card > .text-link:last-child {
+  margin-bottom: -10px;
+}
+
+.field-hint {
+  margin: 4px 0 0;
+  color: var(--text-secondary);
+  font-size: 0.9375rem;
+}
+
+h2:has(+ .field-hint) {
+  margin-bottom: 0;
+}
+
+.small-print {
+  font-size: 0.9375rem;
+}
+
+.small-print p {
+  margin: 8px 0 0;
+}
+
+.language-menu {
+  margin-top: -12px;
+}
+
+.language-menu summary {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  width: fit-content;
+  color: var(--link);
+}
+
+.language-menu img {
+  width: 30px;
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin: 12px 0;
+}
+
+.chip {
+  padding: 10px 16px;
+  border: 1px solid var(--border-strong);
+  border-radius: 22px;
+  background: none;
+  color: inherit;
+  font: 700 0.9375rem/1.5 var(--font-body);
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.chip:hover,
+.chip:active {
+  background: var(--surface);
+}
+
+.chip[aria-current='true'] {
+  border-color: transparent;
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
+.icon-list {
+  margin: 16px 0;
+  padding: 0;
+}
+
+.icon-list li {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 0;
+}
+
+.icon-list li + li {
+  border-top: 1px solid var(--border);
+}
+
+.icon-list img {
+  width: 44px;
+}
+
+.icon-list p,
+.reassurance p {
+  margin: 0;
+}
+
+.icon-list small {
+  display: block;
+  color: var(--text-secondary);
+  font-size: 0.9375rem;
+}
+
+.reassurance {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin: 24px 0 16px;
+  padding: 12px 16px 12px 8px;
+  border-radius: var(--radius-card);
+  background: var(--success-container);
+  font-size: 0.9375rem;
+}
+
+.reassurance img {
+  width: 96px;
+}
+
+.reassurance strong {
+  display: block;
+}
+
+.example {
+  display: inline-block;
+  margin-top: 10px;
+  padding: 8px 14px;
+  border-radius: 18px 18px 18px 6px;
+  background: var(--surface-raised);
+}
+
+.sticky-note {
+  position: relative;
+  margin: 24px 0 20px;
+  padding: 16px 12px 10px;
+  border-radius: 4px;
+  background: var(--accent-container);
+  box-shadow: 0 4px 10px rgb(28 43 45 / 14%);
+  transform: rotate(-1deg);
+}
+
+.sticky-note::before {
+  content: '';
+  position: absolute;
+  top: -10px;
+  left: calc(50% - 32px);
+  width: 64px;
+  height: 20px;
+  background: repeating-linear-gradient(120deg, #f5a3b5 0 6px, #fbd0d8 6px 12px);
+  transform: rotate(4deg);
+}
+
+.sticky-note textarea {
+  padding: 0 8px;
+  border: 0;
+  border-radius: 4px;
+  background: none;
+  font: 500 1.125rem/32px var(--font-handwriting);
+  resize: vertical;
+}
+
+.sticky-note ::placeholder,
+.sticky-note small {
+  color: var(--text-secondary);
+}
+
+.sticky-note small {
+  display: block;
+  text-align: end;
+}
