@@ -1,3 +1,59 @@
+import { router } from 'expo-router';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { DataSection } from '../account/data-section';
+import { SignOutSheet } from '../account/sign-out-sheet';
+import { SignUpProgress } from '../auth/sign-up-progress';
+import { MissingListView } from '../contacts/list-states';
+import { HotlineCard } from '../hotlines/hotline-card';
+import { RequestStatus } from './request-status';
+import { useConsentOverview } from './use-consent';
+
+/** The start screen of an account in the state pending_consent. */
 export function ParentApprovalScreen() {
-  return null;
+  const { t } = useTranslation(['consent', 'account']);
+  const { formatDate } = useFormatters();
+  const query = useConsentOverview();
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const { request = null, purgeAt = null } = query.data ?? {};
+  const status = request?.status ?? 'none';
+
+  return (
+    <Screen
+      navigation="none"
+      headerLeading={
+        <>
+          <IconButton icon={GearSixIcon} label={t('account:settings.title')} onPress={() => router.push('/settings')} />
+          {purgeAt !== null && <SignUpProgress stepName="code" />}
+        </>
+      }
+    >
+      {/* An approved status here was cached before consent was revoked. */}
+      {query.data === undefined || status === 'approved' ? (
+        <MissingListView query={query} errorTitle={t('loadFailed')} />
+      ) : (
+        <>
+          {query.isError && <Notice icon={CloudSlashIcon} message={t('outdated')} />}
+          <RequestStatus status={status} request={request} />
+        </>
+      )}
+      <HotlineCard title={t('help.title')} message={t('help.message')} />
+      <DataSection />
+      {purgeAt !== null && (
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t('purge', { date: formatDate(purgeAt, 'dayMonth') })}
+        </Text>
+      )}
+      <Button variant="link" label={t('account:signOut.action')} onPress={() => setIsSignOutVisible(true)} />
+      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { AlertGuideScreen as default } from '../../features/parents/alert-guide-screen';

@@ -1,0 +1,1 @@
+export { AskParentScreen as default } from '../../features/consent/ask-parent-screen';

@@ -1,0 +1,1 @@
+export { ParentNotesScreen as default } from '../../features/parents/parent-notes-screen';

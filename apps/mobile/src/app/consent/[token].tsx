@@ -1,0 +1,1 @@
+export { ConsentLinkScreen as default } from '../../features/consent/consent-link-screen';

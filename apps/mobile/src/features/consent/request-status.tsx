@@ -1,0 +1,79 @@
+import type { ConsentRequest, TimeOfDay } from '@wellness/domain';
+import { router } from 'expo-router';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useState } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Column, Grid } from '../../ui/layout';
+import { Scene } from '../../ui/scene';
+import { Text } from '../../ui/text';
+import { shapes } from '../../ui/tokens';
+import { ParentVisibilityLines } from './parent-visibility-lines';
+import { RequestPreviewSheet } from './request-preview-sheet';
+
+const SCENE_HEIGHT = 190;
+
+type PendingStatus = Exclude<ConsentRequest['status'], 'approved'> | 'none';
+
+const SCENE_BY_STATUS: Record<PendingStatus, TimeOfDay> = {
+  none: 'morning',
+  requested: 'evening',
+  expired: 'evening',
+  declined: 'afternoon',
+  revoked: 'night',
+};
+
+function openRequestForm(): void {
+  router.push('/ask-parent');
+}
+
+function RequestActions({ request }: { request: ConsentRequest }) {
+  const { t } = useTranslation('consent');
+  const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+  return (
+    <>
+      <Grid columnCount={2}>
+        <Button
+          variant="secondary"
+          size="small"
+          icon={PaperPlaneTiltIcon}
+          label={t('resend')}
+          onPress={() => setIsPreviewVisible(true)}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon={PencilSimpleIcon}
+          label={t('readdress')}
+          onPress={openRequestForm}
+        />
+      </Grid>
+      <RequestPreviewSheet request={request} isVisible={isPreviewVisible} onClose={() => setIsPreviewVisible(false)} />
+    </>
+  );
+}
+
+export function RequestStatus({ status, request }: { status: PendingStatus; request: ConsentRequest | null }) {
+  const { t } = useTranslation('consent');
+  return (
+    <Column gap="lg">
+      <Scene name={SCENE_BY_STATUS[status]} height={SCENE_HEIGHT} hasContentEdge={false} style={shapes.card} />
+      <Column>
+        <Text role="heading" aria-live="polite" variant="display">
+          {t(`status.${status}.title`)}
+        </Text>
+        <Text color="textSecondary">
+          <Trans
+            t={t}
+            i18nKey={`status.${status}.message`}
+            values={{ email: request?.parentEmail }}
+            components={{ email: <Text weight="bold" /> }}
+          />
+        </Text>
+      </Column>
+      <ParentVisibilityLines />
+      {request ? <RequestActions request={request} /> : <Button label={t('ask')} onPress={openRequestForm} />}
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { GraphemeCounter } from '../../ui/grapheme-counter';
+import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
+import { StickyNote } from '../../ui/sticky-note';
+import { TextInput, type TextInputProps } from '../../ui/text-input';
+import { spacing } from '../../ui/tokens';
+
+/** A sticky note to write on. The counter never truncates the text. */
+export function NoteInput({ maxGraphemeCount, ...inputProps }: TextInputProps & { maxGraphemeCount: number }) {
+  return (
+    <StickyNote seed="note-input" style={styles.note}>
+      <TextInput multiline handwritingFont="quick" color="textPrimary" style={styles.input} {...inputProps} />
+      <GraphemeCounter text={inputProps.value} limit={maxGraphemeCount} />
+    </StickyNote>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginVertical: spacing.xs, paddingTop: spacing.xl },
+  input: { minHeight: 3 * HANDWRITING_LINE_HEIGHT },
+});

@@ -1,0 +1,136 @@
+import { createAccount, generateEmail } from '../support/dev-api.ts';
+import { DEVICE_OPTIONS, openApp, openPath } from '../support/device.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { signUp } from './support/auth.ts';
+import {
+  createFamily,
+  PENDING_CHILD,
+  requestConsent,
+  sendNote,
+  submitApproval,
+  waitForLink,
+} from './support/families.ts';
+
+const HOME_QUESTION = 'How are you right now?';
+const NOTE_TEXT = 'Proud of you, <b>whatever</b> the marks say.';
+
+test(
+  'a 15-year-old reaches only help until a parent approves',
+  { tag: ['@consent', '@acceptance-01'] },
+  async ({ page, secondPage: parentPage }) => {
+    const parentEmail = generateEmail();
+    await openApp(page);
+    await signUp(page, { email: generateEmail(), age: 15 });
+    await expect(page.getByRole('heading', { name: 'One more step' })).toBeVisible();
+
+    await openPath(page, '/journal');
+    await expect(page).toHaveURL(/\/parent-approval$/);
+    await page.getByRole('button', { name: 'Get help now' }).click();
+    await expect(page.getByText('You don’t have to get through this alone.')).toBeVisible();
+    await page.goBack();
+
+    await page.getByRole('button', { name: 'Ask a parent or guardian' }).click();
+    await page.getByRole('textbox', { name: 'Parent’s e-mail' }).fill(parentEmail);
+    await page.getByRole('button', { name: 'See the message' }).click();
+    await expect(page.getByText('Meera is asking for your permission')).toBeVisible();
+    await page.getByRole('button', { name: 'Send it' }).click();
+    await expect(page.getByRole('heading', { name: 'One yes to go' })).toBeVisible();
+
+    await parentPage.goto((await waitForLink(parentEmail)).href);
+    await submitApproval(parentPage);
+    await expect(page.getByText(HOME_QUESTION)).toBeVisible();
+  },
+);
+
+test(
+  'a parent without JavaScript approves, sends a note and withdraws',
+  { tag: '@consent' },
+  async ({ page, browser }) => {
+    const parentEmail = generateEmail();
+    const child = await createAccount(PENDING_CHILD);
+    const link = await requestConsent(child, parentEmail);
+    const parentPage = await browser.newPage({ ...DEVICE_OPTIONS, javaScriptEnabled: false });
+    const leakingRequestUrls: string[] = [];
+    parentPage.on('request', (request) => {
+      if (request.headers().referer || new URL(request.url()).origin !== link.origin)
+        leakingRequestUrls.push(request.url());
+    });
+
+    await parentPage.goto(link.href);
+    await submitApproval(parentPage);
+    await parentPage.goto((await waitForLink(parentEmail, 2)).href);
+    await parentPage.getByRole('button', { name: 'Miss you' }).click();
+    await parentPage.getByRole('button', { name: 'Send note' }).click();
+    await expect(parentPage.getByRole('status')).toContainText('Sent');
+    await openApp(page, { session: child });
+    await expect(page.getByText('I miss you.')).toBeVisible();
+
+    await parentPage.getByRole('link', { name: 'Withdraw consent' }).click();
+    await parentPage.getByRole('button', { name: 'Withdraw consent' }).click();
+    await expect(parentPage.getByRole('status')).toContainText('Consent withdrawn');
+    await page.reload();
+    await expect(page.getByRole('heading', { name: 'Your account is paused' })).toBeVisible();
+    expect(leakingRequestUrls).toEqual([]);
+    await parentPage.close();
+  },
+);
+
+test(
+  'an approval on the phone of the child neither uses nor ends their session',
+  { tag: '@consent' },
+  async ({ page }) => {
+    const child = await createAccount(PENDING_CHILD);
+    await openApp(page, { session: child, path: (await requestConsent(child)).pathname });
+    const answerRequest = page.waitForRequest(
+      (request) => request.method() === 'POST' && request.url().includes('/consent-links/'),
+    );
+    await submitApproval(page);
+    expect((await answerRequest).headers()).not.toHaveProperty('authorization');
+
+    await page.getByRole('button', { name: 'Done' }).click();
+    await expect(page.getByText(HOME_QUESTION)).toBeVisible();
+  },
+);
+
+test(
+  'a note reaches Home, and the parent cannot open the journal',
+  { tag: ['@parents', '@acceptance-08'] },
+  async ({ page, secondPage: childPage }) => {
+    const { parent, child } = await createFamily({ child: await createAccount({ age: 15, hasHistory: true }) });
+    const parentPull = page.waitForResponse(
+      (response) => response.url().endsWith('/v1/sync/pull') && response.request().method() === 'POST',
+    );
+    await openApp(page, { session: parent, path: '/journal' });
+    await expect(page).toHaveURL(/\/parent$/);
+    expect(await (await parentPull).text()).not.toContain(child.account.id);
+
+    await page.getByRole('textbox', { name: 'Your note' }).fill(NOTE_TEXT);
+    await page.getByRole('button', { name: 'Send to Meera' }).click();
+    await expect(page.getByRole('textbox', { name: 'Your note' })).toBeEmpty();
+
+    await openApp(childPage, { session: child });
+    await expect(childPage.getByRole('button', { name: /Note from home · Amma/ })).toContainText(NOTE_TEXT);
+  },
+);
+
+test('a child deletes one note and mutes the rest', { tag: '@parents' }, async ({ page }) => {
+  const family = await createFamily();
+  await sendNote(family, 'First note');
+  await sendNote(family, 'Second note');
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(page, { session: family.child });
+  await page.getByRole('button', { name: '2 new notes from home', exact: true }).click();
+
+  await page
+    .getByRole('button', { name: /^Delete the note/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Delete note' }).click();
+  await expect(page.getByText('Second note')).toHaveCount(0);
+  await page.getByRole('switch', { name: /^Mute notes/ }).click();
+  await expect(page.getByRole('heading', { name: 'Notes are tucked away' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText(HOME_QUESTION)).toBeVisible();
+  await expect(page.getByText(/First note|notes from home/)).toHaveCount(0);
+});

@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test';
+import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import {
+  answerRequest,
+  createFamily,
+  expireLinks,
+  PENDING_CHILD,
+  requestConsent,
+  revokeConsent,
+  submitApproval,
+} from '../e2e/support/families.ts';
+import { callApi, generateEmail } from '../support/dev-api.ts';
+import { setAirplaneMode } from '../support/device.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow, createMailState, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+
+const account = PENDING_CHILD;
+const requestFromAnita = (child: DeviceSession) => requestConsent(child, 'anita@example.test');
+
+function createPendingState(seedData: (child: DeviceSession) => Promise<unknown>, title: string): ScreenState {
+  return { account, path: seedBeforePath('/parent-approval', seedData), prepare: waitForText(title) };
+}
+
+async function submitParentEmail(page: Page, email: string, expectedText: string) {
+  await page.getByRole('textbox', { name: 'Parent’s e-mail' }).fill(email);
+  await clickToShow(page, 'button', 'See the message', expectedText);
+}
+
+/** The app opens a link's pathname, and the browser its href. */
+function createLinkStates(part: 'pathname' | 'href'): Record<string, ScreenState> {
+  function createState(
+    prepare: ScreenState['prepare'],
+    changeLink?: (link: URL, child: DeviceSession) => unknown,
+  ): ScreenState {
+    return {
+      account,
+      isSignedOut: true,
+      prepare,
+      async path({ session }) {
+        const link = await requestConsent(session);
+        await changeLink?.(link, session);
+        return link[part];
+      },
+    };
+  }
+
+  return {
+    open: createState(waitForText('is asking for your permission')),
+    tamil: {
+      account,
+      path: async ({ session }) => (await requestConsent(session, undefined, 'ta'))[part],
+      prepare: ({ page }) => page.getByRole('checkbox').waitFor(),
+    },
+    incomplete: createState(async ({ page }) => {
+      await clickToShow(page, 'button', 'Approve', 'please tick this box');
+      await page.getByRole('button', { name: 'Decline' }).scrollIntoViewIfNeeded();
+    }),
+    approved: createState(async ({ page }) => {
+      await submitApproval(page);
+      await page.getByRole('heading', { name: 'Meera can start now' }).waitFor();
+    }),
+    declined: createState(({ page }) => clickToShow(page, 'button', 'Decline', 'You said no for now')),
+    expired: createState(waitForText('This link has expired'), (_link, child) => expireLinks(child)),
+    used: createState(waitForText('already answered'), (link) => answerRequest(link, 'approved')),
+    revoked: createState(waitForText('no longer open'), (_link, child) => requestConsent(child)),
+    invalid: createState(waitForText('don’t recognise this link'), (link) => (link.pathname = '/consent/in-123')),
+    ...(part === 'href' && {
+      'other-region': createState(
+        waitForText('another country'),
+        (link) => (link.pathname = link.pathname.replace('/in-', '/eu-')),
+      ),
+    }),
+  };
+}
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'parent-approval',
+    route: '(pending)/parent-approval',
+    states: {
+      waiting: createPendingState(requestFromAnita, 'One yes to go'),
+      'not-asked': { account, path: '/parent-approval', prepare: waitForText('One more step') },
+      'account-options': {
+        account,
+        path: '/parent-approval',
+        async prepare({ page }) {
+          await page.getByText('If nobody approves').waitFor();
+          await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+        },
+      },
+      expired: createPendingState((child) => requestFromAnita(child).then(() => expireLinks(child)), 'No answer yet'),
+      declined: createPendingState(
+        async (child) => answerRequest(await requestConsent(child), 'declined'),
+        'It’s a no for now',
+      ),
+      revoked: createPendingState(
+        async (child) => revokeConsent(await createFamily({ child })),
+        'Your account is paused',
+      ),
+      ...createRequestStates({ account, path: '/parent-approval' }, '**/v1/consent'),
+    },
+  },
+  {
+    name: 'ask-parent',
+    route: '(pending)/ask-parent',
+    states: {
+      empty: { account, path: '/ask-parent', prepare: waitForText('Who should we ask?') },
+      'own-address': {
+        account,
+        path: '/ask-parent',
+        prepare: ({ page, session }) =>
+          submitParentEmail(page, session.account.email.replace('@', '+mum@'), 'That’s your own address'),
+      },
+      preview: {
+        account,
+        path: '/ask-parent',
+        prepare: ({ page }) => submitParentEmail(page, 'anita@example.test', 'This is all they’ll get'),
+      },
+      'send-failed': {
+        account,
+        path: '/ask-parent',
+        async prepare({ page }) {
+          await submitParentEmail(page, 'anita@example.test', 'This is all they’ll get');
+          await setAirplaneMode(page, true);
+          await clickToShow(page, 'button', 'Send it', 'We couldn’t connect');
+        },
+      },
+      readdress: {
+        account,
+        path: seedBeforePath('/parent-approval', requestFromAnita),
+        async prepare({ page }) {
+          await page.getByRole('button', { name: 'Change e-mail' }).click();
+          await page.getByRole('textbox', { name: 'Parent’s e-mail' }).fill('suresh@example.test');
+        },
+      },
+    },
+  },
+  {
+    name: 'consent-link',
+    route: 'consent/[token]',
+    states: {
+      ...createLinkStates('pathname'),
+      ...createRequestStates({ isSignedOut: true, path: `/consent/in-${'0'.repeat(40)}` }, '**/v1/consent-links/*'),
+    },
+  },
+  { name: 'consent-page', route: null, states: createLinkStates('href') },
+  {
+    name: 'consent-mail',
+    route: null,
+    states: {
+      request: createMailState(async (child) => {
+        const parentEmail = generateEmail();
+        await requestConsent(child, parentEmail);
+        return parentEmail;
+      }, account),
+    },
+  },
+  {
+    name: 'sign-in-mail',
+    route: null,
+    states: {
+      code: createMailState(async (session) => {
+        const { email } = session.account;
+        await callApi(session, 'POST /v1/auth/code', { email, language: 'en' });
+        return email;
+      }),
+    },
+  },
+];
