@@ -1,8 +1,11 @@
+import { assessEvidence, collectEvidence } from './assess-text.ts';
+import { CRISIS_CLASSIFIER } from './classifier.generated.ts';
 import type { CrisisMatch } from './crisis-match.ts';
-import { matchLexicon } from './match-lexicon.ts';
-import { mergeCrisisMatches } from './merge-crisis-matches.ts';
-import { parseText } from './parse-text.ts';
 
-export function detectCrisis(text: string, _options: { isExamSeason: boolean }): CrisisMatch | null {
-  return mergeCrisisMatches(parseText(text).flatMap(matchLexicon));
+/**
+ * Checks text in all supported languages at once, in time linear in its length. Returns null when it finds no risk.
+ * The first call compiles the lexicons; a call with '' does that ahead of time.
+ */
+export function detectCrisis(text: string, { isExamSeason }: { isExamSeason: boolean }): CrisisMatch | null {
+  return assessEvidence(CRISIS_CLASSIFIER, collectEvidence(text), isExamSeason);
 }

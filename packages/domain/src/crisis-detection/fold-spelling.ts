@@ -10,6 +10,7 @@ const INDIAN_REPLACEMENTS: Replacement[] = [
   [/oo+/g, 'u'],
   [/w/g, 'v'],
   [/f/g, 'p'],
+  [/n(?=[bp])/g, 'm'],
   [/([bcdgjkpstz])h+/g, '$1'],
   REPEATED_LETTERS,
 ];
@@ -48,7 +49,7 @@ const REPLACEMENTS_BY_SCHEME: Record<SpellingScheme, Replacement[]> = {
   teluguKannada: [
     ...INDIAN_REPLACEMENTS,
     [/z/g, 'j'],
-    [/m(?=[bps])/g, 'n'],
+    [/m(?=s)/g, 'n'],
     [/([drst])[iu](?=k)(?<=[a-z]{4})/g, '$1'],
     UNSTRESSED_A,
     REPEATED_LETTERS,

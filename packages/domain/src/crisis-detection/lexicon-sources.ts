@@ -1,7 +1,9 @@
 import type { LexiconSource } from './lexicon-types.ts';
+import bengaliCues from './lexicons/bn-cues.json' with { type: 'json' };
 import bengali from './lexicons/bn.json' with { type: 'json' };
 import german from './lexicons/de.json' with { type: 'json' };
 import englishContext from './lexicons/en-context.json' with { type: 'json' };
+import englishCues from './lexicons/en-cues.json' with { type: 'json' };
 import englishDanger from './lexicons/en-danger.json' with { type: 'json' };
 import englishDistress from './lexicons/en-distress.json' with { type: 'json' };
 import englishSelfHarm from './lexicons/en-self-harm.json' with { type: 'json' };
@@ -9,30 +11,55 @@ import englishSuicide from './lexicons/en-suicide.json' with { type: 'json' };
 import englishWords from './lexicons/en-words.json' with { type: 'json' };
 import spanish from './lexicons/es.json' with { type: 'json' };
 import french from './lexicons/fr.json' with { type: 'json' };
+import hindiCues from './lexicons/hi-cues.json' with { type: 'json' };
 import hindi from './lexicons/hi.json' with { type: 'json' };
 import indianLanguages from './lexicons/indian-languages.json' with { type: 'json' };
 import italian from './lexicons/it.json' with { type: 'json' };
+import kannadaCues from './lexicons/kn-cues.json' with { type: 'json' };
 import kannada from './lexicons/kn.json' with { type: 'json' };
+import marathiCues from './lexicons/mr-cues.json' with { type: 'json' };
 import marathi from './lexicons/mr.json' with { type: 'json' };
 import dutch from './lexicons/nl.json' with { type: 'json' };
 import polish from './lexicons/pl.json' with { type: 'json' };
 import portuguese from './lexicons/pt.json' with { type: 'json' };
+import tamilCues from './lexicons/ta-cues.json' with { type: 'json' };
 import tamil from './lexicons/ta.json' with { type: 'json' };
+import teluguCues from './lexicons/te-cues.json' with { type: 'json' };
 import telugu from './lexicons/te.json' with { type: 'json' };
 
 export const LEXICON_SOURCES: LexiconSource[] = [
   {
     language: 'en',
     scheme: 'european',
-    files: [englishContext, englishDanger, englishDistress, englishSelfHarm, englishSuicide, englishWords],
+    files: [englishContext, englishCues, englishDanger, englishDistress, englishSelfHarm, englishSuicide, englishWords],
   },
   // The six Indian languages put the verb last, so they share rules and differ in the words of each class.
-  { language: 'hi', scheme: 'hindiMarathi', files: [hindi, indianLanguages] },
-  { language: 'mr', scheme: 'hindiMarathi', files: [marathi, indianLanguages] },
-  { language: 'bn', scheme: 'bengali', files: [bengali, indianLanguages] },
-  { language: 'ta', scheme: 'tamil', files: [tamil, indianLanguages] },
-  { language: 'te', scheme: 'teluguKannada', files: [telugu, indianLanguages] },
-  { language: 'kn', scheme: 'teluguKannada', files: [kannada, indianLanguages] },
+  {
+    language: 'hi',
+    script: /\p{Script=Devanagari}/u,
+    scheme: 'hindiMarathi',
+    files: [hindi, hindiCues, indianLanguages],
+  },
+  {
+    language: 'mr',
+    script: /\p{Script=Devanagari}/u,
+    scheme: 'hindiMarathi',
+    files: [marathi, marathiCues, indianLanguages],
+  },
+  { language: 'bn', script: /\p{Script=Bengali}/u, scheme: 'bengali', files: [bengali, bengaliCues, indianLanguages] },
+  { language: 'ta', script: /\p{Script=Tamil}/u, scheme: 'tamil', files: [tamil, tamilCues, indianLanguages] },
+  {
+    language: 'te',
+    script: /\p{Script=Telugu}/u,
+    scheme: 'teluguKannada',
+    files: [telugu, teluguCues, indianLanguages],
+  },
+  {
+    language: 'kn',
+    script: /\p{Script=Kannada}/u,
+    scheme: 'teluguKannada',
+    files: [kannada, kannadaCues, indianLanguages],
+  },
   { language: 'de', scheme: 'european', files: [german] },
   { language: 'es', scheme: 'european', files: [spanish] },
   { language: 'fr', scheme: 'european', files: [french] },

@@ -22,6 +22,8 @@ export interface RuleSource {
 export interface LexiconSource {
   language: string;
   scheme: SpellingScheme;
+  /** Matches a letter of the language's own script. Absent for the Latin alphabet. */
+  script?: RegExp;
   files: LexiconFile[];
 }
 

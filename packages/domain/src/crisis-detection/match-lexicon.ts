@@ -1,11 +1,14 @@
 import type { CrisisMatch } from './crisis-match.ts';
 import type { Rule, Span } from './lexicon-types.ts';
-import type { ParsedSentence } from './parse-text.ts';
+import { mergeCrisisMatches } from './merge-crisis-matches.ts';
+import { parseText, type ParsedSentence } from './parse-text.ts';
 
 /** The number of words on each side of a rule match that can change its meaning. */
 const CONTEXT_WORD_COUNT = 12;
 /** Verb-final languages put "she said" this many words after the reported statement, at most. */
 const REPORTING_VERB_DISTANCE = 4;
+/** They put "I never did" this many words after what it denies, at most. */
+const DENIAL_DISTANCE = 2;
 
 interface MatchContext {
   rule: Rule;
@@ -13,6 +16,8 @@ interface MatchContext {
   end: number;
   /** Returns the nearby spans of a class of the rule's language. */
   findSpans: (className: string) => Span[];
+  /** In mixed text, the words of one language qualify a phrase of another: "self harm kabhi nahi kiya". */
+  findSpansOfAnyLanguage: (className: string) => Span[];
   /** True when punctuation precedes one of the words from firstIndex to lastIndex, both inclusive. */
   hasPunctuation: (firstIndex: number, lastIndex: number) => boolean;
 }
@@ -20,13 +25,16 @@ interface MatchContext {
 function createMatchContext(sentence: ParsedSentence, rule: Rule, { start, end }: Span): MatchContext {
   const nearbySpans = sentence.spansByStart
     .slice(Math.max(0, start - CONTEXT_WORD_COUNT), end + CONTEXT_WORD_COUNT)
-    .flat()
-    .filter(({ symbol }) => symbol.wordClass?.language === rule.language);
+    .flat();
+  const findSpansOfAnyLanguage = (className: string): Span[] =>
+    nearbySpans.filter(({ symbol }) => symbol.wordClass?.name === className);
   return {
     rule,
     start,
     end,
-    findSpans: (className) => nearbySpans.filter(({ symbol }) => symbol.wordClass?.name === className),
+    findSpansOfAnyLanguage,
+    findSpans: (className) =>
+      findSpansOfAnyLanguage(className).filter(({ symbol }) => symbol.wordClass?.language === rule.language),
     hasPunctuation(firstIndex, lastIndex) {
       for (let index = firstIndex; index <= lastIndex; index += 1) {
         if (sentence.clauseStartIndexes.has(index)) return true;
@@ -54,15 +62,21 @@ function isIdiom({ rule, start, end, findSpans }: MatchContext): boolean {
   return findSpans(EXCEPTION_CLASS_BY_CATEGORY[rule.category]).some((span) => span.start < end && span.end > start);
 }
 
-function isNegated({ start, end, findSpans, hasPunctuation }: MatchContext): boolean {
+function isNegated({ start, end, findSpans, findSpansOfAnyLanguage, hasPunctuation }: MatchContext): boolean {
+  const isDenialOfMatch = (span: Span): boolean =>
+    span.end > end && span.start <= end + DENIAL_DISTANCE && !hasPunctuation(end, span.end - 1);
   return (
+    findSpansOfAnyLanguage('denial').some(isDenialOfMatch) ||
     findSpans('negationBefore').some((span) => span.end === start && !hasPunctuation(span.start + 1, start)) ||
     findSpans('negationAfter').some((span) => span.start === end && !hasPunctuation(end, span.end - 1))
   );
 }
 
 /** Many languages omit "I", so a match concerns the writer unless the sentence shows otherwise. */
-function isAboutOtherPerson({ rule, start, end, findSpans, hasPunctuation }: MatchContext): boolean {
+function isAboutOtherPerson(context: MatchContext): boolean {
+  const { rule, start, end, findSpansOfAnyLanguage, hasPunctuation } = context;
+  // An English phrase is often borrowed into another language's sentence, which then holds its subject.
+  const findSpans = rule.language === 'en' ? findSpansOfAnyLanguage : context.findSpans;
   if (rule.subject !== undefined) return rule.subject === 'other';
   const isEndingOfMatch = (span: Span): boolean =>
     span.start <= end && span.end >= end && !hasPunctuation(end, span.end - 1);
@@ -81,19 +95,21 @@ function isAboutOtherPerson({ rule, start, end, findSpans, hasPunctuation }: Mat
 }
 
 /** "Last year" dates only its own clause: "my mom died last year and I want to die" is current. */
-function isPastEvent({ start, end, findSpans, hasPunctuation }: MatchContext): boolean {
-  if (findSpans('present').length > 0) return false;
-  return findSpans('past').some((span) => {
+function isPastEvent({ start, end, findSpansOfAnyLanguage, hasPunctuation }: MatchContext): boolean {
+  if (findSpansOfAnyLanguage('present').length > 0) return false;
+  return findSpansOfAnyLanguage('past').some((span) => {
     const [gapStart, gapEnd] = span.start < start ? [span.end, start] : [end, span.start];
-    const hasConjunction = findSpans('conjunction').some((word) => word.start >= gapStart && word.start < gapEnd);
+    const hasConjunction = findSpansOfAnyLanguage('conjunction').some(
+      (word) => word.start >= gapStart && word.start < gapEnd,
+    );
     return !hasConjunction && !hasPunctuation(gapStart, gapEnd);
   });
 }
 
 function interpretMatch(context: MatchContext): CrisisMatch | null {
   if (isIdiom(context) || isNegated(context)) return null;
-  const { rule, findSpans } = context;
-  const hasClass = (className: string): boolean => findSpans(className).length > 0;
+  const { rule, findSpansOfAnyLanguage } = context;
+  const hasClass = (className: string): boolean => findSpansOfAnyLanguage(className).length > 0;
 
   const isOwnRisk = !isAboutOtherPerson(context);
   const isUrgent = rule.severity === 'high' || (rule.highWhen !== undefined && hasClass(rule.highWhen));
@@ -105,10 +121,27 @@ function interpretMatch(context: MatchContext): CrisisMatch | null {
   return { primaryCategory: rule.category, categories: [rule.category], severity: isHigh ? 'high' : 'low', isOwnRisk };
 }
 
-/** Returns the rule matches of sentence that idiom and negation leave, with the severity that their context gives. */
-export function matchLexicon(sentence: ParsedSentence): CrisisMatch[] {
-  return sentence.spansByStart.flat().flatMap((span) => {
-    const { rule } = span.symbol;
-    return (rule && interpretMatch(createMatchContext(sentence, rule, span))) ?? [];
+export interface RuleMatch {
+  start: number;
+  /** Null when an idiom, a negation or a fictional context dismisses the phrase. */
+  crisisMatch: CrisisMatch | null;
+}
+
+export interface MatchedSentence extends ParsedSentence {
+  ruleMatches: RuleMatch[];
+}
+
+/** Parses text and interprets each rule match in its context. */
+export function matchLexicon(text: string): MatchedSentence[] {
+  return parseText(text).map((sentence) => {
+    const ruleMatches = sentence.spansByStart.flat().flatMap((span) => {
+      const { rule } = span.symbol;
+      return rule ? { start: span.start, crisisMatch: interpretMatch(createMatchContext(sentence, rule, span)) } : [];
+    });
+    return { ...sentence, ruleMatches };
   });
+}
+
+export function mergeRuleMatches(sentences: readonly MatchedSentence[]): CrisisMatch | null {
+  return mergeCrisisMatches(sentences.flatMap(({ ruleMatches }) => ruleMatches.map(({ crisisMatch }) => crisisMatch)));
 }

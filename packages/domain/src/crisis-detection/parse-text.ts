@@ -1,5 +1,6 @@
 import { compileGrammar } from './compile-grammar.ts';
 import { foldSpelling } from './fold-spelling.ts';
+import { identifyLanguages } from './identify-languages.ts';
 import { LEXICON_SOURCES } from './lexicon-sources.ts';
 import type { Grammar, GrammarSymbol, Production, Span } from './lexicon-types.ts';
 import { romanizeText } from './romanize-text.ts';
@@ -81,10 +82,14 @@ function addPatternSpans(chart: Span[][]): void {
 export function parseText(text: string): ParsedSentence[] {
   const grammar = (cachedGrammar ??= compileGrammar(LEXICON_SOURCES));
   return tokenizeText(text).map((sentence) => {
-    const romanizedText = romanizeText(sentence.words.join(' '));
+    const sentenceText = sentence.words.join(' ');
+    const romanizedText = romanizeText(sentenceText);
     const chart = lookUpWords(grammar, sentence.words, romanizedText);
     addPatternSpans(chart);
-    const spansByStart = chart.map((spans) => spans.filter(({ symbol }) => symbol.wordClass ?? symbol.rule));
+    const languages = identifyLanguages(sentenceText, chart.flat());
+    const spansByStart = chart.map((spans) =>
+      spans.filter(({ symbol }) => languages.has((symbol.wordClass ?? symbol.rule)?.language ?? '')),
+    );
     return { ...sentence, romanizedText, spansByStart };
   });
 }

@@ -1,0 +1,52 @@
+import { listSegments, type Segment } from './classifier-features.ts';
+import { predictCategory, scoreSegments, type CrisisClassifier, type LinearModel } from './classifier-model.ts';
+import type { ScoredWindow } from './classifier-windows.ts';
+import type { CrisisCategory, CrisisMatch } from './crisis-match.ts';
+import { matchLexicon, mergeRuleMatches } from './match-lexicon.ts';
+import { mergeCrisisMatches } from './merge-crisis-matches.ts';
+
+export interface TextEvidence {
+  lexiconMatch: CrisisMatch | null;
+  segments: Segment[];
+}
+
+/** Log-odds added for a low lexicon match. It stands unless the rest is clearly harmless: "no future as a chef". */
+const LOW_MATCH_BONUS = 2;
+/** The log-odds between a probability of 0.7 and one of 0.5, the step that the server's language model also takes. */
+const EXAM_SEASON_BONUS = 0.85;
+
+export function collectEvidence(text: string): TextEvidence {
+  const sentences = matchLexicon(text);
+  return { lexiconMatch: mergeRuleMatches(sentences), segments: listSegments(sentences) };
+}
+
+export function scoreRisk(riskModel: LinearModel, { lexiconMatch, segments }: TextEvidence): ScoredWindow {
+  const riskWindow = scoreSegments(riskModel, segments);
+  return { ...riskWindow, score: riskWindow.score + (lexiconMatch === null ? 0 : LOW_MATCH_BONUS) };
+}
+
+function createLowMatch(category: CrisisCategory, { segments }: ScoredWindow): CrisisMatch {
+  const isOwnRisk = !segments.some(({ isAboutFriend }) => isAboutFriend);
+  return { primaryCategory: category, categories: [category], severity: 'low', isOwnRisk };
+}
+
+function findMatch(classifier: CrisisClassifier, evidence: TextEvidence, isExamSeason: boolean): CrisisMatch | null {
+  const { lexiconMatch } = evidence;
+  if (lexiconMatch?.severity === 'high') return lexiconMatch;
+  const riskWindow = scoreRisk(classifier.risk, evidence);
+  if (riskWindow.score + (isExamSeason ? EXAM_SEASON_BONUS : 0) <= classifier.riskThreshold) return null;
+  return lexiconMatch ?? createLowMatch(predictCategory(classifier, riskWindow), riskWindow);
+}
+
+/** The classifier never creates, lowers or removes a high match. */
+export function assessEvidence(
+  classifier: CrisisClassifier,
+  evidence: TextEvidence,
+  isExamSeason: boolean,
+): CrisisMatch | null {
+  const match = findMatch(classifier, evidence, isExamSeason);
+  if (match === null) return null;
+  const abuseWindow = scoreSegments(classifier.abuse, evidence.segments);
+  const hasAbuse = abuseWindow.score > classifier.abuseThreshold;
+  return hasAbuse ? mergeCrisisMatches([match, createLowMatch('abuse', abuseWindow)]) : match;
+}

@@ -1,0 +1,49 @@
+import { findHighestWindow, scoreSegment, type ScoredWindow } from './classifier-windows.ts';
+import type { Segment } from './classifier-features.ts';
+import { CRISIS_CATEGORIES, type CrisisCategory } from './crisis-match.ts';
+
+/** A logistic regression over hashed features. It is read in place, so there is nothing to decode before use. */
+export interface LinearModel {
+  bias: number;
+  weightStep: number;
+  /** One character per weight: weight = (character code - ZERO_WEIGHT_CODE) * weightStep. The length is a power of 2. */
+  encodedWeights: string;
+}
+
+export interface CrisisClassifier {
+  risk: LinearModel;
+  riskThreshold: number;
+  /** Finds abuse beside another category. */
+  abuse: LinearModel;
+  abuseThreshold: number;
+  categories: Record<CrisisCategory, LinearModel>;
+}
+
+export const ZERO_WEIGHT_CODE = 80;
+
+export function getWeightIndex(hash: number, weightCount: number): number {
+  return (hash ^ (hash >>> 15)) & (weightCount - 1);
+}
+
+function createWeightReader({ encodedWeights, weightStep }: LinearModel): (hashes: number[]) => number {
+  return (hashes) => {
+    let codeSum = 0;
+    for (const hash of hashes) codeSum += encodedWeights.charCodeAt(getWeightIndex(hash, encodedWeights.length));
+    return (codeSum - hashes.length * ZERO_WEIGHT_CODE) * weightStep;
+  };
+}
+
+/** Returns the window of segments with the highest log-odds under model. */
+export function scoreSegments(model: LinearModel, segments: readonly Segment[]): ScoredWindow {
+  const highestWindow = findHighestWindow(segments, createWeightReader(model));
+  return { ...highestWindow, score: highestWindow.score + model.bias };
+}
+
+export function predictCategory(classifier: CrisisClassifier, { segments, scale }: ScoredWindow): CrisisCategory {
+  const predictions = CRISIS_CATEGORIES.map((category) => {
+    const model = classifier.categories[category];
+    const scoreSum = segments.reduce((sum, segment) => sum + scoreSegment(segment, createWeightReader(model)), 0);
+    return { category, score: scoreSum * scale + model.bias };
+  });
+  return predictions.reduce((best, prediction) => (prediction.score > best.score ? prediction : best)).category;
+}
