@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ContactOfferCard } from '../parents/contact-offer-card';
 import { AlertMessageBubbles } from './alert-message-bubble';
 import { AlertsPausedCard } from './alerts-paused-card';
 import { ContactCard } from './contact-card';
@@ -30,6 +31,7 @@ function ContactListView({ contacts, areAlertsPaused, onEdit }: ContactList & { 
     <>
       {!isOnline && <Notice icon={CloudSlashIcon} message={t('offline')} />}
       {areAlertsPaused && hasContacts && <AlertsPausedCard />}
+      <ContactOfferCard contacts={contacts} />
       <Column>
         {!hasContacts && <NoContactsView />}
         {contacts.map((contact) => (

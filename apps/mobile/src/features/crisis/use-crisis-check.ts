@@ -20,6 +20,8 @@ interface ReportOptions {
   eventId?: string;
   /** Pass false for a recovered draft. */
   canAlert?: boolean;
+  /** Pass false when the caller's screen already shows help. A high match always opens the crisis screen. */
+  canShowBanner?: boolean;
 }
 
 function listExamDates(recordStore: RecordStore): LocalDate[] {
@@ -42,8 +44,8 @@ function submitReport({ accountValues, syncEngine, apiClient }: AccountServices,
   }
 }
 
-function showHelp(match: CrisisMatch): void {
-  useCrisisStore.setState({ latestMatch: match, isBannerVisible: match.severity === 'low' });
+function showHelp(match: CrisisMatch, canShowBanner: boolean): void {
+  useCrisisStore.setState({ latestMatch: match, isBannerVisible: canShowBanner && match.severity === 'low' });
   if (match.severity === 'high') openHelp();
 }
 
@@ -54,13 +56,13 @@ export function useCrisisCheck() {
   const { countryCode } = useAccount();
 
   function reportMatch(options: ReportOptions & { match: CrisisMatch }): void {
-    const { match, source, eventId = random.generateId(), canAlert = true } = options;
+    const { match, source, eventId = random.generateId(), canAlert = true, canShowBanner = true } = options;
     // The fields are named because the server refuses a report that has any others.
     const { primaryCategory, categories, severity, isOwnRisk } = match;
     const createdAt = clock.getCurrentTime().toISOString();
     const report = { id: eventId, source, primaryCategory, categories, severity, isOwnRisk, canAlert, createdAt };
     submitReport(accountServices, report);
-    showHelp(match);
+    showHelp(match, canShowBanner);
   }
 
   function checkText({ text, ...options }: ReportOptions & { text: string }): CrisisMatch | null {

@@ -3,6 +3,7 @@ import {
   getDialString,
   getRegion,
   isCountryCode,
+  isLanguage,
   listHotlines,
   type CountryCode,
   type Hotline,
@@ -44,9 +45,9 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
   registerPageRoute(app, context, 'GET /help', {
     access: 'public',
     // No query is refused: a damaged link must still show help.
-    query: Joi.object<{ country?: unknown }>().unknown(),
+    query: Joi.object<{ country?: unknown; language?: unknown }>().unknown(),
     handler({ query, request }) {
-      const language = getBrowserLanguage(request);
+      const language = isLanguage(query.language) ? query.language : getBrowserLanguage(request);
       const t = context.translator.getFixedT(language, 'hotlines');
       const countryCode = isCountryCode(query.country) ? query.country : getDefaultCountryCode(request, context.region);
       const countryNames = new Intl.DisplayNames(language, { type: 'region' });
@@ -57,6 +58,7 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
       });
       const data = {
         t,
+        language,
         countryCode,
         countryName: countryNames.of(countryCode),
         countries: COUNTRY_CODES.map((code) => ({ code, name: countryNames.of(code) })),
