@@ -91,6 +91,15 @@ export const screens: ScreenDefinition[] = [
         pressAndWait(page, ['Paper and page options', 'Discard this page'], 'Keep writing'),
       ),
       'too-long': createState((page) => page.getByRole('alert').waitFor(), { text: `${SAMPLE_TEXT} `.repeat(950) }),
+      'disk-full': createState(async (page) => {
+        await page.evaluate(() => {
+          window.previewServices.sessionManager.store.getState().accountServices.storage.setString = () => {
+            throw new Error('No space left on device');
+          };
+        });
+        await page.keyboard.insertText(' Almost.');
+        await page.getByRole('alert').waitFor();
+      }),
       'not-found': {
         path: '/write?entryId=unknown',
         prepare: ({ page }) => page.getByText('That page can’t be edited').waitFor(),
@@ -122,6 +131,14 @@ export const screens: ScreenDefinition[] = [
     route: '(active)/write',
     states: {
       canvas: { path: '/write?tool=drawing', prepare: ({ page }) => drawKite(page) },
+      erased: createState(async (page) => {
+        await addDrawing(page);
+        await pressButton(page, 'Draw');
+        for (const name of ['Eraser', 'Thick']) await page.getByRole('radio', { name }).click();
+        for (const y of [165, 420])
+          await page.getByRole('img', { name: 'Drawing canvas' }).click({ position: { x: 180, y } });
+        await pressButton(page, 'Undo');
+      }),
       sheet: createState(async (page) => {
         await addDrawing(page);
         await pressAndWait(page, ['Drawing'], 'Remove');
@@ -165,6 +182,14 @@ export const screens: ScreenDefinition[] = [
       dictating: createState((page) => pressAndWait(page, ['Dictate'], 'Listening'), {
         settings: { dictationText: 'Riya made me laugh so hard I dropped my samosa' },
       }),
+      dictated: createState(
+        async (page) => {
+          await pressButton(page, 'Dictate');
+          await pressButton(page, 'Stop dictating');
+          await getPageText(page).getByText('boards. Riya said "wow" <3').waitFor();
+        },
+        { settings: { dictationText: 'Riya said "wow" <3' } },
+      ),
       'dictation-unsupported': createState((page) => pressAndWait(page, ['Dictate'], 'No dictation on this phone')),
     },
   },

@@ -9,7 +9,7 @@ import type {
 } from '../../src/ports/attachments-ports';
 
 export const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 4, 5, 6, 7, 8]);
-export const MP4_BYTES = new Uint8Array([0, 0, 0, 12, 0x66, 0x74, 0x79, 0x70, 0x4d, 0x34, 0x41, 0x20]);
+const MP4_BYTES = new Uint8Array([0, 0, 0, 12, 0x66, 0x74, 0x79, 0x70, 0x4d, 0x34, 0x41, 0x20]);
 
 class MemoryPrivateFiles implements PrivateFiles {
   readonly bytesByPath = new Map<string, Bytes>();

@@ -17,7 +17,7 @@ function createDocument({ bridgeExtensions = [], initialContent }: EditorBridge)
     Object.assign(window, ${globals.replaceAll('<', '\\u003c')});
     window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, parent.origin) };
   </script>`;
-  return editorHtml.replace('<head>', () => `<head>${script}`);
+  return (editorHtml as string).replace('<head>', () => `<head>${script}`);
 }
 
 /** Runs the phone's editor and bridge, with an iframe in place of the web view. */

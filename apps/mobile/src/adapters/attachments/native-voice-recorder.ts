@@ -8,6 +8,7 @@ import {
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 import type { VoiceRecorder } from '../../ports/attachments-ports';
 import { consumeTemporaryFile } from './temporary-media';
 
@@ -32,7 +33,9 @@ export const nativeVoiceRecorder: VoiceRecorder = {
     if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
 
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
-    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    // The constructor takes the platform's section of the options at the top level, as useAudioRecorder passes it.
+    const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+    const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
 
     async function releaseRecorder(): Promise<void> {
       recorder.release();
@@ -46,8 +49,7 @@ export const nativeVoiceRecorder: VoiceRecorder = {
     try {
       // A screen that locks by itself would end the recording.
       await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-      // Only this call, and not the constructor, applies the ios and android sections of the options.
-      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      await recorder.prepareToRecordAsync();
       recorder.record();
     } catch (error) {
       await releaseRecorder();

@@ -1,7 +1,7 @@
 import type { DrawingStroke } from '@wellness/domain';
 import { artworkColors, paperColors } from '../../ui/colors';
 
-export type DrawingTool = DrawingStroke['tool'] | 'eraser';
+type DrawingTool = DrawingStroke['tool'] | 'eraser';
 
 export const BRUSH_SIZES = ['thin', 'medium', 'thick'] as const;
 type BrushSize = (typeof BRUSH_SIZES)[number];

@@ -1,5 +1,6 @@
 import { getPointBounds, type DrawingAttachment, type DrawingStroke } from '@wellness/domain';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radii } from '../../ui/tokens';
@@ -14,12 +15,18 @@ const CROP_MARGIN = 16;
 
 const CroppedStrokes = memo(function CroppedStrokes(props: { strokes: DrawingStroke[]; isCompact: boolean }) {
   const { strokes, isCompact } = props;
+  const { t } = useTranslation('attachments');
   const points = strokes.flatMap((stroke) => stroke.points);
   const { left, top, right, bottom } = getPointBounds(points, CROP_MARGIN);
   const width = right - left;
   const height = bottom - top;
   return (
-    <View style={isCompact ? styles.thumbnail : [styles.drawing, { maxWidth: width }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('drawing.name')}
+      style={isCompact ? styles.thumbnail : [styles.drawing, { maxWidth: width }]}
+    >
       <View style={isCompact ? styles.thumbnail : { aspectRatio: width / height }}>
         <Svg width="100%" height="100%" viewBox={`${left} ${top} ${width} ${height}`}>
           {strokes.map((stroke, index) => (
@@ -43,7 +50,6 @@ interface DrawingImageProps {
   isCompact?: boolean;
 }
 
-/** Its parent supplies the accessible name. */
 export function DrawingImage({ owner, drawing, isCompact = false }: DrawingImageProps) {
   const { data: strokes, error } = useAttachmentContent(owner, drawing, requireDrawing);
   if (strokes) return <CroppedStrokes strokes={strokes} isCompact={isCompact} />;

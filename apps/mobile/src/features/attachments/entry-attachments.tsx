@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountServices } from '../../data/services-context';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { PressableScale } from '../../ui/pressable-scale';
 import { spacing } from '../../ui/tokens';
 import type { AttachmentOwner } from './attachment-files';
 import { DrawingImage } from './drawing-image';
@@ -41,25 +40,18 @@ export function EntryAttachments({ record }: { record: AttachmentOwner & { data:
       {(photos.length > 0 || drawing) && (
         <View style={styles.pictures}>
           {photos.map((photo, index) => (
-            <PressableScale
-              key={photo.id}
-              label={t(photo.caption ? 'photo.openWithCaption' : 'photo.open', {
-                number: index + 1,
-                caption: photo.caption,
-              })}
-              onPress={() => setViewedIndex(index)}
-              style={isSinglePhoto ? styles.singlePhoto : styles.halfWidth}
-            >
-              <PhotoPrint owner={record} photo={photo} font={font} />
-            </PressableScale>
+            <View key={photo.id} style={isSinglePhoto ? styles.singlePhoto : styles.halfWidth}>
+              <PhotoPrint
+                owner={record}
+                photo={photo}
+                number={index + 1}
+                font={font}
+                onOpen={() => setViewedIndex(index)}
+              />
+            </View>
           ))}
           {drawing && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('drawing.name')}
-              style={photos.length % 2 === 1 ? styles.halfWidth : styles.fullWidth}
-            >
+            <View style={photos.length % 2 === 1 ? styles.halfWidth : styles.fullWidth}>
               <DrawingImage owner={record} drawing={drawing} />
             </View>
           )}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { decodeDrawing, SECOND_MS, type AttachmentFile, type DrawingStroke } from '@wellness/domain';
 import { useMemo } from 'react';
+import { hasErrorCode } from '../../data/api/api-error';
 import { useAccountServices, useServices } from '../../data/services-context';
 import type { Bytes } from '../../ports/attachments-ports';
 import {
@@ -12,6 +13,8 @@ import {
 
 /** Decrypted content stays in memory for this long after its page has been turned. */
 const CONTENT_RETENTION_MS = 20 * SECOND_MS;
+/** A page can be opened while the other device is still uploading. */
+const NOT_UPLOADED_RETRY_MS = 10 * SECOND_MS;
 const BASE64_CHUNK_BYTE_COUNT = 8192;
 
 export function useAttachmentDependencies(): AttachmentDependencies {
@@ -33,6 +36,7 @@ export function useAttachmentContent<Content>(
     enabled: isEnabled,
     staleTime: Infinity,
     gcTime: CONTENT_RETENTION_MS,
+    refetchInterval: ({ state }) => hasErrorCode(state.error, 'attachment_not_found') && NOT_UPLOADED_RETRY_MS,
   });
 }
 

@@ -18,6 +18,8 @@ export function useVoicePlayback(owner: AttachmentOwner, clip: VoiceAttachment) 
   const playbackRef = useRef<VoicePlayback | null>(null);
   const content = useAttachmentContent(owner, clip, (bytes: Bytes) => bytes, isRequested);
   const bytes = isRequested ? content.data : undefined;
+  // A clip must not start by itself, minutes later, when an automatic retry succeeds.
+  if (isRequested && content.isError && !content.isFetching) setIsRequested(false);
 
   const startPlayback = useEffectEvent((playback: VoicePlayback) => {
     playbackRef.current = playback;
@@ -61,7 +63,6 @@ export function useVoicePlayback(owner: AttachmentOwner, clip: VoiceAttachment) 
 
     togglePlayback(): void {
       setIsRequested(true);
-      if (content.isError) void content.refetch();
       if (status.state === 'playing') playbackRef.current?.pause();
       else playbackRef.current?.play();
     },

@@ -10,7 +10,7 @@ export interface RecordedClip {
   waveform: number[];
 }
 
-export type StopReason = 'user' | 'limit' | 'interruption';
+type StopReason = 'user' | 'limit' | 'interruption';
 
 interface VoiceCaptureState {
   phase: 'idle' | 'starting' | 'recording' | 'paused';

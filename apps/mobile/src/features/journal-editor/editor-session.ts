@@ -6,7 +6,7 @@ import { defineDraftValue, type EntryDraft } from './entry-draft';
 import { createDraftOfRecord, getTypedText } from './open-draft';
 import { countExcessGraphemes, hasOverlongCaption, isEntryEmpty, saveDraftAsRecord } from './save-draft';
 
-export type EditorProblem =
+type EditorProblem =
   | 'photoLimit'
   | 'photoUnreadable'
   | 'captionTooLong'
@@ -15,7 +15,7 @@ export type EditorProblem =
   | 'attachmentDiskFull'
   | 'saveFailed';
 
-export type EditorOutcome = 'saved' | 'trashed' | 'unchanged' | 'discarded';
+type EditorOutcome = 'saved' | 'trashed' | 'unchanged' | 'discarded';
 
 interface EditorState {
   draft: EntryDraft;
@@ -127,7 +127,8 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     },
 
     async saveEntry() {
-      const visibleProblem = store.getState().problem;
+      const { problem: visibleProblem, retryTask } = store.getState();
+      await retryTask?.();
       await taskQueue;
       const { draft, outcome, problem } = store.getState();
       // Leaving now would hide that an attachment has just failed.

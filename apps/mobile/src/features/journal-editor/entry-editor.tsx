@@ -67,7 +67,7 @@ export function EntryEditor({ session, initialTool }: { session: EditorSession; 
 
   return (
     <>
-      {/* On iOS a stroke to the right would otherwise start the back gesture. */}
+      {/* On iOS a stroke from the left edge would otherwise start the back gesture. */}
       <Stack.Screen options={{ gestureEnabled: drawing.initialStrokes === null }} />
       {drawing.initialStrokes ? (
         <DrawingScreen

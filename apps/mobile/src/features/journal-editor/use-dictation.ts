@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../../data/services-context';
 import { useLanguage } from '../../data/values/use-locale';
 import type { DictationOutcome } from '../../ports/journal-editor-ports';

@@ -39,6 +39,9 @@ export function useEditorTools(
 
   const resumeCapture = useEffectEvent(async () => {
     if (initialTool === 'voice') return voice.startRecording();
+    const { draft, draftStatus } = session.store.getState();
+    // The pick does not say which page it was for, so it never lands on a saved or shared page that was only opened.
+    if (draftStatus === 'unchanged' && (draft.baseVersion !== null || draft.bookId !== null)) return;
     const uris = await photoPicker.recoverInterruptedPick().catch(() => []);
     if (uris.length > 0) await attachPhotos(session, photoPicker, uris);
   });
