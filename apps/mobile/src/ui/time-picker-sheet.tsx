@@ -1,50 +1,13 @@
-import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
-import { OptionGrid } from './option-grid';
-import { Segments } from './segments';
 import { Sheet, type BaseSheetProps } from './sheet';
-import { Text } from './text';
+import { TimePicker, type ClockTime, type TimePickerProps } from './time-picker';
 
-const NOON_HOUR = 12;
-const MINUTE_STEP = 5;
-
-interface ClockTime {
-  /** 0 to 23. */
-  hour: number;
-  minute: number;
-}
-
-interface TimePickerSheetProps extends BaseSheetProps {
-  value: ClockTime;
-  onChange: (value: ClockTime) => void;
-}
-
-export function TimePickerSheet({ isVisible, onClose, title, value, onChange }: TimePickerSheetProps) {
-  const { t, i18n } = useTranslation('ui');
-  const is24HourClock = useCalendars()[0].uses24hourClock ?? false;
+export function TimePickerSheet({ isVisible, onClose, title, value, onChange }: BaseSheetProps & TimePickerProps) {
+  const { t } = useTranslation('ui');
   const [draft, setDraft] = useState<ClockTime | null>(null);
-  if (!isVisible) return null;
-
-  const { hour, minute } = draft ?? value;
-  const periodStartHour = is24HourClock || hour < NOON_HOUR ? 0 : NOON_HOUR;
-  const timeFormat = new Intl.DateTimeFormat(i18n.language, {
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: is24HourClock ? 'h23' : 'h12',
-    timeZone: 'UTC',
-  });
-  const hourFormat = new Intl.NumberFormat(i18n.language);
-  const minuteFormat = new Intl.NumberFormat(i18n.language, { minimumIntegerDigits: 2 });
-  const hourOptions = Array.from({ length: is24HourClock ? 24 : 12 }, (_, index) => ({
-    value: periodStartHour + index,
-    label: hourFormat.format(index === 0 && !is24HourClock ? 12 : index),
-  }));
-  const minuteOptions = Array.from({ length: 60 / MINUTE_STEP }, (_, index) => ({
-    value: index * MINUTE_STEP,
-    label: minuteFormat.format(index * MINUTE_STEP),
-  }));
+  const time = draft ?? value;
 
   function handleClose() {
     setDraft(null);
@@ -53,37 +16,17 @@ export function TimePickerSheet({ isVisible, onClose, title, value, onChange }: 
 
   function handleDone() {
     handleClose();
-    onChange({ hour, minute });
+    onChange(time);
   }
 
   return (
-    <Sheet isVisible onClose={handleClose} title={title} footer={<Button label={t('done')} onPress={handleDone} />}>
-      <Text variant="displayLarge" align="center" aria-live="polite">
-        {timeFormat.format(Date.UTC(2000, 0, 1, hour, minute))}
-      </Text>
-      {!is24HourClock && (
-        <Segments<number>
-          label={t('time.period')}
-          options={[
-            { value: 0, label: t('time.am') },
-            { value: NOON_HOUR, label: t('time.pm') },
-          ]}
-          value={periodStartHour}
-          onChange={(startHour) => setDraft({ hour: startHour + (hour % NOON_HOUR), minute })}
-        />
-      )}
-      <OptionGrid
-        label={t('time.hour')}
-        options={hourOptions}
-        value={hour}
-        onChange={(newHour) => setDraft({ hour: newHour, minute })}
-      />
-      <OptionGrid
-        label={t('time.minute')}
-        options={minuteOptions}
-        value={minute}
-        onChange={(newMinute) => setDraft({ hour, minute: newMinute })}
-      />
+    <Sheet
+      isVisible={isVisible}
+      onClose={handleClose}
+      title={title}
+      footer={<Button label={t('done')} onPress={handleDone} />}
+    >
+      <TimePicker value={time} onChange={setDraft} />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 import { LANGUAGE_SETTING } from '../../src/data/values/device-settings';
-import { createSession } from '../support/create-session';
 import { createFakePorts } from '../fakes/create-fake-ports';
+import { mockAppState } from '../support/app-state';
+import { createSession } from '../support/create-session';
 import { renderApp, type TestApp } from '../support/render-app';
 
 jest.mock('../../src/locales/hi/reminders.json', () => ({ notifications: { morning: { title: 'सुप्रभात' } } }));
@@ -30,15 +30,7 @@ async function enableBothReminders() {
   return app;
 }
 
-const appStateListeners = new Set<(state: 'active') => void>();
-const returnToForeground = () => act(() => appStateListeners.forEach((listener) => listener('active')));
-
-beforeAll(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
+const setAppState = mockAppState();
 
 describe('reminders', () => {
   it('schedules neutral text that opens the check-in', async () => {
@@ -52,6 +44,14 @@ describe('reminders', () => {
     await enableBothReminders();
     expect(await screen.findByRole('switch', { name: /Morning reminder, Next: tomorrow at 7:30\sam/ })).toBeChecked();
     expect(screen.getByRole('switch', { name: /Evening reminder, Next: today at 9:30\spm/ })).toBeChecked();
+  });
+
+  it('moves a trigger to the chosen time', async () => {
+    const app = await enableBothReminders();
+    await fireEvent.press(screen.getByRole('button', { name: /^Morning time/ }));
+    await fireEvent.press(screen.getByRole('radio', { name: '45' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    await waitFor(() => expect(listTriggers(app)[0]).toEqual({ type: 'daily', hour: 7, minute: 45 }));
   });
 
   it('cancels only the reminder that is switched off', async () => {
@@ -72,7 +72,7 @@ describe('reminders', () => {
     const app = await enableBothReminders();
     const scheduleNotification = jest.spyOn(app.ports.localNotifications, 'scheduleNotification');
     app.ports.clock.timeZone = 'America/Los_Angeles';
-    await returnToForeground();
+    await setAppState('active');
     await waitFor(() => expect(scheduleNotification).toHaveBeenCalled());
     expect(listTriggers(app)).toEqual(DEFAULT_TRIGGERS);
   });
@@ -86,7 +86,7 @@ describe('reminders', () => {
   it('shows that the permission was revoked', async () => {
     const app = await enableBothReminders();
     app.ports.localNotifications.permission = 'denied';
-    await returnToForeground();
+    await setAppState('active');
     expect(await screen.findByRole('button', { name: 'Reminders, Blocked by your phone' })).toBeOnTheScreen();
   });
 
@@ -97,7 +97,7 @@ describe('reminders', () => {
     await toggleSwitch(/Morning reminder/);
     await screen.findByRole('switch', { name: 'Morning reminder, Blocked by your phone' });
     ports.localNotifications.permission = 'granted';
-    await returnToForeground();
+    await setAppState('active');
     await waitFor(() => expect(listTriggers(app)).toEqual([{ type: 'daily', hour: 7, minute: 30 }]));
   });
 

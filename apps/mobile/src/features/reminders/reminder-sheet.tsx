@@ -6,12 +6,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services-context';
+import { Button } from '../../ui/button';
 import { FieldButton } from '../../ui/field-button';
 import { List } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Switch } from '../../ui/switch';
-import { TimePickerSheet } from '../../ui/time-picker-sheet';
+import { TimePicker, type ClockTime } from '../../ui/time-picker';
 import { spacing } from '../../ui/tokens';
 import { NotificationPreview } from './notification-preview';
 import type { ReminderName } from './reminder-settings';
@@ -31,7 +32,7 @@ interface ReminderSheetProps {
 export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const { deviceSystem } = useServices();
-  const [editedName, setEditedName] = useState<ReminderName | null>(null);
+  const [timeDraft, setTimeDraft] = useState<{ name: ReminderName; time: ClockTime } | null>(null);
   const { reminders, isBlocked, hasScheduleFailed, hasUpdateFailed, updateReminder, retrySchedule } = state;
 
   function describeReminder({ isEnabled, nextDay, timeText }: RemindersState['reminders'][number]): string {
@@ -39,6 +40,31 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
     if (isBlocked) return t('summary.blocked');
     if (hasScheduleFailed) return t('summary.failed');
     return t(`next.${nextDay}`, { time: timeText });
+  }
+
+  function handleClose() {
+    setTimeDraft(null);
+    onClose();
+  }
+
+  function saveTime(name: ReminderName, time: ClockTime) {
+    updateReminder({ name, ...time });
+    setTimeDraft(null);
+  }
+
+  // Both branches render Sheet at the same position, so one modal stays open while its content changes.
+  if (timeDraft !== null) {
+    const { name, time } = timeDraft;
+    return (
+      <Sheet
+        isVisible={isVisible}
+        onClose={handleClose}
+        title={t(`${name}.time`)}
+        footer={<Button label={t('common:actions.done')} onPress={() => saveTime(name, time)} />}
+      >
+        <TimePicker value={time} onChange={(newTime) => setTimeDraft({ name, time: newTime })} />
+      </Sheet>
+    );
   }
 
   return (
@@ -62,7 +88,7 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
       {hasUpdateFailed && <Notice kind="error" message={t('saveFailed')} />}
       <List>
         {reminders.map((reminder) => {
-          const { name, isEnabled } = reminder;
+          const { name, isEnabled, hour, minute } = reminder;
           return (
             <View key={name} style={isEnabled && styles.enabledReminder}>
               <Switch
@@ -77,16 +103,9 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
                   icon={ClockIcon}
                   label={t(`${name}.time`)}
                   valueText={reminder.timeText}
-                  onPress={() => setEditedName(name)}
+                  onPress={() => setTimeDraft({ name, time: { hour, minute } })}
                 />
               )}
-              <TimePickerSheet
-                isVisible={editedName === name}
-                onClose={() => setEditedName(null)}
-                title={t(`${name}.time`)}
-                value={reminder}
-                onChange={(time) => updateReminder({ name, ...time })}
-              />
             </View>
           );
         })}
