@@ -1,20 +1,27 @@
 import { saveSampleCheckIn, selectMood } from '../e2e/support/check-ins.ts';
+import { createFamily, sendNote } from '../e2e/support/families.ts';
 import { failStorage } from '../support/storage-failure.ts';
-import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-
-const waitForCheckInCard: ScreenState['prepare'] = ({ page }) => page.getByText('How are you right now?').waitFor();
+import type { ScreenDefinition } from './screen-definition.ts';
 
 export const screens: ScreenDefinition[] = [
   {
     name: 'home',
     route: '(youth)/(tabs)/index',
     states: {
-      morning: { path: '/', time: '07:41', prepare: waitForCheckInCard },
+      morning: {
+        account: { age: 16, hasHistory: true },
+        async path({ session }) {
+          await sendNote(await createFamily({ child: session }), 'Proud of you, whatever the marks say.');
+          return '/';
+        },
+        time: '07:41',
+        prepare: ({ page }) => page.getByText('Proud of you, whatever the marks say.').waitFor(),
+      },
       'long-name': {
         account: { displayName: 'Venkata Lakshmi Narasimha Subramanian' },
         path: '/',
         time: '14:05',
-        prepare: waitForCheckInCard,
+        prepare: ({ page }) => page.getByText('How are you right now?').waitFor(),
       },
       'saved-offline': {
         path: '/',

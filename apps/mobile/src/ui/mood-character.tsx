@@ -1,5 +1,6 @@
 import type { Mood } from '@wellness/domain';
 import LottieView from 'lottie-react-native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from './illustration';
 import { MOOD_ASSETS } from './mood-assets';
@@ -18,9 +19,12 @@ interface MoodCharacterProps {
 export function MoodCharacter({ mood, size, isAnimated = true }: MoodCharacterProps) {
   const isReduceMotionEnabled = useReduceMotion();
   const isScreenVisible = useIsScreenVisible();
+  // An animation that is created on a covered screen has no size to draw at.
+  const [hasBeenVisible, setHasBeenVisible] = useState(isScreenVisible);
+  if (isScreenVisible && !hasBeenVisible) setHasBeenVisible(true);
   const { image, animation } = MOOD_ASSETS[mood];
 
-  if (!isAnimated || isReduceMotionEnabled || size < MIN_ANIMATED_SIZE) {
+  if (!isAnimated || !hasBeenVisible || isReduceMotionEnabled || size < MIN_ANIMATED_SIZE) {
     return <Illustration artwork={{ source: image, aspectRatio: 1 }} width={size} height={size} />;
   }
   return (

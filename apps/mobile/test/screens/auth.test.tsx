@@ -2,6 +2,7 @@ import { DAY_MS } from '@wellness/domain';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { createErrorResponse } from '../fakes/fake-api';
+import { saveCheckIn } from '../logic/records/record-fixtures';
 import { createSession } from '../support/create-session';
 import { renderApp } from '../support/render-app';
 
@@ -82,5 +83,23 @@ describe('minimum age', () => {
     ports.clock.advanceTime(DAY_MS);
     await renderApp('/sign-up', { account: null, ports });
     expect(screen.getByText('First, a little about you')).toBeOnTheScreen();
+  });
+});
+
+describe('sign-in', () => {
+  it('requests the code from the region of the chosen country', async () => {
+    const { ports } = await renderSignedOutApp('/sign-in');
+    await pressControl('radio', 'UK');
+    await submitEmailAndCode();
+    await screen.findByText('No account here yet');
+    expect(ports.api.listRequests('POST /v1/auth/code')[0].url).toBe('https://eu.api.test/v1/auth/code');
+  });
+});
+
+describe('sign-out', () => {
+  it('warns about a change that is only on this phone', async () => {
+    await renderApp('/settings', { prepare: (app) => saveCheckIn(app.getAccountServices().recordStore) });
+    await pressControl('button', 'Sign out');
+    expect(screen.getByText(/^1 change is only on this phone/)).toBeOnTheScreen();
   });
 });

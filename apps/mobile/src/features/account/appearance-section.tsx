@@ -9,9 +9,8 @@ import { Text } from '../../ui/text';
 const THEMES: ThemeSetting[] = ['system', 'light', 'dark'];
 const TEXT_SIZES = [
   { name: 'standard', scale: 1 },
-  { name: 'large', scale: 1.15 },
-  { name: 'larger', scale: 1.3 },
-  { name: 'largest', scale: 1.6 },
+  { name: 'large', scale: 1.2 },
+  { name: 'largest', scale: 1.5 },
 ] as const;
 
 export function AppearanceSection() {

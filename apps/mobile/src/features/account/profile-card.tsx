@@ -21,7 +21,12 @@ export function ProfileCard() {
       {!isLargeText && <Avatar name={displayName} size={56} tint="study" />}
       <View style={styles.text}>
         <Text variant="title">{displayName}</Text>
-        <Text variant="bodySmall" color="textSecondary">
+        <Text
+          variant="bodySmall"
+          color="textSecondary"
+          numberOfLines={isLargeText ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {email}
         </Text>
       </View>

@@ -13,6 +13,7 @@ import { PageHeading } from '../../ui/headings';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { useAuthFlow, type SentCode } from './auth-flow';
 import { deleteSavedAuthFlow, saveAuthFlow } from './auth-flow-storage';
 import { ResendCode } from './resend-code';
@@ -72,6 +73,7 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
             variant="link"
             label={t('code.change')}
             aria-label={t('code.changeLabel')}
+            style={styles.changeLink}
             onPress={() => router.dismissTo(isSignUp ? '/email' : '/sign-in')}
           />
         </Row>
@@ -91,6 +93,7 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
 }
 
 const styles = StyleSheet.create({
-  // The link's touch target is taller than its text, which continues the line above.
-  recipient: { marginTop: -16, marginBottom: -8 },
+  recipient: { marginTop: -spacing.sm },
+  // The touch target extends beyond the line of text.
+  changeLink: { marginVertical: -10 },
 });

@@ -8,6 +8,7 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
 import { useAuthFlow } from './auth-flow';
 import { DataStorageSummary } from './data-storage-summary';
 import { SignUpProgress } from './sign-up-progress';
@@ -15,6 +16,7 @@ import { useCreateAccount } from './use-create-account';
 
 export function DataConsentScreen() {
   const { t } = useTranslation('auth');
+  const { isLargeText } = useTheme();
   const getErrorMessage = useErrorMessage();
   const { profile, hasDataConsent, sentCode, signUpToken } = useAuthFlow();
   const { mutate: createAccount, isPending, error } = useCreateAccount();
@@ -27,11 +29,21 @@ export function DataConsentScreen() {
     else router.push('/email');
   };
 
+  const agreementCheckbox = (
+    <Checkbox
+      label={t('dataConsent.agreement')}
+      description={t('dataConsent.withdrawal')}
+      isChecked={hasDataConsent}
+      onChange={(isChecked) => useAuthFlow.setState({ hasDataConsent: isChecked })}
+    />
+  );
+
   return (
     <Screen
       headerLeading={<SignUpProgress stepName="dataConsent" />}
       footer={
         <>
+          {!isLargeText && agreementCheckbox}
           {error && <Notice kind="error" message={getErrorMessage(error)} />}
           <Button
             label={t('dataConsent.continue')}
@@ -43,20 +55,15 @@ export function DataConsentScreen() {
       }
     >
       <PageHeading title={t('dataConsent.title')} message={t('dataConsent.message')} />
-      <Column>
+      <Column gap="xxs">
         <DataStorageSummary region={region} />
-        <Checkbox
-          label={t('dataConsent.agreement')}
-          description={t('dataConsent.withdrawal')}
-          isChecked={hasDataConsent}
-          onChange={(isChecked) => useAuthFlow.setState({ hasDataConsent: isChecked })}
-        />
         <Button
           variant="link"
           size="small"
           label={t('dataConsent.privacyNotice')}
           onPress={() => router.push('/legal/privacy')}
         />
+        {isLargeText && agreementCheckbox}
       </Column>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { PageHeading } from '../../ui/headings';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
 import { shapes } from '../../ui/tokens';
 import { useAuthFlow } from './auth-flow';
 import { CountryChips } from './country-chips';
@@ -25,7 +26,8 @@ function clearDataConsent() {
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
-  const hasScene = useWindowDimensions().height >= SCENE_MIN_WINDOW_HEIGHT;
+  const { isLargeText } = useTheme();
+  const hasScene = useWindowDimensions().height >= SCENE_MIN_WINDOW_HEIGHT && !isLargeText;
   const timeOfDay = getTimeOfDay(useCurrentTime(), useServices().clock.getTimeZone());
   const country = useSignInCountry();
   const form = useEmailForm(REGION_BY_COUNTRY[country]);

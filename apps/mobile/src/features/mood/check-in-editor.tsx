@@ -1,4 +1,4 @@
-import { countGraphemes, MOOD_NOTE_MAX_GRAPHEME_COUNT, type LocalDate, type Mood } from '@wellness/domain';
+import { countGraphemes, MOOD_NOTE_MAX_GRAPHEME_COUNT, type Mood } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -48,8 +48,9 @@ export function CheckInEditor(target: CheckInTarget) {
   function handleSaved(savedRecord: CheckInRecord) {
     removeDraft();
     navigateBack();
-    checkNote(form.note, { isSaved: true });
-    confirmSave(savedRecord, isNew);
+    const { hasOpenedHelp } = checkNote(form.note, { isSaved: true });
+    // The crisis screen has no toast, motion or haptic.
+    if (!hasOpenedHelp) confirmSave(savedRecord, isNew);
   }
 
   function handleDeleted() {

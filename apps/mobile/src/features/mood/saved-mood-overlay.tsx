@@ -18,13 +18,19 @@ const useSavedMood = create<{ mood: Mood | null }>(() => ({ mood: null }));
 
 export function playSavedMoodAnimation(mood: Mood): void {
   useSavedMood.setState({ mood });
-  setTimeout(() => useSavedMood.setState({ mood: null }), DURATION_MS + motion.durationMs.fast);
 }
 
 /** Lies over the tabs, and shrinks the character of a saved check-in into the middle one, Journal. */
 export function SavedMoodOverlay() {
   const mood = useSavedMood((state) => state.mood);
   const isReduceMotionEnabled = useReduceMotion();
+
+  useEffect(() => {
+    if (mood === null) return;
+    const timer = setTimeout(() => useSavedMood.setState({ mood: null }), DURATION_MS + motion.durationMs.fast);
+    return () => clearTimeout(timer);
+  }, [mood]);
+
   return mood === null || isReduceMotionEnabled ? null : <ShrinkingCharacter mood={mood} />;
 }
 

@@ -11,12 +11,16 @@ export function useNoteCrisisCheck(record: CheckInRecord | null, recoveredNote: 
   const { checkText } = useCrisisCheck();
   const [initialNote] = useState(record?.data.moodEntry.note ?? '');
 
-  return function checkNote(note: string, { isSaved }: { isSaved: boolean }): void {
+  return function checkNote(note: string, { isSaved }: { isSaved: boolean }): { hasOpenedHelp: boolean } {
     const changedText = getChangedSentences(initialNote, note);
+    if (changedText === '') return { hasOpenedHelp: false };
     const typedText = getChangedSentences(recoveredNote, changedText);
     const recoveredText = getChangedSentences(typedText, changedText);
     // In this order, a recovered disclosure of abuse pauses alerts before typedText can cause one.
-    if (recoveredText !== '') checkText({ text: recoveredText, source: 'mood_note', canAlert: false });
-    if (typedText !== '') checkText({ text: typedText, source: 'mood_note', canAlert: isSaved });
+    const matches = [
+      checkText({ text: recoveredText, source: 'mood_note', canAlert: false }),
+      checkText({ text: typedText, source: 'mood_note', canAlert: isSaved }),
+    ];
+    return { hasOpenedHelp: matches.some((match) => match?.severity === 'high') };
   };
 }
