@@ -124,7 +124,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       'paper-lined': defineState('/book?entryId=walk', SAMPLE_RECORDS, 'Backed up'),
       ...Object.fromEntries([...paperStates, ...scriptStates]),
-      'curl-forward': defineCurlState('/book?entryId=walk', [0.96, 0.9], [0.5, 0.75]),
+      'curl-forward': defineCurlState('/book?entryId=walk', [0.96, 0.9], [0.38, 0.75]),
       'curl-back': defineCurlState('/book', [0.1, 0.85], [0.75, 0.8]),
       attachments: defineState('/book', [ENTRY_BY_PAPER.kraft], 'Backed up', attachMedia),
       'check-ins': defineState('/book', CHECK_INS, 'Backed up'),

@@ -2,7 +2,6 @@ import { Skia } from '@shopify/react-native-skia';
 import { addDaysToLocalDate, createCheckIn, createJournalEntry } from '@wellness/domain';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { createFakePorts } from '../fakes/create-fake-ports';
 import { MemoryStorage } from '../fakes/memory-storage';
 import { renderApp } from '../support/render-app';
 
@@ -18,15 +17,15 @@ function createEntries(entryCount) {
   }));
 }
 
-/** The phone is offline, so that sync neither reads nor writes a record. */
+/** Sync is off, so that it neither reads nor writes a record. */
 function renderJournal(path, records, { prepare, ...options } = {}) {
-  const ports = createFakePorts();
-  ports.networkMonitor.setOnline(false);
   return renderApp(path, {
     ...options,
-    ports,
     prepare(app) {
-      app.getAccountServices().recordStore.saveRecords(records);
+      const { syncEngine, recordStore } = app.getAccountServices();
+      jest.spyOn(syncEngine, 'start').mockReturnValue();
+      jest.spyOn(syncEngine, 'syncNow').mockResolvedValue();
+      recordStore.saveRecords(records);
       prepare?.(app);
     },
   });
@@ -70,12 +69,13 @@ describe('the reader', () => {
     });
     const drag = createGestureController('page-turn');
     await act(() => drag.begin());
-    await act(() => drag.activate({ translationX: -10 }));
+    await act(() => drag.activate());
+    await act(() => drag.update({ translationX: -1, translationY: 0, y: 300 }));
     await waitFor(() => expect(screen.container.queryAll(({ type }) => type === 'skShader')).toHaveLength(1));
 
     onRender.mockClear();
     for (let frameIndex = 1; frameIndex <= 60; frameIndex += 1) {
-      await act(() => drag.update({ translationX: -3 * frameIndex, y: 300 }));
+      await act(() => drag.update({ translationX: -3 * frameIndex, translationY: 0, y: 300 }));
     }
     const [shader] = screen.container.queryAll(({ type }) => type === 'skShader');
     await waitFor(() => expect(Math.round(shader.props.uniforms.get().origin[0])).toBe(223));

@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
+import { useHardwareBack } from '../../mood/use-hardware-back';
 import { EmptyBookView } from '../empty-book-view';
 import { getBookParams } from '../journal-navigation';
 import { ReadErrorView } from '../read-error-view';
@@ -23,6 +25,7 @@ function Reader({ bookId, entryId }: { bookId: string | null; entryId: string | 
   const position = usePagePosition(pages, entryId);
   const [isListVisible, setIsListVisible] = useState(false);
   const currentPage = pages[position.pageIndex];
+  useHardwareBack(isListVisible ? () => setIsListVisible(false) : navigateBack);
 
   function selectRecord(recordId: string) {
     position.showRecord(recordId);

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     backgroundColor: artworkColors.darkGreen,
   },
   pages: { ...pageShape, flex: 1, marginVertical: 5, marginLeft: 4, marginRight: 2, overflow: 'hidden' },
-  frontCover: { ...coverShape, overflow: 'hidden', transformOrigin: 'left' },
+  frontCover: { ...coverShape, overflow: 'hidden', transformOrigin: 'left', backgroundColor: artworkColors.darkGreen },
 });

@@ -50,7 +50,7 @@ export function Shelf({ pageCount, children }: ShelfProps) {
 
 const styles = StyleSheet.create({
   shelf: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  books: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingLeft: 6 },
+  books: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingLeft: 6 },
   neighbors: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
   plank: {
     height: 14,
