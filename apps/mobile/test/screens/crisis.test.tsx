@@ -50,6 +50,13 @@ describe('crisis screen', () => {
     expect(ports.dialer.dialedNumbers).toEqual(['14416']);
   });
 
+  it('shows Indian hotlines on a signed-out phone in India that is set to US English', async () => {
+    const ports = createFakePorts();
+    ports.deviceSystem.getLocale = () => ({ languageCode: 'en', regionCode: 'US' });
+    await renderApp('/help', { ports, account: null });
+    expect(screen.getByText('Tele-MANAS · India')).toBeOnTheScreen();
+  });
+
   it('is announced to screen readers', async () => {
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
     await renderApp('/help', { account: null });

@@ -8,7 +8,7 @@ import {
 } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { useOptionalAccount } from '../../data/services-context';
+import { useOptionalAccount, useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { useCountryCode } from '../../data/values/use-locale';
 import { useHotlineText } from './use-hotline-text';
@@ -19,6 +19,8 @@ export interface CallOption {
   details: string;
   isEmergency: boolean;
 }
+
+const INDIAN_TIME_ZONES = ['Asia/Kolkata', 'Asia/Calcutta'];
 
 // In memory only: help must not depend on storage, and a country chosen on a trip must not outlast the trip.
 const useSelectedCountryStore = create<{ countryCode: CountryCode | null }>(() => ({ countryCode: null }));
@@ -35,7 +37,11 @@ export function useHotlineCountryChoice() {
 }
 
 export function useHotlineCountryCode(): CountryCode {
-  const defaultCountryCode = useCountryCode();
+  const account = useOptionalAccount();
+  const localeCountryCode = useCountryCode();
+  // Many phones in India are set to US English, so the time zone is the better sign of being there.
+  const isInIndia = INDIAN_TIME_ZONES.includes(useServices().clock.getTimeZone());
+  const defaultCountryCode = account?.countryCode ?? (isInIndia ? 'IN' : localeCountryCode);
   return useSelectedCountryStore((state) => state.countryCode) ?? defaultCountryCode;
 }
 
