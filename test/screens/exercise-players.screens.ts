@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButtons, submitWorksheetText } from '../e2e/support/exercises.ts';
+import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 
 const ROUTE = '(youth)/exercise/[exerciseId]';
@@ -94,6 +95,11 @@ export const screens: ScreenDefinition[] = [
         await submitWorksheetText(page, 'Everyone freezes sometimes. You still showed up.');
         await submitWorksheetText(page, 'Meera, you were nervous and you tried anyway');
       }),
+      'draft-failed': createState('thought-reframing', ['Start'], async (page) => {
+        await failStorage(page, 'setItem', 'draft/');
+        await page.getByRole('textbox').fill(THOUGHT);
+        await page.getByText('couldn’t store this draft').waitFor();
+      }),
       draft: createState('thought-reframing', ['Start'], async (page) => {
         await page.getByRole('textbox').fill(THOUGHT);
         await page.reload();
@@ -150,6 +156,11 @@ export const screens: ScreenDefinition[] = [
         }),
         time: '14:00',
       },
+      'record-failed': createState('rain-sounds', ['Start'], async (page) => {
+        await failStorage(page, 'setItem', 'exercise_session/');
+        await pressButtons(page, 'Finish');
+        await page.getByText('wasn’t added to your history').waitFor();
+      }),
       night: { ...createState('rain-sounds', ['Start', 'Finish']), time: '22:30' },
     },
   },

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../ui/button';
 import { Card } from '../../ui/card';
 import type { Tint } from '../../ui/colors';
 import { Illustration, type Artwork } from '../../ui/illustration';
@@ -9,20 +10,22 @@ import { spacing } from '../../ui/tokens';
 
 interface ArtworkBannerProps {
   title: string;
-  message: string;
+  message?: string;
   caption?: string;
   artwork: Artwork;
   tint: Tint;
+  action?: ButtonProps;
 }
 
-export function ArtworkBanner({ title, message, caption, artwork, tint }: ArtworkBannerProps) {
+export function ArtworkBanner({ title, message, caption, artwork, tint, action }: ArtworkBannerProps) {
   const { isLargeText } = useTheme();
   return (
     <Card color={tint} style={styles.card}>
-      <Column gap="xs" justify="center" style={styles.text}>
+      <Column gap="xs" align="flex-start" justify="center" style={styles.text}>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}
         <Text variant="heading">{title}</Text>
-        <Text variant="bodySmall">{message}</Text>
+        {message !== undefined && <Text variant="bodySmall">{message}</Text>}
+        {action && <Button size="small" {...action} />}
       </Column>
       {!isLargeText && <Illustration artwork={artwork} width="42%" style={styles.artwork} />}
     </Card>

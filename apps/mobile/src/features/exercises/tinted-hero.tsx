@@ -6,12 +6,18 @@ import { Illustration, type Artwork } from '../../ui/illustration';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 
-const ARTWORK_WINDOW_FRACTION = 0.19;
+const WINDOW_FRACTION_BY_SIZE = { regular: 0.18, large: 0.25 };
+
+interface TintedHeroProps {
+  tint: Tint;
+  artwork: Artwork;
+  size?: keyof typeof WINDOW_FRACTION_BY_SIZE;
+}
 
 /** For the hero prop of Screen. */
-export function TintedHero({ tint, artwork }: { tint: Tint; artwork: Artwork }) {
+export function TintedHero({ tint, artwork, size = 'regular' }: TintedHeroProps) {
   const { colors } = useTheme();
-  const artworkHeight = useWindowDimensions().height * ARTWORK_WINDOW_FRACTION;
+  const artworkHeight = useWindowDimensions().height * WINDOW_FRACTION_BY_SIZE[size];
   const haloSize = 2.1 * artworkHeight;
   return (
     <View style={[styles.hero, { backgroundColor: colors[tint] }]}>

@@ -8,7 +8,7 @@ import { Text } from '../../../ui/text';
 import type { GuidedTimeline } from './use-guided-timeline';
 
 const MIN_SIZE_FOR_NUMERAL = 180;
-const REDUCE_MOTION_MIN_OPACITY = 0.6;
+const REDUCE_MOTION_MIN_OPACITY = 0.68;
 
 interface BreathingShapeProps {
   size: number;

@@ -24,12 +24,19 @@ interface IntroductionViewProps {
 export function IntroductionView({ exercise, onStart, startLabel, canStart = true, children }: IntroductionViewProps) {
   const { t } = useTranslation('exercises');
   const getText = useExerciseText(exercise.id);
-  const { category, minutes, caution } = exercise;
+  const { category, minutes, caution, player } = exercise;
+  const hasManyOptions = player === 'breathing' || player === 'timer';
   return (
     <Screen
       title={getText('title')}
       navigation="close"
-      hero={<TintedHero tint={category} artwork={getExerciseArtwork(exercise)} />}
+      hero={
+        <TintedHero
+          tint={category}
+          artwork={getExerciseArtwork(exercise)}
+          size={hasManyOptions ? 'regular' : 'large'}
+        />
+      }
       footer={
         <Button
           label={startLabel ?? t('start')}

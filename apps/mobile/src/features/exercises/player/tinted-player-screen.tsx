@@ -2,6 +2,7 @@ import type { Exercise } from '@wellness/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../ui/illustration';
+import { KiteProgress } from '../../../ui/kite-progress';
 import { Screen } from '../../../ui/screen';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { useExerciseText } from '../use-exercise-text';
@@ -13,6 +14,8 @@ interface TintedPlayerScreenProps {
   exercise: Exercise;
   footer: ReactNode;
   hasArtwork?: boolean;
+  /** Draws the kite line, and scrolls to the top when step changes. */
+  progress?: { step: number; stepCount: number };
   onClose?: () => void;
   children: ReactNode;
 }
@@ -22,6 +25,7 @@ export function TintedPlayerScreen({
   exercise,
   footer,
   hasArtwork = true,
+  progress,
   onClose,
   children,
 }: TintedPlayerScreenProps) {
@@ -34,9 +38,11 @@ export function TintedPlayerScreen({
       onBack={onClose}
       backgroundColor={exercise.category}
       hasFooterPanel
+      scrollResetKey={progress?.step}
       footer={footer}
       contentStyle={hasArtwork && styles.content}
     >
+      {progress && <KiteProgress {...progress} />}
       {children}
       {hasArtwork && (
         <View onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)} style={styles.freeArea}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createAccessibleName } from '../../../ui/accessible-name';
 import { Button } from '../../../ui/button';
-import { KiteProgress } from '../../../ui/kite-progress';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { PlayerCaption } from '../player/player-controls';
@@ -74,6 +73,7 @@ export function InteractiveStepView({
   return (
     <TintedPlayerScreen
       exercise={exercise}
+      progress={progress}
       footer={
         <>
           <Row gap="md">
@@ -88,7 +88,6 @@ export function InteractiveStepView({
         </>
       }
     >
-      <KiteProgress {...progress} />
       <Column>
         {tapCount !== undefined && (
           <Text variant="numeral" align="center">
@@ -100,7 +99,9 @@ export function InteractiveStepView({
         </Text>
         <Text align="center">{instruction}</Text>
       </Column>
-      {renderActivity()}
+      <Column key={progress.step} gap="xl">
+        {renderActivity()}
+      </Column>
     </TintedPlayerScreen>
   );
 }

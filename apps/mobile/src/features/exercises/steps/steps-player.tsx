@@ -40,13 +40,7 @@ function StepSequence({ exercise, steps, voice, onComplete }: StepSequenceProps)
   const stepProps = { exercise, voice, progress: { step: stepIndex + 1, stepCount: steps.length }, onNext: handleNext };
   if (isTimedStep(step)) return <TimedStepView key={stepIndex} {...stepProps} step={step} />;
   return (
-    <InteractiveStepView
-      key={stepIndex}
-      {...stepProps}
-      step={step}
-      firstRating={firstRating}
-      onFirstRatingChange={setFirstRating}
-    />
+    <InteractiveStepView {...stepProps} step={step} firstRating={firstRating} onFirstRatingChange={setFirstRating} />
   );
 }
 

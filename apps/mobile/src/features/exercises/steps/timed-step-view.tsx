@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { IconButton } from '../../../ui/icon-button';
 import { Illustration } from '../../../ui/illustration';
-import { KiteProgress } from '../../../ui/kite-progress';
 import { Column } from '../../../ui/layout';
 import { useReduceMotion } from '../../../ui/reduce-motion';
 import { Text } from '../../../ui/text';
@@ -24,7 +23,7 @@ import type { StepProps } from './step-props';
 
 const RESERVED_HEIGHT = 545;
 const SHAPE_TO_TRACK_RATIO = 0.8;
-const ARTWORK_TO_TRACK_RATIO = 0.54;
+const ARTWORK_TO_TRACK_RATIO = 0.6;
 
 export function TimedStepView({ exercise, step, progress, voice, onNext }: StepProps<TimedStep>) {
   const { t } = useTranslation('exercises');
@@ -50,6 +49,7 @@ export function TimedStepView({ exercise, step, progress, voice, onNext }: StepP
   return (
     <TintedPlayerScreen
       exercise={exercise}
+      progress={progress}
       hasArtwork={false}
       footer={
         <PlayerControls
@@ -61,7 +61,6 @@ export function TimedStepView({ exercise, step, progress, voice, onNext }: StepP
         />
       }
     >
-      <KiteProgress {...progress} />
       <Column gap="lg" align="center" justify="center" style={styles.content}>
         <KiteTrack size={trackSize} fraction={kiteFraction}>
           {step.kind === 'narration' ? (

@@ -4,6 +4,7 @@ import {
   type WorksheetAnswers,
   type WorksheetField,
 } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
 import { Card } from '../../../ui/card';
 import { MultiChipGroup } from '../../../ui/chip';
 import { HandwritingText } from '../../../ui/handwriting-text';
@@ -23,6 +24,7 @@ interface FieldInputProps {
 }
 
 export function FieldInput({ exerciseId, field, draftState: { draft, updateDraft }, error }: FieldInputProps) {
+  const { t } = useTranslation('exercises');
   const getText = useExerciseText(exerciseId);
   const getFieldText = (keyPath: string) => getText(`fields.${field.id}.${keyPath}`);
   const listOptions = (ids: readonly string[]) =>
@@ -39,7 +41,7 @@ export function FieldInput({ exerciseId, field, draftState: { draft, updateDraft
             multiline
             handwritingFont="quick"
             label={getFieldText('label')}
-            placeholder={getFieldText('example')}
+            placeholder={t('worksheet.example', { example: getFieldText('example') })}
             value={textByFieldId[field.id] ?? ''}
             onChangeText={(text) => updateAnswers({ textByFieldId: { ...textByFieldId, [field.id]: text } })}
             maxGraphemeCount={WORKSHEET_FIELD_MAX_GRAPHEME_COUNT}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../../ui/announce';
 import { HandwritingText } from '../../../ui/handwriting-text';
-import { KiteProgress } from '../../../ui/kite-progress';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { StickyNote } from '../../../ui/sticky-note';
@@ -24,24 +23,25 @@ interface FieldViewProps {
 export function FieldView({ exercise, field, draftState, onFieldIndexChange }: FieldViewProps) {
   const { t } = useTranslation(['exercises', 'common']);
   const getText = useExerciseText(exercise.id);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [refusedFieldId, setRefusedFieldId] = useState<string | null>(null);
   const { answers, fieldIndex } = draftState.draft;
   const title = getText(`fields.${field.id}.title`);
   useAnnouncement(title);
 
   const errorCode = validateWorksheetField(field, answers);
-  const isErrorVisible = errorCode === 'tooLong' || (errorCode === 'empty' && hasSubmitted);
+  const isErrorVisible = errorCode === 'tooLong' || (errorCode === 'empty' && refusedFieldId === field.id);
   const [firstAnswer = ''] = Object.values(answers.textByFieldId);
   const showsFirstAnswer = fieldIndex > 0 && field.kind !== 'sort' && field.kind !== 'schedule';
 
   function handleNext() {
     if (errorCode === null) onFieldIndexChange(fieldIndex + 1);
-    else setHasSubmitted(true);
+    else setRefusedFieldId(field.id);
   }
 
   return (
     <TintedPlayerScreen
       exercise={exercise}
+      progress={{ step: fieldIndex + 1, stepCount: exercise.fields.length }}
       footer={
         <WorksheetFooter
           nextLabel={t('common:actions.next')}
@@ -50,7 +50,6 @@ export function FieldView({ exercise, field, draftState, onFieldIndexChange }: F
         />
       }
     >
-      <KiteProgress step={fieldIndex + 1} stepCount={exercise.fields.length} />
       <Column>
         <Text role="heading" variant="display">
           {title}
@@ -59,6 +58,7 @@ export function FieldView({ exercise, field, draftState, onFieldIndexChange }: F
       </Column>
       {draftState.hasWriteFailed && <Notice kind="error" message={t('worksheet.draftFailed')} />}
       <FieldInput
+        key={field.id}
         exerciseId={exercise.id}
         field={field}
         draftState={draftState}

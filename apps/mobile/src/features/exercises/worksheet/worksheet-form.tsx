@@ -32,13 +32,5 @@ export function WorksheetForm({ exercise, draftState, onComplete }: WorksheetFor
       />
     );
   }
-  return (
-    <FieldView
-      key={field.id}
-      exercise={exercise}
-      field={field}
-      draftState={draftState}
-      onFieldIndexChange={openField}
-    />
-  );
+  return <FieldView exercise={exercise} field={field} draftState={draftState} onFieldIndexChange={openField} />;
 }
