@@ -1,13 +1,17 @@
-import { createAccount, generateEmail } from '../support/dev-api.ts';
-import { DEVICE_OPTIONS, openApp, openPath } from '../support/device.ts';
+import { createAccount, createSecondSession, generateEmail } from '../support/dev-api.ts';
+import { DEVICE_OPTIONS, openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { signUp } from './support/auth.ts';
+import { saveSampleCheckIn } from './support/check-ins.ts';
 import {
+  answerRequest,
+  approveInApp,
+  approveInBrowser,
   createFamily,
   PENDING_CHILD,
   requestConsent,
+  revokeConsent,
   sendNote,
-  submitApproval,
   waitForLink,
 } from './support/families.ts';
 
@@ -37,7 +41,7 @@ test(
     await expect(page.getByRole('heading', { name: 'One yes to go' })).toBeVisible();
 
     await parentPage.goto((await waitForLink(parentEmail)).href);
-    await submitApproval(parentPage);
+    await approveInBrowser(parentPage);
     await expect(page.getByText(HOME_QUESTION)).toBeVisible();
   },
 );
@@ -57,7 +61,7 @@ test(
     });
 
     await parentPage.goto(link.href);
-    await submitApproval(parentPage);
+    await approveInBrowser(parentPage);
     await parentPage.goto((await waitForLink(parentEmail, 2)).href);
     await parentPage.getByRole('button', { name: 'Miss you' }).click();
     await parentPage.getByRole('button', { name: 'Send note' }).click();
@@ -84,7 +88,7 @@ test(
     const answerRequest = page.waitForRequest(
       (request) => request.method() === 'POST' && request.url().includes('/consent-links/'),
     );
-    await submitApproval(page);
+    await approveInApp(page);
     expect((await answerRequest).headers()).not.toHaveProperty('authorization');
 
     await page.getByRole('button', { name: 'Done' }).click();
@@ -134,3 +138,24 @@ test('a child deletes one note and mutes the rest', { tag: '@parents' }, async (
   await expect(page.getByText(HOME_QUESTION)).toBeVisible();
   await expect(page.getByText(/First note|notes from home/)).toHaveCount(0);
 });
+
+test(
+  'writing that was unsynced at a withdrawal is backed up once consent returns',
+  { tag: '@consent' },
+  async ({ page, secondPage }) => {
+    const family = await createFamily();
+    await openApp(page, { session: family.child, settings: { isAirplaneMode: true } });
+    await saveSampleCheckIn(page);
+    await revokeConsent(family);
+    await setAirplaneMode(page, false);
+
+    await page.getByRole('button', { name: 'Send again' }).click();
+    await page.getByRole('button', { name: 'Send it' }).click();
+    await expect(page.getByRole('heading', { name: 'One yes to go' })).toBeVisible();
+    await answerRequest(await waitForLink(family.parent.account.email), 'approved');
+    await page.waitForResponse((response) => response.url().endsWith('/v1/sync/push') && response.status() === 200);
+
+    await openApp(secondPage, { session: await createSecondSession(family.child) });
+    await expect(secondPage.getByText('Exams · Sleep')).toBeVisible();
+  },
+);

@@ -2,12 +2,13 @@ import type { Page } from '@playwright/test';
 import type { DeviceSession } from '../../packages/domain/src/index.ts';
 import {
   answerRequest,
+  approveInApp,
+  approveInBrowser,
   createFamily,
   expireLinks,
   PENDING_CHILD,
   requestConsent,
   revokeConsent,
-  submitApproval,
 } from '../e2e/support/families.ts';
 import { callApi, generateEmail } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
@@ -26,8 +27,9 @@ async function submitParentEmail(page: Page, email: string, expectedText: string
   await clickToShow(page, 'button', 'See the message', expectedText);
 }
 
-/** The app opens a link's pathname, and the browser its href. */
-function createLinkStates(part: 'pathname' | 'href'): Record<string, ScreenState> {
+function createLinkStates({ isInApp }: { isInApp: boolean }): Record<string, ScreenState> {
+  const part = isInApp ? 'pathname' : 'href';
+
   function createState(
     prepare: ScreenState['prepare'],
     changeLink?: (link: URL, child: DeviceSession) => unknown,
@@ -49,14 +51,15 @@ function createLinkStates(part: 'pathname' | 'href'): Record<string, ScreenState
     tamil: {
       account,
       path: async ({ session }) => (await requestConsent(session, undefined, 'ta'))[part],
-      prepare: ({ page }) => page.getByRole('checkbox').waitFor(),
+      prepare: ({ page }) => page.getByRole('heading', { name: 'Meera' }).waitFor(),
     },
     incomplete: createState(async ({ page }) => {
-      await clickToShow(page, 'button', 'Approve', 'please tick this box');
-      await page.getByRole('button', { name: 'Decline' }).scrollIntoViewIfNeeded();
+      await page.getByRole('button', { name: 'Approve' }).click();
+      if (isInApp) await page.getByRole('button', { name: 'Confirm and approve' }).click();
+      await page.getByText('please tick the box').waitFor();
     }),
     approved: createState(async ({ page }) => {
-      await submitApproval(page);
+      await (isInApp ? approveInApp(page) : approveInBrowser(page));
       await page.getByRole('heading', { name: 'Meera can start now' }).waitFor();
     }),
     declined: createState(({ page }) => clickToShow(page, 'button', 'Decline', 'You said no for now')),
@@ -64,7 +67,7 @@ function createLinkStates(part: 'pathname' | 'href'): Record<string, ScreenState
     used: createState(waitForText('already answered'), (link) => answerRequest(link, 'approved')),
     revoked: createState(waitForText('no longer open'), (_link, child) => requestConsent(child)),
     invalid: createState(waitForText('don’t recognise this link'), (link) => (link.pathname = '/consent/in-123')),
-    ...(part === 'href' && {
+    ...(!isInApp && {
       'other-region': createState(
         waitForText('another country'),
         (link) => (link.pathname = link.pathname.replace('/in-', '/eu-')),
@@ -139,11 +142,11 @@ export const screens: ScreenDefinition[] = [
     name: 'consent-link',
     route: 'consent/[token]',
     states: {
-      ...createLinkStates('pathname'),
+      ...createLinkStates({ isInApp: true }),
       ...createRequestStates({ isSignedOut: true, path: `/consent/in-${'0'.repeat(40)}` }, '**/v1/consent-links/*'),
     },
   },
-  { name: 'consent-page', route: null, states: createLinkStates('href') },
+  { name: 'consent-page', route: null, states: createLinkStates({ isInApp: false }) },
   {
     name: 'consent-mail',
     route: null,

@@ -13,7 +13,7 @@ import {
 import { getTestUrls } from '../../support/test-urls.ts';
 
 export const PENDING_CHILD: AccountOptions = { age: 15, state: 'pending_consent' };
-export const PARENT: AccountOptions = { role: 'parent', displayName: 'Amma' };
+const PARENT: AccountOptions = { role: 'parent', displayName: 'Amma' };
 
 export interface Family {
   parent: DeviceSession;
@@ -71,9 +71,20 @@ export async function requestParentPageLink({ account: { email, region } }: Devi
   return waitForLink(email, messageCount + 1);
 }
 
-/** Works on the app's screen and on the server's page. */
-export async function submitApproval(page: Page): Promise<void> {
+const APPROVE_LABEL = 'I’m the parent or guardian. Approve';
+
+async function fillApproval(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'What does Meera call you?' }).fill('Amma');
   await page.getByRole('checkbox', { name: /^I’m 18 or older/ }).click();
-  await page.getByRole('button', { name: 'I’m the parent or guardian. Approve' }).click();
+}
+
+export async function approveInBrowser(page: Page): Promise<void> {
+  await fillApproval(page);
+  await page.getByRole('button', { name: APPROVE_LABEL }).click();
+}
+
+export async function approveInApp(page: Page): Promise<void> {
+  await page.getByRole('button', { name: APPROVE_LABEL }).click();
+  await fillApproval(page);
+  await page.getByRole('button', { name: 'Confirm and approve' }).click();
 }

@@ -6,7 +6,7 @@ export const PARENT_NOTE_MAX_GRAPHEME_COUNT = 500;
 const MAX_CODE_UNIT_COUNT = PARENT_NOTE_MAX_GRAPHEME_COUNT * 16;
 
 /** The text is under note.openings in consent-message.json. */
-export const PARENT_NOTE_OPENINGS = ['thinking', 'missing', 'proud', 'listening'] as const;
+export const PARENT_NOTE_OPENINGS = ['thinking', 'missing', 'proud'] as const;
 
 export interface ParentNote {
   id: string;

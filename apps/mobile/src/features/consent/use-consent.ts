@@ -1,18 +1,18 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { SECOND_MS, type ConsentRequestInput } from '@wellness/domain';
+import { SECOND_MS, type ConsentOverview, type ConsentRequestInput } from '@wellness/domain';
 import { useCachedQuery } from '../../data/api/use-cached-query';
 import { useAccountServices, useServices } from '../../data/services-context';
 
 const CONSENT_QUERY_KEY = ['consent'];
 const POLLING_INTERVAL_MS = 5 * SECOND_MS;
 
-/** Polls while the app is in the foreground. After an approval it refreshes the account, which opens Home. */
+/** Polls for the answer to a request. After an approval it refreshes the account, which opens Home. */
 export function useConsentOverview() {
   const { apiClient } = useAccountServices();
   const { sessionManager } = useServices();
-  return useCachedQuery({
+  return useCachedQuery<ConsentOverview>({
     queryKey: CONSENT_QUERY_KEY,
-    refetchInterval: POLLING_INTERVAL_MS,
+    refetchInterval: ({ state }) => (state.data?.request ? POLLING_INTERVAL_MS : false),
     async queryFn() {
       const overview = await apiClient.request('GET /v1/consent');
       if (overview.accountState !== 'pending_consent') await sessionManager.refreshAccount();

@@ -57,7 +57,7 @@ export function NoteComposer({ child }: { child: LinkedChild }) {
         onChangeText={handleTextChange}
         readOnly={sending.isPending}
       />
-      <Row wrap gap="xs">
+      <Row wrap>
         {PARENT_NOTE_OPENINGS.map((opening) => (
           <Chip
             key={opening}

@@ -16,6 +16,6 @@ export function NoteInput({ maxGraphemeCount, ...inputProps }: TextInputProps & 
 }
 
 const styles = StyleSheet.create({
-  note: { marginVertical: spacing.xs, paddingTop: spacing.xl },
+  note: { marginVertical: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-1deg' }] },
   input: { minHeight: 3 * HANDWRITING_LINE_HEIGHT },
 });
