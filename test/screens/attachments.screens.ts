@@ -58,7 +58,7 @@ export const screens: ScreenDefinition[] = [
         path: '/journal',
         async prepare({ page }) {
           await page.route(/attachments\/.*authorId/, (route) => route.fulfill({ body: 'damaged' }));
-          await openPageWithoutFiles(page, 'This file is damaged.');
+          await openPageWithoutFiles(page, 'This file is damaged');
         },
       },
       'over-quota': {

@@ -98,6 +98,16 @@ describe('capture', () => {
     expect(await screen.findByRole('button', { name: 'Voice clip, 0:01' })).toBeOnTheScreen();
   });
 
+  it('plays a clip on the second press after its first load failed', async () => {
+    const { ports } = await renderEditor();
+    jest.spyOn(ports.privateFiles, 'readFile').mockRejectedValueOnce(new Error('Read failed'));
+    for (const name of ['Record a voice clip', 'Stop and keep', /^Voice clip,/, 'Play voice clip'])
+      await pressButton(name);
+    await screen.findByText('This didn’t load. Try again in a moment.');
+    await pressButton('Play voice clip');
+    expect(await screen.findByRole('button', { name: 'Pause voice clip' })).toBeOnTheScreen();
+  });
+
   it('hides voice clips and dictation after the microphone is refused', async () => {
     await renderEditor(({ ports }) => (ports.voiceRecorder.permission = 'refused_at_prompt'));
     await pressButton('Record a voice clip');

@@ -2,7 +2,14 @@ import { hasErrorCode } from '../../data/api/api-error';
 import type { SyncStep } from '../../data/sync/sync-step';
 import { readLocalFile, TRANSFER_TIMEOUT_MS, type AttachmentDependencies } from './attachment-files';
 import { collectFiles } from './collect-files';
-import { FILE_INDEX, listIndexedFiles, updateIndexedFiles, type IndexedFile, type UploadStatus } from './file-index';
+import {
+  FILE_INDEX,
+  listIndexedFiles,
+  listUnsyncedFiles,
+  updateIndexedFiles,
+  type IndexedFile,
+  type UploadStatus,
+} from './file-index';
 
 /** Resolves to the file's next status. Rejects when a retry can succeed. */
 async function uploadFile(dependencies: AttachmentDependencies, id: string): Promise<UploadStatus> {
@@ -63,6 +70,6 @@ export function createAttachmentSyncStep(dependencies: AttachmentDependencies): 
       await uploadPendingFiles();
     },
 
-    countPending: () => listIndexedFiles(accountValues, 'pending', 'over_quota', 'rejected').length,
+    countPending: () => listUnsyncedFiles(accountValues).length,
   };
 }

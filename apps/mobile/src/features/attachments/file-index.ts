@@ -22,6 +22,11 @@ export function listIndexedFiles(accountValues: ValueStore, ...statuses: UploadS
   return accountValues.getValue(FILE_INDEX).filter(({ status }) => statuses.includes(status));
 }
 
+/** The files of saved records that exist only on this phone. */
+export function listUnsyncedFiles(accountValues: ValueStore): IndexedFile[] {
+  return listIndexedFiles(accountValues, 'pending', 'over_quota', 'rejected');
+}
+
 export function addIndexedFile(accountValues: ValueStore, newFile: IndexedFile): void {
   const otherFiles = accountValues.getValue(FILE_INDEX).filter(({ id }) => id !== newFile.id);
   accountValues.setValue(FILE_INDEX, [...otherFiles, newFile]);

@@ -21,7 +21,8 @@ export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: Edi
   const { colors } = useTheme();
   const { localDate, bookId, entry } = draft;
   const isCurrentYear = localDate.slice(0, 4) === useToday().slice(0, 4);
-  const date = useFormatters().formatLocalDate(localDate, isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear');
+  const fullDateStyle = isCurrentYear ? 'dayMonth' : 'dayMonthYear';
+  const date = useFormatters().formatLocalDate(localDate, tools.isKeyboardVisible ? 'dayShortMonth' : fullDateStyle);
   return (
     <Row style={[styles.row, { paddingLeft: getTextPadding(entry.paper, entry.font, 1).paddingLeft }]}>
       <PressableScale

@@ -1,12 +1,14 @@
 import { RECORD_TYPES } from '@wellness/domain';
-import { useCallback } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { RecordStore } from '../../data/records/record-store';
 import { useRecordQuery } from '../../data/records/use-record-query';
+import { useAccountServices } from '../../data/services-context';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { listUnsyncedFiles } from '../attachments/file-index';
 import { ICON_BY_SYNC_STATUS } from './sync-status-icons';
 
 const ICON_SIZE = 16;
@@ -16,9 +18,14 @@ export function RecordSyncLabel({ recordId }: { recordId: string }) {
   const { t } = useTranslation('sync');
   const { colors } = useTheme();
   const readStatus = useCallback((store: RecordStore) => store.findKey(recordId)?.syncStatus, [recordId]);
-  const { data: status } = useRecordQuery(RECORD_TYPES, readStatus);
-  if (status === undefined) return null;
+  const { data: recordStatus } = useRecordQuery(RECORD_TYPES, readStatus);
+  const { accountValues } = useAccountServices();
+  const hasUnsyncedFile = useSyncExternalStore(accountValues.subscribe, () =>
+    listUnsyncedFiles(accountValues).some((file) => file.recordId === recordId),
+  );
+  if (recordStatus === undefined) return null;
 
+  const status = recordStatus === 'synced' && hasUnsyncedFile ? 'pending' : recordStatus;
   const StatusIcon = ICON_BY_SYNC_STATUS[status];
   const color = status === 'rejected' ? 'error' : 'textSecondary';
   return (
