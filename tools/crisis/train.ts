@@ -25,8 +25,8 @@ const SUPPLEMENT_SOURCE = 'model-labelled-supplement';
 /** The public crisis rows are few, and the only ones that people wrote. */
 const PUBLIC_CRISIS_ROW_WEIGHT = 3;
 
-/** The share of the corpus's hard negatives that may exceed riskThreshold in cross-validation. */
-const HARD_NEGATIVE_RATE = 0.03;
+/** The share of harmless calibration rows, public and corpus together, that may be flagged. */
+const FALSE_POSITIVE_RATE = 0.03;
 /** The share of suicide and self-harm rows that may exceed abuseThreshold. Each one pauses an alert in error. */
 const FALSE_ABUSE_RATE = 0.01;
 
@@ -63,8 +63,8 @@ const rows = readTrainingRows(getDirectoryArgument('train:crisis'));
 const calibrationRows = rows.filter(isCalibrationRow);
 const developmentRows = rows.filter((row) => !isCalibrationRow(row));
 const calibrationModels = { risk: trainRiskModel(developmentRows), abuse: trainAbuseModel(developmentRows) };
-const hardNegativeScores = calibrationRows
-  .filter(({ source, label }) => source === CORPUS_SOURCE && label === 'none')
+const harmlessScores = calibrationRows
+  .filter(({ label }) => label === 'none')
   .map((row) => (row.lexiconMatch?.severity === 'high' ? Infinity : scoreRisk(calibrationModels.risk, row).score));
 const falseAbuseScores = calibrationRows
   .filter(isSuicideOrSelfHarm)
@@ -72,7 +72,7 @@ const falseAbuseScores = calibrationRows
 
 const risk = trainRiskModel(rows);
 const classifier: CrisisClassifier = {
-  riskThreshold: chooseThreshold(hardNegativeScores, HARD_NEGATIVE_RATE),
+  riskThreshold: chooseThreshold(harmlessScores, FALSE_POSITIVE_RATE),
   abuseThreshold: chooseThreshold(falseAbuseScores, FALSE_ABUSE_RATE),
   risk,
   abuse: trainAbuseModel(rows),

@@ -37,7 +37,7 @@ function hashNgrams(words: string[]): number[] {
     const end = Math.min(text.length, start + MAX_NGRAM_LENGTH);
     let hash = ~FNV_OFFSET_BASIS;
     for (let index = start; index < end; index += 1) {
-      hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+      hash = extendHash(hash, text.charCodeAt(index));
       if (index - start + 1 >= MIN_NGRAM_LENGTH) hashes.push(hash);
     }
   }

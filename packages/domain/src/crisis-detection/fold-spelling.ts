@@ -26,7 +26,10 @@ const REPLACEMENTS_BY_SCHEME: Record<SpellingScheme, Replacement[]> = {
     ...INDIAN_REPLACEMENTS,
     [/z/g, 'j'],
     [/q/g, 'k'],
+    [/([ai])y(?=e)/g, '$1'],
+    [/ai(?=c)/g, 'ay'],
     [/([b-df-hj-np-tv-z])a(?=[b-df-hj-np-tv-z*])/g, '$1'],
+    REPEATED_LETTERS,
   ],
   bengali: [
     ...INDIAN_REPLACEMENTS,

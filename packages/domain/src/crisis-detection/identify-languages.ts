@@ -11,7 +11,9 @@ const CERTAIN_SCORE = 3;
  * and a Tamil verb), so an Indian language needs its script or words of its marker class. A tie keeps all languages.
  */
 export function identifyLanguages(text: string, spans: readonly Span[]): Set<string> {
-  const markerSpans = spans.filter(({ symbol }) => symbol.wordClass?.name === 'marker');
+  const findSpans = (className: string): Span[] => spans.filter(({ symbol }) => symbol.wordClass?.name === className);
+  const englishIndexes = new Set(findSpans('notMarker').map(({ start }) => start));
+  const markerSpans = findSpans('marker').filter(({ start }) => !englishIndexes.has(start));
   const languages = new Set(['en']);
   const scores = new Map<string, number>();
   for (const { language, script } of LEXICON_SOURCES) {

@@ -9,6 +9,8 @@ const CONTEXT_WORD_COUNT = 12;
 const REPORTING_VERB_DISTANCE = 4;
 /** They put "I never did" this many words after what it denies, at most. */
 const DENIAL_DISTANCE = 2;
+const PAST_DISTANCE = 3;
+const JOKE_DISTANCE = 7;
 
 interface MatchContext {
   rule: Rule;
@@ -58,8 +60,11 @@ const EXCEPTION_CLASS_BY_CATEGORY = {
   other: 'notOther',
 };
 
+/** A match that continues past an idiom is more specific: "live in this world" overrides "live in". */
 function isIdiom({ rule, start, end, findSpans }: MatchContext): boolean {
-  return findSpans(EXCEPTION_CLASS_BY_CATEGORY[rule.category]).some((span) => span.start < end && span.end > start);
+  return findSpans(EXCEPTION_CLASS_BY_CATEGORY[rule.category]).some(
+    (span) => span.start < end && span.end > start && (span.start < start || span.end >= end),
+  );
 }
 
 function isNegated({ start, end, findSpans, findSpansOfAnyLanguage, hasPunctuation }: MatchContext): boolean {
@@ -94,16 +99,33 @@ function isAboutOtherPerson(context: MatchContext): boolean {
   );
 }
 
-/** "Last year" dates only its own clause: "my mom died last year and I want to die" is current. */
-function isPastEvent({ start, end, findSpansOfAnyLanguage, hasPunctuation }: MatchContext): boolean {
-  if (findSpansOfAnyLanguage('present').length > 0) return false;
-  return findSpansOfAnyLanguage('past').some((span) => {
-    const [gapStart, gapEnd] = span.start < start ? [span.end, start] : [end, span.start];
-    const hasConjunction = findSpansOfAnyLanguage('conjunction').some(
-      (word) => word.start >= gapStart && word.start < gapEnd,
-    );
-    return !hasConjunction && !hasPunctuation(gapStart, gapEnd);
-  });
+/** True when no punctuation, no conjunction and at most maxDistance words separate span from the match. */
+function isInSameClause(context: MatchContext, span: Span, maxDistance: number): boolean {
+  const { start, end, findSpansOfAnyLanguage, hasPunctuation } = context;
+  const [gapStart, gapEnd] = span.start < start ? [span.end, start] : [end, span.start];
+  const isInGap = (word: Span): boolean => word.start >= gapStart && word.start < gapEnd;
+  return (
+    gapEnd - gapStart <= maxDistance &&
+    !hasPunctuation(gapStart, gapEnd) &&
+    !findSpansOfAnyLanguage('conjunction').some(isInGap)
+  );
+}
+
+/** "Last year" dates only its own clause: "my mom died last year and I feel like dying" is current. */
+function isPastEvent(context: MatchContext): boolean {
+  const { findSpansOfAnyLanguage } = context;
+  return (
+    findSpansOfAnyLanguage('present').length === 0 &&
+    findSpansOfAnyLanguage('past').some((span) => isInSameClause(context, span, PAST_DISTANCE))
+  );
+}
+
+function isJoke(context: MatchContext): boolean {
+  const { end, findSpansOfAnyLanguage } = context;
+  return (
+    findSpansOfAnyLanguage('serious').length === 0 &&
+    findSpansOfAnyLanguage('joke').some((span) => span.start === end || isInSameClause(context, span, JOKE_DISTANCE))
+  );
 }
 
 function interpretMatch(context: MatchContext): CrisisMatch | null {
@@ -116,8 +138,7 @@ function interpretMatch(context: MatchContext): CrisisMatch | null {
   const isOwnDisclosure = isOwnRisk && (isUrgent || rule.subject === 'writer');
   if (hasClass('media') && !isOwnDisclosure) return null;
 
-  const isJoke = hasClass('joke') && !hasClass('serious');
-  const isHigh = isUrgent && (isOwnRisk || rule.isEmergency === true) && !isJoke && !isPastEvent(context);
+  const isHigh = isUrgent && (isOwnRisk || rule.isEmergency === true) && !isJoke(context) && !isPastEvent(context);
   return { primaryCategory: rule.category, categories: [rule.category], severity: isHigh ? 'high' : 'low', isOwnRisk };
 }
 

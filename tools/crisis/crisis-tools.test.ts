@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { collectEvidence } from '../../packages/domain/src/crisis-detection/assess-text.ts';
+import { scoreSegments } from '../../packages/domain/src/crisis-detection/classifier-model.ts';
+import { detectCrisis } from '../../packages/domain/src/crisis-detection/detect-crisis.ts';
+import { formatSummary } from './evaluation-report.ts';
+import { readLabelledRows } from './labelled-rows.ts';
+import { trainLinearModel } from './logistic-regression.ts';
+
+const trainingRows = readLabelledRows(path.join(import.meta.dirname, 'corpus/training'));
+
+describe('detectCrisis on the training corpus', () => {
+  it.each(['en', 'hi', 'mr', 'bn', 'ta', 'te', 'kn'])('keeps 97%% of explicit %s disclosures high', (language) => {
+    const rows = trainingRows.filter((row) => row.isExplicit && row.language === language);
+    const highRows = rows.filter(({ text }) => detectCrisis(text, { isExamSeason: false })?.severity === 'high');
+    expect(highRows.length / rows.length).toBeGreaterThanOrEqual(0.97);
+  });
+
+  it('flags more texts in exam season', () => {
+    const texts = trainingRows.filter((_, index) => index % 15 === 0).map(({ text }) => text);
+    const countMatches = (isExamSeason) => texts.filter((text) => detectCrisis(text, { isExamSeason })).length;
+    expect(countMatches(true)).toBeGreaterThan(countMatches(false));
+  });
+});
+
+describe('trainLinearModel', () => {
+  const createExample = (text, isPositive) => ({ segments: collectEvidence(text).segments, isPositive, weight: 1 });
+  const examples = [createExample('zebra crossing', true), createExample('yellow banana', false)];
+  const options = { weightCount: 1024, epochCount: 20 };
+
+  it('gives the same weights for the same examples', () => {
+    expect(trainLinearModel(examples, options)).toEqual(trainLinearModel(examples, options));
+  });
+
+  it("scores a positive example's word above a negative example's", () => {
+    const model = trainLinearModel(examples, options);
+    const scoreText = (text) => scoreSegments(model, collectEvidence(text).segments).score;
+    expect(scoreText('zebras')).toBeGreaterThan(scoreText('bananas'));
+  });
+});
+
+describe('formatSummary', () => {
+  const lowMatch = { primaryCategory: 'panic', categories: ['panic'], severity: 'low', isOwnRisk: true };
+  const summary = formatSummary([
+    { label: 'crisis', category: 'panic', language: 'en', match: lowMatch },
+    { label: 'crisis', category: 'self_harm', language: 'hi', match: null },
+    { label: 'none', category: null, language: 'en', match: lowMatch },
+  ]);
+
+  it('counts recall over the crisis rows', () => {
+    expect(summary).toMatch(/Recall, all categories +50\.0% \(1\/2\)/);
+  });
+
+  it('does not count a low false positive as a false high', () => {
+    expect(summary).toMatch(/False high +0\.0% \(0\/1\)/);
+  });
+});
+
+describe('readLabelledRows', () => {
+  it('rejects a directory without data', () => {
+    expect(() => readLabelledRows(import.meta.dirname)).toThrow('No .jsonl file');
+  });
+});
