@@ -9,6 +9,7 @@ const DATE_STYLES = {
   dayShortMonth: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long' },
+  shortMonth: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   narrowWeekday: { weekday: 'narrow' },

@@ -17,6 +17,7 @@ import { layout, radii, spacing } from '../../ui/tokens';
 import { RecordSyncLabel } from '../sync/record-sync-label';
 import { openRecordEditor } from './journal-navigation';
 import { getRecordEntry, toggleFavorite, type Book, type JournalRecord } from './journal-records';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useJournalWrite } from './use-journal-records';
 
 interface PageActions extends Pick<Book, 'revisedRecordIds'> {
@@ -36,14 +37,17 @@ function usePageActions(record: JournalRecord): PageActions | null {
 export function RecordButtons({ record }: { record: JournalRecord }) {
   const { t } = useTranslation('journal');
   const time = useFormatters().formatTime(record.createdAt);
+  const isNarrowWindow = useIsNarrowWindow();
   const actions = usePageActions(record);
   if (actions === null) return null;
 
   const isCheckIn = record.type === 'check_in';
+  // A narrow page has room for two buttons beside its date. The actions sheet also opens the editor.
+  const hasEditButton = isCheckIn || (record.data.kind !== 'supporter' && !isNarrowWindow);
   return (
     <View style={styles.buttons}>
       {!isCheckIn && <FavoriteToggle record={record} />}
-      {getRecordEntry(record).kind !== 'supporter' && (
+      {hasEditButton && (
         <IconButton
           variant="plain"
           iconWeight="regular"

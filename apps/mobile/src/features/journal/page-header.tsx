@@ -19,7 +19,7 @@ export function PageHeader({ localDate, detail, trailing, children }: PageHeader
   const { formatLocalDate } = useFormatters();
   return (
     <Column gap="md" style={styles.header}>
-      <Row gap="xs" align="flex-start">
+      <Row wrap gap="xxs" align="flex-start" justify="flex-end">
         <View style={styles.title}>
           <Text role="heading" variant="heading" maxScale={1.5}>
             {formatLocalDate(localDate, 'weekdayDay')}
@@ -37,5 +37,5 @@ export function PageHeader({ localDate, detail, trailing, children }: PageHeader
 
 const styles = StyleSheet.create({
   header: { ...pagePadding, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -55,7 +55,6 @@ function RecordSummary({
   onPress,
   renderActions,
 }: Omit<RecordCardProps, 'recordId'> & { record: JournalRecord }) {
-  const { t } = useTranslation('journal');
   const { formatLocalDate, formatTime } = useFormatters();
   const { colors, colorScheme, isLargeText } = useTheme();
   const title = useRecordTitle()(record);
@@ -82,7 +81,7 @@ function RecordSummary({
           </Text>
         )}
         {excerpt.length > 0 && (
-          <NativeText numberOfLines={isLargeText ? 4 : 2}>
+          <NativeText numberOfLines={isLargeText ? 4 : 2} style={{ color: colors.textPrimary }}>
             {excerpt.map(({ text, isMatch }, index) => (
               <HandwritingText
                 key={index}

@@ -9,12 +9,14 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
 import { getYear } from '../calendar/get-year';
+import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 /** Stays on one line, so that the book keeps its height from page to page. */
 export function MonthButton({ localDate, onPress }: { localDate: LocalDate; onPress: () => void }) {
   const { t } = useTranslation('journal');
   const { formatLocalDate } = useFormatters();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const isCurrentYear = getYear(useToday()) === getYear(localDate);
   return (
     <PressableScale
@@ -24,7 +26,7 @@ export function MonthButton({ localDate, onPress }: { localDate: LocalDate; onPr
     >
       <View style={styles.title}>
         <Text variant="heading" maxScale={1.1} numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
-          {formatLocalDate(localDate, 'month')}
+          {formatLocalDate(localDate, isNarrowWindow ? 'shortMonth' : 'month')}
         </Text>
         {!isCurrentYear && (
           <Text variant="caption" color="textSecondary" maxScale={1.1}>

@@ -3,15 +3,14 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ListMagnifyingGlassIcon } from 'phosphor-react-native/src/icons/ListMagnifyingGlass';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useAnnouncement } from '../../../ui/announce';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import type { TurnDirection } from '../page-curl/curl-geometry';
-
-const MIN_HINT_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 interface ReaderFooterProps {
   pageIndex: number;
@@ -25,7 +24,7 @@ export function ReaderFooter({ pageIndex, pageCount, onTurn, onShowList, onWrite
   const { t } = useTranslation('journal');
   const { formatNumber } = useFormatters();
   const { isLargeText } = useTheme();
-  const hasHint = useWindowDimensions().width >= MIN_HINT_WINDOW_WIDTH && !isLargeText && pageCount > 1;
+  const hasHint = !useIsNarrowWindow() && !isLargeText && pageCount > 1;
   const position = t('reader.position', { number: formatNumber(pageIndex + 1), total: formatNumber(pageCount) });
   useAnnouncement(position);
 
