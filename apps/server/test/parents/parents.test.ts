@@ -55,6 +55,19 @@ describe('a note from home', () => {
     expect(await listNoteTexts(child)).toEqual([]);
   });
 
+  it('cannot be deleted by another user', async () => {
+    const { child, sendNote } = await createFamily();
+    await sendNote('Hello');
+    await expect(deleteNewestNote(child, await server.createUser())).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('is not listed for a sibling', async () => {
+    const { parent, sendNote } = await createFamily();
+    const { child: sibling } = await createFamily({}, parent);
+    await sendNote('Hello');
+    expect(await listNoteTexts(sibling)).toEqual([]);
+  });
+
   it('moves to the second page after 20 newer notes', async () => {
     const { child, sendNote } = await createFamily();
     for (let index = 0; index < 21; index++) {

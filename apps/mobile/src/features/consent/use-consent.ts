@@ -1,6 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { SECOND_MS, type ConsentOverview, type ConsentRequestInput } from '@wellness/domain';
 import { useCachedQuery } from '../../data/api/use-cached-query';
+import { useQueryDataMutation } from '../../data/api/use-query-data-mutation';
 import { useAccountServices, useServices } from '../../data/services-context';
 
 const CONSENT_QUERY_KEY = ['consent'];
@@ -22,14 +22,7 @@ export function useConsentOverview() {
 }
 
 export function useRequestConsent() {
-  const { apiClient } = useAccountServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ parentEmail, language }: ConsentRequestInput) =>
-      apiClient.request('POST /v1/consent/requests', { body: { parentEmail, language } }),
-    async onSuccess(overview) {
-      await queryClient.cancelQueries({ queryKey: CONSENT_QUERY_KEY });
-      queryClient.setQueryData(CONSENT_QUERY_KEY, overview);
-    },
-  });
+  return useQueryDataMutation(CONSENT_QUERY_KEY, (apiClient, { parentEmail, language }: ConsentRequestInput) =>
+    apiClient.request('POST /v1/consent/requests', { body: { parentEmail, language } }),
+  );
 }

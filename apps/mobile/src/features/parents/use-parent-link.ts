@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCachedQuery } from '../../data/api/use-cached-query';
 import { useAccountServices } from '../../data/services-context';
+import { CONTACTS_QUERY_KEY } from '../contacts/use-contacts';
 
 const PARENT_LINK_QUERY_KEY = ['parent-link'];
 
@@ -12,7 +13,9 @@ export function useParentLink() {
 function useRefetchLinkAndContacts() {
   const queryClient = useQueryClient();
   return () =>
-    Promise.all([PARENT_LINK_QUERY_KEY, ['contacts']].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    Promise.all(
+      [PARENT_LINK_QUERY_KEY, CONTACTS_QUERY_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    );
 }
 
 export function useAcceptContactOffer() {

@@ -4,7 +4,6 @@ import {
   NATIVE_NAME_BY_LANGUAGE,
   type ConsentAnswer,
   type ErrorCode,
-  type Language,
 } from '@wellness/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';

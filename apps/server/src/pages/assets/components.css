@@ -175,12 +175,19 @@ h2:has(+ .field-hint) {
 }
 
 .sticky-note textarea {
+  min-height: 128px;
   padding: 0 8px;
   border: 0;
-  border-radius: 4px;
+  border-radius: 0;
   background: none;
   font: 500 1.125rem/32px var(--font-handwriting);
-  resize: vertical;
+  outline: 0;
+  resize: none;
+  field-sizing: content;
+}
+
+.sticky-note:focus-within {
+  outline: 2px solid var(--link);
 }
 
 .sticky-note ::placeholder,
