@@ -32,7 +32,7 @@ export function calculateRms(signal: Signal): number {
   return Math.sqrt(signal.reduce((sum, sample) => sum + sample * sample, 0) / signal.length);
 }
 
-export function normalizeSignal(signal: Signal, targetRms = 1): Signal {
+function normalizeSignal(signal: Signal, targetRms: number): Signal {
   const gain = targetRms / calculateRms(signal);
   return signal.map((sample) => sample * gain);
 }

@@ -49,7 +49,7 @@ function FeaturedCard({ exercise, timeOfDay }: { exercise: Exercise; timeOfDay: 
       >
         <Illustration
           artwork={ARTWORK_BY_CATEGORY[category]}
-          width={isLargeText ? 130 : '60%'}
+          width={isLargeText ? 130 : '54%'}
           style={styles.featuredArtwork}
         />
         <Column gap="xxs" style={!isLargeText && styles.featuredText}>

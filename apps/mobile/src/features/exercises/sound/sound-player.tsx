@@ -27,7 +27,7 @@ const BACKDROP = { source: backdropSource, aspectRatio: 390 / 844 };
 const SLEEP_TIMER_MINUTE_OPTIONS = [5, 15, 30, 60];
 /** Sounds have no natural end, so closing the player after this long also completes the session. */
 const MIN_RECORDED_MS = MINUTE_MS;
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 594;
 
 function SoundSession({ exercise, mixer, onComplete }: PlayerProps<SoundExercise> & { mixer: SoundMixer }) {
   const { t } = useTranslation(['exercises', 'common']);
@@ -46,6 +46,7 @@ function SoundSession({ exercise, mixer, onComplete }: PlayerProps<SoundExercise
       navigation="close"
       onBack={elapsedMs >= MIN_RECORDED_MS ? finishSession : undefined}
       colorScheme="dark"
+      hasFooterPanel
       backdrop={<Illustration artwork={BACKDROP} width="100%" height="100%" contentFit="cover" />}
       footer={
         <PlayerControls

@@ -61,7 +61,13 @@ export function TimedStepView({ exercise, step, progress, voice, onNext }: StepP
         />
       }
     >
-      <Column gap="lg" align="center" justify="center" style={styles.content}>
+      <Column style={styles.captions}>
+        <Text role="heading" variant="display" align="center">
+          {isRunning ? title : t('controls.paused')}
+        </Text>
+        <Text align="center">{caption}</Text>
+      </Column>
+      <Column align="center" justify="center" style={styles.content}>
         <KiteTrack size={trackSize} fraction={kiteFraction}>
           {step.kind === 'narration' ? (
             <Illustration
@@ -73,12 +79,6 @@ export function TimedStepView({ exercise, step, progress, voice, onNext }: StepP
             <BreathingShape size={trackSize * SHAPE_TO_TRACK_RATIO} phases={phases} timeline={timeline} />
           )}
         </KiteTrack>
-        <Column style={styles.captions}>
-          <Text role="heading" variant="display" align="center">
-            {isRunning ? title : t('controls.paused')}
-          </Text>
-          <Text align="center">{caption}</Text>
-        </Column>
       </Column>
     </TintedPlayerScreen>
   );
