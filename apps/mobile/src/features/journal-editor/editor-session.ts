@@ -132,7 +132,8 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
       await taskQueue;
       const { draft, outcome, problem } = store.getState();
       // Leaving now would hide that an attachment has just failed.
-      if (outcome !== null || problem !== visibleProblem || countExcessGraphemes(draft.entry) > 0) return;
+      const hasNewProblem = problem !== null && problem !== visibleProblem;
+      if (outcome !== null || hasNewProblem || countExcessGraphemes(draft.entry) > 0) return;
       if (hasOverlongCaption(draft.entry)) return setProblem('captionTooLong');
       try {
         closeSession(hasChanges(draft) ? saveDraftAsRecord(dependencies, draft) : 'unchanged');
