@@ -83,7 +83,7 @@ export const screens: ScreenDefinition[] = [
           await startPageWithPhotos(page, 3);
           await saveAndRead(page);
           await page.getByRole('button', { name: 'Open photo 1' }).click();
-          await page.getByRole('heading', { name: 'Photo 1 of 3' }).waitFor();
+          await page.getByRole('heading', { name: '1 of 3' }).waitFor();
         },
       },
     },
