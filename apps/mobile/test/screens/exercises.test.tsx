@@ -205,3 +205,30 @@ describe('grounding from the crisis screen', () => {
     expect(listRecords(await completeGrounding({ state }), 'exercise_session')).toHaveLength(expectedCount);
   });
 });
+
+describe('an exam date', () => {
+  const data = { kind: 'exam', name: 'Physics', date: '2027-01-11' };
+
+  async function openExamDate() {
+    const app = await renderApp('/exam-dates', {
+      prepare: ({ getAccountServices }) => getAccountServices().recordStore.saveRecord({ type: 'exam_date', data }),
+    });
+    await pressButtons(/^Physics, In 3 days/);
+    return app;
+  }
+
+  it('is replaced by an edit', async () => {
+    const app = await openExamDate();
+    await fireEvent.changeText(screen.getByDisplayValue('Physics'), ' Physics mock ');
+    await pressButtons('Save');
+    await waitFor(() => expect(listRecords(app, 'exam_date')).toMatchObject([{ data: { name: 'Physics mock' } }]));
+  });
+
+  it('returns when its deletion is undone', async () => {
+    const app = await openExamDate();
+    await pressButtons('Delete');
+    await waitFor(() => expect(listRecords(app, 'exam_date')).toEqual([]));
+    await fireEvent.press(await screen.findByText('Undo'));
+    expect(listRecords(app, 'exam_date')).toMatchObject([{ data }]);
+  });
+});
