@@ -1,1 +1,3 @@
+export * from './entitlement.ts';
 export * from './premium-api.ts';
+export * from './products.ts';

@@ -1,18 +1,38 @@
-import type { Clock } from '@wellness/domain';
+import { listActiveGrants, type Clock, type EntitlementGrant } from '@wellness/domain';
+import type { Executor } from '../../database/database.ts';
 import type { Entitlements } from '../../ports/entitlements.ts';
+
+/** Lists every grant of userId, expired ones included. */
+export async function listGrants(executor: Executor, userId: string): Promise<EntitlementGrant[]> {
+  const rows = await executor
+    .selectFrom('entitlements')
+    .leftJoin('accessCodes', (join) => join.onRef('code', '=', 'sourceId').on('source', '=', 'school'))
+    .leftJoin('subscriptions', (join) => join.onRef('id', '=', 'sourceId').on('source', '=', 'subscription'))
+    .select(['name', 'source', 'entitlements.expiresAt', 'schoolName'])
+    .select(['store', 'productId', 'periodEndsAt', 'willRenew', 'isFamilyShared'])
+    .where('entitlements.userId', '=', userId)
+    .orderBy('entitlements.expiresAt', 'desc')
+    .execute();
+  return rows.map(({ store, productId, periodEndsAt, willRenew, isFamilyShared, ...grant }) => ({
+    ...grant,
+    expiresAt: grant.expiresAt.toISOString(),
+    subscription:
+      store && productId && periodEndsAt
+        ? {
+            store,
+            productId,
+            periodEndsAt: periodEndsAt.toISOString(),
+            willRenew: willRenew === true,
+            isFamilyShared: isFamilyShared === true,
+          }
+        : null,
+  }));
+}
 
 export function createEntitlements(clock: Clock): Entitlements {
   return {
     async hasEntitlement(executor, userId, name) {
-      const grant = await executor
-        .selectFrom('entitlements')
-        .select('source')
-        .where('userId', '=', userId)
-        .where('name', '=', name)
-        .where('expiresAt', '>', clock.getCurrentTime())
-        .limit(1)
-        .executeTakeFirst();
-      return grant !== undefined;
+      return listActiveGrants(await listGrants(executor, userId), name, clock.getCurrentTime()).length > 0;
     },
 
     async grantEntitlement(executor, entitlement) {
