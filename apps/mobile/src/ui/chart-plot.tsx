@@ -20,6 +20,9 @@ interface ChartPoint {
   labelColor?: Color;
 }
 
+/** victory-native takes these types from @types/d3-scale, which it does not install. */
+type ChartScales = Record<'xScale' | 'yScale', (value: number) => number>;
+
 export interface ChartPlotProps {
   points: ChartPoint[];
   markerSize: number;
@@ -41,7 +44,7 @@ export function ChartPlot({ points, markerSize, lineColor }: ChartPlotProps) {
         padding={markerSize}
         xAxis={{ tickCount: 0, labelOffset: 0, lineWidth: 0 }}
         yAxis={[{ tickCount: 0, labelOffset: 0, lineWidth: 0 }]}
-        renderOutside={({ xScale, yScale }) =>
+        renderOutside={({ xScale, yScale }: ChartScales) =>
           points.map(({ x, y, color, borderColor = color, label, labelColor = 'textPrimary' }, index) => (
             <ChartMarker
               key={index}
@@ -57,7 +60,9 @@ export function ChartPlot({ points, markerSize, lineColor }: ChartPlotProps) {
           ))
         }
       >
-        {(chart) => <Line points={chart.points.y} curveType="bumpX" color={resolveColor(lineColor, colors)} strokeWidth={2} />}
+        {(chart) => (
+          <Line points={chart.points.y} curveType="bumpX" color={resolveColor(lineColor, colors)} strokeWidth={2} />
+        )}
       </CartesianChart>
     </View>
   );

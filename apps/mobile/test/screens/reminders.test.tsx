@@ -3,9 +3,10 @@ import { LANGUAGE_SETTING } from '../../src/data/values/device-settings';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { mockAppState } from '../support/app-state';
 import { createSession } from '../support/create-session';
+import { mockTranslations } from '../support/mock-translations';
 import { renderApp, type TestApp } from '../support/render-app';
 
-jest.mock('../../src/locales/hi/reminders.json', () => ({ notifications: { morning: { title: 'सुप्रभात' } } }));
+mockTranslations('reminders', { notifications: { morning: { title: 'सुप्रभात' } } });
 
 const DEFAULT_TRIGGERS = [
   { type: 'daily', hour: 7, minute: 30 },

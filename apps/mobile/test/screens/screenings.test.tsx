@@ -3,11 +3,10 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { LANGUAGE_SETTING } from '../../src/data/values/device-settings';
 import { CRISIS_OUTBOX } from '../../src/features/crisis/crisis-outbox';
 import { defineScreeningDraft } from '../../src/features/screenings/screening-draft';
+import { mockTranslations } from '../support/mock-translations';
 import { renderApp, type TestApp } from '../support/render-app';
 
-jest.mock('../../src/locales/hi/screenings.json', () => ({
-  instruments: { gad7: { items: { item1: 'घबराहट महसूस होना' } } },
-}));
+mockTranslations('screenings', { instruments: { gad7: { items: { item1: 'घबराहट महसूस होना' } } } });
 
 const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const selectAnswer = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));

@@ -31,7 +31,7 @@ export function SwipeDeckControls({ index, cardCount, onIndexChange }: SwipeDeck
         <Text variant="heading" align="center">
           {t('controls.position', { number: index + 1, cardCount })}
         </Text>
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" maxScale={1.3} color="textSecondary" align="center">
           {t('controls.hint')}
         </Text>
       </View>

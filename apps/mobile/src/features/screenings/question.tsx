@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { INSTRUMENTS } from './instruments';
+import { useIsHeightLimited } from './use-is-height-limited';
 import { useItemText } from './use-item-text';
 
 /** A longer question uses a smaller type size, which keeps its answers on the screen. */
@@ -28,9 +29,9 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
   const { itemCount, answerValues } = SCREENING_FORMATS[tool];
   const instruction = getInstructionText(itemIndex);
   const question = getQuestionText(itemIndex);
-  const isLongQuestion = question.wording.length > SHORT_QUESTION_MAX_LENGTH;
+  const isCompact = useIsHeightLimited() || question.wording.length > SHORT_QUESTION_MAX_LENGTH;
   // An answer that is scrolled out of view is chosen less often, which would bias the score.
-  const maxFullSizeAnswerCount = isLongQuestion ? 2 : 4;
+  const maxFullSizeAnswerCount = isCompact ? 2 : 4;
   const position = t(tool === 'cssrs' ? 'question.openPosition' : 'question.position', {
     number: questionNumber,
     itemCount,
@@ -44,14 +45,14 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
 
   return (
     <Column gap="lg">
-      <Column style={styles.prompt}>
+      <Column style={!isCompact && styles.prompt}>
         <Text variant="label" weight="bold" color="link">
           {position}
         </Text>
         <Text script="latin" accessibilityLanguage="en" color="textSecondary">
           {instruction.wording}
         </Text>
-        <Text role="heading" script="latin" accessibilityLanguage="en" variant={isLongQuestion ? 'title' : 'display'}>
+        <Text role="heading" script="latin" accessibilityLanguage="en" variant={isCompact ? 'title' : 'display'}>
           {question.wording}
         </Text>
         {question.readingAid !== undefined && (

@@ -8,15 +8,15 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { Question } from './question';
+import { useIsHeightLimited } from './use-is-height-limited';
 import { useQuestionnaire, type QuestionnaireOptions } from './use-questionnaire';
 
 export function Questionnaire(props: QuestionnaireOptions) {
   const { t } = useTranslation(['screenings', 'common']);
-  const { isLargeText } = useTheme();
+  const isHeightLimited = useIsHeightLimited();
   const { tool } = props;
   const { itemIndex, questionNumber, answer, isLastItem, hasRiskAnswer, hasSaveFailed, ...actions } =
     useQuestionnaire(props);
@@ -39,7 +39,7 @@ export function Questionnaire(props: QuestionnaireOptions) {
           style={styles.nextButton}
         />
       </Row>
-      {!isLargeText && (
+      {!isHeightLimited && (
         <Text variant="caption" color="textSecondary" align="center">
           {t('question.footnote')}
         </Text>
