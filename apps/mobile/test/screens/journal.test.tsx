@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { addDaysToLocalDate, createCheckIn, createJournalEntry } from '@wellness/domain';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { useState } from 'react';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { MemoryStorage } from '../fakes/memory-storage';
 import { renderApp } from '../support/render-app';
@@ -43,6 +44,15 @@ function replaceStoredEntries(replaceValue) {
   });
 }
 
+/** In the Reanimated mock of the router's test library, a render resets a shared value, and a derived one is constant. */
+function enableSharedValues() {
+  const reanimated = jest.requireMock('react-native-reanimated');
+  const createSharedValue = reanimated.useSharedValue;
+  const useStableSharedValue = (initialValue) => useState(() => createSharedValue(initialValue))[0];
+  jest.spyOn(reanimated, 'useSharedValue').mockImplementation(useStableSharedValue);
+  jest.spyOn(reanimated, 'useDerivedValue').mockImplementation((deriveValue) => ({ get: deriveValue }));
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('the reader at 10,000 entries', () => {
@@ -59,6 +69,7 @@ describe('the reader at 10,000 entries', () => {
 
 describe('the reader', () => {
   it('does not render during the frames of a drag', async () => {
+    enableSharedValues();
     const onRender = jest.fn();
     await renderJournal('/book?entryId=entry-1', createEntries(2), {
       onRender,
@@ -72,13 +83,14 @@ describe('the reader', () => {
     await act(() => drag.activate());
     await act(() => drag.update({ translationX: -1, translationY: 0, y: 300 }));
     await waitFor(() => expect(screen.container.queryAll(({ type }) => type === 'skShader')).toHaveLength(1));
+    expect(onRender).toHaveBeenCalled();
 
     onRender.mockClear();
     for (let frameIndex = 1; frameIndex <= 60; frameIndex += 1) {
       await act(() => drag.update({ translationX: -3 * frameIndex, translationY: 0, y: 300 }));
     }
     const [shader] = screen.container.queryAll(({ type }) => type === 'skShader');
-    await waitFor(() => expect(Math.round(shader.props.uniforms.get().origin[0])).toBe(223));
+    expect(Math.round(shader.props.uniforms.get().origin[0])).toBe(223);
     expect(onRender).not.toHaveBeenCalled();
   });
 
