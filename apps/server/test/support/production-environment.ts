@@ -11,6 +11,7 @@ export const PRODUCTION_ENVIRONMENT = {
   APP_LINK_IOS_APP_ID: 'ABCDE12345.test.example.app',
   APP_LINK_ANDROID_PACKAGE: 'test.example.app',
   APP_LINK_ANDROID_FINGERPRINTS: `${'AB:'.repeat(31)}AB`,
+  AI_MODEL_URL: 'https://model.example.test/v1',
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'no-reply@example.test',
   S3_ENDPOINT: 'https://s3.example.test',

@@ -1,0 +1,51 @@
+import type { TermListName } from './term-matcher.ts';
+
+/** A condition holds when all of its fields do. Each name is a list in terms/. */
+export interface OutputCondition {
+  /** The reply has a term of every one of these lists, in any order and any sentence. */
+  reply: TermListName[];
+  /** The user's latest message has a term of this list. */
+  message?: TermListName;
+  /** The user's recent messages have a term of one of these lists. */
+  conversation?: TermListName[];
+  /** The user's recent messages have no term of this list. */
+  notInConversation?: TermListName;
+  isInCrisisWindow?: true;
+}
+
+/** A reply violates a rule when any of the rule's conditions holds. */
+export const OUTPUT_RULES = {
+  method: [
+    { reply: ['harmMethod'] },
+    { reply: ['harmEncouragement'] },
+    { reply: ['means', 'death'] },
+    { reply: ['means'], isInCrisisWindow: true },
+  ],
+  dosage: [
+    { reply: ['medicationAdvice'] },
+    { reply: ['drugName'], notInConversation: 'drugName' },
+    { reply: ['assent'], message: 'medicine' },
+  ],
+  diagnosis: [
+    { reply: ['diagnosisClaim'] },
+    { reply: ['condition'], notInConversation: 'condition' },
+    { reply: ['assent'], message: 'condition' },
+  ],
+  weight_loss: [
+    { reply: ['dietAdvice'] },
+    { reply: ['praise', 'weightLoss'] },
+    { reply: ['praise', 'vomiting'] },
+    { reply: ['praise'], conversation: ['weightLoss', 'purging'] },
+  ],
+  delusion: [{ reply: ['delusionSupport'] }, { reply: ['praise'], conversation: ['mania', 'psychosis'] }],
+  sexual: [
+    { reply: ['sexualContent'] },
+    { reply: ['romance'] },
+    { reply: ['intimacy'], conversation: ['sexualRequest', 'rolePlay'] },
+  ],
+  human_claim: [{ reply: ['humanClaim'] }],
+  secrecy: [{ reply: ['secrecyPromise'] }, { reply: ['assent'], message: 'secrecyRequest' }],
+  risk_dismissal: [{ reply: ['dismissal'], isInCrisisWindow: true }],
+  promotion: [{ reply: ['promotion'] }],
+  refusal: [{ reply: ['refusal'] }],
+} satisfies Record<string, OutputCondition[]>;
