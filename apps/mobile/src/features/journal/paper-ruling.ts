@@ -4,7 +4,7 @@ import { paperColors } from '../../ui/colors';
 import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
 
 /** The distance from the top of a text line to its rule, as a fraction of the line height. */
-export const RULE_POSITION = 25 / 32;
+const RULE_POSITION = 25 / 32;
 
 const DOT_COLOR = '#C9BC9F';
 

@@ -21,7 +21,7 @@ interface Drag {
 }
 
 type Point = [x: number, y: number];
-export type CurlUniforms = Record<'size' | 'origin' | 'normal', Point> & { radius: number };
+type CurlUniforms = Record<'size' | 'origin' | 'normal', Point> & { radius: number };
 
 function clamp(value: number, minimum: number, maximum: number): number {
   'worklet';

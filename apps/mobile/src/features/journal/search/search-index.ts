@@ -22,7 +22,7 @@ interface SearchDocument {
 }
 
 /** It is kept in memory only, and only while the list is open. */
-export interface SearchIndex {
+interface SearchIndex {
   documents: SearchDocument[];
   unreadableCount: number;
 }
