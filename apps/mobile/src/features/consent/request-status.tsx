@@ -4,8 +4,9 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
-import { Column, Grid } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Scene } from '../../ui/scene';
 import { Text } from '../../ui/text';
 import { shapes } from '../../ui/tokens';
@@ -33,10 +34,11 @@ function RequestActions({ request }: { request: ConsentRequest }) {
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
   return (
     <>
-      <Grid columnCount={2}>
+      <Row wrap>
         <Button
           variant="secondary"
           size="small"
+          style={styles.action}
           icon={PaperPlaneTiltIcon}
           label={t('resend')}
           onPress={() => setIsPreviewVisible(true)}
@@ -44,11 +46,12 @@ function RequestActions({ request }: { request: ConsentRequest }) {
         <Button
           variant="secondary"
           size="small"
+          style={styles.action}
           icon={PencilSimpleIcon}
           label={t('readdress')}
           onPress={openRequestForm}
         />
-      </Grid>
+      </Row>
       <RequestPreviewSheet request={request} isVisible={isPreviewVisible} onClose={() => setIsPreviewVisible(false)} />
     </>
   );
@@ -77,3 +80,7 @@ export function RequestStatus({ status, request }: { status: PendingStatus; requ
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -74,7 +74,7 @@ h2:has(+ .field-hint) {
 }
 
 .chip {
-  padding: 10px 16px;
+  padding: 10px 13px;
   border: 1px solid var(--border-strong);
   border-radius: 22px;
   background: none;

@@ -40,6 +40,7 @@ a {
   gap: 12px;
   margin-bottom: 24px;
   font-family: var(--font-display);
+  line-height: 1.15;
 }
 
 .brand img {
