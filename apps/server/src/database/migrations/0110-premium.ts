@@ -23,7 +23,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       period_ends_at timestamptz not null,
       will_renew boolean not null,
       is_family_shared boolean not null,
-      next_poll_at timestamptz
+      next_poll_at timestamptz not null
     );
     create index on subscriptions (user_id);
     create index on subscriptions (next_poll_at);

@@ -32,8 +32,7 @@ interface SubscriptionTable {
   periodEndsAt: Date;
   willRenew: boolean;
   isFamilyShared: boolean;
-  /** Null once polling has stopped. */
-  nextPollAt: Date | null;
+  nextPollAt: Date;
 }
 
 export interface PremiumTables {
