@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
@@ -11,7 +12,7 @@ import { ReminderRow } from '../reminders/reminder-row';
 import { ListSection } from './list-section';
 
 export function CareSection() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'affirmations']);
   const hasParentNotesRow = useHasParentNotesRow();
   return (
     <ListSection title={t('care.title')}>
@@ -29,6 +30,12 @@ export function CareSection() {
         onPress={() => router.push('/help/safety-plan')}
       />
       <ReminderRow />
+      <ListRow
+        title={t('affirmations:title')}
+        icon={HeartIcon}
+        tint="cbt"
+        onPress={() => router.push('/affirmations')}
+      />
       <ListRow
         title={t('care.examDates')}
         icon={CalendarDotsIcon}

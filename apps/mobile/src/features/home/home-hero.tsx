@@ -10,6 +10,7 @@ import { Scene } from '../../ui/scene';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { DailyAffirmation } from '../affirmations/daily-affirmation';
 
 function Greeting({ timeOfDay }: { timeOfDay: TimeOfDay }) {
   const { t } = useTranslation('home');
@@ -32,7 +33,10 @@ export function HomeHero({ timeOfDay }: { timeOfDay: TimeOfDay }) {
   return (
     <Scene name={timeOfDay}>
       <HeaderRow>{!isLargeText && greeting}</HeaderRow>
-      <ContentColumn style={styles.skyContent}>{isLargeText && greeting}</ContentColumn>
+      <ContentColumn style={styles.skyContent}>
+        {isLargeText && greeting}
+        <DailyAffirmation />
+      </ContentColumn>
     </Scene>
   );
 }

@@ -1,0 +1,1 @@
+export { AffirmationsScreen as default } from '../../features/affirmations/affirmations-screen';

@@ -1,0 +1,100 @@
+import { AFFIRMATION_CATEGORIES, type AffirmationCategory } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePreference } from '../../data/records/use-preference';
+import { artworks } from '../../ui/artworks';
+import { MultiChipGroup } from '../../ui/chip';
+import { SectionHeader } from '../../ui/headings';
+import { Column } from '../../ui/layout';
+import { Scene } from '../../ui/scene';
+import { Screen } from '../../ui/screen';
+import { StateView } from '../../ui/state-view';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { shapes, spacing } from '../../ui/tokens';
+import { AffirmationCard } from './affirmation-card';
+import { DailyAffirmation } from './daily-affirmation';
+import { CATEGORIES_PREFERENCE } from './use-daily-affirmation';
+import { useSavedAffirmations } from './use-saved-affirmations';
+
+function CategoryPicker() {
+  const { t } = useTranslation('affirmations');
+  const { value: categories, setValue: setCategories } = usePreference(CATEGORIES_PREFERENCE);
+
+  function saveCategories(values: AffirmationCategory[]): void {
+    try {
+      setCategories(values);
+    } catch {
+      showToast({ kind: 'error', message: t('saveFailed') });
+    }
+  }
+
+  return (
+    <Column>
+      <SectionHeader title={t('themes.title')} />
+      <MultiChipGroup
+        label={t('themes.title')}
+        options={AFFIRMATION_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }))}
+        values={categories}
+        onChange={saveCategories}
+      />
+      <Text variant="bodySmall" color="textSecondary">
+        {t(categories.length === 0 ? 'themes.all' : 'themes.chosen')}
+      </Text>
+    </Column>
+  );
+}
+
+function SavedList() {
+  const { t } = useTranslation(['affirmations', 'common']);
+  const { savedAffirmations, isError, retry } = useSavedAffirmations();
+  if (isError) {
+    const action = { label: t('common:actions.retry'), onPress: retry };
+    return (
+      <StateView
+        isCompact
+        kind="error"
+        title={t('saved.errorTitle')}
+        message={t('saved.errorMessage')}
+        action={action}
+      />
+    );
+  }
+  if (savedAffirmations.length === 0) {
+    return (
+      <StateView
+        isCompact
+        kind="empty"
+        artwork={artworks.emptyTrends}
+        title={t('saved.emptyTitle')}
+        message={t('saved.emptyMessage')}
+      />
+    );
+  }
+  return savedAffirmations.map((affirmation) => <AffirmationCard key={affirmation.id} affirmation={affirmation} />);
+}
+
+export function AffirmationsScreen() {
+  const { t } = useTranslation('affirmations');
+  const { colorScheme } = useTheme();
+  return (
+    <Screen title={t('title')}>
+      <Scene name={colorScheme === 'dark' ? 'night' : 'morning'} hasContentEdge={false} style={styles.scene}>
+        <View style={styles.sky}>
+          <DailyAffirmation />
+        </View>
+      </Scene>
+      <CategoryPicker />
+      <Column>
+        <SectionHeader title={t('saved.title')} />
+        <SavedList />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { ...shapes.card, overflow: 'hidden' },
+  sky: { padding: spacing.xl, paddingBottom: 0 },
+});

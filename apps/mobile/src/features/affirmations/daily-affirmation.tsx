@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createAccessibleName } from '../../ui/accessible-name';
+import { PressableScale } from '../../ui/pressable-scale';
+import { Text } from '../../ui/text';
+import { layout, spacing } from '../../ui/tokens';
+import { SaveAffirmationButton } from './save-affirmation-button';
+import { useDailyAffirmation } from './use-daily-affirmation';
+
+/** For the sky of a Scene. Its width leaves the kite free. */
+export function DailyAffirmation() {
+  const { t } = useTranslation('affirmations');
+  const affirmation = useDailyAffirmation();
+  return (
+    <View style={styles.affirmation}>
+      <PressableScale
+        label={createAccessibleName(affirmation.text, t('open'))}
+        onPress={() => router.push('/affirmations')}
+        style={styles.text}
+      >
+        <Text variant="title" maxScale={1.5}>
+          {affirmation.text}
+        </Text>
+      </PressableScale>
+      <View style={styles.captionRow}>
+        <SaveAffirmationButton affirmation={affirmation} style={styles.saveButton} />
+        <Text variant="caption" style={styles.caption}>
+          {t(affirmation.isAiGenerated ? 'todayGenerated' : 'today')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  affirmation: { width: '78%' },
+  text: { minHeight: layout.minTouchTarget, justifyContent: 'center' },
+  captionRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  saveButton: { marginLeft: -spacing.md, marginRight: -6 },
+  caption: { flexShrink: 1 },
+});

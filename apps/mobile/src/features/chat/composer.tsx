@@ -1,0 +1,107 @@
+import { CHAT_MESSAGE_MAX_GRAPHEME_COUNT } from '@wellness/domain';
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
+import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { GraphemeCounter } from '../../ui/grapheme-counter';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { TextInput } from '../../ui/text-input';
+import { useTheme } from '../../ui/theme';
+import { layout, spacing } from '../../ui/tokens';
+import { MicrophoneProblemSheet } from '../journal-editor/microphone-problem-sheet';
+import { useDictation } from '../journal-editor/use-dictation';
+import type { DraftStore } from './draft-store';
+
+const COUNTER_MIN_LENGTH = 0.9 * CHAT_MESSAGE_MAX_GRAPHEME_COUNT;
+const INPUT_MAX_HEIGHT = 140;
+
+interface ComposerProps {
+  draftStore: DraftStore;
+  /** Offline, the button saves the text to the journal. */
+  isOnline: boolean;
+  onSubmit: () => void;
+}
+
+export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
+  const { t } = useTranslation('chat');
+  const { colors } = useTheme();
+  const { draft, setText, appendText } = useStore(draftStore);
+  const dictation = useDictation({ onText: appendText });
+  const { isListening, partialText } = dictation;
+  const hasText = `${draft.text}${partialText}`.trim() !== '';
+  const placeholder = t(isOnline ? 'composer.placeholder' : 'composer.offlinePlaceholder');
+
+  return (
+    <>
+      {(isListening || (!isOnline && hasText)) && (
+        <Text aria-live="polite" variant="caption" color="textSecondary" numberOfLines={3} style={styles.hint}>
+          {isListening ? partialText || t('composer.listening') : t('composer.offlineHint')}
+        </Text>
+      )}
+      {draft.text.length >= COUNTER_MIN_LENGTH && (
+        <GraphemeCounter text={draft.text} limit={CHAT_MESSAGE_MAX_GRAPHEME_COUNT} />
+      )}
+      <View style={[styles.frame, { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong }]}>
+        <View style={styles.inputArea}>
+          {/* This invisible copy sets the height, so the input also shrinks when its text is cleared. */}
+          <Text aria-hidden style={[styles.input, styles.measuredText]}>
+            {`${draft.text || placeholder} `}
+          </Text>
+          <TextInput
+            multiline
+            label={t('composer.label')}
+            placeholder={placeholder}
+            value={draft.text}
+            onChangeText={setText}
+            style={[StyleSheet.absoluteFill, styles.input]}
+          />
+        </View>
+        {isListening && (
+          <IconButton
+            variant="accent"
+            icon={StopIcon}
+            iconWeight="fill"
+            label={t('composer.stopDictation')}
+            onPress={() => void dictation.stopDictation()}
+          />
+        )}
+        {!isListening && isOnline && dictation.isAvailable && (
+          <IconButton
+            variant="plain"
+            icon={MicrophoneIcon}
+            label={t('composer.dictate')}
+            onPress={dictation.startDictation}
+          />
+        )}
+        <IconButton
+          variant="primary"
+          icon={isOnline ? ArrowUpIcon : BookOpenIcon}
+          label={t(isOnline ? 'composer.send' : 'composer.saveToJournal')}
+          disabled={!hasText}
+          onPress={() => void dictation.stopDictation().then(onSubmit)}
+        />
+      </View>
+      <MicrophoneProblemSheet problem={dictation.problem} onClose={dictation.dismissProblem} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xs },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.xxs,
+    padding: 5,
+    paddingLeft: spacing.lg,
+    borderWidth: 1,
+    borderRadius: layout.inputHeight / 2,
+  },
+  inputArea: { flex: 1, minHeight: layout.minTouchTarget, maxHeight: INPUT_MAX_HEIGHT, overflow: 'hidden' },
+  input: { paddingVertical: 10 },
+  measuredText: { opacity: 0 },
+});

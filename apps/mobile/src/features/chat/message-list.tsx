@@ -1,0 +1,93 @@
+import type { ChatMessage } from '@wellness/domain';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { layout, spacing } from '../../ui/tokens';
+import { useCrisisStore } from '../crisis/crisis-store';
+import { AiDisclosure } from './ai-disclosure';
+import { MessageItem } from './message-item';
+import { ReportSheet } from './report-sheet';
+import type { useChatHistory } from './use-chat-history';
+import type { PendingReply } from './use-send-message';
+
+type History = ReturnType<typeof useChatHistory>;
+
+interface MessageListProps {
+  /** Newest first. */
+  messages: ChatMessage[];
+  history: History;
+  pendingReply: PendingReply | null;
+  onRetry: (message: ChatMessage) => void;
+}
+
+function HistoryStart({ history }: { history: History }) {
+  const { t } = useTranslation('chat');
+  const getErrorMessage = useErrorMessage();
+  if (!history.hasNextPage) return <AiDisclosure />;
+  return (
+    <Column>
+      {history.isFetchNextPageError && <Notice kind="error" message={getErrorMessage(history.error)} />}
+      <Button
+        variant="link"
+        label={t('history.loadOlder')}
+        loading={history.isFetchingNextPage}
+        onPress={() => void history.fetchNextPage()}
+      />
+    </Column>
+  );
+}
+
+/** The list is inverted, so the newest message stays in view when the keyboard opens or an older page loads. */
+export function MessageList({ messages, history, pendingReply, onRetry }: MessageListProps) {
+  const listRef = useRef<FlatList<ChatMessage>>(null);
+  const isBannerVisible = useCrisisStore((state) => state.isBannerVisible);
+  const [reportedMessage, setReportedMessage] = useState<ChatMessage | null>(null);
+  const latestMessageId = messages[0]?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [latestMessageId]);
+
+  function loadOlderMessages(): void {
+    if (history.hasNextPage && !history.isFetching && !history.isError) void history.fetchNextPage();
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <MessageItem
+            message={item}
+            previousMessage={messages[index + 1]}
+            isLatest={index === 0}
+            pendingReply={pendingReply}
+            onRetry={onRetry}
+            onReport={setReportedMessage}
+          />
+        )}
+        ListFooterComponent={<HistoryStart history={history} />}
+        ListFooterComponentStyle={styles.historyStart}
+        onEndReached={loadOlderMessages}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // A short conversation starts at the top, unless the crisis banner would cover it there.
+        contentContainerStyle={[styles.content, !isBannerVisible && styles.topAligned]}
+      />
+      {reportedMessage && <ReportSheet message={reportedMessage} onClose={() => setReportedMessage(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: layout.screenPadding },
+  topAligned: { justifyContent: 'flex-end' },
+  historyStart: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

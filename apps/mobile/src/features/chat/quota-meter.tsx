@@ -1,0 +1,35 @@
+import { FREE_CHAT_MESSAGE_COUNT } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+
+export function QuotaMeter({ remainingCount }: { remainingCount: number }) {
+  const { t } = useTranslation('chat');
+  const { colors, isLargeText } = useTheme();
+  return (
+    <Row style={styles.meter}>
+      <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.label}>
+        {t('composer.remaining', { count: remainingCount, total: FREE_CHAT_MESSAGE_COUNT })}
+      </Text>
+      {!isLargeText && (
+        <Row aria-hidden gap="xxs">
+          {Array.from({ length: FREE_CHAT_MESSAGE_COUNT }, (_, index) => (
+            <View
+              key={index}
+              style={[styles.tick, { backgroundColor: index < remainingCount ? colors.link : colors.border }]}
+            />
+          ))}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { paddingHorizontal: spacing.xs },
+  label: { flex: 1 },
+  tick: { width: 3, height: 10, borderRadius: radii.full },
+});

@@ -1,0 +1,111 @@
+import type { ChatReply } from '@wellness/domain';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { motion, spacing } from '../../ui/tokens';
+import { ExerciseCard } from '../exercises/exercise-card';
+import { usePrimaryHotline } from '../hotlines/use-hotlines';
+import { CallHotlineButton } from './call-hotline-button';
+import { GeneratingIndicator } from './generating-indicator';
+
+const FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: motion.durationMs.fast,
+};
+
+export function StreamingReply({ sentences }: { sentences: readonly string[] }) {
+  if (sentences.length === 0) return <GeneratingIndicator />;
+  // A nested Text has no opacity of its own, so the whole text fades in over a copy that lacks the last sentence.
+  return (
+    <View>
+      <Text aria-hidden style={StyleSheet.absoluteFill}>
+        {sentences.slice(0, -1).join('')}
+      </Text>
+      <Animated.View key={sentences.length} style={FADE_IN}>
+        <Text>{sentences.join('')}</Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+interface FailedReplyProps {
+  isLatest: boolean;
+  canRetry: boolean;
+  onRetry: () => void;
+}
+
+export function FailedReply({ isLatest, canRetry, onRetry }: FailedReplyProps) {
+  const { t } = useTranslation(['chat', 'common']);
+  const text = t('message.failed', { number: usePrimaryHotline().phoneNumber });
+  useAnnouncement(isLatest ? text : null);
+  return (
+    <>
+      <Text>{text}</Text>
+      <Button
+        variant="secondary"
+        size="small"
+        icon={ArrowClockwiseIcon}
+        label={t('common:actions.retry')}
+        disabled={!canRetry}
+        onPress={onRetry}
+        style={styles.retryButton}
+      />
+      {isLatest && <CallHotlineButton />}
+    </>
+  );
+}
+
+interface CompletedReplyProps {
+  reply: ChatReply;
+  isLatest: boolean;
+  onSave: () => void;
+  onReport: () => void;
+}
+
+export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedReplyProps) {
+  const { t } = useTranslation('chat');
+  const { text, exerciseId, riskCategories, isAiGenerated, fixedReplyId } = reply;
+  const hasHotline = isLatest && riskCategories.length > 0;
+  return (
+    <>
+      <Text selectable>{text}</Text>
+      {exerciseId !== null && <ExerciseCard exerciseId={exerciseId} />}
+      {hasHotline && isAiGenerated && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('message.riskReminder')}
+        </Text>
+      )}
+      {hasHotline && (
+        <CallHotlineButton categories={riskCategories} isEmergency={fixedReplyId === 'crisis_emergency'} />
+      )}
+      <View style={styles.actions}>
+        <IconButton
+          variant="plain"
+          iconWeight="regular"
+          icon={BookOpenIcon}
+          label={t('message.save')}
+          onPress={onSave}
+        />
+        <IconButton
+          variant="plain"
+          iconWeight="regular"
+          icon={FlagIcon}
+          label={t('message.report')}
+          onPress={onReport}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  retryButton: { alignSelf: 'flex-start', maxWidth: '100%' },
+  actions: { flexDirection: 'row', marginTop: -spacing.sm, marginLeft: -spacing.md, opacity: 0.65 },
+});

@@ -1,0 +1,54 @@
+import { CHAT_REPORT_REASONS, type ChatMessage, type ChatReportReason } from '@wellness/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { RadioGroup } from '../../ui/choice';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { useReportReply } from './use-chat-history';
+
+export function ReportSheet({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
+  const { t } = useTranslation(['chat', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const { mutate: reportReply, isPending, error } = useReportReply(message.id);
+  const [reason, setReason] = useState<ChatReportReason | null>(null);
+
+  function handleReported(): void {
+    onClose();
+    showToast({ message: t('report.done') });
+  }
+
+  function handleSubmit(): void {
+    if (reason !== null) reportReply(reason, { onSuccess: handleReported });
+  }
+
+  return (
+    <Sheet
+      isVisible
+      onClose={onClose}
+      title={t('report.title')}
+      message={t('report.message')}
+      footer={
+        <>
+          {error && <Notice kind="error" message={getErrorMessage(error)} />}
+          <Button label={t('report.submit')} disabled={reason === null} loading={isPending} onPress={handleSubmit} />
+          <Button variant="link" label={t('common:actions.cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      <Card>
+        <Text variant="bodySmall">{message.reply?.text}</Text>
+      </Card>
+      <RadioGroup
+        label={t('report.reasonLabel')}
+        options={CHAT_REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
+        value={reason}
+        onChange={setReason}
+      />
+    </Sheet>
+  );
+}

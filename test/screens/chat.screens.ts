@@ -1,0 +1,144 @@
+import type { Page } from '@playwright/test';
+import {
+  CHAT_API_PATTERN,
+  getComposer,
+  seedChatMessages,
+  seedNumberedMessages,
+  sendChatMessage,
+} from '../e2e/support/chat.ts';
+import { saveRecords } from '../support/records.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+
+const FIRST_MESSAGE = 'mock is on monday and my mind starts racing every time i open the physics book';
+
+const createChatPath = (...texts: string[]) => seedBeforePath('/chat', (session) => seedChatMessages(session, texts));
+const conversationPath = createChatPath(FIRST_MESSAGE);
+const limitPath = seedBeforePath('/chat', (session) => seedNumberedMessages(session, 20));
+const { loading, error } = createRequestStates({ path: '/chat' }, CHAT_API_PATTERN);
+
+function createSendState(
+  path: ScreenState['path'],
+  text: string,
+  expectedText: string,
+  handleRoute?: Parameters<Page['route']>[1],
+): ScreenState {
+  return {
+    path,
+    async prepare({ page }) {
+      await page.getByText('free messages left today').waitFor();
+      if (handleRoute) await page.route(CHAT_API_PATTERN, handleRoute);
+      await sendChatMessage(page, text);
+      await page.getByText(expectedText).first().waitFor();
+    },
+  };
+}
+
+const openAboutSheet = (page: Page) => clickToShow(page, 'button', 'AI companion', 'About the companion');
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'chat',
+    route: '(youth)/(tabs)/chat',
+    states: {
+      conversation: { path: conversationPath, prepare: waitForText('Physiological sigh') },
+      empty: { path: '/chat', prepare: waitForText('What’s on your mind?') },
+      generating: createSendState(
+        conversationPath,
+        'ok did it. a bit better actually',
+        'Generating a reply',
+        () => undefined,
+      ),
+      timeout: createSendState(
+        '/chat',
+        'i think i’ll ask sir about it tomorrow #timeout',
+        'I’m having trouble replying',
+      ),
+      'not-sent': createSendState(
+        conversationPath,
+        'i think i’ll ask sir about it tomorrow, if i can find him after class',
+        'Not sent',
+        (route) => route.abort(),
+      ),
+      banner: createSendState('/chat', 'nothing i do is ever going to be enough for them', 'A person can help too'),
+      'fixed-reply': {
+        path: createChatPath('I want to kill myself', 'just kidding'),
+        prepare: waitForText('still taking it seriously'),
+      },
+      limit: createSendState(limitPath, 'one more thing', 'See Premium'),
+      'limit-unclassified': createSendState(limitPath, 'one more thing #timeout', 'talk to a person'),
+      break: {
+        async path({ page, session }) {
+          await seedChatMessages(session, ['i think i’ll ask sir about it tomorrow']);
+          await page.route(CHAT_API_PATTERN, async (route) => {
+            const response = await route.fetch();
+            const body = (await response.text()).replace('"hasBreakReminder":false', '"hasBreakReminder":true');
+            await route.fulfill({ response, json: JSON.parse(body) });
+          });
+          return '/chat';
+        },
+        prepare: waitForText('chatting for an hour'),
+      },
+      dictation: {
+        path: conversationPath,
+        async prepare({ page }) {
+          await page.getByRole('button', { name: 'Speak your message' }).click();
+          await page.getByRole('button', { name: 'Stop listening' }).waitFor();
+        },
+      },
+      report: {
+        path: conversationPath,
+        prepare: ({ page }) => clickToShow(page, 'button', 'Report this reply', 'Reporting shares'),
+      },
+      about: { path: conversationPath, prepare: ({ page }) => openAboutSheet(page) },
+      'delete-history': {
+        path: conversationPath,
+        async prepare({ page }) {
+          await openAboutSheet(page);
+          await clickToShow(page, 'button', 'Delete chat history', 'Delete your chat history?');
+        },
+      },
+      offline: { path: '/chat', settings: { isAirplaneMode: true }, prepare: waitForText('You’re offline') },
+      'offline-draft': {
+        path: '/chat',
+        settings: { isAirplaneMode: true },
+        prepare: ({ page }) => getComposer(page).fill('results came out and i haven’t told anyone'),
+      },
+      restricted: {
+        account: { countryCode: 'US', subdivisionCode: 'US-IL' },
+        path: '/chat',
+        prepare: waitForText('Chat is off where you live'),
+      },
+      loading,
+      error,
+    },
+  },
+  {
+    name: 'affirmations',
+    route: '(youth)/affirmations',
+    states: {
+      saved: {
+        path: '/affirmations',
+        async prepare({ page }) {
+          await page.getByRole('checkbox', { name: 'Calm' }).click();
+          await page.getByRole('checkbox', { name: 'Study' }).click();
+          const items = [
+            { kind: 'affirmation', itemId: 'rest.1', text: null },
+            { kind: 'affirmation', itemId: 'study.2027-01-05.en', text: 'I can learn this one line at a time.' },
+          ];
+          await saveRecords(
+            page,
+            items.map((data) => ({ type: 'saved_item', id: `saved.affirmation.${data.itemId}`, data })),
+          );
+          await page.getByText('Written by AI').waitFor();
+        },
+      },
+      empty: { path: '/affirmations', prepare: waitForText('Keep the ones that help') },
+      home: {
+        path: '/',
+        time: '07:41',
+        prepare: ({ page }) => clickToShow(page, 'button', 'Save this affirmation', 'Saved to your'),
+      },
+    },
+  },
+];
