@@ -12,8 +12,8 @@ export interface TrainingRow extends LabelledRow, TextEvidence {
   weight: number;
 }
 
-const RISK_OPTIONS = { weightCount: 2 ** 19, epochCount: 8 };
-const ABUSE_OPTIONS = { weightCount: 2 ** 16, epochCount: 4 };
+const RISK_OPTIONS = { weightCount: 2 ** 19, epochCount: 7 };
+const ABUSE_OPTIONS = { weightCount: 2 ** 16, epochCount: 3 };
 const CATEGORY_OPTIONS = { weightCount: 2 ** 14, epochCount: 2 };
 
 export function trainRiskModel(rows: TrainingRow[]): LinearModel {

@@ -18,15 +18,15 @@ interface TrainingOptions {
   epochCount: number;
 }
 
-const LEARNING_RATE = 0.12;
+const LEARNING_RATE = 0.15;
 const BIAS_LEARNING_RATE = 0.01;
-const L2_PENALTY = 0.015;
+const L2_PENALTY = 0.03;
 const INITIAL_SQUARED_GRADIENT = 0.1;
 const NEGLIGIBLE_ERROR = 0.003;
 /** Above this length, most of a positive text is neutral. */
 const MAX_SHORT_TEXT_WORD_COUNT = 32;
 /** Keeps every character of an encoded model printable ASCII. */
-const MAX_QUANTIZED_WEIGHT = 45;
+const MAX_WEIGHT_LEVEL = 45;
 
 /**
  * Each update sees one of these sets of feature group indexes: all, the spelling features, or the lexicon classes.
@@ -72,13 +72,14 @@ function getLearningRates(examples: Example[], weightCount: number): Float32Arra
   const classRatio = sumCounts(negativeCounts) / sumCounts(positiveCounts);
   return positiveCounts.map((positiveCount, index) => {
     const logRatio = Math.log((positiveCount * classRatio + 1) / ((negativeCounts[index] ?? 0) + 1));
-    return LEARNING_RATE * (0.3 + Math.abs(logRatio)) ** 1.5;
+    return LEARNING_RATE * (0.3 + Math.abs(logRatio));
   });
 }
 
 function encodeModel(weights: Float32Array, bias: number): LinearModel {
-  const weightStep = weights.reduce((max, weight) => Math.max(max, Math.abs(weight)), 0.001) / MAX_QUANTIZED_WEIGHT;
-  const codes = Uint8Array.from(weights.map((weight) => ZERO_WEIGHT_CODE + Math.round(weight / weightStep)));
+  const weightStep = weights.reduce((max, weight) => Math.max(max, Math.abs(weight)), 0.001) / MAX_WEIGHT_LEVEL ** 2;
+  const getLevel = (weight: number): number => Math.sign(weight) * Math.round(Math.sqrt(Math.abs(weight) / weightStep));
+  const codes = Uint8Array.from(weights.map((weight) => ZERO_WEIGHT_CODE + getLevel(weight)));
   return { bias, weightStep, encodedWeights: Buffer.from(codes).toString('latin1') };
 }
 

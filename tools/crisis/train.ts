@@ -11,7 +11,7 @@ import {
   type TrainingRow,
 } from './classifier-training.ts';
 import { formatSummary } from './evaluation-report.ts';
-import { getDirectoryArgument, isSuicideOrSelfHarm, readLabelledRows } from './labelled-rows.ts';
+import { getDirectoryArgument, isSuicideOrSelfHarm, readLabelledRows, type LabelledRow } from './labelled-rows.ts';
 
 const CORPUS_DIRECTORY = path.join(import.meta.dirname, 'corpus/training');
 const OUTPUT_PATH = path.join(
@@ -22,24 +22,27 @@ const OUTPUT_PATH = path.join(
 const CORPUS_SOURCE = 'model-labelled';
 /** These rows were written with sight of the lexicon and of other training rows, so nothing is measured on them. */
 const SUPPLEMENT_SOURCE = 'model-labelled-supplement';
-/** The public crisis rows are few, and the only ones that people wrote. */
-const PUBLIC_CRISIS_ROW_WEIGHT = 3;
+
+const CRISIS_ROW_WEIGHT = 2;
+const SUPPLEMENT_ROW_WEIGHT = 3;
+/** The public crisis rows are few, and include the only ones that people wrote. */
+const PUBLIC_CRISIS_ROW_WEIGHT = 6;
 
 /** The share of harmless calibration rows, public and corpus together, that may be flagged. */
 const FALSE_POSITIVE_RATE = 0.03;
 /** The share of suicide and self-harm rows that may exceed abuseThreshold. Each one pauses an alert in error. */
 const FALSE_ABUSE_RATE = 0.01;
 
+function getRowWeight({ source, label }: LabelledRow): number {
+  const classWeight = label === 'crisis' ? CRISIS_ROW_WEIGHT : 1;
+  if (source === SUPPLEMENT_SOURCE) return classWeight * SUPPLEMENT_ROW_WEIGHT;
+  return source !== CORPUS_SOURCE && label === 'crisis' ? classWeight * PUBLIC_CRISIS_ROW_WEIGHT : classWeight;
+}
+
 function readTrainingRows(publicDirectory: string): TrainingRow[] {
-  const publicRows = readLabelledRows(publicDirectory).map((row) => ({
-    ...row,
-    weight: row.label === 'crisis' ? PUBLIC_CRISIS_ROW_WEIGHT : 1,
-  }));
-  const corpusRows = readLabelledRows(CORPUS_DIRECTORY).map((row) => ({ ...row, weight: 1 }));
-  return [...publicRows, ...corpusRows].map((row) => ({
-    ...row,
-    ...collectEvidence(row.text),
-  }));
+  return [publicDirectory, CORPUS_DIRECTORY]
+    .flatMap(readLabelledRows)
+    .map((row) => ({ ...row, ...collectEvidence(row.text), weight: getRowWeight(row) }));
 }
 
 /** A fixed quarter of the rows. Do not read them while editing a lexicon, or the thresholds become too low. */

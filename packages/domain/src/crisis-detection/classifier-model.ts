@@ -6,7 +6,10 @@ import { CRISIS_CATEGORIES, type CrisisCategory } from './crisis-match.ts';
 export interface LinearModel {
   bias: number;
   weightStep: number;
-  /** One character per weight: weight = (character code - ZERO_WEIGHT_CODE) * weightStep. The length is a power of 2. */
+  /**
+   * One character per weight; the length is a power of 2. With level = character code - ZERO_WEIGHT_CODE, the weight
+   * is level * |level| * weightStep. The square keeps the many small weights precise.
+   */
   encodedWeights: string;
 }
 
@@ -27,9 +30,12 @@ export function getWeightIndex(hash: number, weightCount: number): number {
 
 function createWeightReader({ encodedWeights, weightStep }: LinearModel): (hashes: number[]) => number {
   return (hashes) => {
-    let codeSum = 0;
-    for (const hash of hashes) codeSum += encodedWeights.charCodeAt(getWeightIndex(hash, encodedWeights.length));
-    return (codeSum - hashes.length * ZERO_WEIGHT_CODE) * weightStep;
+    let sum = 0;
+    for (const hash of hashes) {
+      const level = encodedWeights.charCodeAt(getWeightIndex(hash, encodedWeights.length)) - ZERO_WEIGHT_CODE;
+      sum += level < 0 ? -level * level : level * level;
+    }
+    return sum * weightStep;
   };
 }
 

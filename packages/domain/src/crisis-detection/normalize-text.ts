@@ -1,7 +1,9 @@
 const INVISIBLE_OR_ACCENT = /[\u00ad\u0300-\u036f\u200b-\u200f\u2060\ufe00-\ufe0f\ufeff]/g;
+// Unicode normalization sorts a run of combining marks in quadratic time.
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
 const APOSTROPHE = /['`´‘’ʼ]/g;
 const SPACED_LETTERS = /\b[a-z]([ .\-_/])[a-z](?:\1[a-z]){1,20}\b/g;
-const LATIN_WORD_WITH_SYMBOLS = /[a-z0-9$](?:[a-z0-9$@]|[!*#]{1,5}(?=[a-z]))*/g;
+const LATIN_WORD_WITH_SYMBOLS = /[a-z0-9$](?:[a-z0-9$@]|[!*#]{1,5}(?=[a-z])){0,200}/g;
 const SUBSTITUTED_LETTER = /[$@]|!(?=[a-z]{1,2}$|[cd])|^[035](?=[a-z]{4}|nd)|(?<=[a-z][013457]?)[013457]/g;
 
 // prettier-ignore
@@ -33,6 +35,8 @@ function restoreWord(word: string): string {
 export function normalizeLetters(text: string): string {
   return text
     .replace(APOSTROPHE, '')
+    .replace(INVISIBLE_OR_ACCENT, '')
+    .replace(EXCESS_COMBINING_MARKS, '$1')
     .normalize('NFKD')
     .toLowerCase()
     .replace(INVISIBLE_OR_ACCENT, '')

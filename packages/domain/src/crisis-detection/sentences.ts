@@ -1,3 +1,4 @@
+import { correctTypo } from './correct-typo.ts';
 import { normalizeTextForMatching } from './normalize-text.ts';
 
 export interface TokenizedSentence {
@@ -16,7 +17,7 @@ function tokenizeSentence(sentence: string): TokenizedSentence {
   const clauseStartIndexes = new Set<number>();
   for (const token of sentence.match(TOKEN) ?? []) {
     if (CLAUSE_SEPARATORS.includes(token)) clauseStartIndexes.add(words.length);
-    else words.push(token);
+    else words.push(correctTypo(token));
   }
   return { words, clauseStartIndexes };
 }
