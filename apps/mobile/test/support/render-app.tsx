@@ -1,5 +1,5 @@
 import type { Account } from '@wellness/domain';
-import { configure, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import type { Services } from '../../src/data/services';
 import type { AccountServices } from '../../src/data/session/session-state';
@@ -59,7 +59,8 @@ export async function renderApp(
       </Profiler>
     ),
   });
-  // renderRouter enables fake timers.
+  // renderRouter enables fake timers. TanStack Query reports a result in a zero-delay timer, which must not be dropped.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   jest.useRealTimers();
   await screen.findAllByRole('button');
   return { ...app, getPathname: () => view.getPathname(), unmount: () => view.unmount() };
