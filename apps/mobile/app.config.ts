@@ -66,8 +66,9 @@ const config: ExpoConfig = {
     'expo-iap',
     'react-native-health-connect',
     ['expo-dev-client', { addGeneratedScheme: false }],
+    // API level 27 guarantees the FLAC decoder that the ambient sounds need.
     // The debug manifest overrides usesCleartextTraffic, so a development build reaches the development server.
-    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    ['expo-build-properties', { android: { minSdkVersion: 27, usesCleartextTraffic: false } }],
     [
       'expo-splash-screen',
       {
