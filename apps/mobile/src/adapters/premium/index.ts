@@ -1,5 +1,6 @@
 import type { PremiumPorts } from '../../ports/premium-ports';
+import { createNativeBilling } from './native-billing';
 
 export function createNativePremiumPorts(): PremiumPorts {
-  return {};
+  return { billing: createNativeBilling() };
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
-import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/services-context';
 import { ListRow } from '../../ui/list-row';
+import { PremiumRow } from '../premium/premium-rows';
 import { LanguageRow } from './language-row';
 import { ListSection } from './list-section';
 
@@ -13,7 +13,7 @@ export function AccountSection() {
   return (
     <ListSection title={t(`account.title.${region}`)}>
       <LanguageRow />
-      <ListRow title={t('account.premium')} icon={TicketIcon} tint="study" onPress={() => router.push('/premium')} />
+      <PremiumRow />
       <ListRow
         title={t('settings.title')}
         description={t('settings.summary')}

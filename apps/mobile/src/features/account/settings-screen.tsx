@@ -5,6 +5,7 @@ import { useSessionState } from '../../data/services-context';
 import { getAudience } from '../../data/session/audience';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { SharedJournalsRow } from '../premium/premium-rows';
 import { AppearanceSection } from './appearance-section';
 import { DataSection } from './data-section';
 import { LocaleSection } from './locale-section';
@@ -13,11 +14,13 @@ import { SignOutSheet } from './sign-out-sheet';
 
 export function SettingsScreen() {
   const { t } = useTranslation('account');
-  const hasYouTab = getAudience(useSessionState()) === 'youth';
+  const audience = getAudience(useSessionState());
+  const hasYouTab = audience === 'youth';
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   return (
     <Screen title={t('settings.title')}>
       <ProfileCard />
+      {(audience === 'parent' || audience === 'supporter') && <SharedJournalsRow />}
       <LocaleSection />
       <AppearanceSection />
       {!hasYouTab && <DataSection />}

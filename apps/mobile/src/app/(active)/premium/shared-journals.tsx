@@ -1,0 +1,1 @@
+export { SharedJournalsOfferScreen as default } from '../../../features/premium/shared-journals-offer-screen';

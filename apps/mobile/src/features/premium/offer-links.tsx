@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { spacing } from '../../ui/tokens';
+import { useBillingStore } from './use-billing-store';
+import { useCheckout } from './use-checkout';
+
+const LINK_PROPS = { variant: 'link', size: 'small' } as const;
+
+export function OfferLinks({ onEnterSchoolCode }: { onEnterSchoolCode?: () => void }) {
+  const { t } = useTranslation('premium');
+  const { isStoreEnabled } = useBillingStore();
+  const { restorePurchases, isRestoring } = useCheckout();
+  return (
+    <Row wrap justify="center" style={styles.links}>
+      {onEnterSchoolCode && <Button {...LINK_PROPS} label={t('actions.schoolCode')} onPress={onEnterSchoolCode} />}
+      {isStoreEnabled && (
+        <Button {...LINK_PROPS} label={t('actions.restore')} loading={isRestoring} onPress={restorePurchases} />
+      )}
+      <Button {...LINK_PROPS} label={t('actions.terms')} onPress={() => router.push('/legal/terms')} />
+      <Button {...LINK_PROPS} label={t('actions.privacy')} onPress={() => router.push('/legal/privacy')} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets are taller than their text and supply the vertical spacing.
+  links: { columnGap: spacing.lg, rowGap: 0, marginVertical: -spacing.md },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { createAccessibleName } from '../../ui/accessible-name';
+import { ChoiceMark } from '../../ui/choice';
+import { PressableScale } from '../../ui/pressable-scale';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { shapes, spacing } from '../../ui/tokens';
+
+interface PlanCardProps {
+  name: string;
+  price?: string;
+  detail: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function PlanCard({ name, price, detail, isSelected, onSelect }: PlanCardProps) {
+  const { colors } = useTheme();
+  return (
+    <PressableScale
+      role="radio"
+      label={createAccessibleName(name, price, detail)}
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onSelect}
+      style={[
+        styles.card,
+        isSelected
+          ? { backgroundColor: colors.surfaceRaised, borderColor: colors.primary }
+          : { backgroundColor: colors.surface, borderColor: colors.surface },
+      ]}
+    >
+      <Text variant="label" style={styles.besideMark}>
+        {name}
+      </Text>
+      {price !== undefined && <Text variant="title">{price}</Text>}
+      <Text variant="caption" color="textSecondary" style={price === undefined && styles.besideMark}>
+        {detail}
+      </Text>
+      <View style={styles.mark}>
+        <ChoiceMark isSelected={isSelected} />
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shapes.card,
+    flexGrow: 1,
+    gap: spacing.xxs,
+    borderWidth: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  besideMark: { marginRight: spacing.xxxl },
+  mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});
