@@ -14,6 +14,7 @@ import { registerDeletionFeature } from './features/deletion/deletion-feature.ts
 import { registerHotlinesFeature } from './features/hotlines/hotlines-feature.ts';
 import { registerLegalFeature } from './features/legal/legal-feature.ts';
 import { registerLinksFeature } from './features/links/links-feature.ts';
+import { registerInvitesFeature } from './features/invites/invites-feature.ts';
 import { registerNotificationsFeature } from './features/notifications/notifications-feature.ts';
 import { registerParentsFeature } from './features/parents/parents-feature.ts';
 import { registerPremiumFeature } from './features/premium/premium-feature.ts';
@@ -43,6 +44,7 @@ const FEATURES: ((app: FastifyInstance, context: ServerContext) => void | Promis
   registerHotlinesFeature,
   registerLegalFeature,
   registerLinksFeature,
+  registerInvitesFeature,
   registerNotificationsFeature,
   registerParentsFeature,
   registerPremiumFeature,

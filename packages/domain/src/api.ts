@@ -9,6 +9,7 @@ import { CONTACTS_ERROR_STATUS, type ContactsApi } from './contacts/index.ts';
 import { CRISIS_ERROR_STATUS, type CrisisApi } from './crisis/index.ts';
 import { DATA_EXPORT_ERROR_STATUS, type DataExportApi } from './data-export/index.ts';
 import { DELETION_ERROR_STATUS, type DeletionApi } from './deletion/index.ts';
+import type { InvitesApi } from './invites/index.ts';
 import { LINK_ERROR_STATUS } from './links/index.ts';
 import { NOTIFICATIONS_ERROR_STATUS, type NotificationsApi } from './notifications/index.ts';
 import { PARENTS_ERROR_STATUS, type ParentsApi } from './parents/index.ts';
@@ -29,6 +30,7 @@ export type Api = AccountApi &
   CrisisApi &
   DataExportApi &
   DeletionApi &
+  InvitesApi &
   NotificationsApi &
   ParentsApi &
   PremiumApi &

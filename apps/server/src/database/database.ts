@@ -11,6 +11,7 @@ import type { CrisisTables } from '../features/crisis/crisis-tables.ts';
 import type { DataExportTables } from '../features/data-export/data-export-tables.ts';
 import type { DeletionTables } from '../features/deletion/deletion-tables.ts';
 import type { LegalTables } from '../features/legal/legal-tables.ts';
+import type { InvitesTables } from '../features/invites/invites-tables.ts';
 import type { NotificationsTables } from '../features/notifications/notifications-tables.ts';
 import type { ParentsTables } from '../features/parents/parents-tables.ts';
 import type { PremiumTables } from '../features/premium/premium-tables.ts';
@@ -34,6 +35,7 @@ export interface Database
     DataExportTables,
     DeletionTables,
     LegalTables,
+    InvitesTables,
     NotificationsTables,
     ParentsTables,
     PremiumTables,

@@ -1,1 +1,2 @@
+export * from './shared-book.ts';
 export * from './shared-books-api.ts';

@@ -1,1 +1,2 @@
+export * from './supporter-note.ts';
 export * from './supporters-api.ts';

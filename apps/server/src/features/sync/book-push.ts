@@ -1,6 +1,7 @@
 import type { SyncRecord } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { listBlockerIds } from '../shared-books/block-repository.ts';
 import { findBookOfMember } from './book-repository.ts';
 import { listOtherAuthorsIds } from './record-read-repository.ts';
 import { reserveSequences } from './record-write-repository.ts';
@@ -38,7 +39,8 @@ export async function pushToBook(
   const outcome = await mergeIntoScope(transaction, scope, ownRecords, now);
 
   if (outcome.hasNewEntry) {
-    for (const memberId of book.memberIds.filter((id) => id !== userId)) {
+    const blockerIds = await listBlockerIds(transaction);
+    for (const memberId of book.memberIds.filter((id) => id !== userId && !blockerIds.includes(id))) {
       await notifier.notifyUser(transaction, { userId: memberId, kind: 'shared_entry', subjectId: bookId });
     }
   }

@@ -1,8 +1,7 @@
-import { DAY_MS, incrementVersion, TRASH_RETENTION_DAY_COUNT } from '@wellness/domain';
+import { DAY_MS, TRASH_RETENTION_DAY_COUNT } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { decryptRecord, encryptRecord } from './record-encryption.ts';
-import { SERVER_DEVICE_ID } from './record-validation.ts';
+import { createTombstone } from './record-erasure.ts';
 import { reserveSequences, upsertRecords } from './record-write-repository.ts';
 
 const BATCH_SIZE = 200;
@@ -37,11 +36,7 @@ function expireBatch({ database, contentCipher }: Dependencies, scopeId: string,
       .limit(BATCH_SIZE)
       .execute();
     const dataKey = await contentCipher.loadDataKey(transaction, scopeId);
-    const tombstones = rows.map((row) => {
-      const record = decryptRecord(dataKey, row);
-      const version = incrementVersion(record.version, SERVER_DEVICE_ID);
-      return encryptRecord(dataKey, { ...record, state: 'deleted', data: null, updatedAt: now.toISOString(), version });
-    });
+    const tombstones = rows.map((row) => createTombstone(dataKey, row, now));
     await upsertRecords(transaction, tombstones, reservedRange, now);
     return rows.length;
   });

@@ -1,0 +1,22 @@
+import {
+  LANGUAGES,
+  LINK_ERROR_STATUS,
+  NATIVE_NAME_BY_LANGUAGE,
+  type Language,
+  type LinkErrorCode,
+} from '@wellness/domain';
+import { createMessagePage, type Page } from '../../pages/page-routes.ts';
+import type { Translator } from '../../translator.ts';
+
+/** The data of language-menu.eta. */
+export const PAGE_LANGUAGES = LANGUAGES.map((code) => ({ code, name: NATIVE_NAME_BY_LANGUAGE[code] }));
+
+export function createUnusableInvitePage(translator: Translator, language: Language, errorCode: LinkErrorCode): Page {
+  const t = translator.getFixedT(language, 'invite-message');
+  return createMessagePage({
+    language,
+    statusCode: LINK_ERROR_STATUS[errorCode],
+    title: t(`linkErrors.${errorCode}.title`),
+    body: t(`linkErrors.${errorCode}.body`),
+  });
+}
