@@ -18,10 +18,11 @@ interface TrainingOptions {
   epochCount: number;
 }
 
-const LEARNING_RATE = 0.15;
+const LEARNING_RATE = 0.3;
 const BIAS_LEARNING_RATE = 0.01;
 const L2_PENALTY = 0.03;
 const INITIAL_SQUARED_GRADIENT = 0.1;
+const AVERAGING_INTERVAL = 1500;
 const NEGLIGIBLE_ERROR = 0.003;
 /** Above this length, most of a positive text is neutral. */
 const MAX_SHORT_TEXT_WORD_COUNT = 32;
@@ -129,8 +130,18 @@ export function trainLinearModel(examples: Example[], { weightCount, epochCount 
     }
   }
 
+  // The last weights depend on the last few examples. Their mean over many steps keeps the threshold transferable.
+  const weightSums = new Float32Array(weightCount);
+  const biases: number[] = [];
   for (let epoch = 0; epoch < epochCount; epoch += 1) {
-    shuffleExamples(epoch === 0 ? shortExamples : examples, getRandomNumber).forEach(learnExample);
+    shuffleExamples(epoch === 0 ? shortExamples : examples, getRandomNumber).forEach((example, exampleIndex) => {
+      learnExample(example);
+      if (epoch >= Math.floor(epochCount / 2) && exampleIndex % AVERAGING_INTERVAL === 0) {
+        weights.forEach((weight, index) => (weightSums[index] = (weightSums[index] ?? 0) + weight));
+        biases.push(bias);
+      }
+    });
   }
-  return encodeModel(weights, bias);
+  const meanWeights = weightSums.map((sum) => sum / biases.length);
+  return encodeModel(meanWeights, biases.reduce((sum, value) => sum + value, 0) / biases.length);
 }

@@ -31,7 +31,7 @@ const PUBLIC_CRISIS_ROW_WEIGHT = 6;
 /** The share of harmless calibration rows, public and corpus together, that may be flagged. */
 const FALSE_POSITIVE_RATE = 0.03;
 /** The share of suicide and self-harm rows that may exceed abuseThreshold. Each one pauses an alert in error. */
-const FALSE_ABUSE_RATE = 0.01;
+const FALSE_ABUSE_RATE = 0.03;
 
 function getRowWeight({ source, label }: LabelledRow): number {
   const classWeight = label === 'crisis' ? CRISIS_ROW_WEIGHT : 1;

@@ -4,6 +4,7 @@ import type { MatchedSentence, RuleMatch } from './match-lexicon.ts';
 /** A short run of words within one sentence. */
 export interface Segment {
   wordCount: number;
+  hasLexiconMatch: boolean;
   isAboutFriend: boolean;
   /** Feature hashes, in the order of FEATURE_GROUP_VALUES. */
   featureGroups: number[][];
@@ -74,6 +75,7 @@ function createSegments({ romanizedText, spansByStart, ruleMatches }: MatchedSen
     const classHashes = [...classNames].map((name) => hashText(`@${name}`));
     segments.push({
       wordCount: words.length,
+      hasLexiconMatch: classNames.has('low') || classNames.has('high'),
       isAboutFriend: classNames.has('friend') && !classNames.has('firstPerson'),
       featureGroups: [
         hashNgrams(words),

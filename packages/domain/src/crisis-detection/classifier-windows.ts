@@ -14,7 +14,7 @@ const MAX_WINDOW_WORD_COUNT = 32;
 /** Added to a window's word count, so that one word alone does not outweigh a sentence. */
 const WORD_COUNT_SMOOTHING = 4;
 /** A long text has more windows that can score high by chance. Its score drops by this times the log of their count. */
-const LENGTH_PENALTY = 0.5;
+const LENGTH_PENALTY = 0.8;
 
 export function countWords(segments: readonly Segment[]): number {
   return segments.reduce((sum, { wordCount }) => sum + wordCount, 0);
@@ -37,13 +37,15 @@ export function findHighestWindow(
   for (let start = 0; start < segments.length; start += 1) {
     let scoreSum = 0;
     let wordCount = 0;
+    // In a long entry the neighbors are often about something else, and must not cancel a lexicon match.
+    const isScoredAlone = totalWordCount > MAX_WINDOW_WORD_COUNT && segments[start]?.hasLexiconMatch === true;
     for (let index = start; index < segments.length; index += 1) {
       scoreSum += segmentScores[index] ?? 0;
       wordCount += segments[index]?.wordCount ?? 0;
       if (wordCount > MAX_WINDOW_WORD_COUNT) break;
       const scale = 1 / Math.sqrt(wordCount + WORD_COUNT_SMOOTHING);
       const score = scoreSum * scale - penalty;
-      if (wordCount >= minWordCount && score > highestWindow.score) {
+      if ((isScoredAlone || wordCount >= minWordCount) && score > highestWindow.score) {
         highestWindow = { segments: segments.slice(start, index + 1), scale, score };
       }
     }

@@ -1,6 +1,14 @@
 import { CRISIS_CATEGORIES, CRISIS_SEVERITIES } from './crisis-match.ts';
 import { foldSpelling } from './fold-spelling.ts';
-import type { Grammar, GrammarSymbol, LexiconSource, PatternElement, Rule, RuleSource } from './lexicon-types.ts';
+import type {
+  Grammar,
+  GrammarSymbol,
+  LexiconSource,
+  PatternElement,
+  Rule,
+  RuleSource,
+  Vocabulary,
+} from './lexicon-types.ts';
 import { normalizeLetters } from './normalize-text.ts';
 import { romanizeText } from './romanize-text.ts';
 
@@ -24,7 +32,11 @@ function parseRule({ patterns, ...source }: RuleSource, language: string): Rule 
 
 function addLexicon(grammar: Grammar, classes: Map<string, GrammarSymbol>, lexicon: LexiconSource): void {
   const { language, scheme, files } = lexicon;
-  const vocabulary = grammar.vocabularies.get(scheme) ?? { words: new Map(), stems: new Map(), endings: new Map() };
+  const vocabulary: Vocabulary = grammar.vocabularies.get(scheme) ?? {
+    words: new Map(),
+    stems: new Map(),
+    endings: new Map(),
+  };
   grammar.vocabularies.set(scheme, vocabulary);
 
   function getClassSymbol(name: string): GrammarSymbol {

@@ -9,6 +9,7 @@ const CONTEXT_WORD_COUNT = 12;
 const REPORTING_VERB_DISTANCE = 4;
 /** They put "I never did" this many words after what it denies, at most. */
 const DENIAL_DISTANCE = 2;
+const PATIENT_DISTANCE = 4;
 const PAST_DISTANCE = 3;
 const JOKE_DISTANCE = 7;
 
@@ -87,10 +88,14 @@ function isAboutOtherPerson(context: MatchContext): boolean {
     span.start <= end && span.end >= end && !hasPunctuation(end, span.end - 1);
   if (findSpans('thirdPersonEnding').some(isEndingOfMatch)) return true;
 
-  const person = findSpans('otherPerson').findLast((span) => span.end <= end);
+  // A parent is usually the cause in a disclosure, but the patient in an emergency.
+  const persons = (rule.isEmergency ? ['otherPerson', 'relative', 'partner'] : ['otherPerson']).flatMap(findSpans);
+  // A person inside a violence match is its target.
+  const subjectEnd = rule.category === 'violence' ? start : end;
+  const person = persons.sort((a, b) => a.start - b.start).findLast((span) => span.end <= subjectEnd);
   if (person === undefined) return false;
   if (findSpans('firstPerson').some((span) => span.start < end && span.end > person.end)) return false;
-  const isAdjacent = person.end >= start - 1 && !hasPunctuation(person.end, start);
+  const isAdjacent = isInSameClause(context, person, rule.isEmergency ? PATIENT_DISTANCE : 1);
   return (
     isAdjacent ||
     findSpans('thirdPersonVerb').some(
