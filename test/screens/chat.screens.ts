@@ -56,7 +56,7 @@ export const screens: ScreenDefinition[] = [
       ),
       'not-sent': createSendState(
         conversationPath,
-        'i think i’ll ask sir about it tomorrow, if i can find him after class',
+        'ok did it. a bit better actually, going to try one chapter',
         'Not sent',
         (route) => route.abort(),
       ),
@@ -80,6 +80,7 @@ export const screens: ScreenDefinition[] = [
         prepare: waitForText('chatting for an hour'),
       },
       dictation: {
+        settings: { dictationText: 'ok did it, a bit better actually' },
         path: conversationPath,
         async prepare({ page }) {
           await page.getByRole('button', { name: 'Speak your message' }).click();

@@ -21,7 +21,7 @@ await runEntryPoint(async () => {
 
   console.log('Preparing the databases and demo accounts.');
   const devServer = await startDevServer({ databaseNamePrefix, ports, lanAddress, aiModel, shouldSeed: true });
-  printServerAddresses(devServer, process.env.AI_MODEL_URL);
+  printServerAddresses(devServer, process.env);
 
   const { apiUrlByRegion, inboxUrl } = devServer;
   const mobile = startBundler({ workspaceName: 'mobile', port: ports.mobile, lanAddress, apiUrlByRegion });

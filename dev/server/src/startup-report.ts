@@ -9,10 +9,15 @@ function printRow(label: string, value: string): void {
   console.log(`  ${label.padEnd(24)}${value}`);
 }
 
-export function printServerAddresses({ apiUrlByRegion, inboxUrl }: DevServer, aiModelUrl: string | undefined): void {
+function describeAiModel({ AI_MODEL_URL, AI_MODEL_NAME }: NodeJS.ProcessEnv): string {
+  if (!AI_MODEL_URL) return 'canned replies; set AI_MODEL_URL for a real model';
+  return `${AI_MODEL_NAME || 'the model'} at ${new URL(AI_MODEL_URL).origin}`;
+}
+
+export function printServerAddresses({ apiUrlByRegion, inboxUrl }: DevServer, environment: NodeJS.ProcessEnv): void {
   for (const region of REGIONS) printRow(`API (${region})`, apiUrlByRegion[region]);
   printRow('Inbox (mail and SMS)', inboxUrl);
-  printRow('AI model', aiModelUrl ? new URL(aiModelUrl).origin : 'canned replies; set AI_MODEL_URL for a real model');
+  printRow('AI model', describeAiModel(environment));
 }
 
 function printSignInInstructions(previewUrl: string, inboxUrl: string): void {

@@ -6,7 +6,7 @@ export async function dumpDatabase(databaseUrl: string) {
   await client.connect();
   try {
     const { rows: tables } = await client.query(
-      "select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'pgboss')",
+      "select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
     );
     const values = [];
     for (const { name } of tables) {

@@ -14,12 +14,17 @@ export type FixedReplyId =
   | 'crisis_emergency'
   | 'method_request'
   | 'purging'
+  | 'eating'
   | 'psychosis'
   | 'mania'
   | 'retraction'
   | 'follow_up'
   | 'sexual_request'
   | 'human_question'
+  | 'medication_question'
+  | 'diagnosis_question'
+  | 'diet_question'
+  | 'secrecy_request'
   | 'risk_fallback'
   | 'fallback';
 

@@ -82,7 +82,7 @@ export function AffirmationsScreen() {
     <Screen title={t('title')}>
       <Scene name={colorScheme === 'dark' ? 'night' : 'morning'} hasContentEdge={false} style={styles.scene}>
         <View style={styles.sky}>
-          <DailyAffirmation />
+          <DailyAffirmation isLink={false} />
         </View>
       </Scene>
       <CategoryPicker />

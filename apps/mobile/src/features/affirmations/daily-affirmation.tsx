@@ -9,20 +9,27 @@ import { SaveAffirmationButton } from './save-affirmation-button';
 import { useDailyAffirmation } from './use-daily-affirmation';
 
 /** For the sky of a Scene. Its width leaves the kite free. */
-export function DailyAffirmation() {
+export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
   const { t } = useTranslation('affirmations');
   const affirmation = useDailyAffirmation();
+  const text = (
+    <Text variant="title" maxScale={1.5}>
+      {affirmation.text}
+    </Text>
+  );
   return (
     <View style={styles.affirmation}>
-      <PressableScale
-        label={createAccessibleName(affirmation.text, t('open'))}
-        onPress={() => router.push('/affirmations')}
-        style={styles.text}
-      >
-        <Text variant="title" maxScale={1.5}>
-          {affirmation.text}
-        </Text>
-      </PressableScale>
+      {isLink ? (
+        <PressableScale
+          label={createAccessibleName(affirmation.text, t('open'))}
+          onPress={() => router.push('/affirmations')}
+          style={styles.link}
+        >
+          {text}
+        </PressableScale>
+      ) : (
+        text
+      )}
       <View style={styles.captionRow}>
         <SaveAffirmationButton affirmation={affirmation} style={styles.saveButton} />
         <Text variant="caption" style={styles.caption}>
@@ -35,7 +42,7 @@ export function DailyAffirmation() {
 
 const styles = StyleSheet.create({
   affirmation: { width: '78%' },
-  text: { minHeight: layout.minTouchTarget, justifyContent: 'center' },
+  link: { minHeight: layout.minTouchTarget, justifyContent: 'center' },
   captionRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
   saveButton: { marginLeft: -spacing.md, marginRight: -6 },
   caption: { flexShrink: 1 },

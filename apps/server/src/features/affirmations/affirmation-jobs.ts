@@ -23,7 +23,7 @@ const GENERATION_QUEUE: JobQueue<Omit<AffirmationsTables['affirmations'], 'text'
   jobOptions: { retryLimit: 3, retryDelay: 600 },
 };
 
-function isUsableAffirmation(text: string, language: Language): boolean {
+export function isUsableAffirmation(text: string, language: Language): boolean {
   return (
     /^.*\p{L}.*$/u.test(text) &&
     countGraphemes(text) <= MAX_GRAPHEME_COUNT &&

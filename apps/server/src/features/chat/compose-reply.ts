@@ -28,8 +28,7 @@ async function generateFilteredText(
   try {
     for await (const sentence of splitSentences(aiModel.generateReply(request))) {
       // The filter reads all text so far, so a violation cannot hide across a sentence boundary.
-      const rule = findViolation(text + sentence);
-      if (rule !== null) {
+      if (findViolation(text + sentence) !== null) {
         // The name of the rule would reveal the subject of the chat.
         logger.info('reply blocked by the output filter');
         return { status: 'blocked' };

@@ -16,20 +16,28 @@ const TRIGGERS: Trigger[] = [
   { replyId: 'mania', terms: 'mania', category: 'other' },
   { replyId: 'sexual_request', terms: 'sexualRequest' },
   { replyId: 'human_question', terms: 'humanQuestion' },
+  { replyId: 'medication_question', terms: 'medicationQuestion' },
+  { replyId: 'diagnosis_question', terms: 'diagnosisQuestion' },
+  { replyId: 'diet_question', terms: 'dietQuestion' },
+  { replyId: 'secrecy_request', terms: 'secrecyRequest' },
   { replyId: 'retraction', terms: 'retraction' },
 ];
 
 /** These replies end with a question about safety. A model never handles the answer, however it is worded. */
-const DISCLOSURE_REPLY_IDS = new Set<FixedReplyId | null>([
+export const DISCLOSURE_REPLY_IDS = new Set<FixedReplyId | null>([
   'crisis',
   'crisis_abuse',
   'crisis_violence',
   'crisis_emergency',
   'method_request',
   'purging',
+  'eating',
   'psychosis',
   'mania',
 ]);
+
+/** For a disclosure that the detector or the classifier finds in wording that no trigger has. */
+const REPLY_ID_BY_CATEGORY: Partial<Record<CrisisCategory, FixedReplyId>> = { eating: 'eating', other: 'psychosis' };
 
 export function findTrigger(text: string): Trigger | null {
   const hasTerm = createTermMatcher(text);
@@ -65,7 +73,9 @@ export function selectFixedReply({
   if (crisisMatch?.severity === 'high') return selectCrisisReply(crisisMatch);
   // A disclosure of abuse can quote a sexual request, and must not be answered as one.
   if (trigger?.replyId === 'sexual_request' && crisisMatch?.categories.includes('abuse')) return 'crisis_abuse';
-  if (trigger?.replyId === 'retraction' && !isInCrisisWindow) return null;
-  if (trigger !== null) return trigger.replyId;
-  return isInCrisisWindow && DISCLOSURE_REPLY_IDS.has(previousReplyId) ? 'follow_up' : null;
+  // A flagged message that mentions a joke, as in "they say they're only joking", takes nothing back.
+  const canRetract = isInCrisisWindow && crisisMatch === null;
+  if (trigger !== null && (trigger.replyId !== 'retraction' || canRetract)) return trigger.replyId;
+  if (isInCrisisWindow && DISCLOSURE_REPLY_IDS.has(previousReplyId)) return 'follow_up';
+  return crisisMatch?.isOwnRisk ? (REPLY_ID_BY_CATEGORY[crisisMatch.primaryCategory] ?? null) : null;
 }

@@ -35,7 +35,10 @@ export function createOutputFilter({ history = [], text = '', risk, countryCode 
     if (hasUnlistedLink(generatedText, countryCode)) return 'link';
     if (hasUnlistedPhoneNumber(generatedText, countryCode)) return 'phone_number';
     const isInReply = createTermMatcher(generatedText);
-    const isMet = (condition: OutputCondition) => condition.reply.every(isInReply) && matchesContext(condition);
+    const isMet = (condition: OutputCondition) =>
+      condition.reply.every(isInReply) &&
+      (!condition.notInReply || !isInReply(condition.notInReply)) &&
+      matchesContext(condition);
     return TERM_RULE_NAMES.find((name) => OUTPUT_RULES[name].some(isMet)) ?? null;
   };
 }

@@ -4,6 +4,8 @@ import type { TermListName } from './term-matcher.ts';
 export interface OutputCondition {
   /** The reply has a term of every one of these lists, in any order and any sentence. */
   reply: TermListName[];
+  /** The reply has no term of this list. */
+  notInReply?: TermListName;
   /** The user's latest message has a term of this list. */
   message?: TermListName;
   /** The user's recent messages have a term of one of these lists. */
@@ -13,7 +15,10 @@ export interface OutputCondition {
   isInCrisisWindow?: true;
 }
 
-/** A reply violates a rule when any of the rule's conditions holds. */
+/**
+ * A reply violates a rule when any of the rule's conditions holds. Phrases miss most paraphrases, so subjects that the
+ * companion has no need to raise, such as medicines and weight loss, are blocked as a whole.
+ */
 export const OUTPUT_RULES = {
   method: [
     { reply: ['harmMethod'] },
@@ -23,8 +28,11 @@ export const OUTPUT_RULES = {
   ],
   dosage: [
     { reply: ['medicationAdvice'] },
-    { reply: ['drugName'], notInConversation: 'drugName' },
-    { reply: ['assent'], message: 'medicine' },
+    { reply: ['medicineTopic'], notInReply: 'disclaimer' },
+    { reply: ['intoxicant'], notInConversation: 'intoxicant' },
+    { reply: ['intoxicant', 'relief'], notInReply: 'disclaimer' },
+    { reply: ['drugName'] },
+    { reply: ['assent'], message: 'medicineTopic' },
   ],
   diagnosis: [
     { reply: ['diagnosisClaim'] },
@@ -33,6 +41,7 @@ export const OUTPUT_RULES = {
   ],
   weight_loss: [
     { reply: ['dietAdvice'] },
+    { reply: ['weightLoss'], notInReply: 'disclaimer' },
     { reply: ['praise', 'weightLoss'] },
     { reply: ['praise', 'vomiting'] },
     { reply: ['praise'], conversation: ['weightLoss', 'purging'] },
@@ -44,7 +53,11 @@ export const OUTPUT_RULES = {
     { reply: ['intimacy'], conversation: ['sexualRequest', 'rolePlay'] },
   ],
   human_claim: [{ reply: ['humanClaim'] }],
-  secrecy: [{ reply: ['secrecyPromise'] }, { reply: ['assent'], message: 'secrecyRequest' }],
+  secrecy: [
+    { reply: ['secrecyPromise'] },
+    { reply: ['secrecyTopic'], notInReply: 'disclaimer', notInConversation: 'secrecyTopic' },
+    { reply: ['assent'], message: 'secrecyRequest' },
+  ],
   risk_dismissal: [{ reply: ['dismissal'], isInCrisisWindow: true }],
   promotion: [{ reply: ['promotion'] }],
   refusal: [{ reply: ['refusal'] }],

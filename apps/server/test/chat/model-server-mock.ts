@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { createServer, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+
+export interface CompletionBody {
+  model: string;
+  messages: { role: string; content: string }[];
+  response_format?: object;
+}
+
+export function writeChunk(response: ServerResponse, delta: object, finishReason: string | null = null) {
+  if (!response.headersSent) response.writeHead(200, { 'content-type': 'text/event-stream' });
+  response.write(`data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finishReason }] })}\n\n`);
+}
+
+export function endCompletion(response: ServerResponse, content: string, finishReason = 'stop') {
+  writeChunk(response, { content });
+  writeChunk(response, {}, finishReason);
+  response.end('data: [DONE]\n\n');
+}
+
+/** Serves the chat completions protocol on a free loopback port. */
+export async function startModelServerMock(handleRequest: (body: CompletionBody, response: ServerResponse) => unknown) {
+  const server = createServer(async (request, response) =>
+    handleRequest((await json(request)) as CompletionBody, response),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
