@@ -8,6 +8,7 @@ import {
   requestCode,
   signIn,
   signUp,
+  skipPinOffer,
   submitDataConsent,
   submitProfile,
 } from './support/auth.ts';
@@ -39,6 +40,7 @@ test(
     await fillProfile(page, { age: 22 });
     await page.getByRole('button', { name: 'Continue' }).click();
     await submitDataConsent(page);
+    await skipPinOffer(page);
     await expect(page.getByRole('heading', { name: GREETING })).toBeVisible();
   },
 );
@@ -52,6 +54,7 @@ test('sign-up resumes at the code after a restart', { tag: '@auth' }, async ({ p
 
   await openPath(page, '/');
   await enterCode(page, code);
+  await skipPinOffer(page);
   await expect(page.getByRole('heading', { name: GREETING })).toBeVisible();
 });
 

@@ -43,11 +43,16 @@ export async function enterCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
 }
 
-/** Starts on Welcome and ends once the code is entered. The caller waits for the screen that it expects. */
+export async function skipPinOffer(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Not now' }).click();
+}
+
+/** Starts on Welcome and ends by declining a PIN. The caller waits for the screen that it expects. */
 export async function signUp(page: Page, { email, ...profile }: Profile & { email: string }): Promise<void> {
   await submitProfile(page, profile);
   await submitDataConsent(page);
   await enterCode(page, await requestCode(page, email));
+  await skipPinOffer(page);
 }
 
 /** Starts on Welcome and ends once the code is entered. country is the label of its chip. */

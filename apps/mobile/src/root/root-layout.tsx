@@ -7,10 +7,11 @@ import { useSessionState } from '../data/services-context';
 import { TEXT_SCALE_SETTING, THEME_SETTING } from '../data/values/device-settings';
 import { useDeviceValue } from '../data/values/use-stored-value';
 import { AppLockProvider } from '../features/app-lock/app-lock-provider';
+import { BackgroundCover } from '../features/app-lock/background-cover';
+import { UnlockedToastHost } from '../features/app-lock/unlocked-toast-host';
 import { useAppFonts } from '../ui/fonts';
 import { HelpButton } from '../ui/help-button';
 import { ThemeProvider } from '../ui/theme';
-import { ToastHost } from '../ui/toast';
 import { AccountEffects } from './account-effects';
 import { RootNavigator } from './root-navigator';
 import { useAppliedLanguage } from './use-applied-language';
@@ -43,7 +44,8 @@ export function RootLayout() {
         <AppLockProvider>
           <RootNavigator />
           {sessionState.status === 'signed_in' && <AccountEffects key={sessionState.account.id} />}
-          <ToastHost />
+          <UnlockedToastHost />
+          {sessionState.status === 'signed_in' && <BackgroundCover />}
           <HelpButton />
         </AppLockProvider>
       </SafeAreaProvider>

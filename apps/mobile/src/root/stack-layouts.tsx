@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useOptionalAccount } from '../data/services-context';
-import { AppLockGate } from '../features/app-lock/app-lock-gate';
+import { AppLockGate, DeferredScreen } from '../features/app-lock/app-lock-gate';
 import { useStackOptions } from './use-stack-options';
 
 export function PublicLayout() {
@@ -10,11 +10,15 @@ export function PublicLayout() {
 /** The layout of every route group that needs an account. */
 export function PrivateLayout() {
   const account = useOptionalAccount();
+  const screenOptions = useStackOptions();
   // At sign-out the screens must unmount in the same render, before their hooks read the missing account.
   if (account === null) return null;
   return (
     <AppLockGate>
-      <PublicLayout />
+      <Stack
+        screenOptions={screenOptions}
+        screenLayout={({ children }) => <DeferredScreen>{children}</DeferredScreen>}
+      />
     </AppLockGate>
   );
 }

@@ -7,11 +7,13 @@ interface OverlayState {
   screenColorScheme: ColorScheme | undefined;
   /** The height of the focused screen's footer plus its tab bar or bottom inset. */
   bottomBarHeight: number;
+  isAppLocked: boolean;
 }
 
-/** Layout state shared by the focused screen and the root overlays: the help button and toasts. */
+/** State shared by the focused screen and the root overlays: the help button and toasts. */
 export const useOverlayStore = create<OverlayState>(() => ({
   helpButtonWidth: 0,
   screenColorScheme: undefined,
   bottomBarHeight: 0,
+  isAppLocked: false,
 }));

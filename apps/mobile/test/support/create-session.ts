@@ -19,6 +19,8 @@ export function createSession(overrides: Partial<Account> = {}): DeviceSession {
       language: 'en',
       createdAt: '2026-10-01T00:00:00.000Z',
       deletedAt: null,
+      pinId: null,
+      pinResetAt: null,
       ...overrides,
     },
   };

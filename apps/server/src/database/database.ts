@@ -10,7 +10,6 @@ import type { ContactsTables } from '../features/contacts/contacts-tables.ts';
 import type { CrisisTables } from '../features/crisis/crisis-tables.ts';
 import type { DataExportTables } from '../features/data-export/data-export-tables.ts';
 import type { DeletionTables } from '../features/deletion/deletion-tables.ts';
-import type { LegalTables } from '../features/legal/legal-tables.ts';
 import type { InvitesTables } from '../features/invites/invites-tables.ts';
 import type { NotificationsTables } from '../features/notifications/notifications-tables.ts';
 import type { ParentsTables } from '../features/parents/parents-tables.ts';
@@ -34,7 +33,6 @@ export interface Database
     CrisisTables,
     DataExportTables,
     DeletionTables,
-    LegalTables,
     InvitesTables,
     NotificationsTables,
     ParentsTables,

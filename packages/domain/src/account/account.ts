@@ -31,6 +31,10 @@ export interface Account {
   language: Language;
   createdAt: Instant;
   deletedAt: Instant | null;
+  /** Identifies the current PIN, so a phone notices a change made elsewhere. Null when no PIN is set. */
+  pinId: string | null;
+  /** From this time an e-mail code removes the PIN. Null unless a reset was requested. */
+  pinResetAt: Instant | null;
 }
 
 /** Returns ADULT_AGE for an account with no birth date. */

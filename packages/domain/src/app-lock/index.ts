@@ -1,1 +1,2 @@
 export * from './app-lock-api.ts';
+export * from './pin.ts';

@@ -1,4 +1,5 @@
 import type { Account, BirthDate, CountryCode, Language, SubdivisionCode } from '../account/index.ts';
+import type { Instant } from '../time/index.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -40,11 +41,32 @@ export interface SignUpRequest {
   deviceName: string;
 }
 
-export type SignInResult = ({ status: 'signed_in' } & DeviceSession) | { status: 'no_account'; signUpToken: string };
+export interface PinChallenge {
+  /** Proves that the e-mail code was right. */
+  pinToken: string;
+  pinResetAt: Instant | null;
+}
+
+export interface PinResetRequest {
+  pinToken: string;
+  deviceName: string;
+}
+
+export interface PinSignInRequest extends PinResetRequest {
+  pin: string;
+}
+
+export type AccountSignInResult =
+  ({ status: 'signed_in' } & DeviceSession) | ({ status: 'pin_required' } & PinChallenge);
+
+export type SignInResult = AccountSignInResult | { status: 'no_account'; signUpToken: string };
 
 export interface AuthApi {
   'POST /v1/auth/code': { body: CodeRequest; response: { resendAfterSeconds: number } };
   'POST /v1/auth/sign-in': { body: SignInRequest; response: SignInResult };
+  'POST /v1/auth/pin': { body: PinSignInRequest; response: DeviceSession };
+  /** Starts the reset delay, or removes the PIN and signs in once the delay has ended. */
+  'POST /v1/auth/pin-reset': { body: PinResetRequest; response: AccountSignInResult };
   'POST /v1/auth/sign-up': { body: SignUpRequest; response: DeviceSession };
   'POST /v1/auth/refresh': { body: { refreshToken: string }; response: SessionTokens };
   'POST /v1/auth/sign-out': { response: void };

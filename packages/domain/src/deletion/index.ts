@@ -1,1 +1,2 @@
 export * from './deletion-api.ts';
+export * from './restore-deadline.ts';

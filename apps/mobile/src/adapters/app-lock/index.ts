@@ -1,5 +1,7 @@
 import type { AppLockPorts } from '../../ports/app-lock-ports';
+import { nativeAppSwitcherCover } from './native-app-switcher-cover';
+import { nativeBiometrics } from './native-biometrics';
 
 export function createNativeAppLockPorts(): AppLockPorts {
-  return {};
+  return { appSwitcherCover: nativeAppSwitcherCover, biometrics: nativeBiometrics };
 }

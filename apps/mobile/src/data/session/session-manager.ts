@@ -69,7 +69,10 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
   function handleRequestError(session: DeviceSession, error: unknown): void {
     if (session !== currentSession) return;
     if (hasErrorCode(error, 'session_ended')) void closeSession({ wasEndedByServer: true });
-    if (hasErrorCode(error, 'consent_required', 'account_deleted') && session.account.state === 'active') {
+    const isStateOutdated =
+      hasErrorCode(error, 'consent_required', 'account_deleted') && session.account.state === 'active';
+    // A PIN can be refused because another phone has set or changed it.
+    if (isStateOutdated || hasErrorCode(error, 'pin_required', 'pin_wrong')) {
       // After a failure, the next refused request repeats the refresh.
       refreshAccount().catch(() => undefined);
     }

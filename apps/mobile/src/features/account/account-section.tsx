@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/services-context';
 import { ListRow } from '../../ui/list-row';
 import { PremiumRow } from '../premium/premium-rows';
+import { AppLockRow } from '../app-lock/app-lock-row';
 import { LanguageRow } from './language-row';
 import { ListSection } from './list-section';
 
@@ -13,6 +14,7 @@ export function AccountSection() {
   return (
     <ListSection title={t(`account.title.${region}`)}>
       <LanguageRow />
+      <AppLockRow />
       <PremiumRow />
       <ListRow
         title={t('settings.title')}

@@ -6,6 +6,8 @@ import { getAudience } from '../../data/session/audience';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SharedJournalsRow } from '../premium/premium-rows';
+import { PrivacySection } from '../app-lock/privacy-section';
+import { LegalSection } from '../legal/legal-section';
 import { AppearanceSection } from './appearance-section';
 import { DataSection } from './data-section';
 import { LocaleSection } from './locale-section';
@@ -21,9 +23,11 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <ProfileCard />
       {(audience === 'parent' || audience === 'supporter') && <SharedJournalsRow />}
+      <PrivacySection />
       <LocaleSection />
       <AppearanceSection />
       {!hasYouTab && <DataSection />}
+      <LegalSection />
       <Button
         variant="secondary"
         label={t('signOut.action')}

@@ -1,4 +1,4 @@
-import type { Country, Region } from '@wellness/domain';
+import type { Country, PinChallenge, Region } from '@wellness/domain';
 import { create } from 'zustand';
 import type { EnteredProfile, ProfileForm } from './profile-form';
 
@@ -26,6 +26,8 @@ export interface AuthFlow {
   sentCode: SentCode | null;
   /** Proves that the user owns sentCode.email, which has no account in sentCode.region. */
   signUpToken: string | null;
+  /** Set after the right code for an account that has a PIN. */
+  pinChallenge: PinChallenge | null;
 }
 
 export const useAuthFlow = create<AuthFlow>(() => ({
@@ -36,6 +38,7 @@ export const useAuthFlow = create<AuthFlow>(() => ({
   emailText: '',
   sentCode: null,
   signUpToken: null,
+  pinChallenge: null,
 }));
 
 export function resetAuthFlow(): void {

@@ -3,6 +3,7 @@ import { DATA_CONSENT_VERSION, getRegion } from '@wellness/domain';
 import { hasErrorCode } from '../../data/api/api-error';
 import { useServices } from '../../data/services-context';
 import { useLanguage } from '../../data/values/use-locale';
+import { useAppLock } from '../app-lock/app-lock-context';
 import { useAuthFlow } from './auth-flow';
 import type { EnteredProfile } from './profile-form';
 
@@ -10,6 +11,7 @@ import type { EnteredProfile } from './profile-form';
 export function useCreateAccount() {
   const { getPublicApiClient, sessionManager, deviceSystem, clock } = useServices();
   const [language] = useLanguage();
+  const { setIsPinOffered } = useAppLock();
   return useMutation({
     async mutationFn({ profile, signUpToken }: { profile: EnteredProfile; signUpToken: string }) {
       const session = await getPublicApiClient(getRegion(profile.countryCode)).request('POST /v1/auth/sign-up', {
@@ -20,6 +22,7 @@ export function useCreateAccount() {
           deviceName: deviceSystem.getDeviceName(),
         },
       });
+      setIsPinOffered(session.account.role === 'youth');
       await sessionManager.signIn(session);
     },
     onError(error) {

@@ -2,7 +2,7 @@ import type { CrisisCategory, CrisisMatch } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { announceMessage } from '../../ui/announce';
+import { announcePublicMessage } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
 import { EmergencyCard } from '../hotlines/emergency-card';
@@ -25,7 +25,7 @@ export function CallSection({ match }: { match: CrisisMatch | null }) {
 
   function showNextOption(): void {
     setSkippedCount(skippedCount + 1);
-    announceMessage(`${nextOption.name}\n${nextOption.phoneNumber}`);
+    announcePublicMessage(`${nextOption.name}\n${nextOption.phoneNumber}`);
   }
 
   return (

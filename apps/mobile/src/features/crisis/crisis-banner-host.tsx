@@ -1,10 +1,10 @@
 import { usePathname } from 'expo-router';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from '../../ui/layout';
-import { ContentHiddenContext } from '../../ui/screen-visibility';
 import { layout, spacing } from '../../ui/tokens';
+import { useAppLock } from '../app-lock/app-lock-context';
 import { AlertBanner } from '../contacts/alert-banner';
 import { CrisisBanner } from './crisis-banner';
 import { clearCrisisState, useCrisisStore } from './crisis-store';
@@ -16,7 +16,7 @@ export function CrisisBannerHost() {
   const canShowAlerts = useCanShowAlerts();
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
-  const isContentHidden = use(ContentHiddenContext);
+  const isContentHidden = useAppLock().overlay !== null;
 
   useEffect(() => clearCrisisState, []);
 

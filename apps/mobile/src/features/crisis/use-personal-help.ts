@@ -1,5 +1,6 @@
 import type { CrisisMatch } from '@wellness/domain';
 import { useOptionalAccount } from '../../data/services-context';
+import { useAppLock } from '../app-lock/app-lock-context';
 import { useCrisisStore } from './crisis-store';
 
 /**
@@ -8,13 +9,21 @@ import { useCrisisStore } from './crisis-store';
  */
 export function useCanShowPersonalHelp(): boolean {
   const account = useOptionalAccount();
-  return account?.role === 'youth' && account.state !== 'deleted';
+  const { isPersonalHelpLocked } = useAppLock();
+  return account?.role === 'youth' && account.state !== 'deleted' && !isPersonalHelpLocked;
 }
 
-/** The order of hotlines reveals the categories of the match, so it counts as personal too. */
+/** The order of hotlines reveals the categories of the match, so a locked app never uses it. */
 export function useLatestCrisisMatch(): CrisisMatch | null {
   const latestMatch = useCrisisStore((state) => state.latestMatch);
-  return useCanShowPersonalHelp() ? latestMatch : null;
+  const { isLocked } = useAppLock();
+  return useCanShowPersonalHelp() && !isLocked ? latestMatch : null;
+}
+
+/** A plan that shows while the app is locked is read-only. */
+export function useCanEditSafetyPlan(): boolean {
+  const { isLocked } = useAppLock();
+  return useOptionalAccount()?.state === 'active' && !isLocked;
 }
 
 /** The server sends alerts only for an active account. */

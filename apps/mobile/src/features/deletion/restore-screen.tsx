@@ -1,3 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { getRestoreDeadline } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { useAccount, useAccountServices, useServices } from '../../data/services-context';
+import { useFormatters } from '../../i18n/use-formatters';
+import { artworks } from '../../ui/artworks';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { StateView } from '../../ui/state-view';
+import { showToast } from '../../ui/toast';
+import { usePinConfirmation } from '../app-lock/use-pin-confirmation';
+import { useAccountDeletion } from './use-account-deletion';
+
 export function RestoreScreen() {
-  return null;
+  const { t } = useTranslation('deletion');
+  const { formatDate } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const { sessionManager } = useServices();
+  const { apiClient } = useAccountServices();
+  const { deletedAt, role } = useAccount();
+  const { confirmWithPin, pinSheet } = usePinConfirmation();
+  const erasure = useAccountDeletion('erase');
+  const signOut = useMutation({ mutationFn: () => sessionManager.signOut() });
+  const restoration = useMutation({
+    async mutationFn(pin: string | null) {
+      await sessionManager.saveAccount(await apiClient.request('POST /v1/account/restoration', { body: { pin } }));
+      showToast({ message: t('restore.done') });
+    },
+  });
+  const error = restoration.error ?? erasure.error ?? signOut.error;
+
+  // After a restore, the navigator is about to leave this screen.
+  if (deletedAt === null) return null;
+  return (
+    <Screen
+      navigation="none"
+      footer={
+        <>
+          {error && <Notice kind="error" message={getErrorMessage(error)} />}
+          <Button
+            label={t('restore.action')}
+            loading={restoration.isPending}
+            onPress={() => confirmWithPin({ message: t('restore.pinMessage'), onConfirm: restoration.mutate })}
+          />
+          <Button variant="secondary" label={t('restore.leave')} onPress={() => signOut.mutate()} />
+        </>
+      }
+    >
+      <StateView
+        kind="empty"
+        artwork={artworks.emptyTrends}
+        title={t(role === 'youth' ? 'restore.youthTitle' : 'restore.adultTitle')}
+        message={t('restore.message', {
+          deletionDate: formatDate(deletedAt, 'dayMonth'),
+          deadline: formatDate(getRestoreDeadline(deletedAt), 'dayMonth'),
+        })}
+        secondaryAction={{ label: t('erase.action'), loading: erasure.isPending, onPress: erasure.requestDeletion }}
+      >
+        {role === 'parent' && <Notice message={t('restore.parentNote')} />}
+      </StateView>
+      {pinSheet}
+      {erasure.confirmationSheet}
+    </Screen>
+  );
 }

@@ -3,13 +3,13 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../data/services-context';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { KiteProgress } from '../../ui/kite-progress';
 import { Screen } from '../../ui/screen';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
+import { useCanEditSafetyPlan } from '../crisis/use-personal-help';
 import { EditableItems } from './editable-items';
 import { ItemFields } from './item-fields';
 import { ItemSuggestions } from './item-suggestions';
@@ -57,7 +57,7 @@ function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) 
 /** Edits the one section that the route names, or else every section in turn. */
 function PlanEditor() {
   const params = useLocalSearchParams<{ section?: string }>();
-  const isActive = useAccount().state === 'active';
+  const canEdit = useCanEditSafetyPlan();
   const { isError, retry } = useSafetyPlan();
   const [index, setIndex] = useState(0);
   const sections = SAFETY_PLAN_SECTIONS.filter((name) => params.section === undefined || name === params.section);
@@ -68,7 +68,7 @@ function PlanEditor() {
     else setIndex(nextIndex);
   }
 
-  if (!isActive || section === undefined) return <Redirect href="/help/safety-plan" />;
+  if (!canEdit || section === undefined) return <Redirect href="/help/safety-plan" />;
   if (isError) return <PlanReadError onRetry={retry} />;
   return (
     <SectionEditor

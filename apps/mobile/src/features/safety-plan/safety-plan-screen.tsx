@@ -2,7 +2,6 @@ import type { SafetyPlanSection } from '@wellness/domain';
 import { router } from 'expo-router';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
@@ -10,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
+import { useCanEditSafetyPlan } from '../crisis/use-personal-help';
 import { EmergencyCard } from '../hotlines/emergency-card';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { useHotlines } from '../hotlines/use-hotlines';
@@ -30,7 +30,7 @@ function SafetyPlanContent() {
   const { t } = useTranslation('safety-plan');
   const { plan, isEmpty, isError, retry } = useSafetyPlan();
   const { emergencyNumber } = useHotlines();
-  const canEdit = useAccount().state === 'active';
+  const canEdit = useCanEditSafetyPlan();
 
   if (isError) return <PlanReadError onRetry={retry} />;
   if (isEmpty) {

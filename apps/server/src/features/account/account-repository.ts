@@ -9,7 +9,9 @@ type Context = Pick<ServerContext, 'contentCipher' | 'clock'>;
 type UserRow = Database['users'];
 type UserQuery = SelectQueryBuilder<Database, 'users' | 'dataKeys', UserRow & Database['dataKeys']>;
 
-export interface NewAccount extends Omit<Account, 'id' | 'country' | 'region' | 'createdAt' | 'deletedAt'> {
+type GeneratedField = 'id' | 'country' | 'region' | 'createdAt' | 'deletedAt' | 'pinId' | 'pinResetAt';
+
+export interface NewAccount extends Omit<Account, GeneratedField> {
   id?: string;
   dataConsentVersion: number;
 }
@@ -43,6 +45,8 @@ export function decryptAccount(row: UserRow, dataKey: DataKey): Account {
     language: row.language,
     createdAt: row.createdAt.toISOString(),
     deletedAt: row.deletedAt?.toISOString() ?? null,
+    pinId: row.pinId,
+    pinResetAt: row.pinResetAt?.toISOString() ?? null,
   };
 }
 
@@ -85,6 +89,9 @@ export async function createAccount(context: Context, transaction: Executor, new
     dataConsentedAt: now,
     createdAt: now,
     deletedAt: newAccount.state === 'deleted' ? now : null,
+    pinId: null,
+    pinHash: null,
+    pinResetAt: null,
   };
   await transaction.insertInto('users').values(row).execute();
   return decryptAccount(row, dataKey);

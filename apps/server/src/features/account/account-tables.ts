@@ -17,6 +17,9 @@ interface UserTable {
   dataConsentedAt: Date;
   createdAt: Date;
   deletedAt: Date | null;
+  pinId: string | null;
+  pinHash: Buffer | null;
+  pinResetAt: Date | null;
 }
 
 export interface AccountTables {

@@ -3,6 +3,8 @@ import {
   DATA_CONSENT_VERSION,
   US_SUBDIVISION_CODES,
   type CodeRequest,
+  type PinResetRequest,
+  type PinSignInRequest,
   type SignInRequest,
   type SignUpProfile,
   type SignUpRequest,
@@ -12,7 +14,7 @@ import { createNameSchema, languageSchema, timeZoneSchema, typedInputSchema } fr
 import { displayNameSchema } from '../account/account-schemas.ts';
 
 const deviceNameSchema = createNameSchema(200);
-const tokenSchema = Joi.string().max(4096);
+export const tokenSchema = Joi.string().max(4096);
 
 const profileSchema = Joi.object<SignUpProfile, true>({
   displayName: displayNameSchema,
@@ -34,6 +36,17 @@ export const codeRequestSchema = Joi.object<CodeRequest, true>({ email: typedInp
 export const signInRequestSchema = Joi.object<SignInRequest, true>({
   email: typedInputSchema,
   code: typedInputSchema,
+  deviceName: deviceNameSchema,
+});
+
+export const pinSignInRequestSchema = Joi.object<PinSignInRequest, true>({
+  pinToken: tokenSchema,
+  pin: typedInputSchema,
+  deviceName: deviceNameSchema,
+});
+
+export const pinResetRequestSchema = Joi.object<PinResetRequest, true>({
+  pinToken: tokenSchema,
   deviceName: deviceNameSchema,
 });
 

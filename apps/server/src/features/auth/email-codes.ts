@@ -18,7 +18,7 @@ const ATTEMPTS_PER_IP: RateLimit = { name: 'code-attempts-per-ip', maxCount: 600
 
 type Context = Pick<ServerContext, 'database' | 'contentCipher' | 'clock' | 'rateLimiter' | 'mailer'>;
 
-interface EmailCodeRequest {
+export interface EmailCodeRequest {
   /** A result of requireEmail. */
   email: string;
   /** A code is valid only for the purpose that it was sent for. */

@@ -199,3 +199,20 @@ h2:has(+ .field-hint) {
   display: block;
   text-align: end;
 }
+
+.credits {
+  padding: 4px 0;
+  border-bottom: 1px solid var(--border);
+  overflow-wrap: anywhere;
+}
+
+.credits dt {
+  font-weight: 700;
+}
+
+.credits dd {
+  margin: 0 0 12px;
+  color: var(--text-secondary);
+  font-size: 0.9375rem;
+  white-space: pre-line;
+}

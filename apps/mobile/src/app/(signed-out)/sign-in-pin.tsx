@@ -1,0 +1,1 @@
+export { SignInPinScreen as default } from '../../features/auth/sign-in-pin-screen';

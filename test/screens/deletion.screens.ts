@@ -1,0 +1,55 @@
+import { setPin, waitForCode } from '../e2e/support/app-lock.ts';
+import { getTestUrls } from '../support/test-urls.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow, waitForText } from './state-helpers.ts';
+
+const getDeletionPageUrl: ScreenState['path'] = ({ session }) =>
+  setPin(session).then(() => `${getTestUrls().apiUrlByRegion.in}/delete-account`);
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'delete-account',
+    route: '(account)/delete-account',
+    states: {
+      default: { path: '/delete-account', prepare: waitForText('What else happens') },
+      offline: {
+        account: { age: 15, state: 'pending_consent' },
+        path: '/delete-account',
+        settings: { isAirplaneMode: true },
+        async prepare({ page }) {
+          await page.getByRole('button', { name: 'Delete my account' }).click();
+          await page.getByRole('dialog').getByRole('button', { name: 'Delete my account' }).click();
+          await page.getByText('We couldn’t connect').waitFor();
+        },
+      },
+    },
+  },
+  {
+    name: 'restore',
+    route: '(deleted)/restore',
+    states: {
+      default: { account: { state: 'deleted' }, path: '/restore', prepare: waitForText('Your pages are still here') },
+      erase: {
+        account: { state: 'deleted' },
+        path: '/restore',
+        prepare: ({ page }) => clickToShow(page, 'button', 'Erase everything now', 'This can’t be undone'),
+      },
+    },
+  },
+  {
+    name: 'deletion-page',
+    route: null,
+    states: {
+      default: { path: getDeletionPageUrl, prepare: waitForText('Send me a code') },
+      confirmation: {
+        path: getDeletionPageUrl,
+        async prepare({ page, session }) {
+          await page.getByRole('textbox').fill(session.account.email);
+          await clickToShow(page, 'button', 'Send me a code', 'Check your inbox');
+          await page.getByRole('textbox').fill(await waitForCode(session));
+          await clickToShow(page, 'button', 'Continue', 'even by us');
+        },
+      },
+    },
+  },
+];

@@ -1,0 +1,31 @@
+import { getTestUrls } from '../support/test-urls.ts';
+import type { ScreenDefinition } from './screen-definition.ts';
+import { clickToShow, waitForText } from './state-helpers.ts';
+
+const getPageUrl = (name: string) => () => Promise.resolve(`${getTestUrls().apiUrlByRegion.in}/legal/${name}`);
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'legal',
+    route: 'legal/[name]',
+    states: {
+      privacy: { isSignedOut: true, path: '/legal/privacy', prepare: waitForText('The short version') },
+      licenses: { path: '/legal/licenses', prepare: waitForText('Full licence texts') },
+      credits: {
+        path: '/legal/licenses',
+        prepare: ({ page }) => clickToShow(page, 'button', 'Self-check questions', 'PHQ-9'),
+      },
+    },
+  },
+  {
+    name: 'legal-page',
+    route: null,
+    states: {
+      'crisis-protocol': { path: getPageUrl('crisis-protocol'), prepare: waitForText('The short version') },
+      licenses: {
+        path: getPageUrl('licenses'),
+        prepare: ({ page }) => page.getByText('Icons', { exact: true }).click(),
+      },
+    },
+  },
+];
