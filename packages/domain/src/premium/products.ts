@@ -1,5 +1,4 @@
-export const ENTITLEMENT_NAMES = ['premium', 'shared_journals'] as const;
-export type EntitlementName = (typeof ENTITLEMENT_NAMES)[number];
+export type EntitlementName = 'premium' | 'shared_journals';
 
 export const STORE_NAMES = ['app_store', 'google_play'] as const;
 export type StoreName = (typeof STORE_NAMES)[number];

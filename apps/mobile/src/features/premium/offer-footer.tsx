@@ -33,13 +33,26 @@ function StartTrialAction() {
   );
 }
 
+interface SubscribeActionProps extends StoreProduct {
+  onPending: () => void;
+}
+
 /** The billing terms are pinned with the button, so they are in view on any screen size. */
-function SubscribeAction({ productId, displayPrice: price }: StoreProduct) {
+function SubscribeAction({ productId, displayPrice: price, onPending }: SubscribeActionProps) {
   const { t } = useTranslation('premium');
   const { storeLabel } = useBillingStore();
   const { buyProduct, isBuying, purchaseErrorMessage } = useCheckout();
   const isMinor = getAccountAge(useAccount(), useCurrentTime()) < ADULT_AGE;
   const { billingPeriod } = PRODUCT_BY_ID[productId];
+
+  function handlePress(): void {
+    buyProduct(productId, {
+      onSuccess(result) {
+        if (result === 'pending') onPending();
+      },
+    });
+  }
+
   return (
     <>
       {purchaseErrorMessage !== null && <Notice kind="error" message={purchaseErrorMessage} />}
@@ -47,11 +60,7 @@ function SubscribeAction({ productId, displayPrice: price }: StoreProduct) {
         <EmphasizedText textKey={`terms.${billingPeriod}`} values={{ price, store: storeLabel }} />{' '}
         {isMinor && t('terms.minor')}
       </Text>
-      <Button
-        label={t(`actions.subscribe.${billingPeriod}`, { price })}
-        loading={isBuying}
-        onPress={() => buyProduct(productId)}
-      />
+      <Button label={t(`actions.subscribe.${billingPeriod}`, { price })} loading={isBuying} onPress={handlePress} />
     </>
   );
 }
@@ -60,7 +69,7 @@ export function OfferFooter({ plans, closeLabel }: { plans: Plans; closeLabel: s
   return (
     <>
       {plans.isTrialSelected && <StartTrialAction />}
-      {plans.selectedProduct && <SubscribeAction {...plans.selectedProduct} />}
+      {plans.selectedProduct && <SubscribeAction {...plans.selectedProduct} onPending={() => plans.selectPlan(null)} />}
       <Button variant="secondary" label={closeLabel} onPress={navigateBack} />
     </>
   );

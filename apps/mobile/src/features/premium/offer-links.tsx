@@ -14,7 +14,7 @@ export function OfferLinks({ onEnterSchoolCode }: { onEnterSchoolCode?: () => vo
   const { isStoreEnabled } = useBillingStore();
   const { restorePurchases, isRestoring } = useCheckout();
   return (
-    <Row wrap justify="center" style={styles.links}>
+    <Row wrap gap="lg" justify="center" style={styles.links}>
       {onEnterSchoolCode && <Button {...LINK_PROPS} label={t('actions.schoolCode')} onPress={onEnterSchoolCode} />}
       {isStoreEnabled && (
         <Button {...LINK_PROPS} label={t('actions.restore')} loading={isRestoring} onPress={restorePurchases} />
@@ -27,5 +27,5 @@ export function OfferLinks({ onEnterSchoolCode }: { onEnterSchoolCode?: () => vo
 
 const styles = StyleSheet.create({
   // The touch targets are taller than their text and supply the vertical spacing.
-  links: { columnGap: spacing.lg, rowGap: 0, marginVertical: -spacing.md },
+  links: { marginVertical: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { artworks } from '../../ui/artworks';
@@ -19,12 +19,12 @@ import { GrantList } from './grant-list';
 import type { Offer } from './offer';
 import { OfferFooter } from './offer-footer';
 import { OfferLinks } from './offer-links';
-import { useIsPurchasePending } from './pending-purchase';
 import { PlanPicker, PlansSkeleton } from './plan-picker';
 import { useEntitlementStatus } from './use-entitlements';
 import { usePlans } from './use-plans';
 
-const HERO_HEIGHT_BELOW_INSET = 150;
+/** The fraction of the window's height that the hero covers below the top inset. */
+const HERO_HEIGHT_FRACTION = 0.21;
 
 interface OfferScreenProps {
   offer: Offer;
@@ -55,18 +55,18 @@ function PausedOfferScreen({ onEnterSchoolCode }: OfferScreenProps) {
 
 function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, children }: OfferScreenProps) {
   const { t } = useTranslation(['premium', 'common']);
-  const insets = useSafeAreaInsets();
+  const heroHeight = useSafeAreaInsets().top + useWindowDimensions().height * HERO_HEIGHT_FRACTION;
   const getErrorMessage = useErrorMessage();
   const { isPending, isLoadingError, error, refetch } = useEntitlementStatus();
   const plans = usePlans(offer);
-  const isAwaitingApproval = useIsPurchasePending(offer.name) && offer.canSubscribe;
+  const { isAwaitingApproval } = plans;
   const isEntitled = offer.activeGrants.length > 0;
 
   return (
     <Screen
       title={title}
       navigation="close"
-      hero={<Scene name="compact" height={insets.top + HERO_HEIGHT_BELOW_INSET} />}
+      hero={<Scene name="compact" height={heroHeight} />}
       scrollResetKey={`${offer.phase}/${isAwaitingApproval}`}
       contentStyle={styles.content}
       footer={

@@ -3,6 +3,7 @@ import { HOUR_MS, PRODUCT_BY_ID } from '@wellness/domain';
 import { useState } from 'react';
 import { useServices } from '../../data/services-context';
 import { getDefaultPlanId, type Offer, type PlanId } from './offer';
+import { useIsPurchasePending } from './pending-purchase';
 
 export type Plans = ReturnType<typeof usePlans>;
 
@@ -23,9 +24,12 @@ export function usePlans(offer: Offer) {
   const products = storeProducts.filter(
     ({ productId }) => offer.canSubscribe && PRODUCT_BY_ID[productId].entitlementName === offer.name,
   );
-  const selectedPlanId = chosenPlanId ?? getDefaultPlanId(offer, products);
+  const isAwaitingApproval = useIsPurchasePending(offer.name) && offer.canSubscribe;
+  const defaultPlanId = isAwaitingApproval ? null : getDefaultPlanId(offer, products);
+  const selectedPlanId = chosenPlanId ?? defaultPlanId;
   return {
     products,
+    isAwaitingApproval,
     isFetchingProducts: isFetching,
     refetchProducts: () => void refetch(),
     isTrialSelected: offer.canStartTrial && selectedPlanId === 'trial',
