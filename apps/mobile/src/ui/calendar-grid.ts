@@ -1,4 +1,4 @@
-import { addDaysToLocalDate, type LocalDate } from '@wellness/domain';
+import { addDaysToLocalDate, type LocalDate, type LocalDateRange } from '@wellness/domain';
 
 const DAYS_PER_WEEK = 7;
 
@@ -8,15 +8,20 @@ export function getMonthStart(localDate: LocalDate, monthOffset = 0): LocalDate 
   return new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset, 1)).toISOString().slice(0, 10);
 }
 
-/** Returns the whole weeks that overlap the month. firstWeekday is 0 for Sunday and 1 for Monday. */
-export function listCalendarWeeks(monthStart: LocalDate, firstWeekday: number): LocalDate[][] {
-  const leadingDayCount = (new Date(monthStart).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const nextMonthStart = getMonthStart(monthStart, 1);
+/** Returns the whole weeks that overlap the range. firstWeekday is 0 for Sunday and 1 for Monday. */
+export function listWeeksOfRange({ from, to }: LocalDateRange, firstWeekday: number): LocalDate[][] {
+  const leadingDayCount = (new Date(from).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const weeks: LocalDate[][] = [];
-  let weekStart = addDaysToLocalDate(monthStart, -leadingDayCount);
-  while (weekStart < nextMonthStart) {
+  let weekStart = addDaysToLocalDate(from, -leadingDayCount);
+  while (weekStart <= to) {
     weeks.push(Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDaysToLocalDate(weekStart, index)));
     weekStart = addDaysToLocalDate(weekStart, DAYS_PER_WEEK);
   }
   return weeks;
+}
+
+/** Returns the whole weeks that overlap the month. */
+export function listCalendarWeeks(monthStart: LocalDate, firstWeekday: number): LocalDate[][] {
+  const monthEnd = addDaysToLocalDate(getMonthStart(monthStart, 1), -1);
+  return listWeeksOfRange({ from: monthStart, to: monthEnd }, firstWeekday);
 }

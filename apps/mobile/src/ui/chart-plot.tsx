@@ -27,10 +27,11 @@ export interface ChartPlotProps {
   points: ChartPoint[];
   markerSize: number;
   lineColor: Color;
+  lineWidth?: number;
 }
 
 /** Fills its parent, and extends beyond it so that a marker on an edge is not clipped. */
-export function ChartPlot({ points, markerSize, lineColor }: ChartPlotProps) {
+export function ChartPlot({ points, markerSize, lineColor, lineWidth = 2 }: ChartPlotProps) {
   const { colors } = useTheme();
   const font = useFont(FONT_ASSETS_BY_SCRIPT.latin.Figtree_700Bold, LABEL_FONT_SIZE);
 
@@ -61,7 +62,12 @@ export function ChartPlot({ points, markerSize, lineColor }: ChartPlotProps) {
         }
       >
         {(chart) => (
-          <Line points={chart.points.y} curveType="bumpX" color={resolveColor(lineColor, colors)} strokeWidth={2} />
+          <Line
+            points={chart.points.y}
+            curveType="bumpX"
+            color={resolveColor(lineColor, colors)}
+            strokeWidth={lineWidth}
+          />
         )}
       </CartesianChart>
     </View>

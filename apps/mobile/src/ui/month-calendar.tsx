@@ -1,5 +1,4 @@
 import type { LocalDate } from '@wellness/domain';
-import { useCalendars } from 'expo-localization';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { Fragment, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { getMonthStart, listCalendarWeeks } from './calendar-grid';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useFirstWeekday } from './use-first-weekday';
 
 export interface MonthCalendarProps {
   value: LocalDate | null;
@@ -59,8 +59,7 @@ export function MonthCalendar({
   );
   const [uncontrolledMonth, setUncontrolledMonth] = useState(getMonthStart(value ?? today));
   const monthStart = month ?? uncontrolledMonth;
-  // expo-localization numbers the weekdays from 1 for Sunday.
-  const weeks = listCalendarWeeks(monthStart, (useCalendars()[0].firstWeekday ?? 1) - 1);
+  const weeks = listCalendarWeeks(monthStart, useFirstWeekday());
 
   function changeMonth(monthOffset: number) {
     const newMonthStart = getMonthStart(monthStart, monthOffset);

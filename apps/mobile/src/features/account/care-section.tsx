@@ -7,6 +7,7 @@ import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row';
+import { HealthSyncRow, MindfulMinutesRow, useHealthRowVisibility } from '../health/health-rows';
 import { ParentNotesRow, useHasParentNotesRow } from '../parents/parent-notes-row';
 import { ReminderRow } from '../reminders/reminder-row';
 import { ListSection } from './list-section';
@@ -14,6 +15,7 @@ import { ListSection } from './list-section';
 export function CareSection() {
   const { t } = useTranslation(['account', 'affirmations']);
   const hasParentNotesRow = useHasParentNotesRow();
+  const { hasHealthSyncRow, hasMindfulMinutesRow } = useHealthRowVisibility();
   return (
     <ListSection title={t('care.title')}>
       <ListRow
@@ -30,6 +32,8 @@ export function CareSection() {
         onPress={() => router.push('/help/safety-plan')}
       />
       <ReminderRow />
+      {hasHealthSyncRow && <HealthSyncRow />}
+      {hasMindfulMinutesRow && <MindfulMinutesRow />}
       <ListRow
         title={t('affirmations:title')}
         icon={HeartIcon}

@@ -4,6 +4,7 @@ import { useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { Screen } from '../../ui/screen';
 import { ExerciseSuggestions } from '../exercises/exercise-suggestions';
+import { HealthSection } from '../health/health-section';
 import { NotificationList } from '../notifications/notification-list';
 import { FormerParentContactCard } from '../parents/former-parent-contact-card';
 import { ParentNoteCard } from '../parents/parent-note-card';
@@ -21,6 +22,7 @@ function HomeSections() {
       <FormerParentContactCard />
       <ParentNoteCard />
       <ExerciseSuggestions />
+      <HealthSection />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { addDaysToLocalDate, listLocalDates } from '@wellness/domain';
+import { getRecentDateRange, groupRecordsByDay } from '@wellness/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { CheckInReadError } from './check-in-read-error';
-import { WeekSheet, type CheckInDay } from './week-sheet';
+import { DayListSheet, type CheckInDay } from './day-list-sheet';
 
 const DAY_COUNT = 7;
 const MAX_CHARACTER_SIZE = 39;
@@ -49,14 +49,11 @@ export function WeekCard() {
   const { colorScheme } = useTheme();
   const today = useToday();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const range = { from: addDaysToLocalDate(today, 1 - DAY_COUNT), to: today };
+  const range = getRecentDateRange(today, DAY_COUNT);
   const { data: records, isError, retry } = useRecords('check_in', { range });
   if (isError) return <CheckInReadError isCompact onRetry={retry} />;
 
-  const days = listLocalDates(range).map((localDate) => ({
-    localDate,
-    records: records.filter((record) => record.localDate === localDate),
-  }));
+  const days = groupRecordsByDay(records, range);
 
   return (
     <Card color={moodColors.calm.container[colorScheme]}>
@@ -79,7 +76,12 @@ export function WeekCard() {
           {t('week.empty')}
         </Text>
       )}
-      <WeekSheet days={days} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <DayListSheet
+        title={t('week.title')}
+        days={days}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Card>
   );
 }

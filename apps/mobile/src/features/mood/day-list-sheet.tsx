@@ -1,4 +1,4 @@
-import type { LocalDate } from '@wellness/domain';
+import type { LocalDate, RecordDay } from '@wellness/domain';
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +17,7 @@ import { layout, shapes, spacing } from '../../ui/tokens';
 import type { CheckInRecord } from './check-in-form';
 import { useDayLabel } from './use-day-label';
 
-export interface CheckInDay {
-  localDate: LocalDate;
-  records: CheckInRecord[];
-}
+export type CheckInDay = RecordDay<CheckInRecord>;
 
 interface CheckInButtonProps {
   record: CheckInRecord;
@@ -49,14 +46,15 @@ function CheckInButton({ record, dayLabel, onPress }: CheckInButtonProps) {
   );
 }
 
-interface WeekSheetProps {
+interface DayListSheetProps {
+  title: string;
   /** Oldest first. */
   days: CheckInDay[];
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function WeekSheet({ days, isVisible, onClose }: WeekSheetProps) {
+export function DayListSheet({ title, days, isVisible, onClose }: DayListSheetProps) {
   const { t } = useTranslation('mood');
   const getDayLabel = useDayLabel();
 
@@ -97,7 +95,7 @@ export function WeekSheet({ days, isVisible, onClose }: WeekSheetProps) {
   }
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={t('week.title')} message={t('week.sheetMessage')}>
+    <Sheet isVisible={isVisible} onClose={onClose} title={title} message={t('week.sheetMessage')}>
       <List>{days.map(renderDay).reverse()}</List>
     </Sheet>
   );

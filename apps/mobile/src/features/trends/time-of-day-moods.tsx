@@ -1,0 +1,86 @@
+import type { MoodTrends } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Grid } from '../../ui/layout';
+import { Scene } from '../../ui/scene';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { shapes, spacing } from '../../ui/tokens';
+import { ChartSection } from './chart-section';
+import { MoodCluster } from './mood-cluster';
+
+type TimeOfDayDistribution = MoodTrends['timesOfDay'][number];
+
+function useTileText({ timeOfDay, topMoods, maxCount, checkInCount }: TimeOfDayDistribution) {
+  const { t } = useTranslation(['trends', 'common']);
+  const name = t(`common:timesOfDay.${timeOfDay}`);
+  const moods = topMoods.map((mood) => t(`common:moods.${mood}`)).join(', ');
+  const values = { timeOfDay: name, moodCount: maxCount, total: checkInCount };
+
+  if (topMoods.length === 0) {
+    return { name, title: t('timeOfDay.none'), detail: null, description: t('timeOfDay.emptyDescription', values) };
+  }
+  if (topMoods.length === 1) {
+    const description = t('timeOfDay.description', { ...values, mood: moods });
+    return { name, title: moods, detail: t('proportion', values), description };
+  }
+  return {
+    name,
+    title: t('timeOfDay.mixed'),
+    detail: t('timeOfDay.checkInCount', { count: checkInCount }),
+    description: t('timeOfDay.mixedDescription', { ...values, moods }),
+  };
+}
+
+function TimeOfDayTile({ distribution }: { distribution: TimeOfDayDistribution }) {
+  const { isLargeText } = useTheme();
+  const { name, title, detail, description } = useTileText(distribution);
+  return (
+    <Column accessible role="img" aria-label={description} gap="xs">
+      <View style={styles.picture}>
+        <Scene name={distribution.timeOfDay} hasContentEdge={false} isAnimated={false} style={styles.scene} />
+        <MoodCluster moods={distribution.topMoods} size={isLargeText ? 92 : 48} />
+      </View>
+      <View>
+        <Text variant="caption" color="textSecondary" align="center">
+          {name}
+        </Text>
+        <Text variant="label" align="center">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {detail}
+        </Text>
+      </View>
+    </Column>
+  );
+}
+
+export function TimeOfDayMoods({ timesOfDay }: { timesOfDay: TimeOfDayDistribution[] }) {
+  const { t } = useTranslation('trends');
+  const maxCheckInCount = Math.max(...timesOfDay.map(({ checkInCount }) => checkInCount));
+  const [mostFrequent, ...ties] = timesOfDay.filter(({ checkInCount }) => checkInCount === maxCheckInCount);
+  const summaryKey = mostFrequent && ties.length === 0 ? mostFrequent.timeOfDay : 'mixed';
+  return (
+    <ChartSection title={t('timeOfDay.title')} summary={t(`timeOfDay.summary.${summaryKey}`)}>
+      <Grid columnCount={4} largeTextColumnCount={2}>
+        {timesOfDay.map((distribution) => (
+          <TimeOfDayTile key={distribution.timeOfDay} distribution={distribution} />
+        ))}
+      </Grid>
+    </ChartSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    ...shapes.card,
+    aspectRatio: 1,
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    borderRadius: 16,
+    overflow: 'hidden',
+  },
+  // Crops the scene to a few houses under the sky.
+  scene: { position: 'absolute', left: '-70%', bottom: '-34%', width: '280%' },
+});

@@ -1,0 +1,92 @@
+import { TREND_DAY_COUNTS, type TrendDayCount } from '@wellness/domain';
+import { router } from 'expo-router';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import type { RecordStore } from '../../data/records/record-store';
+import { useRecordQuery } from '../../data/records/use-record-query';
+import { useToday } from '../../data/use-current-time';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Segments } from '../../ui/segments';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { StateView } from '../../ui/state-view';
+import { useIsFirstSyncPending } from '../home/use-is-first-sync-pending';
+import { useEntitlements, useEntitlementStatus } from '../premium/use-entitlements';
+import { TrendCharts } from './trend-charts';
+import { readTrendHistory, TREND_RECORD_TYPES } from './trend-history';
+import { TrendsPaywall } from './trends-paywall';
+
+const DEFAULT_DAY_COUNT = 30;
+
+function TrendsSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column gap="xl">
+        <Skeleton height={44} />
+        <Skeleton height={56} width="75%" />
+        <Skeleton height={184} />
+        <Skeleton height={240} />
+      </Column>
+    </SkeletonGroup>
+  );
+}
+
+function TrendsError({ message, onRetry }: { message: string; onRetry: () => void }) {
+  const { t } = useTranslation(['trends', 'common']);
+  return (
+    <StateView
+      kind="error"
+      title={t('error.title')}
+      message={message}
+      action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: onRetry }}
+      secondaryAction={{ label: t('error.home'), onPress: () => router.dismissTo('/') }}
+    />
+  );
+}
+
+function PremiumTrends() {
+  const { t } = useTranslation('trends');
+  const today = useToday();
+  const isFirstSyncPending = useIsFirstSyncPending();
+  const [dayCount, setDayCount] = useState<TrendDayCount>(DEFAULT_DAY_COUNT);
+  const readHistory = useCallback((store: RecordStore) => readTrendHistory(store, today), [today]);
+  const { data: history, isError, retry } = useRecordQuery(TREND_RECORD_TYPES, readHistory);
+
+  if (isError) return <TrendsError message={t('error.message')} onRetry={retry} />;
+  if (isFirstSyncPending) return <TrendsSkeleton />;
+  return (
+    <>
+      <Segments
+        label={t('range.label')}
+        options={TREND_DAY_COUNTS.map((value) => ({ value, label: t('range.option', { dayCount: value }) }))}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <TrendCharts history={history} dayCount={dayCount} />
+    </>
+  );
+}
+
+function TrendsContent() {
+  const { hasPremium, isLoading } = useEntitlements();
+  const { data: entitlementStatus, error, refetch } = useEntitlementStatus();
+  const getErrorMessage = useErrorMessage();
+
+  if (hasPremium) return <PremiumTrends />;
+  if (isLoading) return <TrendsSkeleton />;
+  // The plan is unknown, and a paywall would be wrong for a subscriber.
+  if (entitlementStatus === undefined)
+    return <TrendsError message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  return <TrendsPaywall />;
+}
+
+export function TrendsScreen() {
+  const { t } = useTranslation('trends');
+  return (
+    <Screen title={t('title')}>
+      <TrendsContent />
+    </Screen>
+  );
+}
