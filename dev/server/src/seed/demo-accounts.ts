@@ -2,6 +2,7 @@ import { findAccountByEmail } from '@wellness/server/src/features/account/accoun
 import type { ServerContext } from '@wellness/server/src/server-context.ts';
 import { seedParents } from './parents.ts';
 import { createSampleAccount, type SampleAccountOptions } from './sample-account.ts';
+import { seedSharing } from './sharing.ts';
 
 interface DemoAccount {
   email: string;
@@ -9,7 +10,7 @@ interface DemoAccount {
   options: SampleAccountOptions;
 }
 
-export const DEMO_ACCOUNTS: Record<'teen' | 'student' | 'parent', DemoAccount> = {
+export const DEMO_ACCOUNTS: Record<'teen' | 'student' | 'parent' | 'supporter', DemoAccount> = {
   teen: {
     email: 'teen@example.test',
     description: 'Aarav, 16, free plan',
@@ -25,6 +26,11 @@ export const DEMO_ACCOUNTS: Record<'teen' | 'student' | 'parent', DemoAccount> =
     description: "Lakshmi, Aarav's parent",
     options: { displayName: 'Lakshmi', role: 'parent' },
   },
+  supporter: {
+    email: 'supporter@example.test',
+    description: 'Paati, who shares a book with Meera',
+    options: { displayName: 'Paati', role: 'supporter', age: 71 },
+  },
 };
 
 async function findOrCreateAccount(context: ServerContext, { email, options }: DemoAccount) {
@@ -37,7 +43,9 @@ async function findOrCreateAccount(context: ServerContext, { email, options }: D
 
 /** Leaves existing demo accounts unchanged. */
 export async function seedDemoAccounts(context: ServerContext): Promise<void> {
-  await findOrCreateAccount(context, DEMO_ACCOUNTS.student);
+  const student = await findOrCreateAccount(context, DEMO_ACCOUNTS.student);
+  const supporter = await findOrCreateAccount(context, DEMO_ACCOUNTS.supporter);
+  if (student.isNew) await seedSharing(context, { student: student.account, supporter: supporter.account });
   const child = await findOrCreateAccount(context, DEMO_ACCOUNTS.teen);
   const parent = await findOrCreateAccount(context, DEMO_ACCOUNTS.parent);
   if (child.isNew || parent.isNew) await seedParents(context, { parent: parent.account, child: child.account });

@@ -1,4 +1,4 @@
-import type { Language } from '../account/index.ts';
+import type { Language, Region } from '../account/index.ts';
 import type { LinkErrorCode } from '../links/index.ts';
 import type { Instant } from '../time/index.ts';
 
@@ -27,7 +27,7 @@ export interface InviteList {
 
 /** What the holder of a link learns before using it. */
 export type InvitePreview<Details = object> =
-  | ({ errorCode: null; language: Language; inviterName: string } & Details)
+  | ({ errorCode: null; language: Language; region: Region; inviterName: string } & Details)
   | { errorCode: LinkErrorCode; language: Language | null };
 
 export interface InvitesApi {

@@ -28,7 +28,8 @@ export interface SharedBooksApi {
   /** The owner removes a member, or a member leaves. */
   'DELETE /v1/books/:bookId/members/:userId': { params: BookMemberIds; response: BookOverview };
   'GET /v1/join-links/:token': { params: { token: string }; response: InvitePreview<BookDetails> };
-  'POST /v1/join-links/:token': { params: { token: string }; response: BookOverview };
+  /** Asks the owner for approval. For a caller who is a member already, it changes nothing. */
+  'POST /v1/join-links/:token': { params: { token: string }; response: { isMember: boolean } };
   'POST /v1/books/:bookId/join-requests/:userId/approval': { params: BookMemberIds; response: BookOverview };
   /** The owner declines a request, or its sender withdraws it. */
   'DELETE /v1/books/:bookId/join-requests/:userId': { params: BookMemberIds; response: BookOverview };

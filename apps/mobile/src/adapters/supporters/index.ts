@@ -1,5 +1,6 @@
 import type { SupportersPorts } from '../../ports/supporters-ports';
+import { nativeLinkSharer } from './native-link-sharer';
 
 export function createNativeSupportersPorts(): SupportersPorts {
-  return {};
+  return { linkSharer: nativeLinkSharer };
 }

@@ -3,6 +3,9 @@ import type { ChangeNotifier } from './change-notifier';
 import type { RecordKey } from './record-key';
 import type { RecordTable } from './record-table';
 
+/** Marks a personal record that holds writing which a book refused. */
+export const MOVED_RECORD_ID_PREFIX = 'moved.';
+
 /** The side of the record store that only the sync engine uses. */
 export interface RecordReplica {
   listPendingIds(): string[];
@@ -28,7 +31,7 @@ export function createRecordReplica({ table, notifier, userId, getDeviceId }: De
   function moveToOwnJournal(key: RecordKey): void {
     const { record } = table.readRow(key);
     // The id is derived from the version, so repeating the move after a crash creates no second copy.
-    const id = `moved.${record.id}.${getDeviceId()}.${record.version[getDeviceId()] ?? 0}`;
+    const id = `${MOVED_RECORD_ID_PREFIX}${record.id}.${getDeviceId()}.${record.version[getDeviceId()] ?? 0}`;
     if (record.state !== 'deleted' && table.findKey(id) === undefined) {
       const state = record.state === 'trashed' ? 'trashed' : 'live';
       table.writeRow({ ...record, id, bookId: null, state, revisionOf: null }, 'pending');

@@ -1,12 +1,9 @@
 import type { Language } from '@wellness/domain';
-import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../ui/icon-button';
-import { OptionSheet } from '../../ui/option-sheet';
 import { Screen } from '../../ui/screen';
-import { LANGUAGE_OPTIONS } from '../account/language-options';
+import { LanguageButton } from '../account/language-button';
 
 export interface LanguageChoice {
   language: Language;
@@ -21,25 +18,14 @@ interface ConsentLinkFrameProps extends LanguageChoice {
 /** A screen with a language button, for a parent whose child chose the wrong one. */
 export function ConsentLinkFrame({ language, onLanguageChange, footer, children }: ConsentLinkFrameProps) {
   const { t } = useTranslation('consent-message');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <Screen
       navigation="close"
-      headerLeading={
-        <IconButton icon={TranslateIcon} label={t('approval.language')} onPress={() => setIsSheetVisible(true)} />
-      }
+      headerLeading={<LanguageButton label={t('approval.language')} value={language} onChange={onLanguageChange} />}
       footer={footer}
       contentStyle={styles.content}
     >
       {children}
-      <OptionSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        title={t('approval.language')}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={onLanguageChange}
-      />
     </Screen>
   );
 }

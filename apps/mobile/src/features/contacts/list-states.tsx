@@ -21,8 +21,14 @@ export function NoContactsView() {
   );
 }
 
+interface MissingListViewProps {
+  query: UseQueryResult;
+  errorTitle: string;
+  onRetry?: () => void;
+}
+
 /** The loading, offline or error view of a query that has no data. */
-export function MissingListView({ query, errorTitle }: { query: UseQueryResult; errorTitle: string }) {
+export function MissingListView({ query, errorTitle, onRetry = () => void query.refetch() }: MissingListViewProps) {
   const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
   if (!query.isError) return <SkeletonList rowCount={3} />;
@@ -32,7 +38,7 @@ export function MissingListView({ query, errorTitle }: { query: UseQueryResult; 
       kind={hasErrorCode(query.error, 'network_unavailable') ? 'offline' : 'error'}
       title={errorTitle}
       message={getErrorMessage(query.error)}
-      action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
+      action={{ label: t('actions.retry'), onPress: onRetry }}
     />
   );
 }

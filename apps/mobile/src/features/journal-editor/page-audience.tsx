@@ -6,10 +6,12 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useStoredBook } from '../shared-books/use-books';
 
 /** Says who will see the page. */
 export function PageAudience({ bookId }: { bookId: string | null }) {
-  const { t } = useTranslation('journal-editor');
+  const { t } = useTranslation(['journal-editor', 'shared-books']);
+  const book = useStoredBook(bookId);
   const { colors } = useTheme();
   const isShared = bookId !== null;
   const AudienceIcon = isShared ? UsersIcon : LockSimpleIcon;
@@ -17,7 +19,7 @@ export function PageAudience({ bookId }: { bookId: string | null }) {
     <Row gap="xs" style={[styles.badge, { backgroundColor: isShared ? colors.accentContainer : colors.surface }]}>
       <AudienceIcon size={14} weight="bold" color={colors.textPrimary} />
       <Text variant="caption" weight="semibold" maxScale={1.3} style={styles.text}>
-        {t(isShared ? 'audience.book' : 'audience.personal')}
+        {book ? t('shared-books:audience', { title: book.title }) : t(isShared ? 'audience.book' : 'audience.personal')}
       </Text>
     </Row>
   );

@@ -9,6 +9,7 @@ import { spacing } from '../../ui/tokens';
 import { EntryAttachments } from '../attachments/entry-attachments';
 import { TINT_BY_PROMPT_THEME } from '../prompts/prompt-tints';
 import { usePromptText } from '../prompts/use-prompt-text';
+import { useAuthorName } from '../shared-books/use-author-name';
 import { PageSyncLabel, RecordButtons, RevisionsLink } from './page-controls';
 import { PageHeader } from './page-header';
 import { PaperPage } from './paper-page';
@@ -16,6 +17,8 @@ import { PaperPage } from './paper-page';
 export function EntryPage({ record }: { record: LocalRecord<'journal_entry'> }) {
   const { formatTime } = useFormatters();
   const getPromptText = usePromptText();
+  const authorName = useAuthorName()(record);
+  const time = formatTime(record.createdAt);
   const { body, font, paper, promptId } = record.data;
   const sections = useMemo(() => [{ key: 'body', body, font }], [body, font]);
   const prompt = findJournalPrompt(promptId);
@@ -27,7 +30,7 @@ export function EntryPage({ record }: { record: LocalRecord<'journal_entry'> }) 
       header={
         <PageHeader
           localDate={record.localDate}
-          detail={formatTime(record.createdAt)}
+          detail={authorName === null ? time : `${authorName} · ${time}`}
           trailing={<RecordButtons record={record} />}
         >
           <RevisionsLink record={record} />

@@ -2,10 +2,11 @@ import { getPlainText } from '@wellness/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalRecord } from '../../data/records/record-reader';
+import { Column } from '../../ui/layout';
 import { CheckInsPage } from './check-ins-page';
 import { EntryPage } from './entry-page';
 import type { JournalRecord } from './journal-records';
-import { PageSyncLabel, RecordButtons } from './page-controls';
+import { PagePinButton, PageSyncLabel, RecordButtons } from './page-controls';
 import { PageHeader } from './page-header';
 import { StickyNotePage } from './sticky-note-page';
 
@@ -36,7 +37,12 @@ function SupporterPage({ record }: { record: LocalRecord<'journal_entry'> }) {
           trailing={<RecordButtons record={record} />}
         />
       }
-      footer={<PageSyncLabel record={record} />}
+      footer={
+        <Column>
+          <PagePinButton record={record} />
+          <PageSyncLabel record={record} />
+        </Column>
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { getPlainText } from '@wellness/domain';
 import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
@@ -14,6 +15,8 @@ import { IconButton } from '../../ui/icon-button';
 import { PressableScale } from '../../ui/pressable-scale';
 import { useTheme } from '../../ui/theme';
 import { layout, radii, spacing } from '../../ui/tokens';
+import { PinNoteButton } from '../safety-plan/pin-note-button';
+import { useIsBookReadOnly } from '../shared-books/use-books';
 import { RecordSyncLabel } from '../sync/record-sync-label';
 import { openRecordEditor } from './journal-navigation';
 import { getRecordEntry, toggleFavorite, type Book, type JournalRecord } from './journal-records';
@@ -38,7 +41,9 @@ export function RecordButtons({ record }: { record: JournalRecord }) {
   const { t } = useTranslation('journal');
   const time = useFormatters().formatTime(record.createdAt);
   const isNarrowWindow = useIsNarrowWindow();
-  const actions = usePageActions(record);
+  const actions = use(PageActionsContext);
+  const isReadOnly = useIsBookReadOnly(record.bookId);
+  const canEdit = usePageActions(record) !== null && !isReadOnly;
   if (actions === null) return null;
 
   const isCheckIn = record.type === 'check_in';
@@ -46,8 +51,8 @@ export function RecordButtons({ record }: { record: JournalRecord }) {
   const hasEditButton = isCheckIn || (record.data.kind !== 'supporter' && !isNarrowWindow);
   return (
     <View style={styles.buttons}>
-      {!isCheckIn && <FavoriteToggle record={record} />}
-      {hasEditButton && (
+      {canEdit && !isCheckIn && <FavoriteToggle record={record} />}
+      {canEdit && hasEditButton && (
         <IconButton
           variant="plain"
           iconWeight="regular"
@@ -101,6 +106,12 @@ export function RevisionsLink({ record }: { record: JournalRecord }) {
       />
     </View>
   );
+}
+
+export function PagePinButton({ record }: { record: JournalRecord }) {
+  const { body, supporterName } = getRecordEntry(record);
+  if (usePageActions(record) === null) return null;
+  return <PinNoteButton noteId={record.id} text={getPlainText(body)} authorName={supporterName ?? ''} />;
 }
 
 /** Has its own background, because the label's colors lack contrast on kraft paper. */

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { colorsByScheme } from '../../ui/colors';
 import { HandwritingText } from '../../ui/handwriting-text';
 import { Illustration } from '../../ui/illustration';
+import { useReduceMotion } from '../../ui/reduce-motion';
 import { getSeededRotation } from '../../ui/seeded-style';
 import { StickyNote } from '../../ui/sticky-note';
-import { shadows, spacing } from '../../ui/tokens';
+import { motion, shadows, spacing } from '../../ui/tokens';
 import { pagePadding } from './page-layout';
 import { PaperBackground } from './paper-background';
 import sprig from './sprig.svg';
@@ -15,11 +17,14 @@ interface StickyNotePageProps {
   seed: string;
   text: string;
   signature: string;
+  /** A note that awaits a decision is slightly enlarged, and settles when it is kept. */
+  isRaised?: boolean;
   header: ReactNode;
   footer: ReactNode;
 }
 
-export function StickyNotePage({ seed, text, signature, header, footer }: StickyNotePageProps) {
+export function StickyNotePage({ seed, text, signature, isRaised = false, header, footer }: StickyNotePageProps) {
+  const transitionDuration = useReduceMotion() ? 0 : motion.durationMs.standard;
   const lowerNoteDegrees = getSeededRotation(seed) > 0 ? -3 : 3;
   return (
     <View style={styles.page}>
@@ -27,7 +32,9 @@ export function StickyNotePage({ seed, text, signature, header, footer }: Sticky
       <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
         {header}
         <View style={styles.noteArea}>
-          <View>
+          <Animated.View
+            style={{ transform: [{ scale: isRaised ? 1.04 : 1 }], transitionProperty: 'transform', transitionDuration }}
+          >
             <View style={[styles.lowerNote, { transform: [{ rotate: `${lowerNoteDegrees}deg` }] }]} />
             <StickyNote seed={seed} variant="paper" tapeColor="mint" style={styles.note}>
               <HandwritingText font="neat" scale={1.05}>
@@ -38,7 +45,7 @@ export function StickyNotePage({ seed, text, signature, header, footer }: Sticky
               </HandwritingText>
             </StickyNote>
             <Illustration artwork={{ source: sprig, aspectRatio: 60 / 84 }} width={58} style={styles.sprig} />
-          </View>
+          </Animated.View>
         </View>
         <View style={styles.footer}>{footer}</View>
       </ScrollView>

@@ -8,6 +8,7 @@ import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { Tint } from '../../ui/colors';
 import type { Icon } from '../../ui/icon';
+import { getSharedBookHref } from '../shared-books/book-navigation';
 
 interface NotificationPresentation {
   icon: Icon;
@@ -19,7 +20,7 @@ export const PRESENTATION_BY_KIND: Record<NotificationKind, NotificationPresenta
   parent_note: { icon: NoteIcon, tint: 'study', getDestination: () => '/parent-notes' },
   contact_offer: { icon: HandHeartIcon, tint: 'cbt', getDestination: () => '/contacts' },
   contact_offer_withdrawn: { icon: UsersIcon, tint: 'relaxation', getDestination: () => '/contacts' },
-  supporter_note: { icon: EnvelopeSimpleIcon, tint: 'cbt', getDestination: () => '/journal' },
-  join_request: { icon: UserPlusIcon, tint: 'grounding', getDestination: () => '/journal' },
-  shared_entry: { icon: BookOpenIcon, tint: 'breathing', getDestination: () => '/journal' },
+  supporter_note: { icon: EnvelopeSimpleIcon, tint: 'cbt', getDestination: () => '/notes' },
+  join_request: { icon: UserPlusIcon, tint: 'grounding', getDestination: getSharedBookHref },
+  shared_entry: { icon: BookOpenIcon, tint: 'breathing', getDestination: getSharedBookHref },
 };

@@ -17,6 +17,7 @@ import { StateView } from '../../ui/state-view';
 import { MissingListView } from '../contacts/list-states';
 import { useRefreshHome } from '../home/use-refresh-home';
 import { NotificationList } from '../notifications/notification-list';
+import { SharedBooksRow } from '../shared-books/shared-books-row';
 import { ChildPanel } from './child-panel';
 import { useChildren } from './use-children';
 
@@ -82,6 +83,7 @@ export function ParentDashboardScreen() {
           description={t('consent-message:guide.summary')}
           onPress={() => router.push('/alert-guide')}
         />
+        <SharedBooksRow />
       </List>
     </Screen>
   );

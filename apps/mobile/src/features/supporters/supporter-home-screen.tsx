@@ -1,3 +1,32 @@
+import { router } from 'expo-router';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../data/services-context';
+import { PageHeading } from '../../ui/headings';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { useRefreshHome } from '../home/use-refresh-home';
+import { NotificationList } from '../notifications/notification-list';
+import { BookOverviewContent } from '../shared-books/book-overview-content';
+import { useBookOverview } from '../shared-books/use-books';
+
 export function SupporterHomeScreen() {
-  return null;
+  const { t } = useTranslation('supporters');
+  const { displayName } = useAccount();
+  const query = useBookOverview();
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  return (
+    <Screen
+      navigation="none"
+      headerLeading={
+        <IconButton icon={GearSixIcon} label={t('home.settings')} onPress={() => router.push('/settings')} />
+      }
+      isRefreshing={isRefreshing}
+      onRefresh={() => refreshScreen()}
+    >
+      <PageHeading title={t('home.greeting', { name: displayName })} message={t('home.message')} />
+      <NotificationList />
+      <BookOverviewContent query={query} />
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import affirmationTexts from '@wellness/domain/locales/ta/affirmation-texts.json
 import alertMessage from '@wellness/domain/locales/ta/alert-message.json';
 import consentMessage from '@wellness/domain/locales/ta/consent-message.json';
 import fixedReplies from '@wellness/domain/locales/ta/fixed-replies.json';
+import inviteMessage from '@wellness/domain/locales/ta/invite-message.json';
 import legalNotices from '@wellness/domain/locales/ta/legal-notices.json';
 import account from './account.json';
 import affirmations from './affirmations.json';
@@ -22,6 +23,7 @@ import flashcards from './flashcards.json';
 import health from './health.json';
 import home from './home.json';
 import hotlines from './hotlines.json';
+import invites from './invites.json';
 import journal from './journal.json';
 import journalEditor from './journal-editor.json';
 import legal from './legal.json';
@@ -65,6 +67,8 @@ export const resources = {
   health,
   home,
   hotlines,
+  'invite-message': inviteMessage,
+  invites,
   journal,
   'journal-editor': journalEditor,
   legal,

@@ -1,14 +1,9 @@
-import {
-  LANGUAGES,
-  LINK_ERROR_STATUS,
-  NATIVE_NAME_BY_LANGUAGE,
-  type ConsentAnswer,
-  type ErrorCode,
-} from '@wellness/domain';
+import { LINK_ERROR_STATUS, type ConsentAnswer, type ErrorCode } from '@wellness/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { prepareErrorReply } from '../../http/error-handler.ts';
 import { languageSchema, typedInputSchema } from '../../http/schemas.ts';
+import { PAGE_LANGUAGES } from '../../pages/page-languages.ts';
 import {
   createMessagePage,
   getBrowserLanguage,
@@ -58,13 +53,12 @@ async function createConsentPage(
     });
   }
 
-  const languages = LANGUAGES.map((code) => ({ code, name: NATIVE_NAME_BY_LANGUAGE[code] }));
   return {
     templatePath: 'features/consent/approval',
     language,
     statusCode: form.statusCode,
     title: t('request.title', { name: preview.childName }),
-    data: { ...preview, t, language, languages, form },
+    data: { ...preview, t, language, languages: PAGE_LANGUAGES, form },
   };
 }
 

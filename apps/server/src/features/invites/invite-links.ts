@@ -45,7 +45,13 @@ export async function previewInvite<Details>(
   const invite = resolution.link;
   const { account } = await loadAccount(context, context.database, invite.userId);
   const details = await loadDetails(invite);
-  return { ...details, errorCode: null, language: invite.language, inviterName: account.displayName };
+  return {
+    ...details,
+    errorCode: null,
+    language: invite.language,
+    region: context.region,
+    inviterName: account.displayName,
+  };
 }
 
 /** Marks the invite as used. Returns null when the same submission has used it already. */

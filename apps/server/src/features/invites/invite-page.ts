@@ -1,15 +1,6 @@
-import {
-  LANGUAGES,
-  LINK_ERROR_STATUS,
-  NATIVE_NAME_BY_LANGUAGE,
-  type Language,
-  type LinkErrorCode,
-} from '@wellness/domain';
+import { LINK_ERROR_STATUS, type Language, type LinkErrorCode } from '@wellness/domain';
 import { createMessagePage, type Page } from '../../pages/page-routes.ts';
 import type { Translator } from '../../translator.ts';
-
-/** The data of language-menu.eta. */
-export const PAGE_LANGUAGES = LANGUAGES.map((code) => ({ code, name: NATIVE_NAME_BY_LANGUAGE[code] }));
 
 export function createUnusableInvitePage(translator: Translator, language: Language, errorCode: LinkErrorCode): Page {
   const t = translator.getFixedT(language, 'invite-message');

@@ -2,8 +2,9 @@ import { ROLES } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
 import { registerRoute } from '../../http/routes.ts';
 import { getBrowserLanguage, languageQuerySchema, registerPageRoute } from '../../pages/page-routes.ts';
+import { PAGE_LANGUAGES } from '../../pages/page-languages.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { createUnusableInvitePage, PAGE_LANGUAGES } from '../invites/invite-page.ts';
+import { createUnusableInvitePage } from '../invites/invite-page.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
 import { memberParamsSchema } from './book-schemas.ts';
 import { approveJoinRequest, discardJoinRequest, previewJoinLink, requestToJoin } from './join-service.ts';
@@ -38,10 +39,7 @@ export function registerJoinRoutes(app: FastifyInstance, context: ServerContext)
   registerRoute(app, 'POST /v1/join-links/:token', {
     access: { roles: ROLES },
     params: linkParamsSchema,
-    async handler({ caller, params }) {
-      await requestToJoin(context, caller.userId, params.token);
-      return getBookOverview(context, caller);
-    },
+    handler: ({ caller, params }) => requestToJoin(context, caller.userId, params.token),
   });
 
   registerRoute(app, 'POST /v1/books/:bookId/join-requests/:userId/approval', {

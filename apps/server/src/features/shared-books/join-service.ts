@@ -4,12 +4,12 @@ import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { consumeInvite, previewInvite, resolveInvite } from '../invites/invite-links.ts';
 import type { InviteRow } from '../invites/invite-repository.ts';
+import { deleteNotifications } from '../notifications/notification-repository.ts';
 import { findBookOfMember } from '../sync/book-repository.ts';
 import { listBlockedUserIds } from './block-repository.ts';
 import { requireAddOn, requireBookOwner } from './book-access.ts';
 import { loadBookDetails } from './book-details-repository.ts';
 import { assertBelowBookLimit } from './book-service.ts';
-import { deleteNotifications } from '../notifications/notification-repository.ts';
 
 function getBookId({ id, bookId }: InviteRow): string {
   if (bookId === null) throw new Error(`The invite with id=${id} has a join token and no bookId`);
@@ -23,24 +23,33 @@ export function previewJoinLink(context: ServerContext, token: string): Promise<
 }
 
 /** A blocked user gets the same result as anyone else, and the owner never sees their request. */
-export function requestToJoin(context: ServerContext, userId: string, token: string): Promise<void> {
+async function createJoinRequest(
+  context: ServerContext,
+  transaction: Executor,
+  userId: string,
+  invite: InviteRow,
+): Promise<void> {
+  const bookId = getBookId(invite);
+  await assertBelowBookLimit(transaction, userId);
+  await transaction
+    .insertInto('bookJoinRequests')
+    .values({ bookId, userId, inviteId: invite.id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  if ((await listBlockedUserIds(transaction, invite.userId)).includes(userId)) return;
+  await context.notifier.notifyUser(transaction, { userId: invite.userId, kind: 'join_request', subjectId: bookId });
+}
+
+export function requestToJoin(context: ServerContext, userId: string, token: string): Promise<{ isMember: boolean }> {
   const inviteLink = { kind: 'join', token } as const;
   return context.database.transaction().execute(async (transaction) => {
     const { link } = await resolveInvite(context, transaction, inviteLink);
     // A member who tries the link must not use it up.
-    if (link && (await findBookOfMember(transaction, { bookId: getBookId(link), userId }))) return;
+    if (link && (await findBookOfMember(transaction, { bookId: getBookId(link), userId }))) return { isMember: true };
 
     const invite = await consumeInvite(context, transaction, inviteLink, userId);
-    if (invite === null) return;
-    const bookId = getBookId(invite);
-    await assertBelowBookLimit(transaction, userId);
-    await transaction
-      .insertInto('bookJoinRequests')
-      .values({ bookId, userId, inviteId: invite.id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    if ((await listBlockedUserIds(transaction, invite.userId)).includes(userId)) return;
-    await context.notifier.notifyUser(transaction, { userId: invite.userId, kind: 'join_request', subjectId: bookId });
+    if (invite !== null) await createJoinRequest(context, transaction, userId, invite);
+    return { isMember: false };
   });
 }
 

@@ -16,10 +16,11 @@ import {
   registerPageRoute,
   type Page,
 } from '../../pages/page-routes.ts';
+import { PAGE_LANGUAGES } from '../../pages/page-languages.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { Translator } from '../../translator.ts';
 import { displayNameSchema } from '../account/account-schemas.ts';
-import { createUnusableInvitePage, PAGE_LANGUAGES } from '../invites/invite-page.ts';
+import { createUnusableInvitePage } from '../invites/invite-page.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
 import { previewNoteLink, submitSupporterNote } from './supporter-note-service.ts';
 

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../ui/sheet';
 import { showToast } from '../../../ui/toast';
+import { useIsBookReadOnly } from '../../shared-books/use-books';
 import { OpenBookScreen } from '../book-frame';
 import { JournalCalendar } from '../calendar/journal-calendar';
 import { openNewEntry } from '../journal-navigation';
@@ -25,6 +26,7 @@ interface OpenBookProps {
 
 export function OpenBook({ bookId, book, currentPage, position, onShowList }: OpenBookProps) {
   const { t } = useTranslation('journal');
+  const isReadOnly = useIsBookReadOnly(bookId);
   const pageTurnerRef = useRef<PageTurnerHandle>(null);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const [actionsRecordId, setActionsRecordId] = useState<string | null>(null);
@@ -62,6 +64,7 @@ export function OpenBook({ bookId, book, currentPage, position, onShowList }: Op
           <ReaderFooter
             pageIndex={pageIndex}
             pageCount={pages.length}
+            isReadOnly={isReadOnly}
             onTurn={(direction) => pageTurnerRef.current?.turnPage(direction)}
             onShowList={onShowList}
             onWrite={writePage}

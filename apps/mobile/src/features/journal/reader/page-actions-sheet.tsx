@@ -5,6 +5,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountServices } from '../../../data/services-context';
 import { useToday } from '../../../data/use-current-time';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
@@ -12,13 +13,21 @@ import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list-row';
 import { MonthCalendar } from '../../../ui/month-calendar';
 import { Sheet } from '../../../ui/sheet';
+import { useSafetyPlan } from '../../safety-plan/use-safety-plan';
+import { MemberSheet } from '../../shared-books/member-sheet';
+import { useIsBookReadOnly } from '../../shared-books/use-books';
 import { openRecordEditor } from '../journal-navigation';
 import { getRecordEntry, toggleFavorite, type JournalRecord } from '../journal-records';
 import { useJournalRecord, useJournalWrite } from '../use-journal-records';
 
 export function PageActionsSheet({ recordId, onClose }: { recordId: string; onClose: () => void }) {
   const { data: record } = useJournalRecord(recordId);
-  return record ? <RecordActionsSheet record={record} onClose={onClose} /> : null;
+  const { userId } = useAccountServices();
+  if (!record) return null;
+  if (record.bookId !== null && record.authorId !== userId) {
+    return <MemberSheet bookId={record.bookId} userId={record.authorId} entryId={record.id} onClose={onClose} />;
+  }
+  return <RecordActionsSheet record={record} onClose={onClose} />;
 }
 
 function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClose: () => void }) {
@@ -26,7 +35,9 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
   const { formatLocalDate } = useFormatters();
   const today = useToday();
   const writeJournal = useJournalWrite();
-  const [step, setStep] = useState<'menu' | 'date' | 'delete'>('menu');
+  const { plan, removeItem } = useSafetyPlan();
+  // Deleting is the only change that a read-only book accepts.
+  const [step, setStep] = useState<'menu' | 'date' | 'delete'>(useIsBookReadOnly(record.bookId) ? 'delete' : 'menu');
   const { id, type, data, version } = record;
   const { kind, isFavorite } = getRecordEntry(record);
   const subject = type === 'check_in' ? 'checkIn' : 'page';
@@ -53,6 +64,7 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
 
   function handleDelete() {
     onClose();
+    if (plan.reasonsForLiving.some((item) => item.id === id)) removeItem('reasonsForLiving', id);
     writeJournal((store) => store.trashRecord(id), {
       message: t('actions.trashed'),
       action: { label: t('actions.undo'), onPress: () => writeJournal((store) => store.restoreFromTrash(id)) },

@@ -15,12 +15,13 @@ import { useIsNarrowWindow } from '../use-is-narrow-window';
 interface ReaderFooterProps {
   pageIndex: number;
   pageCount: number;
+  isReadOnly: boolean;
   onTurn: (direction: TurnDirection) => void;
   onShowList: () => void;
   onWrite: () => void;
 }
 
-export function ReaderFooter({ pageIndex, pageCount, onTurn, onShowList, onWrite }: ReaderFooterProps) {
+export function ReaderFooter({ pageIndex, pageCount, isReadOnly, onTurn, onShowList, onWrite }: ReaderFooterProps) {
   const { t } = useTranslation('journal');
   const { formatNumber } = useFormatters();
   const { isLargeText } = useTheme();
@@ -47,7 +48,13 @@ export function ReaderFooter({ pageIndex, pageCount, onTurn, onShowList, onWrite
           </Text>
         )}
       </View>
-      <IconButton variant="plain" icon={NotePencilIcon} label={t('writePage')} onPress={onWrite} />
+      <IconButton
+        variant="plain"
+        icon={NotePencilIcon}
+        label={t('writePage')}
+        disabled={isReadOnly}
+        onPress={onWrite}
+      />
       <IconButton
         icon={CaretRightIcon}
         label={t('reader.next')}

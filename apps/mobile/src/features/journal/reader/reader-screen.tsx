@@ -5,6 +5,7 @@ import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
 import { useHardwareBack } from '../../mood/use-hardware-back';
+import { useStoredBook } from '../../shared-books/use-books';
 import { EmptyBookView } from '../empty-book-view';
 import { getBookParams } from '../journal-navigation';
 import { ReadErrorView } from '../read-error-view';
@@ -21,6 +22,7 @@ export function ReaderScreen() {
 function Reader({ bookId, entryId }: { bookId: string | null; entryId: string | undefined }) {
   const { t } = useTranslation('journal');
   const book = useBook(bookId);
+  const title = useStoredBook(bookId)?.title ?? t('title');
   const pages = book.data?.pages ?? [];
   const position = usePagePosition(pages, entryId);
   const [isListVisible, setIsListVisible] = useState(false);
@@ -34,14 +36,14 @@ function Reader({ bookId, entryId }: { bookId: string | null; entryId: string | 
 
   if (book.isError || pages.length === 0) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={title}>
         {book.isError ? <ReadErrorView onRetry={book.retry} /> : <EmptyBookView bookId={bookId} />}
       </Screen>
     );
   }
   if (currentPage === undefined) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={title}>
         <StateView
           kind="empty"
           title={t('missing.title')}

@@ -7,6 +7,11 @@ import { List, ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { DraftRecoveryCard } from '../../journal-editor/draft-recovery-card';
 import { PromptOfDayCard } from '../../prompts/prompt-of-day-card';
+import { BookSpines } from '../../shared-books/book-spines';
+import { MovedWritingNotice } from '../../shared-books/moved-writing-notice';
+import { SharedBooksRow } from '../../shared-books/shared-books-row';
+import { useBookOverview } from '../../shared-books/use-books';
+import { NotesRow } from '../../supporters/notes-row';
 import { EmptyBookView } from '../empty-book-view';
 import { ReadErrorView } from '../read-error-view';
 import { useBook, useNewestKeys } from '../use-journal-records';
@@ -27,16 +32,19 @@ export function ShelfScreen() {
 function ShelfContent({ pageCount }: { pageCount: number }) {
   const { t } = useTranslation('journal');
   const trashedCount = useNewestKeys({ state: 'trashed' }).keys.length;
+  const sharedBooks = useBookOverview().data?.books ?? [];
   const hasPages = pageCount > 0;
   return (
     <>
       <DraftRecoveryCard />
+      <MovedWritingNotice />
       {hasPages ? (
         <>
-          <Shelf pageCount={pageCount} />
+          <Shelf pageCount={pageCount}>{sharedBooks.length > 0 ? <BookSpines books={sharedBooks} /> : undefined}</Shelf>
           <Column gap="md">
             <WriteButtons />
             <PromptOfDayCard />
+            <NotesRow />
             <BrowseTiles />
           </Column>
         </>
@@ -44,6 +52,8 @@ function ShelfContent({ pageCount }: { pageCount: number }) {
         <EmptyBookView bookId={null} />
       )}
       <List>
+        {!hasPages && <NotesRow />}
+        <SharedBooksRow />
         {hasPages && (
           <ListRow
             icon={LightbulbIcon}

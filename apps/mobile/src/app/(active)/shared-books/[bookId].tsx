@@ -1,0 +1,1 @@
+export { SharedBookScreen as default } from '../../../features/shared-books/shared-book-screen';

@@ -1,0 +1,1 @@
+export { RoleScreen as default } from '../../features/supporters/role-screen';

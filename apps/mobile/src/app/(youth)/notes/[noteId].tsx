@@ -1,0 +1,1 @@
+export { NoteReviewScreen as default } from '../../../features/supporters/note-review-screen';

@@ -1,0 +1,1 @@
+export { VisibilityScreen as default } from '../../features/visibility/visibility-screen';

@@ -1,0 +1,1 @@
+export { NoteLinkScreen as default } from '../../features/supporters/note-link-screen';

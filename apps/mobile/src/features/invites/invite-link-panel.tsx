@@ -1,0 +1,68 @@
+import { APP_NAME, INVITE_VALIDITY_DAY_COUNT, SCRIPT_BY_LANGUAGE, type Invite } from '@wellness/domain';
+import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { useServices } from '../../data/services-context';
+import { useTranslationIn } from '../../i18n/use-translation-in';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { SkeletonList } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { useRevokeInvite } from './use-invites';
+
+export function InviteLinkPanel({ invite, onRevoked }: { invite: Invite; onRevoked: () => void }) {
+  const { t } = useTranslation('invites');
+  const translateMessage = useTranslationIn(invite.language, 'invite-message');
+  const { linkSharer, clipboard } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const revocation = useRevokeInvite();
+  const [outcome, setOutcome] = useState<'copied' | 'copyFailed' | 'shareFailed' | null>(null);
+  if (translateMessage === null) return <SkeletonList rowCount={2} />;
+
+  const message = translateMessage(invite.bookId === null ? 'note.shareText' : 'join.shareText', {
+    url: invite.url,
+    dayCount: INVITE_VALIDITY_DAY_COUNT,
+    appName: APP_NAME,
+  });
+
+  async function shareMessage() {
+    setOutcome((await linkSharer.shareText(message)) === 'opened' ? null : 'shareFailed');
+  }
+
+  async function copyMessage() {
+    setOutcome((await clipboard.copyText(message)) === 'copied' ? 'copied' : 'copyFailed');
+  }
+
+  function revokeInvite() {
+    revocation.mutate(invite.id, {
+      onSuccess() {
+        onRevoked();
+        showToast({ message: t('link.revoked') });
+      },
+    });
+  }
+
+  return (
+    <>
+      <Card color="accentContainer">
+        <Text selectable variant="bodySmall" script={SCRIPT_BY_LANGUAGE[invite.language]}>
+          {message}
+        </Text>
+      </Card>
+      {outcome && (
+        <Notice isAnnounced kind={outcome === 'copied' ? 'success' : 'info'} message={t(`link.${outcome}`)} />
+      )}
+      {revocation.isError && <Notice kind="error" message={getErrorMessage(revocation.error)} />}
+      <Column>
+        <Button icon={ShareNetworkIcon} label={t('link.share')} onPress={() => void shareMessage()} />
+        <Button variant="secondary" icon={CopyIcon} label={t('link.copy')} onPress={() => void copyMessage()} />
+        <Button variant="link" label={t('link.revoke')} loading={revocation.isPending} onPress={revokeInvite} />
+      </Column>
+    </>
+  );
+}

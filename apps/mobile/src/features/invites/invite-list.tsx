@@ -1,0 +1,50 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { Avatar } from '../../ui/avatar';
+import { SectionHeader } from '../../ui/headings';
+import { IconButton } from '../../ui/icon-button';
+import { Column } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { MissingListView } from '../contacts/list-states';
+import { useInviteStatusText } from './use-invite-status-text';
+import { useInvites, useRevokeInvite } from './use-invites';
+
+/** The invites to bookId, or with null those for a note. Renders nothing when there are none. */
+export function InviteList({ bookId, onSelect }: { bookId: string | null; onSelect: (inviteId: string) => void }) {
+  const { t } = useTranslation('invites');
+  const getErrorMessage = useErrorMessage();
+  const getStatusText = useInviteStatusText();
+  const query = useInvites();
+  const revocation = useRevokeInvite();
+  if (query.data === undefined) return <MissingListView query={query} errorTitle={t('list.loadFailed')} />;
+
+  // A used book invite already shows as a join request or a member.
+  const invites = query.data.invites.filter(
+    (invite) => invite.bookId === bookId && (bookId === null || invite.status !== 'used'),
+  );
+  if (invites.length === 0) return null;
+  return (
+    <Column gap="xs">
+      <SectionHeader title={t('list.title')} />
+      {revocation.isError && <Notice kind="error" message={getErrorMessage(revocation.error)} />}
+      <List>
+        {invites.map((invite) => {
+          const { id, name, status } = invite;
+          const row = { title: name, description: getStatusText(invite), leading: <Avatar name={name} size={44} /> };
+          if (status === 'open') return <ListRow key={id} {...row} onPress={() => onSelect(id)} />;
+          const removeButton = (
+            <IconButton
+              variant="plain"
+              icon={XIcon}
+              label={t('list.remove', { name })}
+              onPress={() => revocation.mutate(id)}
+            />
+          );
+          return <ListRow key={id} {...row} trailing={removeButton} />;
+        })}
+      </List>
+    </Column>
+  );
+}

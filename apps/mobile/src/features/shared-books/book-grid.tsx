@@ -1,0 +1,52 @@
+import type { SharedBook } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { createAccessibleName } from '../../ui/accessible-name';
+import { Column, Row } from '../../ui/layout';
+import { PressableScale } from '../../ui/pressable-scale';
+import { Text } from '../../ui/text';
+import { layout, spacing } from '../../ui/tokens';
+import { BookCover } from './book-cover';
+import { openSharedBook } from './book-navigation';
+import { useBookSummary } from './use-book-summary';
+
+function BookTile({ book, width }: { book: SharedBook; width: number }) {
+  const { t } = useTranslation('shared-books');
+  const summary = useBookSummary(book);
+  const [request] = book.joinRequests;
+  const requestText = request && t('request.title', { name: request.name });
+  return (
+    <PressableScale
+      label={createAccessibleName(book.title, summary, requestText)}
+      haptic="soft"
+      onPress={() => openSharedBook(book.id)}
+      style={{ width }}
+    >
+      <Column gap="md">
+        <BookCover cover={book.cover} title={book.title} width={width} />
+        <Column gap="xxs">
+          <Text variant="bodySmall" color="textSecondary">
+            {summary}
+          </Text>
+          {requestText !== undefined && (
+            <Text variant="label" color="link">
+              {requestText}
+            </Text>
+          )}
+        </Column>
+      </Column>
+    </PressableScale>
+  );
+}
+
+export function BookGrid({ books }: { books: SharedBook[] }) {
+  const contentWidth = Math.min(useWindowDimensions().width - 2 * layout.screenPadding, layout.maxContentWidth);
+  const tileWidth = Math.floor((contentWidth - spacing.lg) / 2);
+  return (
+    <Row wrap gap="lg" align="flex-start">
+      {books.map((book) => (
+        <BookTile key={book.id} book={book} width={tileWidth} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+import type { BookDetails, InvitePreview } from '@wellness/domain';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PageHeading } from '../../ui/headings';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { spacing } from '../../ui/tokens';
+import { BookCover } from './book-cover';
+
+export type JoinPreview = Extract<InvitePreview<BookDetails>, { errorCode: null }>;
+
+interface JoinInvitationProps {
+  preview: JoinPreview;
+  noticeText: string;
+  footer: ReactNode;
+}
+
+export function JoinInvitation({ preview: { inviterName, title, cover }, noticeText, footer }: JoinInvitationProps) {
+  const { t } = useTranslation('invite-message');
+  return (
+    <Screen navigation="close" footer={footer} contentStyle={styles.content}>
+      <View style={styles.cover}>
+        <BookCover cover={cover} title={title} width={170} />
+      </View>
+      <PageHeading align="center" title={t('join.title', { name: inviterName })} message={t('join.body', { title })} />
+      <Notice icon={InfoIcon} message={noticeText} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  cover: { alignSelf: 'center', marginVertical: spacing.sm, transform: [{ rotate: '-3deg' }] },
+});

@@ -1,0 +1,108 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useAccountServices, useOptionalAccount } from '../../data/services-context';
+import { artworks } from '../../ui/artworks';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { AppLockGate } from '../app-lock/app-lock-gate';
+import { useAuthFlow } from '../auth/auth-flow';
+import { LinkOutcomeScreen, UnavailableLinkScreen } from '../invites/link-status-screens';
+import { useInvitePreview } from '../invites/use-invites';
+import { useLinkErrorMessage } from '../invites/use-link-error-message';
+import { JoinInvitation, type JoinPreview } from './join-invitation';
+
+interface JoinProps {
+  token: string;
+  preview: JoinPreview;
+}
+
+function SignedOutJoin({ token, preview }: JoinProps) {
+  const { t } = useTranslation('shared-books');
+
+  function startAuthFlow(path: '/sign-up' | '/sign-in') {
+    useAuthFlow.setState({ joinToken: token });
+    router.replace(path, { withAnchor: true });
+  }
+
+  return (
+    <JoinInvitation
+      preview={preview}
+      noticeText={t(`join.regions.${preview.region}`)}
+      footer={
+        <>
+          <Button label={t('join.createAccount')} onPress={() => startAuthFlow('/sign-up')} />
+          <Button variant="secondary" label={t('join.signIn')} onPress={() => startAuthFlow('/sign-in')} />
+        </>
+      }
+    />
+  );
+}
+
+function SignedInJoin({ token, preview }: JoinProps) {
+  const { t } = useTranslation('shared-books');
+  const account = useAccount();
+  const { apiClient } = useAccountServices();
+  const getErrorMessage = useLinkErrorMessage();
+  const {
+    mutate: sendRequest,
+    data: result,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: () => apiClient.request('POST /v1/join-links/:token', { params: { token } }),
+  });
+  const name = preview.inviterName;
+
+  if (account.region !== preview.region) {
+    return (
+      <LinkOutcomeScreen
+        kind="permission"
+        title={t('join.otherRegionTitle')}
+        message={t('join.otherRegionMessage', { name })}
+      />
+    );
+  }
+  if (account.state !== 'active') {
+    return <LinkOutcomeScreen kind="permission" title={t('join.inactiveTitle')} message={t('join.inactiveMessage')} />;
+  }
+  if (result) {
+    return (
+      <LinkOutcomeScreen
+        kind="empty"
+        artwork={artworks.mail}
+        title={t(result.isMember ? 'join.memberTitle' : 'join.sentTitle')}
+        message={result.isMember ? t('join.memberMessage') : t('join.sentMessage', { name })}
+      />
+    );
+  }
+  return (
+    <JoinInvitation
+      preview={preview}
+      noticeText={t('join.nameNotice', { inviterName: name, name: account.displayName })}
+      footer={
+        <>
+          {error && <Notice kind="error" message={getErrorMessage(error)} />}
+          <Button label={t('join.ask')} loading={isPending} onPress={() => sendRequest()} />
+        </>
+      }
+    />
+  );
+}
+
+export function JoinLinkScreen() {
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const account = useOptionalAccount();
+  const query = useInvitePreview('join', token, (apiClient) =>
+    apiClient.request('GET /v1/join-links/:token', { params: { token } }),
+  );
+  const preview = query.data;
+  if (preview?.errorCode !== null) return <UnavailableLinkScreen query={query} />;
+  if (account === null) return <SignedOutJoin token={token} preview={preview} />;
+  // This route is public, but asking to join acts for the account.
+  return (
+    <AppLockGate>
+      <SignedInJoin key={token} token={token} preview={preview} />
+    </AppLockGate>
+  );
+}

@@ -1,0 +1,48 @@
+import type { JoinRequest } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Grid } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { useApproveJoinRequest, useDiscardJoinRequest } from './use-books';
+
+export function JoinRequestCard({ bookId, request }: { bookId: string; request: JoinRequest }) {
+  const { t } = useTranslation('shared-books');
+  const getErrorMessage = useErrorMessage();
+  const approval = useApproveJoinRequest();
+  const refusal = useDiscardJoinRequest();
+  const ids = { bookId, userId: request.id };
+  const error = approval.error ?? refusal.error;
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={request.name} size={44} />}
+        title={t('request.title', { name: request.name })}
+        description={t('request.description', { name: request.inviteName })}
+      />
+      <Text variant="bodySmall">{t('request.caution')}</Text>
+      {error && <Notice kind="error" message={getErrorMessage(error)} />}
+      <Grid columnCount={2}>
+        <Button
+          size="small"
+          label={t('request.approve')}
+          loading={approval.isPending}
+          disabled={refusal.isPending}
+          onPress={() => approval.mutate(ids)}
+        />
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('request.decline')}
+          loading={refusal.isPending}
+          disabled={approval.isPending}
+          onPress={() => refusal.mutate(ids)}
+        />
+      </Grid>
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import type { SharedBook } from '@wellness/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { PencilSimpleLineIcon } from 'phosphor-react-native/src/icons/PencilSimpleLine';
+import { useTranslation } from 'react-i18next';
+import { useAccountServices } from '../../data/services-context';
+import { Button } from '../../ui/button';
+import { Column, Grid } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { StateView } from '../../ui/state-view';
+import { Text } from '../../ui/text';
+import { MissingListView } from '../contacts/list-states';
+import { useRefreshHome } from '../home/use-refresh-home';
+import { DraftRecoveryCard } from '../journal-editor/draft-recovery-card';
+import { openNewEntry } from '../journal/journal-navigation';
+import { ClosedBook } from '../journal/shelf/closed-book';
+import { BookCover } from './book-cover';
+import { BookMembers } from './book-members';
+import { BookSettings } from './book-settings';
+import { JoinRequestCard } from './join-request-card';
+import { MovedWritingNotice } from './moved-writing-notice';
+import { useAddOnAction } from './use-add-on-action';
+import { useBookSummary } from './use-book-summary';
+import { useBookOverview } from './use-books';
+
+function BookDetailScreen({ book }: { book: SharedBook }) {
+  const { t } = useTranslation('shared-books');
+  const isOwner = useAccountServices().userId === book.ownerId;
+  const summary = useBookSummary(book);
+  const addOnAction = useAddOnAction();
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const openReader = () => router.push({ pathname: '/book', params: { bookId: book.id } });
+
+  return (
+    <Screen
+      title={t(`book.types.${book.type}`)}
+      isRefreshing={isRefreshing}
+      onRefresh={() => refreshScreen()}
+      footer={
+        <Grid columnCount={book.isWritable ? 2 : 1}>
+          <Button
+            variant={book.isWritable ? 'secondary' : 'primary'}
+            icon={BookOpenIcon}
+            label={t('book.read')}
+            onPress={openReader}
+          />
+          {book.isWritable && (
+            <Button icon={PencilSimpleLineIcon} label={t('book.write')} onPress={() => openNewEntry(book.id)} />
+          )}
+        </Grid>
+      }
+    >
+      <Column align="center" gap="md">
+        <ClosedBook label={t('book.open', { title: book.title })} onOpen={openReader}>
+          <BookCover cover={book.cover} title={book.title} width={164} />
+        </ClosedBook>
+        <Text variant="bodySmall" color="textSecondary">
+          {summary}
+        </Text>
+      </Column>
+      {!book.isWritable && (
+        <Notice
+          title={t('lapsed.title')}
+          message={t(isOwner ? 'lapsed.owner' : 'lapsed.member')}
+          action={isOwner ? addOnAction : undefined}
+        />
+      )}
+      <MovedWritingNotice />
+      <DraftRecoveryCard bookId={book.id} />
+      {book.joinRequests.map((request) => (
+        <JoinRequestCard key={request.id} bookId={book.id} request={request} />
+      ))}
+      <BookMembers book={book} />
+      <BookSettings book={book} />
+    </Screen>
+  );
+}
+
+export function SharedBookScreen() {
+  const { t } = useTranslation('shared-books');
+  const { bookId } = useLocalSearchParams<{ bookId: string }>();
+  const query = useBookOverview();
+  const book = query.data?.books.find(({ id }) => id === bookId);
+  if (book) return <BookDetailScreen book={book} />;
+  return (
+    <Screen title={t('title')}>
+      {query.isSuccess && !query.isFetching ? (
+        <StateView
+          kind="empty"
+          title={t('book.missingTitle')}
+          message={t('book.missingMessage')}
+          action={{ label: t('book.seeBooks'), onPress: () => router.dismissTo('/shared-books') }}
+        />
+      ) : (
+        <MissingListView query={query} errorTitle={t('loadFailed')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useRefreshHome } from '../home/use-refresh-home';
+import { useEntitlements } from '../premium/use-entitlements';
+import { BookFormSheet } from './book-form-sheet';
+import { BookOverviewContent } from './book-overview-content';
+import { useAddOnAction } from './use-add-on-action';
+import { useBookOverview } from './use-books';
+
+export function SharedBooksScreen() {
+  const { t } = useTranslation('shared-books');
+  const query = useBookOverview();
+  const { hasSharedJournals, isLoading } = useEntitlements();
+  const addOnAction = useAddOnAction();
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const [isCreating, setIsCreating] = useState(false);
+
+  function renderFooter() {
+    if (query.data === undefined || isLoading) return undefined;
+    if (hasSharedJournals) return <Button icon={PlusIcon} label={t('start')} onPress={() => setIsCreating(true)} />;
+    if (addOnAction === undefined) return undefined;
+    return (
+      <>
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t('addOn.message')}
+        </Text>
+        <Button variant="secondary" {...addOnAction} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()} footer={renderFooter()}>
+      <BookOverviewContent query={query} />
+      {isCreating && <BookFormSheet onClose={() => setIsCreating(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { SharedBook } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useBook } from '../journal/use-journal-records';
+
+export function useBookSummary({ id, members }: SharedBook): string {
+  const { t } = useTranslation('shared-books');
+  const pages = useBook(id).data?.pages;
+  const peopleText = t('peopleCount', { count: members.length });
+  return pages ? `${peopleText} · ${t('pageCount', { count: pages.length })}` : peopleText;
+}

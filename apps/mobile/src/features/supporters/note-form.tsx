@@ -1,0 +1,127 @@
+import {
+  appendNoteOpening,
+  findSupporterNoteError,
+  SUPPORTER_NOTE_MAX_GRAPHEME_COUNT,
+  SUPPORTER_NOTE_OPENINGS,
+} from '@wellness/domain';
+import { Stack } from 'expo-router';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { paperColors } from '../../ui/colors';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { GraphemeCounter } from '../../ui/grapheme-counter';
+import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
+import { Column, Row } from '../../ui/layout';
+import { navigateBack } from '../../ui/navigate-back';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { StickyNote } from '../../ui/sticky-note';
+import { Text } from '../../ui/text';
+import { TextInput } from '../../ui/text-input';
+import { spacing } from '../../ui/tokens';
+import { useLinkErrorMessage } from '../invites/use-link-error-message';
+import { PaperBackground } from '../journal/paper-background';
+import { useHardwareBack } from '../mood/use-hardware-back';
+
+interface NoteFormProps {
+  inviterName: string;
+  languageButton: ReactNode;
+  isSending: boolean;
+  sendError: Error | null;
+  onSend: (text: string) => void;
+}
+
+export function NoteForm({ inviterName: name, languageButton, isSending, sendError, onSend }: NoteFormProps) {
+  const { t } = useTranslation(['invite-message', 'supporters']);
+  const getErrorMessage = useLinkErrorMessage();
+  const [text, setText] = useState('');
+  const [shouldShowError, setShouldShowError] = useState(false);
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const textErrorCode = findSupporterNoteError(text);
+  const hasText = text.trim() !== '';
+  const requestExit = hasText ? () => setIsConfirmingExit(true) : navigateBack;
+  useHardwareBack(requestExit);
+
+  function submitForm() {
+    setShouldShowError(true);
+    if (textErrorCode === null) onSend(text);
+  }
+
+  return (
+    <Screen
+      navigation="close"
+      onBack={requestExit}
+      headerLeading={languageButton}
+      colorScheme="light"
+      backgroundColor={paperColors.kraft}
+      backdrop={<PaperBackground paper="kraft" />}
+      footer={
+        <>
+          {shouldShowError && textErrorCode && <Notice kind="error" message={t(`errors.${textErrorCode}`)} />}
+          {sendError && !textErrorCode && (
+            <Notice kind="error" title={t('note.notSent')} message={getErrorMessage(sendError)} />
+          )}
+          <Button icon={PaperPlaneTiltIcon} label={t('note.send')} loading={isSending} onPress={submitForm} />
+        </>
+      }
+    >
+      <Stack.Screen options={{ gestureEnabled: !hasText }} />
+      <Column>
+        <Text role="heading" variant="display">
+          {t('note.title', { name })}
+        </Text>
+        <Text>{t('note.body', { name })}</Text>
+      </Column>
+      <StickyNote seed="note-form" variant="paper" style={styles.note}>
+        <TextInput
+          multiline
+          handwritingFont="neat"
+          label={t('note.label')}
+          placeholder={t('note.placeholder')}
+          placeholderTextColor={paperColors.textSecondary}
+          value={text}
+          onChangeText={setText}
+          style={styles.input}
+        />
+        <GraphemeCounter text={text} limit={SUPPORTER_NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
+      </StickyNote>
+      <Column gap="xs">
+        <Text variant="label">{t('note.openingsTitle')}</Text>
+        <Row wrap>
+          {SUPPORTER_NOTE_OPENINGS.map((opening) => (
+            <Chip
+              key={opening}
+              label={t(`note.openings.${opening}.label`)}
+              onPress={() => setText(appendNoteOpening(text, t(`note.openings.${opening}.text`)))}
+            />
+          ))}
+        </Row>
+      </Column>
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirmingExit}
+        onClose={() => setIsConfirmingExit(false)}
+        title={t('supporters:discard.title')}
+        message={t('supporters:discard.message')}
+        confirmLabel={t('supporters:discard.confirm')}
+        cancelLabel={t('supporters:discard.cancel')}
+        onConfirm={navigateBack}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    marginTop: spacing.xl,
+    marginHorizontal: spacing.md,
+    paddingTop: spacing.xxxl,
+    paddingHorizontal: spacing.xxl,
+    transform: [{ rotate: '-1.5deg' }],
+  },
+  input: { minHeight: 7 * HANDWRITING_LINE_HEIGHT },
+});

@@ -1,0 +1,134 @@
+import type { SupporterNote } from '@wellness/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { paperColors } from '../../ui/colors';
+import { playHaptic } from '../../ui/haptics';
+import { Column, Grid, Row } from '../../ui/layout';
+import { navigateBack } from '../../ui/navigate-back';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { radii, spacing } from '../../ui/tokens';
+import { MissingListView } from '../contacts/list-states';
+import { OpenBookScreen } from '../journal/book-frame';
+import { StickyNotePage } from '../journal/sticky-note-page';
+import { PinNoteButton } from '../safety-plan/pin-note-button';
+import { DeleteNoteSheet } from './delete-note-sheet';
+import { useKeepNote, useSupporterNote } from './use-supporter-notes';
+
+function StatusBadge({ isKept }: { isKept: boolean }) {
+  const { t } = useTranslation('supporters');
+  const StatusIcon = isKept ? CheckIcon : HourglassMediumIcon;
+  return (
+    <Row gap="xs" style={styles.badge}>
+      <StatusIcon size={16} weight="bold" color={paperColors.textSecondary} />
+      <Text variant="label" style={styles.badgeText}>
+        {t(isKept ? 'review.kept' : 'waiting.title')}
+      </Text>
+    </Row>
+  );
+}
+
+function NoteReview({ note }: { note: SupporterNote }) {
+  const { t } = useTranslation(['supporters', 'common']);
+  const { formatDate, formatTime } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const { mutate: keepNote, isPending, isSuccess: isKept, error } = useKeepNote(note.id);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { id, text, authorName: name, createdAt } = note;
+  useAnnouncement(isKept ? t('review.keptTitle') : null);
+
+  const decision = (
+    <Column>
+      <Text role="heading" variant="heading">
+        {t(isKept ? 'review.keptTitle' : 'review.question')}
+      </Text>
+      <Text variant="bodySmall">{isKept ? t('review.keptMessage') : t('review.privacy', { name })}</Text>
+      {error && <Notice kind="error" message={getErrorMessage(error)} />}
+      {isKept ? (
+        <>
+          <PinNoteButton noteId={id} text={text} authorName={name} />
+          <Button label={t('common:actions.done')} onPress={navigateBack} />
+        </>
+      ) : (
+        <Grid columnCount={2}>
+          <Button
+            icon={PushPinIcon}
+            label={t('review.keep')}
+            loading={isPending}
+            onPress={() => keepNote(undefined, { onSuccess: () => playHaptic('soft') })}
+            style={styles.button}
+          />
+          <Button
+            variant="secondary"
+            label={t('review.remove')}
+            disabled={isPending}
+            onPress={() => setIsDeleting(true)}
+            style={styles.button}
+          />
+        </Grid>
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <OpenBookScreen
+        title={t('review.title')}
+        footer={
+          <View>
+            <Text variant="label">{t('review.from', { name })}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
+            </Text>
+          </View>
+        }
+      >
+        <StickyNotePage
+          seed={id}
+          text={text}
+          signature={name}
+          isRaised={!isKept}
+          header={<StatusBadge isKept={isKept} />}
+          footer={decision}
+        />
+      </OpenBookScreen>
+      {isDeleting && <DeleteNoteSheet note={note} onClose={() => setIsDeleting(false)} onDeleted={navigateBack} />}
+    </>
+  );
+}
+
+export function NoteReviewScreen() {
+  const { t } = useTranslation('supporters');
+  const { noteId } = useLocalSearchParams<{ noteId: string }>();
+  const query = useSupporterNote(noteId);
+  if (query.data) return <NoteReview key={noteId} note={query.data} />;
+  return (
+    <Screen title={t('review.title')}>
+      <MissingListView query={query} errorTitle={t('review.loadFailed')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    marginTop: spacing.xl,
+    marginHorizontal: 44,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.lg,
+    backgroundColor: paperColors.lined,
+  },
+  badgeText: { flexShrink: 1 },
+  button: { paddingHorizontal: spacing.sm },
+});

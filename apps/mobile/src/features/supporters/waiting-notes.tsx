@@ -1,0 +1,52 @@
+import type { SupporterNoteSummary } from '@wellness/domain';
+import { router } from 'expo-router';
+import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader } from '../../ui/headings';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list-row';
+import { DeleteNoteSheet } from './delete-note-sheet';
+
+export function WaitingNotes({ notes }: { notes: SupporterNoteSummary[] }) {
+  const { t } = useTranslation('supporters');
+  const [noteToDelete, setNoteToDelete] = useState<SupporterNoteSummary | null>(null);
+  return (
+    <>
+      {notes.length > 0 && (
+        <Column gap="xs">
+          <SectionHeader title={t('waiting.title')} />
+          <List>
+            {notes.map((note) => (
+              <Row key={note.id} gap="xs">
+                <View style={styles.link}>
+                  <ListRow
+                    icon={NoteIcon}
+                    tint="study"
+                    title={t('waiting.noteFrom', { name: note.authorName })}
+                    description={t('waiting.hint')}
+                    trailing={false}
+                    onPress={() => router.push({ pathname: '/notes/[noteId]', params: { noteId: note.id } })}
+                  />
+                </View>
+                <IconButton
+                  variant="plain"
+                  iconWeight="regular"
+                  icon={TrashIcon}
+                  label={t('waiting.deleteUnread', { name: note.authorName })}
+                  onPress={() => setNoteToDelete(note)}
+                />
+              </Row>
+            ))}
+          </List>
+        </Column>
+      )}
+      {noteToDelete && <DeleteNoteSheet note={noteToDelete} onClose={() => setNoteToDelete(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ link: { flex: 1 } });
