@@ -38,16 +38,17 @@ function formatWithOptions(time: Date | string, locale: string, options: Intl.Da
   return format.format(date);
 }
 
+export function createFormatters(locale: string): Formatters {
+  return {
+    formatLocalDate: (localDate, style) =>
+      formatWithOptions(localDate, locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    formatDate: (time, style) => formatWithOptions(time, locale, DATE_STYLES[style]),
+    formatTime: (time) => formatWithOptions(time, locale, { hour: 'numeric', minute: '2-digit' }),
+    formatNumber: (value) => value.toLocaleString(locale),
+  };
+}
+
 export function useFormatters(): Formatters {
   const locale = useTranslation().i18n.language;
-  return useMemo(
-    () => ({
-      formatLocalDate: (localDate, style) =>
-        formatWithOptions(localDate, locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
-      formatDate: (time, style) => formatWithOptions(time, locale, DATE_STYLES[style]),
-      formatTime: (time) => formatWithOptions(time, locale, { hour: 'numeric', minute: '2-digit' }),
-      formatNumber: (value) => value.toLocaleString(locale),
-    }),
-    [locale],
-  );
+  return useMemo(() => createFormatters(locale), [locale]);
 }

@@ -57,7 +57,7 @@ export interface Dictation {
 
 export interface JournalEditorPorts {
   RichTextEditor: ComponentType<RichTextEditorProps>;
-  /** Returns a URL from which RichTextEditor's document can load a bundled font. */
-  loadEditorFontUrl: (assetId: number) => Promise<string>;
+  /** Returns a URL from which a web view's document can load a bundled font or SVG image. */
+  loadAssetUrl: (assetId: number) => Promise<string>;
   dictation: Dictation;
 }

@@ -85,3 +85,10 @@ export const FONT_ASSETS_BY_SCRIPT = {
     Atma_400Regular,
   },
 } satisfies Record<Script, Record<string, number>>;
+
+export function getFontAssetId(fontFamily: string): number {
+  const assetGroups: Partial<Record<string, number>>[] = Object.values(FONT_ASSETS_BY_SCRIPT);
+  const assetId = assetGroups.find((group) => fontFamily in group)?.[fontFamily];
+  if (assetId === undefined) throw new Error(`No asset for fontFamily=${fontFamily}`);
+  return assetId;
+}

@@ -43,7 +43,7 @@ class FakeDictation implements Dictation {
 export function createFakeJournalEditorPorts() {
   return {
     RichTextEditor: FakeRichTextEditor,
-    loadEditorFontUrl: async (assetId) => `font-${assetId}.ttf`,
+    loadAssetUrl: async (assetId) => `font-${assetId}.ttf`,
     dictation: new FakeDictation(),
   } satisfies JournalEditorPorts;
 }

@@ -8,7 +8,6 @@ import type { ChatTables } from '../features/chat/chat-tables.ts';
 import type { ConsentTables } from '../features/consent/consent-tables.ts';
 import type { ContactsTables } from '../features/contacts/contacts-tables.ts';
 import type { CrisisTables } from '../features/crisis/crisis-tables.ts';
-import type { DataExportTables } from '../features/data-export/data-export-tables.ts';
 import type { DeletionTables } from '../features/deletion/deletion-tables.ts';
 import type { InvitesTables } from '../features/invites/invites-tables.ts';
 import type { NotificationsTables } from '../features/notifications/notifications-tables.ts';
@@ -31,7 +30,6 @@ export interface Database
     ConsentTables,
     ContactsTables,
     CrisisTables,
-    DataExportTables,
     DeletionTables,
     InvitesTables,
     NotificationsTables,

@@ -1,5 +1,28 @@
-import type { DataImportPorts } from '@wellness/mobile/src/ports/data-import-ports';
+import type { DataImportPorts, PickedDocument } from '@wellness/mobile/src/ports/data-import-ports';
+
+function createPickedDocument(file: File): PickedDocument {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async (offset, byteCount) => new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
+  };
+}
+
+function pickDocument(): Promise<PickedDocument | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file' });
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(input.files?.[0] ? createPickedDocument(input.files[0]) : null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
 
 export function createPreviewDataImportPorts(): DataImportPorts {
-  return {};
+  return {
+    documentPicker: {
+      pickDocument,
+      writeTemporaryPhoto: (_fileName, bytes) => Promise.resolve(URL.createObjectURL(new Blob([bytes]))),
+      deleteCopies: () => undefined,
+    },
+  };
 }

@@ -6,7 +6,7 @@ import { scriptedDictation } from './scripted-dictation';
 export function createPreviewJournalEditorPorts(): JournalEditorPorts {
   return {
     RichTextEditor: IframeRichTextEditor,
-    loadEditorFontUrl: (assetId) => Promise.resolve(Asset.fromModule(assetId).uri),
+    loadAssetUrl: (assetId) => Promise.resolve(Asset.fromModule(assetId).uri),
     dictation: scriptedDictation,
   };
 }

@@ -1,1 +1,3 @@
 export * from './data-export-api.ts';
+export * from './journal-volumes.ts';
+export * from './summary.ts';

@@ -1,1 +1,5 @@
-export {};
+export * from './import-entry.ts';
+export * from './import-records.ts';
+export * from './mood-mapping.ts';
+export * from './parse-day-one-json.ts';
+export * from './parse-daylio-csv.ts';

@@ -1,5 +1,8 @@
 import type { DataExportPorts } from '../../ports/data-export-ports';
+import { createNativeExportDirectory, deleteLeftoverExports } from './native-export-directory';
+import { NativeHtmlPreview } from './native-html-preview';
 
 export function createNativeDataExportPorts(): DataExportPorts {
-  return {};
+  deleteLeftoverExports();
+  return { createExportDirectory: createNativeExportDirectory, HtmlPreview: NativeHtmlPreview };
 }

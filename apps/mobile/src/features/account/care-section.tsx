@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
+import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
@@ -13,7 +14,7 @@ import { ReminderRow } from '../reminders/reminder-row';
 import { ListSection } from './list-section';
 
 export function CareSection() {
-  const { t } = useTranslation(['account', 'affirmations']);
+  const { t } = useTranslation(['account', 'affirmations', 'data-export']);
   const hasParentNotesRow = useHasParentNotesRow();
   const { hasHealthSyncRow, hasMindfulMinutesRow } = useHealthRowVisibility();
   return (
@@ -30,6 +31,12 @@ export function CareSection() {
         icon={ShieldCheckIcon}
         tint="grounding"
         onPress={() => router.push('/help/safety-plan')}
+      />
+      <ListRow
+        title={t('data-export:summary.row')}
+        icon={FileTextIcon}
+        tint="relaxation"
+        onPress={() => router.push('/summary')}
       />
       <ReminderRow />
       {hasHealthSyncRow && <HealthSyncRow />}

@@ -7,17 +7,14 @@ import { radii } from '../../ui/tokens';
 import { getAttachmentFailure } from './attachment-failure';
 import type { AttachmentOwner } from './attachment-files';
 import { AttachmentPlaceholder } from './attachment-placeholder';
-import { getStrokePath, STYLE_BY_TOOL } from './stroke-path';
+import { DRAWING_CROP_MARGIN, getStrokePath, STYLE_BY_TOOL } from './stroke-path';
 import { requireDrawing, useAttachmentContent } from './use-attachment-content';
-
-/** Half of the widest stroke. */
-const CROP_MARGIN = 16;
 
 const CroppedStrokes = memo(function CroppedStrokes(props: { strokes: DrawingStroke[]; isCompact: boolean }) {
   const { strokes, isCompact } = props;
   const { t } = useTranslation('attachments');
   const points = strokes.flatMap((stroke) => stroke.points);
-  const { left, top, right, bottom } = getPointBounds(points, CROP_MARGIN);
+  const { left, top, right, bottom } = getPointBounds(points, DRAWING_CROP_MARGIN);
   const width = right - left;
   const height = bottom - top;
   return (

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { getAttachmentFailure } from './attachment-failure';
 import type { AttachmentOwner } from './attachment-files';
 import { AttachmentPlaceholder } from './attachment-placeholder';
-import { encodePhotoUrl, useAttachmentContent } from './use-attachment-content';
+import { encodePhotoUrl } from './photo-url';
+import { useAttachmentContent } from './use-attachment-content';
 
 interface PhotoImageProps {
   owner: AttachmentOwner;

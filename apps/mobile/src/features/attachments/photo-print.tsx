@@ -9,7 +9,8 @@ import { shadows, spacing } from '../../ui/tokens';
 import { getAttachmentFailure } from './attachment-failure';
 import type { AttachmentOwner } from './attachment-files';
 import { PhotoImage } from './photo-image';
-import { encodePhotoUrl, useAttachmentContent } from './use-attachment-content';
+import { encodePhotoUrl } from './photo-url';
+import { useAttachmentContent } from './use-attachment-content';
 
 export const PRINT_COLOR = '#FFFFFF';
 

@@ -1,6 +1,9 @@
 import type { DrawingStroke } from '@wellness/domain';
 import { getStroke } from 'perfect-freehand';
 
+/** Half of the widest stroke. */
+export const DRAWING_CROP_MARGIN = 16;
+
 /** A pen line narrows with speed. A marker line is even, and lets other ink show through. */
 export const STYLE_BY_TOOL = {
   pen: { thinning: 0.35, opacity: 1 },

@@ -15,7 +15,6 @@ import {
 const CONTENT_RETENTION_MS = 20 * SECOND_MS;
 /** A page can be opened while the other device is still uploading. */
 const NOT_UPLOADED_RETRY_MS = 10 * SECOND_MS;
-const BASE64_CHUNK_BYTE_COUNT = 8192;
 
 export function useAttachmentDependencies(): AttachmentDependencies {
   const services = useServices();
@@ -38,15 +37,6 @@ export function useAttachmentContent<Content>(
     gcTime: CONTENT_RETENTION_MS,
     refetchInterval: ({ state }) => hasErrorCode(state.error, 'attachment_not_found') && NOT_UPLOADED_RETRY_MS,
   });
-}
-
-/** A data URL shows a photo without writing it to disk unencrypted. */
-export function encodePhotoUrl(bytes: Bytes): string {
-  let binaryText = '';
-  for (let offset = 0; offset < bytes.length; offset += BASE64_CHUNK_BYTE_COUNT) {
-    binaryText += String.fromCharCode(...bytes.subarray(offset, offset + BASE64_CHUNK_BYTE_COUNT));
-  }
-  return `data:image/jpeg;base64,${btoa(binaryText)}`;
 }
 
 export function requireDrawing(bytes: Bytes): DrawingStroke[] {

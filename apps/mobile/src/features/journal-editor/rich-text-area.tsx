@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/services-context';
 import type { EditorCommandState, RichTextHandle } from '../../ports/journal-editor-ports';
-import { FONT_ASSETS_BY_SCRIPT } from '../../ui/font-assets';
+import { getFontAssetId } from '../../ui/font-assets';
 import { getHandwritingStyle, listScripts } from '../../ui/handwriting';
 import { useTheme } from '../../ui/theme';
 import { normalizeRichText } from './normalize-rich-text';
@@ -19,22 +19,17 @@ export interface TextAreaProps {
   onCommandStateChange: (state: EditorCommandState) => void;
 }
 
-function getFontAssetId(script: Script, font: HandwritingFont): number {
-  const { fontFamily } = getHandwritingStyle(script, font, 1);
-  const assetIdByFamily: Partial<Record<string, number>> = FONT_ASSETS_BY_SCRIPT[script];
-  const assetId = assetIdByFamily[fontFamily];
-  if (assetId === undefined) throw new Error(`No asset for fontFamily=${fontFamily}`);
-  return assetId;
-}
-
 /** Together the fonts are several megabytes, so only the scripts of the text and of the app's language are loaded. */
 function useFontStyleSheets({ body, font }: JournalEntry): Record<string, string> {
-  const { loadEditorFontUrl } = useServices();
+  const { loadAssetUrl } = useServices();
   const scripts = [...new Set<Script>(['latin', useTheme().script, ...listScripts(getPlainText(body))])];
   const results = useQueries({
     queries: scripts.map((script) => ({
       queryKey: ['editor-font', script, font],
-      queryFn: async () => createFontFaceCss(script, font, await loadEditorFontUrl(getFontAssetId(script, font))),
+      queryFn: async () => {
+        const { fontFamily } = getHandwritingStyle(script, font, 1);
+        return createFontFaceCss(script, font, await loadAssetUrl(getFontAssetId(fontFamily)));
+      },
       staleTime: Infinity,
     })),
   });

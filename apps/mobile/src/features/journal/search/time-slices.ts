@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../../../data/yield-to-event-loop';
+
 /** Half of a frame at 60 Hz. */
 const SLICE_DURATION_MS = 8;
 
@@ -10,7 +12,7 @@ export async function visitInTimeSlices<Item>(
   let deadline = performance.now() + SLICE_DURATION_MS;
   for (const item of items) {
     if (performance.now() >= deadline) {
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       if (signal.aborted) throw new Error('signal was aborted before every item was visited');
       deadline = performance.now() + SLICE_DURATION_MS;
     }

@@ -1,0 +1,119 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ExportSection } from '@wellness/domain';
+import { BroomIcon } from 'phosphor-react-native/src/icons/Broom';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
+import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
+import { LockSimpleOpenIcon } from 'phosphor-react-native/src/icons/LockSimpleOpen';
+import { useTranslation } from 'react-i18next';
+import type { ExportDirectory } from '../../ports/data-export-ports';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { PageHeading } from '../../ui/headings';
+import { IconLine } from '../../ui/icon-line';
+import { Illustration } from '../../ui/illustration';
+import { Column } from '../../ui/layout';
+import { List, ListRow } from '../../ui/list-row';
+import { navigateBack } from '../../ui/navigate-back';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { showToast } from '../../ui/toast';
+import { useHardwareBack } from '../mood/use-hardware-back';
+import { formatDateRange } from './documents/render-document';
+import { useDocumentContext } from './documents/use-document-context';
+import { exportArtwork } from './export-artwork';
+import type { ExportResult } from './export-result';
+
+const TOPIC_BY_SECTION: Record<ExportSection, 'account' | 'records' | 'chat' | 'contacts' | 'notes'> = {
+  account: 'account',
+  records: 'records',
+  'chat-messages': 'chat',
+  'chat-reports': 'chat',
+  'chat-usage': 'chat',
+  'crisis-events': 'contacts',
+  'emergency-contacts': 'contacts',
+  'contact-alerts': 'contacts',
+  'consent-requests': 'account',
+  'consent-decisions': 'account',
+  'notes-from-home': 'notes',
+  children: 'account',
+  'sent-notes': 'notes',
+  invites: 'notes',
+  'supporter-notes': 'notes',
+  'shared-journals': 'notes',
+  'shared-journal-reports': 'notes',
+  entitlements: 'account',
+  subscriptions: 'account',
+  notifications: 'account',
+  devices: 'account',
+};
+
+function OmissionNotice({ missingSections, missingAttachmentIds }: ExportResult) {
+  const { t } = useTranslation('data-export');
+  const omissions: string[] = [
+    ...new Set(missingSections.map((section) => t(`missing.topics.${TOPIC_BY_SECTION[section]}`))),
+  ];
+  if (missingAttachmentIds.length > 0) omissions.push(t('missing.attachments', { count: missingAttachmentIds.length }));
+  if (omissions.length === 0) return null;
+  const lines = [...omissions.map((text) => `• ${text}`), t('missing.advice')];
+  return <Notice title={t('missing.title')} message={lines.join('\n')} />;
+}
+
+interface ExportReadyViewProps {
+  result: ExportResult;
+  directory: ExportDirectory;
+  onBack: () => void;
+}
+
+export function ExportReadyView({ result, directory, onBack }: ExportReadyViewProps) {
+  const { t } = useTranslation(['data-export', 'common']);
+  const documentContext = useDocumentContext();
+  const { files } = result;
+  const onlyFile = files.length === 1 ? files[0] : undefined;
+  const share = useMutation({
+    networkMode: 'always',
+    mutationFn: (fileName: string) => directory.shareFile(fileName),
+    onError: () => showToast({ kind: 'error', message: t('ready.shareFailed') }),
+  });
+  useHardwareBack(onBack);
+  useAnnouncement(t('ready.title'));
+
+  const footer = (
+    <>
+      {onlyFile && (
+        <Button label={t('ready.share')} icon={ExportIcon} onPress={() => share.mutate(onlyFile.fileName)} />
+      )}
+      <Button variant="secondary" label={t('common:actions.done')} onPress={navigateBack} />
+    </>
+  );
+  return (
+    <Screen title={t('title')} onBack={onBack} footer={footer}>
+      <Illustration artwork={exportArtwork} width="100%" height={144} />
+      <PageHeading
+        align="center"
+        title={t('ready.title')}
+        message={onlyFile ? t('ready.message') : t('ready.splitMessage', { fileCount: files.length })}
+      />
+      <OmissionNotice {...result} />
+      <Card>
+        <List>
+          {files.map(({ fileName, range }) => (
+            <ListRow
+              key={fileName}
+              title={range ? formatDateRange(documentContext, range) : t('ready.archive')}
+              description={fileName}
+              icon={range ? FilePdfIcon : FileZipIcon}
+              tint={range ? 'cbt' : 'study'}
+              onPress={() => share.mutate(fileName)}
+            />
+          ))}
+        </List>
+      </Card>
+      <Column>
+        <IconLine icon={LockSimpleOpenIcon}>{t('facts.unlocked')}</IconLine>
+        <IconLine icon={BroomIcon}>{t('facts.temporary')}</IconLine>
+      </Column>
+    </Screen>
+  );
+}

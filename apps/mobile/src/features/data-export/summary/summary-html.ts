@@ -1,0 +1,126 @@
+import {
+  getMaxScreeningScore,
+  MOODS,
+  SAFETY_PLAN_SECTIONS,
+  summarizeSafetyPlanItems,
+  SUMMARY_RESULT_COUNT_PER_TOOL,
+  type LocalDate,
+  type LocalDateRange,
+  type Mood,
+  type SafetyPlan,
+  type ScreeningResult,
+  type ScreeningTool,
+} from '@wellness/domain';
+import { markup, type Markup } from '../documents/markup';
+import { formatDateRange, renderDocument, renderHandwriting, type DocumentContext } from '../documents/render-document';
+import { SUMMARY_CSS } from './summary-css';
+
+/** Above this much text, the page is set smaller so that it stays one page. A screening row counts as ROW_LENGTH. */
+const DENSE_PAGE_MIN_LENGTH = 700;
+const ROW_LENGTH = 90;
+
+interface ScreeningHistory {
+  tool: ScreeningTool;
+  instrumentName: string;
+  /** Oldest first. */
+  results: { localDate: LocalDate; data: ScreeningResult }[];
+}
+
+/** A part that the user left out is null or empty, and leaves no trace on the page. */
+export interface SummaryContent {
+  today: LocalDate;
+  name: string | null;
+  message: string;
+  checkIns: { range: LocalDateRange; moods: Mood[] } | null;
+  screenings: ScreeningHistory[];
+  safetyPlan: SafetyPlan | null;
+}
+
+function renderSection(title: string, detail: string, content: Markup): Markup {
+  return markup`<section>
+    <div class="section-heading"><h2>${title}</h2><span class="detail">${detail}</span></div>
+    ${content}
+  </section>`;
+}
+
+function renderMoods(context: DocumentContext, { range, moods }: NonNullable<SummaryContent['checkIns']>): Markup {
+  const { t, formatNumber } = context;
+  const tiles = MOODS.map((mood) => {
+    const count = moods.filter((value) => value === mood).length;
+    return markup`<div class="${mood}">
+      <div class="mood-image"></div>
+      <div class="display">${formatNumber(count)}</div>
+      <div class="detail">${t(`common:moods.${mood}`)}</div>
+      <div class="bar"><div style="width: ${Math.round((count / moods.length) * 100)}%"></div></div>
+    </div>`;
+  });
+  return renderSection(
+    t('page.moods', { count: moods.length }),
+    formatDateRange(context, range),
+    markup`<div class="moods">${tiles}</div>`,
+  );
+}
+
+function renderScreeningRow(
+  { t, formatLocalDate }: DocumentContext,
+  { tool, instrumentName, results }: ScreeningHistory,
+): Markup {
+  const cells = Array.from({ length: SUMMARY_RESULT_COUNT_PER_TOOL }, (_, index) => {
+    const result = results.at(-1 - index);
+    if (result === undefined) return markup`<td></td>`;
+    const { score, band } = result.data;
+    return markup`<td>
+      <span class="display">${score}</span> ${band === 'none' ? t('page.noRiskAnswer') : t(`screenings:bands.${band}`)}
+      <div class="detail">${formatLocalDate(result.localDate, 'dayMonthYear')}</div>
+    </td>`;
+  });
+  const topic = t(`screenings:tools.${tool}.name`);
+  const scale =
+    tool === 'cssrs' ? t('page.riskTier') : t('page.scale', { topic, maxScore: getMaxScreeningScore(tool) });
+  return markup`<tr><th scope="row"><div class="display">${instrumentName}</div><div class="detail">${scale}</div></th>${cells}</tr>`;
+}
+
+function listPlanSections(plan: SafetyPlan | null) {
+  if (plan === null) return [];
+  return SAFETY_PLAN_SECTIONS.map((name) => ({ name, ...summarizeSafetyPlanItems(plan[name]) })).filter(
+    ({ text }) => text !== '',
+  );
+}
+
+export function renderSummaryHtml(context: DocumentContext, content: SummaryContent): Promise<string> {
+  const { t, formatLocalDate } = context;
+  const { today, name, checkIns, screenings } = content;
+  const message = content.message.trim();
+  const rows = screenings.map((history) => renderScreeningRow(context, history));
+  const planSections = listPlanSections(content.safetyPlan);
+  const planCells = planSections.map(
+    (section) => markup`<div>
+      <h3>${t(`safety-plan:sections.${section.name}.title`)}</h3>
+      ${section.text}
+      ${section.omittedCount > 0 && markup`<span class="detail">${t('page.more', { count: section.omittedCount })}</span>`}
+    </div>`,
+  );
+  const userText = [name, message, ...planSections.map(({ text }) => text)].join(' ');
+  const isDense = userText.length + rows.length * ROW_LENGTH > DENSE_PAGE_MIN_LENGTH;
+  const messageParagraph = markup`<p class="message handwriting">${renderHandwriting(message, 'neat')}</p>`;
+
+  const body = markup`<main class="${isDense && 'dense'}">
+    <header><div>
+      <h1>${t('page.title')}</h1>
+      <p>${[name, formatLocalDate(today, 'dayMonthYear')].filter(Boolean).join(' · ')}</p>
+    </div></header>
+    ${message !== '' && renderSection(t('page.message'), '', messageParagraph)}
+    ${checkIns && renderMoods(context, checkIns)}
+    ${rows.length > 0 && renderSection(t('page.screenings'), t('page.newestFirst'), markup`<table>${rows}</table>`)}
+    ${planCells.length > 0 && renderSection(t('page.safetyPlan'), '', markup`<div class="plan">${planCells}</div>`)}
+    <footer class="detail">${t('page.footer', { appName: t('common:appName') })}</footer>
+  </main>`;
+  return renderDocument(context, {
+    title: t('page.title'),
+    css: SUMMARY_CSS,
+    body,
+    userText,
+    handwritingFonts: ['neat'],
+    moods: checkIns ? MOODS : [],
+  });
+}
