@@ -12,14 +12,16 @@ function getLogBinomialCoefficient(setSize: number, subsetSize: number): number 
 /** One-sided Fisher's exact test: the probability of at least group.count if group and others do not differ. */
 export function getFisherPValue(group: Proportion, others: Proportion): number {
   const combinedCount = group.count + others.count;
-  const logOutcomeCount = getLogBinomialCoefficient(group.total + others.total, combinedCount);
+  let logProbability =
+    getLogBinomialCoefficient(group.total, group.count) +
+    getLogBinomialCoefficient(others.total, others.count) -
+    getLogBinomialCoefficient(group.total + others.total, combinedCount);
   let pValue = 0;
   for (let count = group.count; count <= Math.min(group.total, combinedCount); count += 1) {
-    pValue += Math.exp(
-      getLogBinomialCoefficient(group.total, count) +
-        getLogBinomialCoefficient(others.total, combinedCount - count) -
-        logOutcomeCount,
-    );
+    pValue += Math.exp(logProbability);
+    const otherCount = combinedCount - count;
+    // The ratio of the hypergeometric probabilities of count + 1 and count.
+    logProbability += Math.log(((group.total - count) * otherCount) / ((count + 1) * (others.total - otherCount + 1)));
   }
   return pValue;
 }

@@ -10,8 +10,8 @@ export const INSIGHT_DAY_COUNT = 90;
 export const INSIGHT_MIN_CHECK_IN_DAY_COUNT = 10;
 export const SHORT_SLEEP_HOURS = 7;
 
-/** Tags and weekdays divide this by their number of groups, because each group is another chance of a coincidence. */
-const MAX_P_VALUE = 0.02;
+/** Corrected for testing eight moods. Tags and weekdays also divide it by their number of groups (Bonferroni). */
+const MAX_P_VALUE = 0.005;
 const MAX_TAG_INSIGHT_COUNT = 2;
 const SPECIFIC_TAGS = MOOD_TAGS.filter((tag) => tag !== 'other');
 /** In the order of Date.prototype.getUTCDay. */

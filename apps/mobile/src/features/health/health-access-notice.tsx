@@ -14,12 +14,17 @@ interface HealthAccessNoticeProps {
 export function HealthAccessNotice({ access, action, isAnnounced }: HealthAccessNoticeProps) {
   const { t } = useTranslation('health');
   const { provider, openAction, hasOpenFailed } = useHealthProvider();
+  const actionByAccess = {
+    denied: openAction,
+    install_required: { ...openAction, label: t('openStore') },
+    unavailable: undefined,
+  };
   return (
     <Notice
       title={t(`access.${access}.title`, { provider })}
       // An open sheet covers the toast that reports this failure.
       message={hasOpenFailed ? t('openFailed', { provider }) : t(`access.${access}.message`, { provider })}
-      action={action ?? (access === 'unavailable' ? undefined : openAction)}
+      action={action ?? actionByAccess[access]}
       isAnnounced={isAnnounced}
     />
   );

@@ -14,6 +14,8 @@ import type { DailyHealth } from './read-health';
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 390;
 const TILE_HEIGHT = 62;
 const TILE_RADIUS = 16;
+/** Smaller than a heading, so that a three-digit heart rate fits a quarter of the row. */
+const VALUE_FONT_SIZE = 16;
 const EMPTY_VALUE_TEXT = '–';
 
 function TileGrid({ children }: { children: ReactNode }) {
@@ -34,7 +36,7 @@ interface HealthTileProps {
 
 function HealthTile({ metric, value, formatValue }: HealthTileProps) {
   const { t } = useTranslation('health');
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const MetricIcon = HEALTH_ICONS[metric];
   const name = t(`tiles.${metric}`);
   const { text, description } =
@@ -49,7 +51,7 @@ function HealthTile({ metric, value, formatValue }: HealthTileProps) {
           {name}
         </Text>
       </Row>
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: VALUE_FONT_SIZE * textScale }}>
         {text}
       </Text>
     </Card>

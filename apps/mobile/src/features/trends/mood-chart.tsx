@@ -6,7 +6,13 @@ import { LaneChart } from '../../ui/lane-chart';
 import { useTheme } from '../../ui/theme';
 
 const LANE_HEIGHT = 20;
-const MARKER_SIZE_BY_DAY_COUNT: Record<TrendDayCount, number> = { 7: 15, 30: 11, 90: 7 };
+/** The fraction of the width on each side that keeps markers off the lanes' rounded ends. */
+const X_INSET = 0.02;
+
+function getMarkerSize(pointCount: number): number {
+  if (pointCount <= 14) return 14;
+  return pointCount <= 35 ? 11 : 7;
+}
 
 /** The 7-day chart has room for every check-in. Longer ranges plot the last one of each day. */
 export function MoodChart({ trends, dayCount }: { trends: MoodTrends; dayCount: TrendDayCount }) {
@@ -30,7 +36,7 @@ export function MoodChart({ trends, dayCount }: { trends: MoodTrends; dayCount: 
     <LaneChart
       description={t('chart.description', { dayCount, points: pointDescriptions.join(' ') })}
       height={MOODS.length * LANE_HEIGHT}
-      markerSize={MARKER_SIZE_BY_DAY_COUNT[dayCount]}
+      markerSize={getMarkerSize(plottedCheckIns.length)}
       lineColor="borderStrong"
       lineWidth={dayCount === 90 ? 0.4 : 1}
       lanes={MOODS.map((mood) => ({
@@ -39,7 +45,7 @@ export function MoodChart({ trends, dayCount }: { trends: MoodTrends; dayCount: 
         color: moodColors[mood].container[colorScheme],
       }))}
       points={plottedCheckIns.map(({ x, mood }) => ({
-        x,
+        x: X_INSET + x * (1 - 2 * X_INSET),
         y: 1 - (MOODS.indexOf(mood) + 0.5) / MOODS.length,
         color: moodColors[mood].fill,
         borderColor: moodColors[mood].stroke,
