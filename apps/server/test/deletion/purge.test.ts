@@ -42,8 +42,18 @@ async function listTablesContaining(value: string | Buffer) {
   return tableNames;
 }
 
+function createEntry(user, { attachments = [], bookId }) {
+  const createdAt = server.clock.getCurrentTime().toISOString();
+  const data = createJournalEntry('Rain', { attachments });
+  return createUserRecords(context, user.userId, [
+    { type: 'journal_entry', data, localDate: '2027-08-10', createdAt, bookId },
+  ]);
+}
+
 async function uploadPhoto(user) {
   const attachmentId = randomUUID();
+  const file = { id: attachmentId, byteCount: 100, sha256: 'a'.repeat(64) };
+  await createEntry(user, { attachments: [{ ...file, kind: 'photo', width: 4, height: 3, caption: '' }] });
   const headers = { 'content-type': 'application/octet-stream' };
   const body = Buffer.concat([Buffer.from('ffd8ff', 'hex'), Buffer.alloc(97)]);
   const { statusCode } = await user.inject({ method: 'PUT', url: `/v1/attachments/${attachmentId}`, headers, body });
@@ -59,9 +69,9 @@ async function createUserWithData() {
   await createAuthFlow(server).requestCode(user.account.email);
   await user.sendReport();
   const { bookId } = await createSharedBook(server, user);
-  const createdAt = server.clock.getCurrentTime().toISOString();
-  const entry = { type: 'journal_entry', data: createJournalEntry('Rain'), localDate: '2027-08-10', createdAt };
-  await createUserRecords(context, user.userId, [entry, { ...entry, bookId }]);
+  await createEntry(user, { bookId });
+  const chatMessage = { id: randomUUID(), text: 'Long day', isNearOwnExam: false };
+  await user.inject({ method: 'POST', url: '/v1/chat/messages', body: chatMessage });
   await user.request('PUT /v1/pin', { body: { pin: null, newPin: PIN } });
   await user.inject({ method: 'POST', url: '/v1/pin/verification', body: { pin: WRONG_PIN } });
   return { user, child: family.child, photo: await uploadPhoto(user), alertId: (await user.listAlerts())[0].id };
@@ -78,7 +88,9 @@ describe('30 days after a deletion', () => {
   });
 
   it("no table holds the user's id", async () => {
-    expect(tableNamesBefore).toEqual(expect.arrayContaining(['pgboss.job', 'public.data_keys', 'public.sync_records']));
+    expect(tableNamesBefore).toEqual(
+      expect.arrayContaining(['pgboss.job', 'public.chat_messages', 'public.data_keys', 'public.sync_records']),
+    );
     expect(await listTablesContaining(user.userId)).toEqual([]);
   });
 

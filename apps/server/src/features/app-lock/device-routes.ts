@@ -10,7 +10,10 @@ import type { ServerContext } from '../../server-context.ts';
 
 const DEVICE_ACCESS = { roles: ROLES, states: ['active', 'pending_consent'] } as const;
 
-async function listDevices(executor: Executor, { userId, sessionId, dataKey }: Caller): Promise<SignedInDevice[]> {
+export async function listDevices(
+  executor: Executor,
+  { userId, sessionId, dataKey }: Caller,
+): Promise<SignedInDevice[]> {
   const rows = await executor
     .selectFrom('deviceSessions')
     .selectAll()
