@@ -89,6 +89,6 @@ export async function createServerBackup(server, userId) {
     await database.deleteFrom('syncRecords').where('scopeId', '=', userId).execute();
     for (const { scopeId, ...row } of rows) await database.insertInto('syncRecords').values(row).execute();
     await database.updateTable('syncCounters').set({ lastSequence }).where('scopeId', '=', userId).execute();
-    await server.runAdminCommand('rotate-sync-epoch');
+    await server.runAdminCommand('finish-restore');
   };
 }

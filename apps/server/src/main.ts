@@ -10,8 +10,10 @@ import { buildServer } from './build-server.ts';
 import { runEntryPoint } from './config/run-entry-point.ts';
 import { readServerConfig } from './config/server-config.ts';
 import { createServerContext } from './create-server-context.ts';
+import { verifyMasterKeys } from './database/master-keys.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createLogger } from './logger.ts';
+import { buildMetricsServer } from './metrics/metrics-server.ts';
 
 /** Below the 30 seconds after which container platforms send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -44,7 +46,12 @@ await runEntryPoint(async () => {
     purchaseVerifier: createPurchaseVerifier(process.env),
   });
   await migrateDatabase(context.database);
+  await verifyMasterKeys(context);
   const app = await buildServer(context, config.trustedProxies);
+  const metricsServer = buildMetricsServer(app, context);
+  app.addHook('onClose', () => metricsServer.close());
   registerProcessHandlers(app);
+  const metricsUrl = await metricsServer.listen({ host: config.metricsHost, port: config.metricsPort });
+  app.log.info({ metricsUrl }, 'metrics server started');
   await app.listen({ host: config.host, port: config.port });
 });

@@ -31,7 +31,8 @@ export function createServiceUrlSchema(protocols: string[], isEncrypted: (url: U
   return Joi.string().custom((text: string) => {
     const url = URL.parse(text);
     if (!url || !protocols.includes(url.protocol)) throw new Error(`must be a URL with ${protocols.join(' or ')}`);
-    const host = url.searchParams.get('host') ?? url.hostname;
+    // Only in a PostgreSQL URL does a host parameter replace the host name.
+    const host = (url.protocol.startsWith('postgres') && url.searchParams.get('host')) || url.hostname;
     const isLocal = host.startsWith('/') || LOOPBACK_HOSTNAMES.includes(host);
     if (!isLocal && !isEncrypted(url)) throw new Error('must use TLS unless its host is loopback');
     return text;

@@ -11,6 +11,7 @@ export interface StorageConfig {
   region: Region;
   databaseUrl: string;
   databasePoolSize: number;
+  /** Never empty, and in the order of MASTER_KEYS. */
   masterKeyByVersion: ReadonlyMap<number, Buffer>;
   hashKey: Buffer;
 }
@@ -25,6 +26,8 @@ export interface ServerConfig extends StorageConfig {
 interface ProcessConfig {
   host: string;
   port: number;
+  metricsHost: string;
+  metricsPort: number;
   logLevel: LevelWithSilent;
   trustedProxies: string[];
 }
@@ -87,6 +90,8 @@ export function readServerConfig(environment: Environment): ServerConfig & Proce
     TOKEN_KEY: Buffer;
     HOST: string;
     PORT: number;
+    METRICS_HOST: string;
+    METRICS_PORT: number;
     LOG_LEVEL: LevelWithSilent;
     TRUSTED_PROXIES?: string[];
   }>(environment, {
@@ -94,6 +99,8 @@ export function readServerConfig(environment: Environment): ServerConfig & Proce
     TOKEN_KEY: Joi.string().custom(parseKey),
     HOST: Joi.string().hostname().optional().default('127.0.0.1'),
     PORT: Joi.number().port().optional().default(3000),
+    METRICS_HOST: Joi.string().hostname().optional().default('127.0.0.1'),
+    METRICS_PORT: Joi.number().port().optional().default(9464),
     LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').optional().default('info'),
     TRUSTED_PROXIES: Joi.string().custom(parseAddressRanges).optional(),
   });
@@ -104,6 +111,8 @@ export function readServerConfig(environment: Environment): ServerConfig & Proce
     appLinks: readAppLinkConfig(environment),
     host: variables.HOST,
     port: variables.PORT,
+    metricsHost: variables.METRICS_HOST,
+    metricsPort: variables.METRICS_PORT,
     logLevel: variables.LOG_LEVEL,
     trustedProxies: variables.TRUSTED_PROXIES ?? [],
   };

@@ -10,6 +10,9 @@ export const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 export async function migrateDatabase(database: Kysely<Database>): Promise<void> {
   const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
   const migrator = new Migrator({ db: database, provider, allowUnorderedMigrations: true });
+  // migrateToLatest rejects a database that a newer release has migrated, where this release must still start.
+  if ((await migrator.getMigrations()).every(({ executedAt }) => executedAt !== undefined)) return;
+
   const { error, results } = await migrator.migrateToLatest();
   if (error !== undefined) {
     const migrationName = results?.find((result) => result.status === 'Error')?.migrationName;

@@ -9,7 +9,7 @@ const ENTRY_PATH = path.join(import.meta.dirname, '../../src/main.ts');
 /** Runs the production entry on a free port. Rejects with its output when it exits before listening. */
 export async function startServerProcess(environment: Record<string, string>) {
   const child = spawn(process.execPath, [ENTRY_PATH], {
-    env: { ...PRODUCTION_ENVIRONMENT, PORT: '0', ...environment },
+    env: { ...PRODUCTION_ENVIRONMENT, PORT: '0', METRICS_PORT: '0', ...environment },
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
   const outputLines: string[] = [];

@@ -36,6 +36,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       foreign key (user_id, event_id) references crisis_events on delete cascade
     );
     create index on contact_alerts (user_id, sequence_number);
+    create index on contact_alerts (due_at) where status = 'scheduled';
   `.execute(database);
   for (const tableName of ['emergency_contacts', 'alert_pauses', 'contact_alerts']) {
     await restrictToOwner(database, tableName);

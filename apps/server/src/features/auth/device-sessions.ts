@@ -67,7 +67,8 @@ export async function refreshDeviceSession(context: Context, refreshToken: strin
     .updateTable('deviceSessions')
     .set({ refreshCount, refreshedAt: now, expiresAt: getSessionExpiry(now) })
     .where('id', '=', sessionId)
-    .where('refreshCount', 'in', [claims.refreshCount, refreshCount])
+    // In a restored backup, the stored count can be any distance behind the token's.
+    .where('refreshCount', '<=', refreshCount)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) {
     await endDeviceSession(context.database, sessionId);

@@ -18,6 +18,7 @@ import type { ServerContext } from '../../server-context.ts';
 import { getAlertList } from '../contacts/alert-repository.ts';
 import { listCrisisEvents } from './crisis-repository.ts';
 import { recordCrisisEvent } from './crisis-service.ts';
+import { compactReferrals } from './referral-repository.ts';
 
 /** The window is short, so a refused batch is delayed by at most a minute. */
 const BATCH_RATE_LIMIT: RateLimit = { name: 'crisis-event-batches', maxCount: 120, windowMs: MINUTE_MS };
@@ -72,4 +73,6 @@ export function registerCrisisFeature(app: FastifyInstance, context: ServerConte
         events: await listCrisisEvents(transaction, caller, { windowOpenAt: clock.getCurrentTime() }),
       })),
   });
+
+  context.jobs.registerCronJob('compact-crisis-referrals', '11 3 * * *', () => compactReferrals(database));
 }

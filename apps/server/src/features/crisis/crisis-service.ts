@@ -11,6 +11,7 @@ import { cancelUnrequestedAlerts } from '../contacts/alert-repository.ts';
 import { scheduleAutomaticAlerts } from '../contacts/alert-scheduling.ts';
 import { insertAlertPause, lockUser, type DataOwner } from '../contacts/contact-repository.ts';
 import { listCrisisEvents, upsertCrisisEvent } from './crisis-repository.ts';
+import { insertReferral } from './referral-repository.ts';
 
 interface CrisisWindow extends Pick<CrisisMatch, 'severity' | 'categories'> {
   endsAt: Date;
@@ -27,6 +28,7 @@ export async function recordCrisisEvent(
   const [storedEvent] = await listCrisisEvents(transaction, owner, { id: report.id });
   const { event, alertAction } = mergeCrisisReport(storedEvent, report);
   await upsertCrisisEvent(transaction, owner, event);
+  if (storedEvent === undefined) await insertReferral(transaction, owner.userId, event);
 
   if (alertAction === 'pause') {
     await insertAlertPause(transaction, owner.userId);
