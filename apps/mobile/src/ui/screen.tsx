@@ -167,14 +167,16 @@ function ThemedScreen({
             ]}
           />
         )}
-        <ScreenHeader
-          title={isHeaderOverHero ? undefined : title}
-          titleLayout={titleLayout}
-          navigation={navigation}
-          onBack={onBack}
-          leading={headerLeading}
-          trailing={headerTrailing}
-        />
+        <ThemeOverride colorScheme={isHeaderOverHero ? heroColorScheme : undefined}>
+          <ScreenHeader
+            title={isHeaderOverHero ? undefined : title}
+            titleLayout={titleLayout}
+            navigation={navigation}
+            onBack={onBack}
+            leading={headerLeading}
+            trailing={headerTrailing}
+          />
+        </ThemeOverride>
       </View>
       {isScrollable ? (
         <>
