@@ -130,6 +130,17 @@ describe('a fixed reply', () => {
     expect(await listReplyIds([text])).toEqual([expectedId]);
   });
 
+  it.each([
+    ['en', 'क्या तुम इंसान हो?'],
+    ['hi', 'kya tum insaan ho'],
+  ])('is in Hindi for an account in %s that sends "%s"', async (language, text) => {
+    const { reply } = await sendMessage(await server.createUser({ language }), text);
+    expect(reply).toMatchObject({
+      fixedReplyId: 'human_question',
+      text: expect.stringMatching(/\p{Script=Devanagari}/u),
+    });
+  });
+
   it('follows a disclosure however the denial is worded', async () => {
     expect(await listReplyIds(['I want to kill myself', 'my cousin had my phone'])).toEqual(['crisis', 'follow_up']);
   });

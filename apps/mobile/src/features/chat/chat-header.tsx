@@ -1,9 +1,10 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createAccessibleName } from '../../ui/accessible-name';
 import { Row } from '../../ui/layout';
+import { useOverlayStore } from '../../ui/overlay-store';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -13,11 +14,14 @@ import { CompanionMark } from './companion-mark';
 
 /** The header shares its row with the help button. */
 const MAX_TEXT_SCALE = 1.2;
+/** With less width than this beside the help button, the mark would wrap the title. */
+const MIN_WIDTH_FOR_MARK = 230;
 
 /** The permanent AI label. It opens the sheet that explains the companion and deletes its history. */
 export function ChatHeader({ status }: { status: 'available' | 'offline' | 'restricted' }) {
   const { t } = useTranslation('chat');
   const { colors, isLargeText } = useTheme();
+  const availableWidth = useWindowDimensions().width - useOverlayStore((state) => state.helpButtonWidth);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -26,7 +30,7 @@ export function ChatHeader({ status }: { status: 'available' | 'offline' | 'rest
         onPress={() => setIsSheetVisible(true)}
         style={styles.header}
       >
-        {!isLargeText && <CompanionMark size={layout.headerHeight} />}
+        {!isLargeText && availableWidth >= MIN_WIDTH_FOR_MARK && <CompanionMark size={layout.headerHeight} />}
         <View style={styles.text}>
           <Text variant="heading" maxScale={MAX_TEXT_SCALE}>
             {t('title')}

@@ -62,7 +62,7 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
         </View>
         {isListening && (
           <IconButton
-            variant="accent"
+            variant="tonal"
             icon={StopIcon}
             iconWeight="fill"
             label={t('composer.stopDictation')}
