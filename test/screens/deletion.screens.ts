@@ -47,7 +47,7 @@ export const screens: ScreenDefinition[] = [
           await page.getByRole('textbox').fill(session.account.email);
           await clickToShow(page, 'button', 'Send me a code', 'Check your inbox');
           await page.getByRole('textbox').fill(await waitForCode(session));
-          await clickToShow(page, 'button', 'Continue', 'even by us');
+          await clickToShow(page, 'button', 'Continue', 'This can’t be undone');
         },
       },
     },

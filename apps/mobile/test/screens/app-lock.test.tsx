@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { LOCK_SETTINGS } from '../../src/features/app-lock/lock-settings';
+import { useCrisisStore } from '../../src/features/crisis/crisis-store';
 import { showToast } from '../../src/ui/toast';
 import { mockAppState } from '../support/app-state';
 import { createSession } from '../support/create-session';
@@ -96,6 +97,13 @@ describe('a locked app', () => {
     await act(() => showToast({ message: 'Page saved' }));
     expect(listTexts()).toEqual(LOCK_SCREEN_TEXTS);
     expect(announcementSpy).not.toHaveBeenCalledWith('Page saved');
+  });
+
+  it('hides the crisis banner', async () => {
+    await renderLockedApp('/settings');
+    const latestMatch = { primaryCategory: 'panic', categories: ['panic'], severity: 'low', isOwnRisk: true };
+    await act(() => useCrisisStore.setState({ latestMatch, isBannerVisible: true }));
+    expect(listTexts()).toEqual(LOCK_SCREEN_TEXTS);
   });
 
   it('offers no biometrics by default', async () => {

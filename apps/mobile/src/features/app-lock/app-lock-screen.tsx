@@ -60,7 +60,9 @@ function LockOverview() {
           icon={LockSimpleOpenIcon}
           tint="grounding"
           disabled={isPending}
-          onPress={() => confirmWithPin({ message: t('overview.removeMessage'), onConfirm: removePin })}
+          onPress={() =>
+            confirmWithPin({ title: t('overview.remove'), message: t('overview.removeMessage'), onConfirm: removePin })
+          }
         />
       </ListSection>
       {pinSheet}

@@ -19,7 +19,7 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 const MAX_KEY_HEIGHT = 64;
-const KEY_WINDOW_FRACTION = 0.074;
+const KEY_WINDOW_FRACTION = 0.068;
 
 interface KeyAction {
   label: string;

@@ -1,6 +1,7 @@
 import { getTimeOfDay } from '@wellness/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { Button, type ButtonProps } from '../../ui/button';
@@ -9,12 +10,14 @@ import { Column } from '../../ui/layout';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
+import { StepIllustration } from '../auth/step-illustration';
+import { lockArtworks } from './lock-artworks';
 import { PinPad, type PinPadProps } from './pin-pad';
 
-/** The height of the heading, the pad and the link. The scene gets the rest of the window. */
-const CONTENT_HEIGHT = 600;
-const MIN_SCENE_HEIGHT = 150;
-const MAX_SCENE_HEIGHT = 280;
+/** The height of the heading, the pad and the link. Artwork shows only if it fits above them. */
+const CONTENT_HEIGHT = 530;
+/** Below the top inset. A lower scene would put its kite behind the help button. */
+const SCENE_HEIGHT = 240;
 
 interface PinScreenProps {
   title: string;
@@ -29,8 +32,10 @@ interface PinScreenProps {
 export function PinScreen({ title, message, pad, onBack, link, notice }: PinScreenProps) {
   const { isLargeText } = useTheme();
   const timeOfDay = getTimeOfDay(useCurrentTime(), useServices().clock.getTimeZone());
-  const sceneHeight = Math.min(MAX_SCENE_HEIGHT, useWindowDimensions().height - CONTENT_HEIGHT);
-  const hasScene = sceneHeight >= MIN_SCENE_HEIGHT && !isLargeText && !notice;
+  const sceneHeight = useSafeAreaInsets().top + SCENE_HEIGHT;
+  const hasArtwork = useWindowDimensions().height >= sceneHeight + CONTENT_HEIGHT && !isLargeText && !notice;
+  // A back button has too little contrast on the night sky.
+  const hasScene = hasArtwork && !onBack;
 
   return (
     <Screen
@@ -40,6 +45,7 @@ export function PinScreen({ title, message, pad, onBack, link, notice }: PinScre
       heroColorScheme={timeOfDay === 'night' ? 'dark' : 'light'}
       contentStyle={styles.content}
     >
+      {hasArtwork && !hasScene && <StepIllustration artwork={lockArtworks.lockedJournal} />}
       {notice}
       <PageHeading title={title} message={message} align="center" />
       <Column>
