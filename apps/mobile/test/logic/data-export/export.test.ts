@@ -37,6 +37,7 @@ describe('exportArchive', () => {
   it('includes unsynced writing, trash and revisions', async () => {
     const phone = createOfflinePhone();
     const { id } = saveEntry(phone.recordStore, 'First');
+    // A revision is kept only of another device's edit, so the stored version is attributed to one.
     const key = phone.storage.listKeys().find((storageKey) => storageKey.includes(id));
     const deviceId = Object.keys(phone.recordStore.getRecord('journal_entry', id).version)[0];
     phone.storage.setString(key, phone.storage.getString(key).replace(deviceId, 'ff'));
@@ -47,6 +48,16 @@ describe('exportArchive', () => {
       'First revision',
       'Second live',
       'Third trashed',
+    ]);
+  });
+
+  it('includes every page of records that only the server has', async () => {
+    const firstPage = { items: [{ id: 'first' }], nextCursor: 'next' };
+    const lastPage = { items: [{ id: 'last' }], nextCursor: null };
+    const apiClient = { request: async (_route, { body }) => (body.cursor === null ? firstPage : lastPage) };
+    expect((await readExportedFiles(createPhone({ apiClient })))['records.json']).toEqual([
+      { id: 'first' },
+      { id: 'last' },
     ]);
   });
 

@@ -55,6 +55,14 @@ describe('readImportFile', () => {
     await expect(readImportFile(document, 'UTC')).rejects.toMatchObject({ reason: 'too_large' });
   });
 
+  it('reads every journal of a compressed archive', async () => {
+    const archive = zipSync({
+      'Home.json': strToU8(createJournal({ text: 'Fog' })),
+      'Trips/Goa.json': strToU8(createJournal({ text: 'Sea' })),
+    });
+    expect((await readFile(archive)).entries.map(({ text }) => text)).toEqual(['Fog', 'Sea']);
+  });
+
   it('does not load an archive whole', async () => {
     const { document } = await readFile(createArchive(4, 500_000));
     expect(document.readByteCount).toBeLessThan(70_000);

@@ -15,9 +15,10 @@ import { markup, type Markup } from '../documents/markup';
 import { formatDateRange, renderDocument, renderHandwriting, type DocumentContext } from '../documents/render-document';
 import { SUMMARY_CSS } from './summary-css';
 
-/** Above this much text, the page is set smaller so that it stays one page. A screening row counts as ROW_LENGTH. */
-const DENSE_PAGE_MIN_LENGTH = 700;
-const ROW_LENGTH = 90;
+// Content is measured in characters of safety plan text. A dense page is set smaller, so that it stays one page.
+const DENSE_PAGE_MIN_SIZE = 1000;
+const SCREENING_ROW_SIZE = 90;
+const MESSAGE_CHARACTER_SIZE = 3;
 
 interface ScreeningHistory {
   tool: ScreeningTool;
@@ -100,8 +101,10 @@ export function renderSummaryHtml(context: DocumentContext, content: SummaryCont
       ${section.omittedCount > 0 && markup`<span class="detail">${t('page.more', { count: section.omittedCount })}</span>`}
     </div>`,
   );
-  const userText = [name, message, ...planSections.map(({ text }) => text)].join(' ');
-  const isDense = userText.length + rows.length * ROW_LENGTH > DENSE_PAGE_MIN_LENGTH;
+  const planText = planSections.map(({ text }) => text).join('');
+  const userText = [name, message, planText].join(' ');
+  const size = planText.length + rows.length * SCREENING_ROW_SIZE + message.length * MESSAGE_CHARACTER_SIZE;
+  const isDense = size > DENSE_PAGE_MIN_SIZE;
   const messageParagraph = markup`<p class="message handwriting">${renderHandwriting(message, 'neat')}</p>`;
 
   const body = markup`<main class="${isDense && 'dense'}">

@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+import { chooseImportFile, DAY_ONE_JSON, DAYLIO_CSV, importFile } from '../e2e/support/portability.ts';
+import { pressButton } from '../support/journal-editor.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow, waitForText } from './state-helpers.ts';
+
+function createFileState(fileText: string, expectedText: string): ScreenState {
+  return {
+    path: '/import',
+    prepare: ({ page }) => chooseImportFile(page, fileText).then(() => page.getByText(expectedText).first().waitFor()),
+  };
+}
+
+function createArchiveState(expectedText: string, settings = {}): ScreenState {
+  return {
+    path: '/export',
+    settings,
+    prepare: ({ page }) => clickToShow(page, 'button', 'Make my copy', expectedText),
+  };
+}
+
+async function fillSummary(page: Page): Promise<void> {
+  for (const name of [/^My moods/, /^Self-check results/, /^My safety plan/])
+    await page.getByRole('switch', { name }).click();
+  await page
+    .getByRole('textbox', { name: 'What I want to say' })
+    .fill('I haven’t been sleeping since the mocks began, and I don’t know how to tell anyone at home.');
+  await page.getByText('Let a page say it first').scrollIntoViewIfNeeded();
+}
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'import',
+    route: '(youth)/import',
+    states: {
+      daylio: createFileState(DAYLIO_CSV, 'What did your moods mean?'),
+      start: { path: '/import', prepare: waitForText('Bring your old pages') },
+      'day-one': createFileState(DAY_ONE_JSON, 'Entry 3'),
+      refused: createFileState('date,amount\n2026-11-03,40', 'Nothing was added'),
+      report: { path: '/import', prepare: ({ page }) => importFile(page, DAY_ONE_JSON) },
+      undo: {
+        path: '/import',
+        prepare: ({ page }) =>
+          importFile(page, DAYLIO_CSV).then(() => clickToShow(page, 'button', 'Undo last import', 'Remove them')),
+      },
+    },
+  },
+  {
+    name: 'export',
+    route: '(account)/export',
+    states: {
+      journal: {
+        account: { hasHistory: true },
+        path: '/export',
+        prepare: ({ page }) => page.getByRole('radio', { name: /^My journal/ }).click(),
+      },
+      'journal-ready': {
+        account: { hasHistory: true },
+        path: '/export',
+        async prepare({ page }) {
+          await page.getByRole('radio', { name: /^My journal/ }).click();
+          await clickToShow(page, 'button', 'Make my PDF', 'Your copy is ready');
+        },
+      },
+      progress: createArchiveState('Packing your things', { exportWriteResult: 'pending' }),
+      ready: createArchiveState('All my data'),
+      'ready-offline': createArchiveState('Missing from this copy', { isAirplaneMode: true }),
+      'parent-offline': {
+        account: { role: 'parent' },
+        path: '/export',
+        settings: { isAirplaneMode: true },
+        prepare: waitForText('You can still export'),
+      },
+      'disk-full': createArchiveState('We couldn’t make the file', { exportWriteResult: 'disk_full' }),
+    },
+  },
+  {
+    name: 'summary',
+    route: '(youth)/summary',
+    states: {
+      filled: { account: { hasHistory: true }, path: '/summary', prepare: ({ page }) => fillSummary(page) },
+      empty: { path: '/summary', prepare: waitForText('Nothing to add yet') },
+      preview: {
+        account: { hasHistory: true },
+        path: '/summary',
+        async prepare({ page }) {
+          await fillSummary(page);
+          await pressButton(page, 'Preview my page');
+          await page.frameLocator('iframe').getByRole('heading', { name: 'My safety plan' }).waitFor();
+        },
+      },
+    },
+  },
+];
