@@ -65,6 +65,7 @@ const config: ExpoConfig = {
     'expo-status-bar',
     'expo-iap',
     'react-native-health-connect',
+    ['./plugins/with-health-privacy-link.ts', { url: 'wellness://legal/privacy' }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     // API level 27 guarantees the FLAC decoder that the ambient sounds need.
     // The debug manifest overrides usesCleartextTraffic, so a development build reaches the development server.
