@@ -2,6 +2,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createAccessibleName } from './accessible-name';
+import { Avatar } from './avatar';
 import type { Tint } from './colors';
 import { IconDiamond } from './diamond';
 import type { Icon } from './icon';
@@ -30,6 +31,7 @@ interface ListRowProps {
   description?: string;
   icon?: Icon;
   tint?: Tint;
+  avatarName?: string;
   leading?: ReactNode;
   value?: string;
   /** Replaces the chevron. It may be interactive only in a row without onPress. */
@@ -43,6 +45,7 @@ export function ListRow({
   description,
   icon,
   tint,
+  avatarName,
   leading,
   value,
   trailing,
@@ -53,6 +56,7 @@ export function ListRow({
   const content = (
     <>
       {icon && !isLargeText && <IconDiamond icon={icon} tint={tint} />}
+      {avatarName !== undefined && <Avatar name={avatarName} size={44} />}
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
@@ -78,7 +82,8 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <PressableScale
-      label={createAccessibleName(title, value, description)}
+      // An explicit label would have to include the avatar's initial, which is visible text.
+      label={avatarName === undefined ? createAccessibleName(title, value, description) : null}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

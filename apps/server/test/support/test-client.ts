@@ -10,7 +10,7 @@ interface RequestInput {
   body?: object;
 }
 
-function buildInjectOptions(route: string, { params = {}, query = {}, body }: RequestInput) {
+export function buildInjectOptions(route: string, { params = {}, query = {}, body }: RequestInput) {
   const [method, pattern] = route.split(' ') as [InjectOptions['method'], string];
   const url = pattern.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(String(params[name])));
   const definedQuery = Object.fromEntries(Object.entries(query).filter(([, value]) => value !== undefined));

@@ -1,4 +1,4 @@
-import type { Country, PinChallenge, Region } from '@wellness/domain';
+import type { Country, PinChallenge, Region, SignUpProfile } from '@wellness/domain';
 import { create } from 'zustand';
 import type { EnteredProfile, ProfileForm } from './profile-form';
 
@@ -26,6 +26,9 @@ export interface AuthFlow {
   sentCode: SentCode | null;
   /** Proves that the user owns sentCode.email, which has no account in sentCode.region. */
   signUpToken: string | null;
+  /** The shared-book link that sent the user here. It reopens once the account is active. */
+  joinToken: string | null;
+  role: SignUpProfile['role'];
   /** Set after the right code for an account that has a PIN. */
   pinChallenge: PinChallenge | null;
 }
@@ -38,6 +41,8 @@ export const useAuthFlow = create<AuthFlow>(() => ({
   emailText: '',
   sentCode: null,
   signUpToken: null,
+  joinToken: null,
+  role: 'youth',
   pinChallenge: null,
 }));
 

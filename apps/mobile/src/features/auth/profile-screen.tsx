@@ -1,4 +1,4 @@
-import { calculateAge, MINIMUM_AGE, REGION_BY_COUNTRY } from '@wellness/domain';
+import { ADULT_AGE, calculateAge, MINIMUM_AGE, REGION_BY_COUNTRY } from '@wellness/domain';
 import { Redirect, router } from 'expo-router';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useState } from 'react';
@@ -50,8 +50,9 @@ export function ProfileScreen() {
       resetAuthFlow();
       blockSignUp();
     } else {
-      useAuthFlow.setState({ profile, hasDataConsent: false });
-      router.push('/data-consent');
+      const hasRoleChoice = useAuthFlow.getState().joinToken !== null && calculateAge(profile, today) >= ADULT_AGE;
+      useAuthFlow.setState({ profile, role: 'youth', hasDataConsent: false });
+      router.push(hasRoleChoice ? '/role' : '/data-consent');
     }
   }
 

@@ -17,7 +17,7 @@ export function useCreateAccount() {
       const session = await getPublicApiClient(getRegion(profile.countryCode)).request('POST /v1/auth/sign-up', {
         body: {
           signUpToken,
-          profile: { ...profile, role: 'youth', language, timeZone: clock.getTimeZone() },
+          profile: { ...profile, role: useAuthFlow.getState().role, language, timeZone: clock.getTimeZone() },
           dataConsentVersion: DATA_CONSENT_VERSION,
           deviceName: deviceSystem.getDeviceName(),
         },

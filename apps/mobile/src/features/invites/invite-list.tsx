@@ -1,7 +1,6 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
-import { Avatar } from '../../ui/avatar';
 import { SectionHeader } from '../../ui/headings';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
@@ -32,7 +31,7 @@ export function InviteList({ bookId, onSelect }: { bookId: string | null; onSele
       <List>
         {invites.map((invite) => {
           const { id, name, status } = invite;
-          const row = { title: name, description: getStatusText(invite), leading: <Avatar name={name} size={44} /> };
+          const row = { title: name, description: getStatusText(invite), avatarName: name };
           if (status === 'open') return <ListRow key={id} {...row} onPress={() => onSelect(id)} />;
           const removeButton = (
             <IconButton

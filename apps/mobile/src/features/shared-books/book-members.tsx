@@ -3,7 +3,6 @@ import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices, useServices } from '../../data/services-context';
-import { Avatar } from '../../ui/avatar';
 import { IconDiamond } from '../../ui/diamond';
 import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
@@ -39,7 +38,7 @@ export function BookMembers({ book }: { book: SharedBook }) {
           {book.members.map(({ id, name }) => (
             <ListRow
               key={id}
-              leading={<Avatar name={name} size={44} />}
+              avatarName={name}
               title={id === userId ? t('book.self', { name }) : name}
               description={getDescription(id)}
               onPress={id === userId ? undefined : () => setMemberId(id)}

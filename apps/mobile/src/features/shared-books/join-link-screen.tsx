@@ -5,7 +5,7 @@ import { useAccount, useAccountServices, useOptionalAccount } from '../../data/s
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { AppLockGate } from '../app-lock/app-lock-gate';
+import { AppLockGate, DeferredScreen } from '../app-lock/app-lock-gate';
 import { useAuthFlow } from '../auth/auth-flow';
 import { LinkOutcomeScreen, UnavailableLinkScreen } from '../invites/link-status-screens';
 import { useInvitePreview } from '../invites/use-invites';
@@ -102,7 +102,9 @@ export function JoinLinkScreen() {
   // This route is public, but asking to join acts for the account.
   return (
     <AppLockGate>
-      <SignedInJoin key={token} token={token} preview={preview} />
+      <DeferredScreen>
+        <SignedInJoin key={token} token={token} preview={preview} />
+      </DeferredScreen>
     </AppLockGate>
   );
 }

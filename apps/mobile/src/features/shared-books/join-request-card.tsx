@@ -1,7 +1,6 @@
 import type { JoinRequest } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Grid } from '../../ui/layout';
@@ -20,7 +19,7 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={request.name} size={44} />}
+        avatarName={request.name}
         title={t('request.title', { name: request.name })}
         description={t('request.description', { name: request.inviteName })}
       />

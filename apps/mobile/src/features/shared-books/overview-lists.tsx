@@ -4,7 +4,6 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAccountServices } from '../../data/services-context';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { SectionHeader } from '../../ui/headings';
 import { IconButton } from '../../ui/icon-button';
@@ -58,7 +57,7 @@ export function BlockedPeopleList({ blockedPeople }: Pick<BookOverview, 'blocked
         {blockedPeople.map(({ id, name }) => (
           <ListRow
             key={id}
-            leading={<Avatar name={name} size={44} />}
+            avatarName={name}
             title={name}
             trailing={
               <Button

@@ -8,7 +8,6 @@ import { useRecordQuery } from '../../data/records/use-record-query';
 import { useAccountServices } from '../../data/services-context';
 import { useToday } from '../../data/use-current-time';
 import { useFormatters } from '../../i18n/use-formatters';
-import { Avatar } from '../../ui/avatar';
 import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
@@ -53,7 +52,7 @@ export function RecentPages({ books }: { books: SharedBook[] }) {
           return (
             <ListRow
               key={id}
-              leading={<Avatar name={name} size={44} />}
+              avatarName={name}
               title={t(`recent.${data.attachments[0]?.kind ?? 'page'}`, { name })}
               description={[books.find((book) => book.id === bookId)?.title, timeText].join(' · ')}
               onPress={() => router.push({ pathname: '/book', params: { entryId: id, ...getBookParams(bookId) } })}

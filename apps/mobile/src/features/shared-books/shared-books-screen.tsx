@@ -5,6 +5,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useRefreshHome } from '../home/use-refresh-home';
+import { useClearNotifications } from '../notifications/use-notifications';
 import { useEntitlements } from '../premium/use-entitlements';
 import { BookFormSheet } from './book-form-sheet';
 import { BookOverviewContent } from './book-overview-content';
@@ -18,6 +19,7 @@ export function SharedBooksScreen() {
   const addOnAction = useAddOnAction();
   const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
   const [isCreating, setIsCreating] = useState(false);
+  useClearNotifications('shared_entry');
 
   function renderFooter() {
     if (query.data === undefined || isLoading) return undefined;

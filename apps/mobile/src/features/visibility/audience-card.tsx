@@ -7,7 +7,6 @@ import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import type { Tint } from '../../ui/colors';
@@ -32,12 +31,7 @@ export function AudienceCard({ name, people }: AudienceGroup) {
       <SectionHeader title={t(`groups.${name}.title`)} />
       <List>
         {people.map((person) => (
-          <ListRow
-            key={person.id}
-            leading={<Avatar name={person.name} size={40} />}
-            title={person.name}
-            description={person.detail}
-          />
+          <ListRow key={person.id} avatarName={person.name} title={person.name} description={person.detail} />
         ))}
       </List>
       <IconLine icon={EyeIcon}>{t(`groups.${name}.visible`)}</IconLine>

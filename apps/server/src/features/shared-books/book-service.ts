@@ -4,6 +4,7 @@ import { isUniqueViolation } from '../../database/database-errors.ts';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { revokeInvites } from '../invites/invite-repository.ts';
+import { deleteNotifications } from '../notifications/notification-repository.ts';
 import { createBook } from '../sync/book-repository.ts';
 import { requireAddOn, requireBookMember, requireBookOwner } from './book-access.ts';
 import { upsertBookDetails } from './book-details-repository.ts';
@@ -71,6 +72,7 @@ export function removeMember(context: ServerContext, callerId: string, ids: Book
     const requireAccess = userId === callerId ? requireBookMember : requireBookOwner;
     const { ownerId } = await requireAccess(transaction, { bookId, userId: callerId });
     await transaction.deleteFrom('bookMembers').where('bookId', '=', bookId).where('userId', '=', userId).execute();
+    await deleteNotifications(transaction, { userId, kind: 'shared_entry', subjectId: bookId });
     if (userId === ownerId) await replaceOwner(context, transaction, ids);
   });
 }

@@ -1,0 +1,91 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { createFakePorts } from '../fakes/create-fake-ports';
+import { createErrorResponse } from '../fakes/fake-api';
+import { renderApp } from '../support/render-app';
+
+const expiresAt = '2099-01-01T00:00:00.000Z';
+const INVITE = {
+  id: 'i1',
+  name: 'Paati',
+  language: 'en',
+  bookId: null,
+  url: 'https://in.test/invite/1',
+  status: 'open',
+  expiresAt,
+};
+const BOOK = {
+  id: 'b1',
+  title: 'Back benchers',
+  type: 'friends',
+  cover: 'chatter',
+  ownerId: 'u2',
+  isWritable: true,
+  members: [{ id: 'u2', name: 'Riya' }],
+  formerAuthors: [],
+  joinRequests: [],
+};
+const OVERVIEW = { books: [BOOK], requestedBooks: [], blockedPeople: [] };
+const RESPONSE_BY_ROUTE = {
+  'GET /v1/parent-link': {
+    parent: { id: 'u1', name: 'Amma', offeredPhoneNumber: null },
+    formerParentContactName: null,
+  },
+  'GET /v1/invites': { invites: [INVITE] },
+  'GET /v1/supporter-notes': { notes: [{ id: 'n1', authorName: 'Kabir', createdAt: '2027-01-01T00:00:00.000Z' }] },
+  'GET /v1/books': OVERVIEW,
+  'GET /v1/contacts': { contacts: [{ id: 'c1', name: 'Anna', autoNotify: true }], areAlertsPaused: false },
+  'GET /v1/entitlements': {
+    stores: [],
+    grants: [{ name: 'premium', source: 'school', expiresAt, schoolName: 'Oak School', subscription: null }],
+  },
+};
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+function renderWithResponses(path, overrides = {}) {
+  const ports = createFakePorts();
+  for (const [route, response] of Object.entries({ ...RESPONSE_BY_ROUTE, ...overrides }))
+    ports.api.setHandler(route, () => response);
+  return renderApp(path, { account: {}, ports });
+}
+
+describe('Who can see what', () => {
+  it('lists the parent, supporter, member, contact and school', async () => {
+    await renderWithResponses('/visibility');
+    for (const name of ['Amma', 'Paati', 'Riya', 'Anna', 'Oak School'])
+      expect(await screen.findByText(name)).toBeOnTheScreen();
+  });
+
+  it('does not call a group empty when it failed to load', async () => {
+    await renderWithResponses('/visibility', { 'GET /v1/books': createErrorResponse('internal_error') });
+    await screen.findByText('This list didn’t load');
+    expect(screen.queryByText('You share no book with anyone.')).toBeNull();
+  });
+});
+
+describe('notes', () => {
+  it('deletes a note without fetching its text', async () => {
+    const { ports } = await renderWithResponses('/notes', { 'DELETE /v1/supporter-notes/n1': {} });
+    await pressButton(/without reading it/);
+    await pressButton('Delete note');
+    await waitFor(() => expect(ports.api.listRequests('DELETE /v1/supporter-notes/n1')).toHaveLength(1));
+    expect(ports.api.listRequests('GET /v1/supporter-notes/n1')).toEqual([]);
+  });
+
+  it('hands the link of an open invite to the share sheet', async () => {
+    const { ports } = await renderWithResponses('/notes');
+    await fireEvent.press(await screen.findByText('Paati'));
+    await pressButton('Share the link');
+    await waitFor(() => expect(ports.linkSharer.sharedTexts).toEqual([expect.stringContaining(INVITE.url)]));
+  });
+});
+
+describe('shared book', () => {
+  it('offers no writing while its add-on has lapsed', async () => {
+    await renderWithResponses('/shared-books/b1', {
+      'GET /v1/books': { ...OVERVIEW, books: [{ ...BOOK, isWritable: false }] },
+    });
+    await screen.findByText('This book is read-only for now');
+    expect(screen.queryByRole('button', { name: 'Write' })).toBeNull();
+  });
+});

@@ -1,0 +1,74 @@
+import { createInvite, createWaitingNote, NOTE_TEXT } from '../e2e/support/sharing.ts';
+import { callApi } from '../support/dev-api.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+
+const notesPath = seedBeforePath('/notes', async (session) => {
+  await createWaitingNote(session);
+  await createInvite(session, { name: 'Paati' });
+});
+const notePath: ScreenState['path'] = async ({ session }) => (await createWaitingNote(session)).path;
+
+/** target selects the app's screen or the server's page. */
+function createLinkStates(target: 'path' | 'url'): Record<string, ScreenState> {
+  const path: ScreenState['path'] = async ({ session }) => (await createInvite(session))[target];
+  return {
+    writing: { isSignedOut: true, path, prepare: ({ page }) => page.getByRole('textbox').fill(NOTE_TEXT) },
+    sent: {
+      isSignedOut: true,
+      path,
+      async prepare({ page }) {
+        await page.getByRole('textbox').fill(NOTE_TEXT);
+        await clickToShow(page, 'button', 'Send note', 'Thank you for writing');
+      },
+    },
+    'send-failed': {
+      isSignedOut: true,
+      path: async ({ session }) => (await createInvite(session, { id: session.account.id }))[target],
+      async prepare({ page, session }) {
+        await page.getByRole('textbox').fill(NOTE_TEXT);
+        await callApi(session, `DELETE /v1/invites/${session.account.id}`);
+        await clickToShow(page, 'button', 'Send note', 'Your words are still here');
+      },
+    },
+    used: {
+      isSignedOut: true,
+      path: async ({ session }) => (await createWaitingNote(session)).invite[target],
+      prepare: waitForText('Each link works once'),
+    },
+  };
+}
+
+export const screens: ScreenDefinition[] = [
+  {
+    name: 'notes',
+    route: '(youth)/notes/index',
+    states: {
+      waiting: { path: notesPath, prepare: waitForText('Open until') },
+      invite: {
+        path: '/notes',
+        prepare: ({ page }) => clickToShow(page, 'button', 'Ask for a note', 'Their language'),
+      },
+      share: { path: notesPath, prepare: ({ page }) => clickToShow(page, 'button', 'Paati', 'Share the link') },
+      'delete-unread': {
+        path: notesPath,
+        prepare: ({ page }) => clickToShow(page, 'button', 'without reading it', 'gone for good'),
+      },
+      offline: createRequestStates({ path: '/notes' }, '**/v1/supporter-notes').offline,
+    },
+  },
+  {
+    name: 'note-review',
+    route: '(youth)/notes/[noteId]',
+    states: {
+      waiting: { path: notePath, prepare: waitForText('Keep this in your journal?') },
+      kept: {
+        path: notePath,
+        hasMotion: true,
+        prepare: ({ page }) => clickToShow(page, 'button', 'Keep it', 'on a hard day'),
+      },
+    },
+  },
+  { name: 'note-link', route: 'invite/[token]', states: createLinkStates('path') },
+  { name: 'note-page', route: null, states: createLinkStates('url') },
+];
