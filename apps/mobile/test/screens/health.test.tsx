@@ -1,21 +1,12 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { CRISIS_WINDOW_END_MS } from '../../src/features/crisis/crisis-outbox';
 import { HEALTH_SYNC_MODE } from '../../src/features/health/health-settings';
-import { createFakePorts } from '../fakes/create-fake-ports';
+import { createPortsWithPlan } from '../support/create-ports-with-plan';
 import { renderApp } from '../support/render-app';
 
-const PREMIUM_GRANT = {
-  name: 'premium',
-  source: 'trial',
-  expiresAt: '2099-01-01T00:00:00.000Z',
-  schoolName: null,
-  subscription: null,
-};
-
-async function renderWithHealth(path, { grants = [PREMIUM_GRANT], mode = 'undecided', health = {}, crisisEndMs = 0 }) {
-  const ports = createFakePorts();
+async function renderWithHealth(path, { hasPremium = true, mode = 'undecided', health = {}, crisisEndMs = 0 }) {
+  const ports = createPortsWithPlan(hasPremium);
   Object.assign(ports.healthStore, health);
-  ports.api.setHandler('GET /v1/entitlements', () => ({ stores: [], grants }));
   const app = await renderApp(path, {
     ports,
     prepare({ getAccountServices }) {
@@ -45,13 +36,13 @@ describe('health sync', () => {
   });
 
   it('can be turned off after Premium ends', async () => {
-    const app = await renderWithHealth('/you', { grants: [], mode: 'read_write' });
+    const app = await renderWithHealth('/you', { hasPremium: false, mode: 'read_write' });
     await pressControl('switch', /Health sync/);
     await waitFor(() => expect(app.getMode()).toBe('off'));
   });
 
   it('has no row on Free in a crisis window', async () => {
-    await renderWithHealth('/you', { grants: [], crisisEndMs: Date.parse('2099-01-01') });
+    await renderWithHealth('/you', { hasPremium: false, crisisEndMs: Date.parse('2099-01-01') });
     await screen.findByText('Reminders');
     expect(screen.queryByText('Health sync')).toBeNull();
   });
@@ -74,7 +65,7 @@ describe('health tiles', () => {
 
   it('reads nothing on Free', async () => {
     const getReadAccess = jest.fn();
-    await renderWithHealth('/', { grants: [], mode: 'read', health: { getReadAccess } });
+    await renderWithHealth('/', { hasPremium: false, mode: 'read', health: { getReadAccess } });
     await screen.findByText('How are you right now?');
     expect(getReadAccess).not.toHaveBeenCalled();
   });

@@ -1,13 +1,15 @@
 import type { MoodTrends } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Grid } from '../../ui/layout';
 import { Scene } from '../../ui/scene';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { shapes, spacing } from '../../ui/tokens';
+import { layout, shapes, spacing } from '../../ui/tokens';
 import { ChartSection } from './chart-section';
 import { MoodCluster } from './mood-cluster';
+
+const CHARACTER_WIDTH_FRACTION = 0.12;
 
 type TimeOfDayDistribution = MoodTrends['timesOfDay'][number];
 
@@ -34,12 +36,13 @@ function useTileText({ timeOfDay, topMoods, maxCount, checkInCount }: TimeOfDayD
 
 function TimeOfDayTile({ distribution }: { distribution: TimeOfDayDistribution }) {
   const { isLargeText } = useTheme();
+  const size = Math.min(useWindowDimensions().width, layout.maxContentWidth) * CHARACTER_WIDTH_FRACTION;
   const { name, title, detail, description } = useTileText(distribution);
   return (
     <Column accessible role="img" aria-label={description} gap="xs">
       <View style={styles.picture}>
         <Scene name={distribution.timeOfDay} hasContentEdge={false} isAnimated={false} style={styles.scene} />
-        <MoodCluster moods={distribution.topMoods} size={isLargeText ? 92 : 48} />
+        <MoodCluster moods={distribution.topMoods} size={isLargeText ? 2 * size : size} />
       </View>
       <View>
         <Text variant="caption" color="textSecondary" align="center">
