@@ -1,7 +1,6 @@
 import type { Bytes } from './attachments-ports';
 
 export interface PickedDocument {
-  name: string;
   byteCount: number;
   /** Resolves to fewer than byteCount bytes at the end of the file. */
   readBytes(offset: number, byteCount: number): Promise<Bytes>;

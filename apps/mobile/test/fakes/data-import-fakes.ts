@@ -2,7 +2,6 @@ import type { Bytes } from '../../src/ports/attachments-ports';
 import type { DataImportPorts, DocumentPicker, PickedDocument } from '../../src/ports/data-import-ports';
 
 export class MemoryDocument implements PickedDocument {
-  readonly name = 'export';
   readonly byteCount: number;
   readByteCount = 0;
   private readonly bytes: Uint8Array;

@@ -2,7 +2,6 @@ import type { DataImportPorts, PickedDocument } from '@wellness/mobile/src/ports
 
 function createPickedDocument(file: File): PickedDocument {
   return {
-    name: file.name,
     byteCount: file.size,
     readBytes: async (offset, byteCount) => new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
   };

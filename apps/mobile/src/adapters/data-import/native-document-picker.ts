@@ -24,7 +24,6 @@ export const nativeDocumentPicker: DocumentPicker = {
     if (asset === undefined) return null;
     const file = new File(asset.uri);
     return {
-      name: asset.name,
       byteCount: file.size,
       readBytes: (offset, byteCount) => readRange(file, offset, byteCount),
     };

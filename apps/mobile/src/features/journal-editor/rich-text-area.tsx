@@ -1,5 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { getPlainText, type HandwritingFont, type JournalEntry, type RichText, type Script } from '@wellness/domain';
+import { getPlainText, type JournalEntry, type RichText, type Script } from '@wellness/domain';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { suggestImportMoodMapping } from '@wellness/domain';
+import { listLocalDates, suggestImportMoodMapping } from '@wellness/domain';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { undoLastImport } from '../../../src/features/data-import/last-import';
@@ -105,6 +105,13 @@ describe('runImport', () => {
       expect([countCheckIns(restartedPhone), listEntries(restartedPhone).length]).toEqual([4, 4]);
     },
   );
+
+  it('puts each of 6,246 entries from before 1970 on its day', async () => {
+    const phone = createImportPhone();
+    const dates = listLocalDates({ from: '1936-01-01', to: '1954-01-01' }).slice(0, 6246);
+    await importFile(phone, ['full_date,time,mood', ...dates.map((date) => `${date},00:15,meh`)].join('\n'));
+    expect(phone.recordStore.listKeys(['check_in']).map(({ localDate }) => localDate)).toEqual(dates);
+  });
 
   it('keeps a note over 280 characters whole, as a page', async () => {
     const phone = createImportPhone();
