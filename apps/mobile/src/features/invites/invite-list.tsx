@@ -8,14 +8,19 @@ import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { MissingListView } from '../contacts/list-states';
 import { useInviteStatusText } from './use-invite-status-text';
-import { useInvites, useRevokeInvite } from './use-invites';
+import { useRevokeInvite, type useInvites } from './use-invites';
+
+interface InviteListProps {
+  query: ReturnType<typeof useInvites>;
+  bookId: string | null;
+  onSelect: (inviteId: string) => void;
+}
 
 /** The invites to bookId, or with null those for a note. Renders nothing when there are none. */
-export function InviteList({ bookId, onSelect }: { bookId: string | null; onSelect: (inviteId: string) => void }) {
+export function InviteList({ query, bookId, onSelect }: InviteListProps) {
   const { t } = useTranslation('invites');
   const getErrorMessage = useErrorMessage();
   const getStatusText = useInviteStatusText();
-  const query = useInvites();
   const revocation = useRevokeInvite();
   if (query.data === undefined) return <MissingListView query={query} errorTitle={t('list.loadFailed')} />;
 

@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { InviteList } from '../invites/invite-list';
 import { InviteSheet } from '../invites/invite-sheet';
+import { useInvites } from '../invites/use-invites';
 import { MemberSheet } from './member-sheet';
 import { useStoredOverview } from './use-books';
 
@@ -17,6 +18,7 @@ export function BookMembers({ book }: { book: SharedBook }) {
   const { random } = useServices();
   const { userId } = useAccountServices();
   const blockedPeople = useStoredOverview()?.blockedPeople ?? [];
+  const invitesQuery = useInvites();
   const [memberId, setMemberId] = useState<string | null>(null);
   const [inviteId, setInviteId] = useState<string | null>(null);
   const isOwner = book.ownerId === userId;
@@ -53,7 +55,7 @@ export function BookMembers({ book }: { book: SharedBook }) {
           )}
         </List>
       </Column>
-      {isOwner && <InviteList bookId={book.id} onSelect={setInviteId} />}
+      {isOwner && <InviteList query={invitesQuery} bookId={book.id} onSelect={setInviteId} />}
       {memberId !== null && <MemberSheet bookId={book.id} userId={memberId} onClose={() => setMemberId(null)} />}
       {inviteId !== null && <InviteSheet id={inviteId} bookId={book.id} onClose={() => setInviteId(null)} />}
     </>

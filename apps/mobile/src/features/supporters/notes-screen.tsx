@@ -12,6 +12,7 @@ import { MissingListView } from '../contacts/list-states';
 import { useRefreshHome } from '../home/use-refresh-home';
 import { InviteList } from '../invites/invite-list';
 import { InviteSheet } from '../invites/invite-sheet';
+import { useInvites } from '../invites/use-invites';
 import { useClearNotifications } from '../notifications/use-notifications';
 import { useWaitingNotes } from './use-supporter-notes';
 import { WaitingNotes } from './waiting-notes';
@@ -20,6 +21,7 @@ export function NotesScreen() {
   const { t } = useTranslation('supporters');
   const { random } = useServices();
   const query = useWaitingNotes();
+  const invitesQuery = useInvites();
   const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
   const [inviteId, setInviteId] = useState<string | null>(null);
   useClearNotifications('supporter_note');
@@ -43,7 +45,7 @@ export function NotesScreen() {
             message={t('introduction.message')}
           />
           <WaitingNotes notes={query.data} />
-          <InviteList bookId={null} onSelect={setInviteId} />
+          <InviteList query={invitesQuery} bookId={null} onSelect={setInviteId} />
           <IconLine icon={LockSimpleIcon}>{t('introduction.privacy')}</IconLine>
         </>
       ) : (
