@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { resetAuthFlow, useAuthFlow } from '../../src/features/auth/auth-flow';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { createErrorResponse } from '../fakes/fake-api';
+import { createSession } from '../support/create-session';
 import { renderApp } from '../support/render-app';
 
 const expiresAt = '2099-01-01T00:00:00.000Z';
@@ -81,6 +83,14 @@ describe('notes', () => {
 });
 
 describe('shared book', () => {
+  it('reopens the link from which a young person signed up, once consent arrives', async () => {
+    useAuthFlow.setState({ joinToken: 'in-1' });
+    const { services, getPathname } = await renderApp('/parent-approval', { account: { state: 'pending_consent' } });
+    await act(resetAuthFlow);
+    await act(() => services.sessionManager.saveAccount(createSession().account));
+    await waitFor(() => expect(getPathname()).toBe('/join/in-1'));
+  });
+
   it('offers no writing while its add-on has lapsed', async () => {
     await renderWithResponses('/shared-books/b1', {
       'GET /v1/books': { ...OVERVIEW, books: [{ ...BOOK, isWritable: false }] },

@@ -5,6 +5,7 @@ import { createAccessibleName } from '../../ui/accessible-name';
 import { Column, Row } from '../../ui/layout';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
 import { BookCover } from './book-cover';
 import { openSharedBook } from './book-navigation';
@@ -12,6 +13,7 @@ import { useBookSummary } from './use-book-summary';
 
 function BookTile({ book, width }: { book: SharedBook; width: number }) {
   const { t } = useTranslation('shared-books');
+  const { isLargeText } = useTheme();
   const summary = useBookSummary(book);
   const [request] = book.joinRequests;
   const requestText = request && t('request.title', { name: request.name });
@@ -20,11 +22,12 @@ function BookTile({ book, width }: { book: SharedBook; width: number }) {
       label={createAccessibleName(book.title, summary, requestText)}
       haptic="soft"
       onPress={() => openSharedBook(book.id)}
-      style={{ width }}
+      style={{ width: isLargeText ? '100%' : width }}
     >
       <Column gap="md">
-        <BookCover cover={book.cover} title={book.title} width={width} />
+        <BookCover cover={book.cover} title={isLargeText ? undefined : book.title} width={width} />
         <Column gap="xxs">
+          {isLargeText && <Text variant="heading">{book.title}</Text>}
           <Text variant="bodySmall" color="textSecondary">
             {summary}
           </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { layout, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { openSharedBook } from './book-navigation';
 import { APPEARANCE_BY_COVER, COVER_TEXT_COLOR } from './cover-appearance';
 
@@ -12,7 +13,8 @@ const SPINE_HEIGHTS = [236, 212];
 const TITLE_INSET = 72;
 
 export function BookSpines({ books }: { books: SharedBook[] }) {
-  return SPINE_HEIGHTS.map((height, index) => {
+  const heights = useIsNarrowWindow() ? SPINE_HEIGHTS.slice(1) : SPINE_HEIGHTS;
+  return heights.map((height, index) => {
     const book = books[index];
     if (book === undefined) return null;
     const backgroundColor = APPEARANCE_BY_COVER[book.cover].color;

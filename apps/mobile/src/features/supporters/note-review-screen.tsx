@@ -17,13 +17,17 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { MissingListView } from '../contacts/list-states';
 import { OpenBookScreen } from '../journal/book-frame';
 import { StickyNotePage } from '../journal/sticky-note-page';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { PinNoteButton } from '../safety-plan/pin-note-button';
 import { DeleteNoteSheet } from './delete-note-sheet';
 import { useKeepNote, useSupporterNote } from './use-supporter-notes';
+
+const SHORT_NOTE_MAX_LENGTH = 140;
 
 function StatusBadge({ isKept }: { isKept: boolean }) {
   const { t } = useTranslation('supporters');
@@ -45,14 +49,13 @@ function NoteReview({ note }: { note: SupporterNote }) {
   const { mutate: keepNote, isPending, isSuccess: isKept, error } = useKeepNote(note.id);
   const [isDeleting, setIsDeleting] = useState(false);
   const { id, text, authorName: name, createdAt } = note;
+  const { isLargeText } = useTheme();
+  // On a page that scrolls, the buttons would be out of view.
+  const areButtonsPinned = useIsNarrowWindow() || isLargeText || text.length > SHORT_NOTE_MAX_LENGTH;
   useAnnouncement(isKept ? t('review.keptTitle') : null);
 
-  const decision = (
-    <Column>
-      <Text role="heading" variant="heading">
-        {t(isKept ? 'review.keptTitle' : 'review.question')}
-      </Text>
-      <Text variant="bodySmall">{isKept ? t('review.keptMessage') : t('review.privacy', { name })}</Text>
+  const buttons = (
+    <>
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
       {isKept ? (
         <>
@@ -77,6 +80,15 @@ function NoteReview({ note }: { note: SupporterNote }) {
           />
         </Grid>
       )}
+    </>
+  );
+  const decision = (
+    <Column>
+      <Text role="heading" variant="heading">
+        {t(isKept ? 'review.keptTitle' : 'review.question')}
+      </Text>
+      <Text variant="bodySmall">{isKept ? t('review.keptMessage') : t('review.privacy', { name })}</Text>
+      {!areButtonsPinned && buttons}
     </Column>
   );
 
@@ -85,12 +97,16 @@ function NoteReview({ note }: { note: SupporterNote }) {
       <OpenBookScreen
         title={t('review.title')}
         footer={
-          <View>
-            <Text variant="label">{t('review.from', { name })}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
-            </Text>
-          </View>
+          areButtonsPinned ? (
+            buttons
+          ) : (
+            <View>
+              <Text variant="label">{t('review.from', { name })}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
+              </Text>
+            </View>
+          )
         }
       >
         <StickyNotePage

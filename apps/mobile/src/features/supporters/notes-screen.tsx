@@ -37,13 +37,15 @@ export function NotesScreen() {
     >
       {query.data ? (
         <>
-          <StateView
-            isCompact
-            kind="empty"
-            artwork={artworks.mail}
-            title={t('introduction.title')}
-            message={t('introduction.message')}
-          />
+          {query.data.length === 0 && (
+            <StateView
+              isCompact
+              kind="empty"
+              artwork={artworks.mail}
+              title={t('introduction.title')}
+              message={t('introduction.message')}
+            />
+          )}
           <WaitingNotes notes={query.data} />
           <InviteList query={invitesQuery} bookId={null} onSelect={setInviteId} />
           <IconLine icon={LockSimpleIcon}>{t('introduction.privacy')}</IconLine>
