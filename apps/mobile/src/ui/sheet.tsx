@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet } from 'react-native';
 import { PageHeading } from './headings';
-import { HelpButton } from './help-button';
 import { ContentColumn } from './layout';
 import { useIsScreenVisible } from './screen-visibility';
 import { SheetPanel } from './sheet-panel';
@@ -36,38 +34,26 @@ export function Sheet({ isVisible, onClose, title, message, header, footer, chil
   const footerBar = Boolean(footer) && <ContentColumn style={styles.footer}>{footer}</ContentColumn>;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
-      <GestureHandlerRootView style={styles.root}>
-        <SheetPanel onClose={onClose}>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
-          >
-            <ContentColumn style={styles.content}>
-              {header}
-              <PageHeading variant={header ? 'display' : 'title'} title={title} message={message} />
-              {children}
-            </ContentColumn>
-            {isLargeText && footerBar}
-          </ScrollView>
-          {!isLargeText && footerBar}
-        </SheetPanel>
-        <HelpButton />
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetPanel title={title} onClose={onClose}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+      >
+        <ContentColumn style={styles.content}>
+          {header}
+          <PageHeading variant={header ? 'display' : 'title'} title={title} message={message} />
+          {children}
+        </ContentColumn>
+        {isLargeText && footerBar}
+      </ScrollView>
+      {!isLargeText && footerBar}
+    </SheetPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingBottom: spacing.lg },
   footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },

@@ -13,8 +13,8 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, spacing } from './tokens';
 
-const LABEL_MAX_SCALE = 1.2;
-const MIN_WIDTH_FOR_SCALED_LABELS = 380;
+/** The five labels and their gaps at font scale 1, in the widest language. Labels scale until they fill the bar. */
+const LABEL_ROW_WIDTH = 235;
 
 const ICON_BY_ROUTE_NAME: Record<string, Icon> = {
   index: HouseSimpleIcon,
@@ -25,8 +25,8 @@ const ICON_BY_ROUTE_NAME: Record<string, Icon> = {
 };
 
 export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: BottomTabBarProps) {
-  const { colors } = useTheme();
-  const labelMaxScale = useWindowDimensions().width < MIN_WIDTH_FOR_SCALED_LABELS ? 1 : LABEL_MAX_SCALE;
+  const { colors, fontScale } = useTheme();
+  const labelMaxScale = Math.min(useWindowDimensions().width, layout.maxContentWidth) / LABEL_ROW_WIDTH;
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function handleTabPress(routeKey: string, isSelected: boolean) {
@@ -39,7 +39,11 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
-        { paddingBottom: insets.bottom, backgroundColor: colors.background, borderColor: colors.border },
+        {
+          paddingBottom: Math.max(insets.bottom, spacing.xs),
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+        },
       ]}
     >
       <View role="tablist" style={styles.tabs}>
@@ -58,7 +62,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
               accessibilityLargeContentTitle={label}
               haptic="selection"
               onPress={() => handleTabPress(route.key, isSelected)}
-              style={styles.tab}
+              style={[styles.tab, fontScale <= 1 && styles.equalWidthTab]}
             >
               <SelectionDiamond size={38} isSelected={isSelected}>
                 <TabIcon
@@ -94,7 +98,7 @@ const styles = StyleSheet.create({
     minHeight: layout.tabBarHeight,
     paddingHorizontal: spacing.xs,
   },
-  // The flex basis is the label width, so a long translation takes space from the shorter ones.
+  // The flex basis is the label width, so a long scaled label takes space from the shorter ones.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -103,4 +107,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xxs,
   },
+  equalWidthTab: { flexBasis: 0 },
 });

@@ -31,9 +31,10 @@ export function TextInput({
   ...inputProps
 }: TextInputProps) {
   const { colors, colorScheme, script, textScale } = useTheme();
+  const textScript = detectPrimaryScript(value || (placeholder ?? ''));
   const { lineHeight, ...fontStyle } = handwritingFont
-    ? getHandwritingStyle(detectPrimaryScript(value || (placeholder ?? '')), handwritingFont, textScale)
-    : getTypeStyle('body', script, textScale);
+    ? getHandwritingStyle(textScript, handwritingFont, textScale)
+    : getTypeStyle('body', textScript === 'latin' ? script : textScript, textScale);
   const defaultColor = handwritingFont && colorScheme === 'light' ? paperColors.text : 'textPrimary';
 
   return (

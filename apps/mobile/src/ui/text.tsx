@@ -1,6 +1,9 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Script } from '@wellness/domain';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { resolveColor, type Color } from './colors';
+import { useAreAllFontsLoaded } from './fonts';
+import { listScripts, splitScriptRuns } from './handwriting';
 import { useTheme } from './theme';
 import {
   FONT_FAMILIES,
@@ -9,6 +12,7 @@ import {
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,
+  type TypeStyle,
 } from './typography';
 
 interface TextProps extends NativeTextProps {
@@ -22,6 +26,17 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
+function ScriptRuns({ text, getStyle }: { text: string; getStyle: (script: Script) => TypeStyle }) {
+  // Native text keeps a fallback font until it is remounted.
+  const areAllFontsLoaded = useAreAllFontsLoaded();
+  return splitScriptRuns(text).map((run, index) => (
+    <NativeText key={`${areAllFontsLoaded}/${index}`} style={getStyle(run.script)}>
+      {run.text}
+    </NativeText>
+  ));
+}
+
+/** Text in an Indic script other than the active one, such as a name or a message, gets that script's font. */
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -30,22 +45,37 @@ export function Text({
   script,
   maxScale = TEXT_VARIANTS[variant].maxScale,
   style,
+  children,
   ...textProps
 }: TextProps) {
   const theme = useTheme();
   const textScript = script ?? theme.script;
+
+  function getScriptStyle(runScript: Script): TypeStyle {
+    const typeStyle = getTypeStyle(variant, runScript, Math.min(theme.textScale, maxScale));
+    return weight ? { ...typeStyle, fontFamily: FONT_FAMILIES[runScript][weight] } : typeStyle;
+  }
+
+  function renderChild(child: ReactNode): ReactNode {
+    if (typeof child !== 'string') return child;
+    // Every font covers Latin.
+    const isCovered = listScripts(child).every((childScript) => childScript === 'latin' || childScript === textScript);
+    return isCovered ? child : <ScriptRuns text={child} getStyle={getScriptStyle} />;
+  }
+
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(theme.textScale, maxScale)}
       {...textProps}
       style={[
         styles.text,
-        getTypeStyle(variant, textScript, Math.min(theme.textScale, maxScale)),
-        weight && { fontFamily: FONT_FAMILIES[textScript][weight] },
+        getScriptStyle(textScript),
         { color: resolveColor(color, theme.colors), textAlign: align },
         style,
       ]}
-    />
+    >
+      {Children.map(children, renderChild)}
+    </NativeText>
   );
 }
 

@@ -2,6 +2,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { announceMessage } from './announce';
@@ -14,6 +15,13 @@ import { useTheme } from './theme';
 import { layout, motion, radii, spacing } from './tokens';
 
 const ICON_BY_KIND = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon, offline: CloudSlashIcon };
+
+const EXIT_DURATION_MS = motion.durationMs.fast;
+const ANIMATION_CONFIG = {
+  enter: { type: 'spring', ...motion.spring.sheet },
+  exit: { type: 'timing', duration: EXIT_DURATION_MS },
+} as const;
+const REDUCE_MOTION_ANIMATION_CONFIG = { type: 'timing', duration: 0 } as const;
 
 interface ToastOptions {
   message: string;
@@ -30,7 +38,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-function ToastMessage({ message, kind = 'success', action }: ToastOptions) {
+function ToastMessage({ message, kind = 'success', action, isExiting }: ToastOptions & { isExiting: boolean }) {
   const { colors } = useTheme();
   const bottomBarHeight = useOverlayStore((state) => state.bottomBarHeight);
   const KindIcon = ICON_BY_KIND[kind];
@@ -41,14 +49,14 @@ function ToastMessage({ message, kind = 'success', action }: ToastOptions) {
   }
 
   return (
-    <ContentColumn style={{ marginBottom: bottomBarHeight }}>
+    <ContentColumn aria-hidden={isExiting} style={{ marginBottom: bottomBarHeight }}>
       <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
         <KindIcon size={20} weight="fill" color={colors.onInverseSurface} />
         <Text variant="label" color="onInverseSurface" style={styles.message}>
           {message}
         </Text>
         {action && (
-          <PressableScale label={action.label} onPress={handleActionPress} style={styles.action}>
+          <PressableScale label={action.label} disabled={isExiting} onPress={handleActionPress} style={styles.action}>
             <Text variant="label" color="onInverseSurface" align="right" style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -59,9 +67,23 @@ function ToastMessage({ message, kind = 'success', action }: ToastOptions) {
   );
 }
 
+/** The library keeps a hidden toast mounted, where a screen reader could focus it. This unmounts it after its exit. */
+function ToastPresence({ isVisible, props }: ToastConfigParams<ToastOptions>) {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+  const isExiting = isMounted && !isVisible;
+
+  useEffect(() => {
+    if (!isExiting) return;
+    const timer = setTimeout(() => setIsMounted(false), EXIT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isExiting]);
+
+  return isMounted ? <ToastMessage {...props} isExiting={isExiting} /> : null;
+}
+
 const TOAST_CONFIG: ToastConfig = {
-  // The library keeps a hidden toast mounted, where a screen reader could still focus it.
-  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => isVisible && <ToastMessage {...props} />,
+  message: (params: ToastConfigParams<ToastOptions>) => <ToastPresence {...params} />,
 };
 
 export function ToastHost() {
@@ -73,9 +95,7 @@ export function ToastHost() {
       position="bottom"
       bottomOffset={spacing.md}
       visibilityTime={motion.durationMs.toastVisible}
-      animationConfig={
-        isReduceMotionEnabled ? { type: 'timing', duration: 0 } : { type: 'spring', ...motion.spring.sheet }
-      }
+      animationConfig={isReduceMotionEnabled ? REDUCE_MOTION_ANIMATION_CONFIG : ANIMATION_CONFIG}
     />
   );
 }

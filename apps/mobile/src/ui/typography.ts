@@ -9,7 +9,7 @@ export interface TypeStyle {
   lineHeight: number;
 }
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 /** Large variants have a lower maxScale, as in the non-linear font scaling of iOS and Android. */
 export const TEXT_VARIANTS = {
