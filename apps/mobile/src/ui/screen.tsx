@@ -15,6 +15,7 @@ import { useIsScreenVisible } from './screen-visibility';
 import { Text } from './text';
 import { ThemeOverride, useTheme } from './theme';
 import { motion, radii, spacing } from './tokens';
+import { useHardwareBack } from './use-hardware-back';
 
 /** With large text, a footer that is taller than this fraction of the window scrolls with the content. */
 const MAX_PINNED_FOOTER_FRACTION = 0.25;
@@ -22,6 +23,7 @@ const MAX_PINNED_FOOTER_FRACTION = 0.25;
 interface ScreenProps {
   title?: string;
   navigation?: ScreenNavigation;
+  /** Replaces the action of the navigation button and of Android's back button. */
   onBack?: () => void;
   /** Header row content before and after title. */
   headerLeading?: ReactNode;
@@ -62,7 +64,7 @@ export function Screen(props: ScreenProps) {
 function ThemedScreen({
   title,
   navigation = 'back',
-  onBack = navigateBack,
+  onBack,
   headerLeading,
   headerTrailing,
   footer,
@@ -99,6 +101,7 @@ function ThemedScreen({
     isScrollable && isLargeText && measuredFooterHeight > windowHeight * MAX_PINNED_FOOTER_FRACTION;
   const footerHeight = footer && !isFooterInline ? measuredFooterHeight : 0;
 
+  useHardwareBack(onBack);
   useEffect(() => {
     if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomBarHeight: bottomOffset + footerHeight });
   }, [isVisible, screenColorScheme, bottomOffset, footerHeight]);
@@ -172,7 +175,7 @@ function ThemedScreen({
             title={isHeaderOverHero ? undefined : title}
             titleLayout={titleLayout}
             navigation={navigation}
-            onBack={onBack}
+            onBack={onBack ?? navigateBack}
             leading={headerLeading}
             trailing={headerTrailing}
           />

@@ -4,7 +4,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useOptionalAccount } from '../../data/services-context';
 import { ContentHiddenContext } from '../../ui/screen-visibility';
-import { useHardwareBack } from '../mood/use-hardware-back';
+import { useHardwareBack } from '../../ui/use-hardware-back';
 import { useAppLock } from './app-lock-context';
 import { LockScreen } from './lock-screen';
 import { PinSetup } from './pin-setup';

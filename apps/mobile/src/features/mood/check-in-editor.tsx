@@ -14,7 +14,6 @@ import { DeleteCheckInButton } from './delete-check-in-button';
 import { MoodHero } from './mood-hero';
 import { MoodPickerStep } from './mood-picker-step';
 import { useCheckInForm } from './use-check-in-form';
-import { useHardwareBack } from './use-hardware-back';
 import { useNoteCrisisCheck } from './use-note-crisis-check';
 import { useSaveCheckIn, useSaveConfirmation } from './use-save-check-in';
 
@@ -57,8 +56,6 @@ export function CheckInEditor(target: CheckInTarget) {
     removeDraft();
     navigateBack();
   }
-
-  useHardwareBack(handleBack);
 
   if (mood === null)
     return <MoodPickerStep localDate={form.time?.localDate} onSelect={selectMood} onClose={closeEditor} />;

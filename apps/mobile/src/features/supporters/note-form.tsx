@@ -25,7 +25,6 @@ import { TextInput } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
 import { useLinkErrorMessage } from '../invites/use-link-error-message';
 import { PaperBackground } from '../journal/paper-background';
-import { useHardwareBack } from '../mood/use-hardware-back';
 
 interface NoteFormProps {
   inviterName: string;
@@ -44,7 +43,6 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
   const textErrorCode = findSupporterNoteError(text);
   const hasText = text.trim() !== '';
   const requestExit = hasText ? () => setIsConfirmingExit(true) : navigateBack;
-  useHardwareBack(requestExit);
 
   function submitForm() {
     setShouldShowError(true);

@@ -14,7 +14,6 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { radii, shadows } from '../../../ui/tokens';
 import { usePinConfirmation } from '../../app-lock/use-pin-confirmation';
-import { useHardwareBack } from '../../mood/use-hardware-back';
 import { useExportDirectories } from '../use-export-directories';
 
 export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () => void }) {
@@ -31,7 +30,6 @@ export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () 
       await directory.shareFile(fileName);
     },
   });
-  useHardwareBack(onBack);
   const confirmShare = () => confirmWithPin({ message: t('pinMessage'), onConfirm: () => share.mutate() });
 
   return (

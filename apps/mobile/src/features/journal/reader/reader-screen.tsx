@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
-import { useHardwareBack } from '../../mood/use-hardware-back';
+import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { useStoredBook } from '../../shared-books/use-books';
 import { EmptyBookView } from '../empty-book-view';
 import { getBookParams } from '../journal-navigation';
