@@ -1,4 +1,5 @@
 import { decodeDrawing } from '@wellness/domain';
+import { exceedsJsonLimits } from '../../http/json-limits.ts';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -6,5 +7,5 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 export function isSupportedFile(bytes: Buffer): boolean {
   const isJpeg = bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE);
   const isMp4 = bytes.toString('latin1', 4, 8) === 'ftyp';
-  return isJpeg || isMp4 || decodeDrawing(bytes) !== null;
+  return isJpeg || isMp4 || (!exceedsJsonLimits(bytes.toString()) && decodeDrawing(bytes) !== null);
 }
