@@ -1,6 +1,6 @@
 import type { PgBoss } from 'pg-boss';
 import type { ServerConfig } from './config/server-config.ts';
-import { connectDatabase } from './database/connection.ts';
+import { createDatabase, createPool } from './database/connection.ts';
 import { createContentCipher } from './database/content-cipher.ts';
 import { createJobs, createPgBoss } from './database/jobs.ts';
 import { createRateLimiter } from './database/rate-limiter.ts';
@@ -18,11 +18,13 @@ export function createServerContext(
 ): ServerContext {
   const { clock, logger } = ports;
   const contentCipher = createContentCipher(config);
+  const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
   return {
     region: config.region,
     publicUrl: config.publicUrl,
     appLinks: config.appLinks,
-    database: connectDatabase(config.databaseUrl, config.databasePoolSize, logger),
+    database: createDatabase(pool),
+    pool,
     contentCipher,
     tokenSigner: createTokenSigner(config.tokenKey, config.region, clock),
     jobs: createJobs(pgBoss, clock, logger),

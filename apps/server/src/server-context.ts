@@ -1,5 +1,6 @@
 import type { Clock, Region } from '@wellness/domain';
 import type { Kysely } from 'kysely';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { AppLinkConfig } from './config/app-link-config.ts';
 import type { ContentCipher } from './database/content-cipher.ts';
@@ -35,6 +36,8 @@ export interface ServerContext extends ServerPorts {
   appLinks: AppLinkConfig;
   /** Connects as the table owner, which bypasses row-level security. See runUserTransaction. */
   database: Kysely<Database>;
+  /** The connections of database. The most frequent queries use it for prepared statements, which Kysely lacks. */
+  pool: Pool;
   contentCipher: ContentCipher;
   tokenSigner: TokenSigner;
   jobs: Jobs;

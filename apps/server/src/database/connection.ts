@@ -5,8 +5,10 @@ import type { Logger } from 'pino';
 import type { Database } from './database.ts';
 
 const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
+/** Releases the locks of a replica whose host disappeared without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
-export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Kysely<Database> {
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): Pool {
   const typeParsers = new TypeOverrides();
   // pg returns date as a Date in the process time zone, and bigint as a string.
   typeParsers.setTypeParser(types.builtins.DATE, String);
@@ -16,6 +18,7 @@ export function connectDatabase(databaseUrl: string, poolSize: number, logger: L
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     types: typeParsers,
   });
@@ -24,9 +27,17 @@ export function connectDatabase(databaseUrl: string, poolSize: number, logger: L
   pool.on('error', logConnectionError);
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (_error, client) => client.off('error', logConnectionError));
+  return pool;
+}
 
+/** Destroying the result ends pool. */
+export function createDatabase(pool: Pool): Kysely<Database> {
   return new Kysely<Database>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Kysely<Database> {
+  return createDatabase(createPool(databaseUrl, poolSize, logger));
 }

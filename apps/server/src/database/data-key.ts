@@ -3,6 +3,17 @@ import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTE_COUNT = 12;
 const TAG_BYTE_COUNT = 16;
+const NONCES_PER_REFILL = 256;
+
+let unusedRandomBytes = Buffer.alloc(0);
+
+/** Takes random bytes in bulk, because one call of randomBytes costs half as much as encrypting a record. */
+function generateNonce(): Buffer {
+  if (unusedRandomBytes.length === 0) unusedRandomBytes = randomBytes(NONCES_PER_REFILL * NONCE_BYTE_COUNT);
+  const nonce = unusedRandomBytes.subarray(0, NONCE_BYTE_COUNT);
+  unusedRandomBytes = unusedRandomBytes.subarray(NONCE_BYTE_COUNT);
+  return nonce;
+}
 
 /**
  * Encrypts with AES-256-GCM into nonce, ciphertext and tag, in that order.
@@ -16,7 +27,7 @@ export class DataKey {
   }
 
   encryptBytes(rowId: string, bytes: Uint8Array): Buffer {
-    const nonce = randomBytes(NONCE_BYTE_COUNT);
+    const nonce = generateNonce();
     const cipher = createCipheriv(ALGORITHM, this.#key, nonce).setAAD(Buffer.from(rowId));
     return Buffer.concat([nonce, cipher.update(bytes), cipher.final(), cipher.getAuthTag()]);
   }

@@ -5,6 +5,7 @@ import Joi from 'joi';
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 /** PostgreSQL rejects year 0, which Date accepts. */
 const YEAR_PATTERN = /^[1-9]\d{3}-/;
+const INSTANT_PATTERN = /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const NAME_SEPARATOR_PATTERN = /[\s\p{Cc}\p{Bidi_Control}]+/gu;
 
 function createRule(isValid: (text: string) => boolean): Joi.CustomValidator<string> {
@@ -31,9 +32,10 @@ function isTimeZone(timeZone: string): boolean {
 /** Lower case only: an id is associated data for encryption, and PostgreSQL returns it in lower case. */
 export const uuidSchema = Joi.string().pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
-export const instantSchema = Joi.string()
-  .pattern(YEAR_PATTERN)
-  .custom(createRule((text) => new Date(text).toJSON() === text));
+/** The format of toISOString. Date accepts 30 February and 24:00, but moves them to another day of the month. */
+export const instantSchema = Joi.string().custom(
+  createRule((text) => INSTANT_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10))),
+);
 
 export const localDateSchema = Joi.string().pattern(YEAR_PATTERN).custom(createRule(isLocalDate));
 

@@ -136,8 +136,8 @@ describe('storage', () => {
   });
 
   it("keeps the losing version's attachment ids on its revision", async () => {
-    const attachment = { id: randomUUID(), kind: 'photo' };
-    const record = createRecord({ data: createJournalEntry('with photo', { attachments: [attachment] }) });
+    const attachment = { id: randomUUID(), kind: 'drawing', byteCount: 1, sha256: '0'.repeat(64) };
+    const record = createRecord({ data: createJournalEntry('with drawing', { attachments: [attachment] }) });
     await pushRecords([record]);
     await pushRecords([createRecord({ id: record.id, version: { b2: 1 } })]);
     expect(await listStoredRows()).toMatchObject([

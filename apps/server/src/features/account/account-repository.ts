@@ -9,6 +9,7 @@ type Context = Pick<ServerContext, 'contentCipher' | 'clock'>;
 type UserRow = Database['users'];
 type UserQuery = SelectQueryBuilder<Database, 'users' | 'dataKeys', UserRow & Database['dataKeys']>;
 
+type InternalField = 'emailHash' | 'pinHash' | 'dataConsentVersion' | 'dataConsentedAt';
 type GeneratedField = 'id' | 'country' | 'region' | 'createdAt' | 'deletedAt' | 'pinId' | 'pinResetAt';
 
 export interface NewAccount extends Omit<Account, GeneratedField> {
@@ -28,7 +29,7 @@ export function selectUsersWithDataKey(executor: Executor): UserQuery {
     .selectAll(['users', 'dataKeys']);
 }
 
-export function decryptAccount(row: UserRow, dataKey: DataKey): Account {
+export function decryptAccount(row: Omit<UserRow, InternalField>, dataKey: DataKey): Account {
   return {
     id: row.id,
     email: dataKey.decryptText(row.id, row.encryptedEmail),

@@ -1,7 +1,8 @@
 import type { Account, ContactList } from '@wellness/domain';
+import type { Executor } from '../../database/database.ts';
 import type { SmsDeliveryStatus, SmsMessage } from '../../ports/sms-sender.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { findAccountById } from '../account/account-repository.ts';
+import { loadAccount } from '../account/account-repository.ts';
 import { markCrisisEventNotified } from '../crisis/crisis-repository.ts';
 import type { AlertJob } from './alert-queue.ts';
 import { findAlertRow, updateAlerts, type AlertRow, type AlertState } from './alert-repository.ts';
@@ -47,11 +48,11 @@ export async function recordDeliveryStatus(
 function recheckAlert(
   context: ServerContext,
   alert: AlertRow,
-  account: Account | undefined,
+  account: Account,
   { contacts, areAlertsPaused }: ContactList,
 ): SmsMessage | AlertState {
   const contact = contacts.find(({ id }) => id === alert.contactId);
-  if (account?.state !== 'active' || !contact) return SETTINGS_CHANGED;
+  if (account.state !== 'active' || !contact) return SETTINGS_CHANGED;
   if (alert.isAutomatic && areAlertsPaused) return { status: 'cancelled', reason: 'alerts_paused' };
   if (alert.isAutomatic && !contact.autoNotify) return SETTINGS_CHANGED;
   if (context.clock.getCurrentTime() > alert.expiresAt) return { status: 'awaiting_confirmation', reason: null };
@@ -64,17 +65,28 @@ function recheckAlert(
   };
 }
 
+/** Returns null when job is obsolete. */
+async function prepareAttempt(
+  context: ServerContext,
+  executor: Executor,
+  job: AlertJob,
+): Promise<{ alert: AlertRow; message: SmsMessage | AlertState } | null> {
+  const alert = await findAlertRow(executor, job.alertId);
+  if (alert?.status !== 'scheduled' || alert.scheduleId !== job.scheduleId) return null;
+  const owner = await loadAccount(context, executor, alert.userId);
+  return { alert, message: recheckAlert(context, alert, owner.account, await getContactList(executor, owner)) };
+}
+
 /** Makes one attempt. A rejection causes a retry, also after a timeout: a duplicate alert is better than none. */
 export async function deliverAlert(context: ServerContext, job: AlertJob, isLastAttempt: boolean): Promise<void> {
-  const { database, contentCipher, smsSender, logger } = context;
-  const alert = await findAlertRow(database, job.alertId);
-  if (alert?.status !== 'scheduled' || alert.scheduleId !== job.scheduleId) return;
+  const { database, smsSender, logger } = context;
+  // With one connection for all reads, the alert waits behind queued requests only once.
+  const attempt = await database.connection().execute((connection) => prepareAttempt(context, connection, job));
+  if (attempt === null) return;
 
+  const { alert, message } = attempt;
   const { id, userId } = alert;
   const endAlert = (state: AlertState) => updateAlerts(database, { userId, id, status: 'scheduled' }, state);
-  const account = await findAccountById(context, database, userId);
-  const dataKey = await contentCipher.loadDataKey(database, userId);
-  const message = recheckAlert(context, alert, account, await getContactList(database, { userId, dataKey }));
   if ('status' in message) return endAlert(message);
 
   const result = await smsSender.sendSms(message).catch(async (error: unknown) => {

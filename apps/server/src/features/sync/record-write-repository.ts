@@ -1,6 +1,11 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import { AppError } from '../../app-error.ts';
 import type { Executor } from '../../database/database.ts';
 import type { EncryptedRecord } from './record-encryption.ts';
+
+/** About ten imports of 10,000 long entries, per UTC date. */
+const DAILY_QUOTA_BYTE_COUNT = 256 * 1024 * 1024;
 
 /** The sequence numbers after fromSequence, up to and including toSequence. Unused ones are harmless gaps. */
 export interface SequenceRange {
@@ -8,61 +13,69 @@ export interface SequenceRange {
   toSequence: number;
 }
 
-/** The rows travel as one JSON parameter, so the statement's text is the same for every batch size. */
-function buildInsert(records: EncryptedRecord[], fromSequence: RawBuilder<unknown>, now: Date): RawBuilder<unknown> {
-  const rows = records.map((record, index) => ({
-    ...record,
-    encryptedContent: record.encryptedContent.toString('base64'),
-    ordinal: index + 1,
-  }));
-  return sql`
-    insert into sync_records
-      (id, author_id, book_id, state, revision_of, attachment_ids, encrypted_content, sequence, stored_at)
-    select id, "authorId", "bookId", state, "revisionOf", "attachmentIds", decode("encryptedContent", 'base64'),
-      ${fromSequence} + ordinal, ${now}
-    from json_to_recordset(${JSON.stringify(rows)}) as pushed (
-      id text, "authorId" uuid, "bookId" uuid, state text, "revisionOf" text, "attachmentIds" uuid[],
-      "encryptedContent" text, ordinal integer
-    )`;
-}
-
-interface PushStart {
+export interface PushMetadata {
   userId: string;
-  sequenceCount: number;
+  /** Counts towards the user's daily quota. */
   byteCount: number;
-  /** Personal records that are probably new. They take the first sequence numbers, and an existing id is skipped. */
-  newRecords: EncryptedRecord[];
   now: Date;
 }
 
-interface StartedPush extends SequenceRange {
+interface CounterRow {
   syncEpoch: string;
-  /** The bytes that the user has pushed on this UTC date, with this push. */
-  quotaByteCount: number;
-  insertedIds: string[];
+  toSequence: number;
 }
 
-/** Locks the user's counter and reserves sequence numbers. For a push of new records it is the only statement. */
-export async function startPush(executor: Executor, push: PushStart): Promise<StartedPush> {
-  const { userId, sequenceCount, byteCount, newRecords, now } = push;
-  const { rows } = await sql<StartedPush>`
-    with reserved as (
-      insert into sync_counters as counter (user_id, last_sequence, quota_date, quota_byte_count)
-      values (${userId}, ${sequenceCount}, ${now.toISOString()}, ${byteCount})
-      on conflict (scope_id) do update set
-        last_sequence = counter.last_sequence + excluded.last_sequence,
-        quota_date = excluded.quota_date,
-        quota_byte_count = excluded.quota_byte_count
-          + case when counter.quota_date = excluded.quota_date then counter.quota_byte_count else 0 end
-      returning last_sequence - ${sequenceCount} as from_sequence, last_sequence as to_sequence, quota_byte_count
-    ), inserted as (
-      ${buildInsert(newRecords, sql`(select from_sequence from reserved)`, now)}
-      on conflict do nothing returning id
-    )
-    select *, (select id from sync_epoch) as sync_epoch, to_json(array(select id from inserted)) as inserted_ids
-    from reserved
-  `.execute(executor);
-  return rows[0] as StartedPush;
+interface PersonalReservation {
+  syncEpoch: string;
+  reservedRange: SequenceRange;
+}
+
+/** Returns the arguments of decode_records. Ciphertext travels as binary, since encoding it as text is costly. */
+function encodeRecords(records: EncryptedRecord[]): { headers: string; contents: Buffer } {
+  let endOffset = 0;
+  const headers = records.map(({ id, authorId, bookId, state, revisionOf, attachmentIds, encryptedContent }, index) => {
+    const [byteOffset, byteCount] = [endOffset, encryptedContent.length];
+    endOffset += byteCount;
+    return { id, authorId, bookId, state, revisionOf, attachmentIds, byteOffset, byteCount, ordinal: index + 1 };
+  });
+  return { headers: JSON.stringify(headers), contents: Buffer.concat(records.map((row) => row.encryptedContent)) };
+}
+
+function createReservation({ syncEpoch, toSequence }: CounterRow, sequenceCount: number): PersonalReservation {
+  return { syncEpoch, reservedRange: { fromSequence: toSequence - sequenceCount, toSequence } };
+}
+
+/**
+ * Commits personal records in one round trip, under row-level security. Changes nothing and returns undefined when
+ * one of them exists or the quota is used up.
+ */
+export async function insertNewRecords(
+  pool: Pool,
+  { userId, byteCount, now }: PushMetadata,
+  records: EncryptedRecord[],
+): Promise<PersonalReservation | undefined> {
+  const { headers, contents } = encodeRecords(records);
+  const { rows } = await pool.query<CounterRow>({
+    name: 'insert-new-records',
+    text: 'select sync_epoch as "syncEpoch", to_sequence as "toSequence" from insert_new_records($1, $2, $3, $4, $5, $6, $7)',
+    values: [userId, records.length, headers, contents, byteCount, DAILY_QUOTA_BYTE_COUNT, now],
+  });
+  return rows[0] && createReservation(rows[0], records.length);
+}
+
+/** Locks the user's counter and reserves sequence numbers. Throws rate_limited when the quota is used up. */
+export async function startPush(
+  transaction: Executor,
+  { userId, byteCount, now }: PushMetadata,
+  sequenceCount: number,
+): Promise<PersonalReservation> {
+  const functionCall = sql<CounterRow & { dailyByteCount: number }>`
+    advance_user_counter(${userId}, ${sequenceCount}, ${byteCount}, ${now})`;
+  const counter = await transaction.selectFrom(functionCall.as('counter')).selectAll().executeTakeFirstOrThrow();
+  if (counter.dailyByteCount > DAILY_QUOTA_BYTE_COUNT) {
+    throw new AppError('rate_limited', `The daily push quota of ${DAILY_QUOTA_BYTE_COUNT} bytes is used up`);
+  }
+  return createReservation(counter, sequenceCount);
 }
 
 /** The counter stays locked until commit, so sequence order is commit order and a cursor skips no record. */
@@ -88,8 +101,13 @@ export async function upsertRecords(
   now: Date,
 ): Promise<void> {
   if (records.length === 0) return;
+  const { headers, contents } = encodeRecords(records);
   await sql`
-    ${buildInsert(records, sql`${reservedRange.toSequence - records.length}::bigint`, now)}
+    insert into sync_records
+      (id, author_id, book_id, state, revision_of, attachment_ids, encrypted_content, sequence, stored_at)
+    select id, author_id, book_id, state, revision_of, attachment_ids, encrypted_content,
+      ${reservedRange.toSequence - records.length}::bigint + ordinal, ${now}
+    from decode_records(${headers}, ${contents})
     on conflict (scope_id, id) do update set
       state = excluded.state, revision_of = excluded.revision_of, attachment_ids = excluded.attachment_ids,
       encrypted_content = excluded.encrypted_content, sequence = excluded.sequence, stored_at = excluded.stored_at

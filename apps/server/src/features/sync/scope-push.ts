@@ -6,8 +6,8 @@ import { decryptRecord, encryptRecord } from './record-encryption.ts';
 import { listRecordsWithRevisions } from './record-read-repository.ts';
 import { upsertRecords, type SequenceRange } from './record-write-repository.ts';
 
-/** One for the attempt to insert it as new, one for its merged content and one for a revision. */
-export const SEQUENCES_PER_PUSHED_RECORD = 3;
+/** One for its merged content and one for a revision. */
+export const SEQUENCES_PER_PUSHED_RECORD = 2;
 
 interface LockedScope {
   scopeId: string;
