@@ -1,9 +1,17 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { DATA_CONSENT_VERSION } from '@wellness/domain';
 import { startServerProcess } from '../../../apps/server/test/support/server-process.ts';
-import { createTestDatabase } from '../../../apps/server/test/support/test-database.ts';
-import { MessageStore } from '../../../dev/server/src/inbox/message-store.ts';
-import { startSmtpServer } from '../../../dev/server/src/inbox/smtp-server.ts';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+  runWithMaintenanceClient,
+} from '../../../dev/server/src/postgres-server.ts';
+import { sendHttpRequest, type RequestBody } from './http-client.ts';
+import { startOutageProxy } from './outage-proxy.ts';
+import { startServiceMocks } from './service-mocks.ts';
+
+export const POLL_OPTIONS = { timeout: 90_000, interval: 200 };
 
 const PROFILE = {
   displayName: 'Meera',
@@ -16,47 +24,72 @@ const PROFILE = {
   language: 'en',
 };
 
-/** Runs the production entry as a child process, with its own database and SMTP server, which outlive a restart. */
-export async function startDeployment(overrides: Record<string, string> = {}) {
-  const inbox = new MessageStore();
-  const smtpServer = await startSmtpServer(inbox);
-  const database = await createTestDatabase();
-  const environment = { DATABASE_URL: database.databaseUrl, SMTP_URL: smtpServer.url, ...overrides };
-  let server = await startServerProcess(environment);
+/** Starts replicas of the production entry together, on a new and empty database. Each opens at most 7 connections. */
+export async function startDeployment({ replicaCount = 1, variables = {} } = {}) {
+  const databaseName = process.env.TEST_DATABASE_PREFIX + randomBytes(4).toString('hex');
+  await createDatabaseIfMissing(databaseName);
+  const environment = { DATABASE_URL: getDatabaseUrl(databaseName), DATABASE_POOL_SIZE: '4', ...variables };
+  const services = await startServiceMocks();
+  const proxyByVariable = {};
+  for (const [variable, url] of Object.entries(services.environment)) {
+    proxyByVariable[variable] = await startOutageProxy(url);
+    environment[variable] = proxyByVariable[variable].url;
+  }
+  const replicas = await Promise.all(Array.from({ length: replicaCount }, () => startServerProcess(environment)));
+  let requestCount = 0;
 
-  /** route is a method and a path. Rejects unless the status is 2xx. */
-  async function sendRequest(route: string, body?: object, headers = {}) {
-    const [method, path] = route.split(' ');
-    const response = await fetch(server.url + path, {
-      method,
-      headers: body ? { ...headers, 'content-type': 'application/json' } : headers,
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${route} failed with status=${response.status}: ${text}`);
-    return text === '' ? undefined : JSON.parse(text);
+  /** Takes the replicas in turn, like a load balancer without health checks. */
+  function sendRequest(route: string, body?: RequestBody, headers = {}) {
+    return sendHttpRequest(replicas[requestCount++ % replicaCount].url, route, body, headers);
   }
 
-  async function signUpUser() {
-    const email = `${randomUUID()}@example.test`;
+  async function signUpUser(email = `${randomUUID()}@example.test`) {
     await sendRequest('POST /v1/auth/code', { email, language: 'en' });
-    const code = /\b\d{6}\b/.exec(inbox.listMessages(email)[0].text)?.[0];
+    const code = services.getSignInCode(email);
     const { signUpToken } = await sendRequest('POST /v1/auth/sign-in', { email, code, deviceName: 'Phone' });
     const signUp = { signUpToken, profile: PROFILE, dataConsentVersion: DATA_CONSENT_VERSION, deviceName: 'Phone' };
     const { account, tokens } = await sendRequest('POST /v1/auth/sign-up', signUp);
     const headers = { authorization: `Bearer ${tokens.accessToken}` };
-    return { account, request: (route: string, body?: object) => sendRequest(route, body, headers) };
+    const request = (route: string, body?: RequestBody) => sendRequest(route, body, headers);
+    return { userId: account.id, account, tokens, headers, request };
   }
 
-  async function restartServer(signal: NodeJS.Signals) {
-    await server.stop(signal);
-    server = await startServerProcess(environment);
+  async function startReplica(index: number) {
+    replicas[index] = await startServerProcess(environment);
+  }
+
+  async function restartReplica(index: number, signal: NodeJS.Signals) {
+    await replicas[index].stop(signal);
+    await startReplica(index);
+  }
+
+  async function terminateConnections() {
+    const query =
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user';
+    await runWithMaintenanceClient((client) => client.query(query, [databaseName]));
   }
 
   async function stop() {
-    await Promise.all([server.stop(), smtpServer.stop()]);
-    await database.drop();
+    await Promise.all(replicas.map((replica) => replica.stop('SIGKILL')));
+    for (const proxy of Object.values(proxyByVariable)) proxy.stop();
+    await Promise.all([services.stop(), dropDatabase(databaseName)]);
   }
 
-  return { environment, sendRequest, signUpUser, restartServer, stop };
+  return {
+    databaseName,
+    environment,
+    replicas,
+    twilio: services.twilio,
+    countSmsRequests: (phoneNumber: string) =>
+      services.twilio.requests.filter(({ fields }) => fields.To === phoneNumber).length,
+    /** variable holds the address of the service that is down until callback settles. */
+    runDuringOutage: (variable: string, callback) => proxyByVariable[variable].runDuringOutage(callback),
+    scrapeMetrics: async () => String(await sendHttpRequest(replicas[0].metricsUrl, 'GET /metrics')),
+    sendRequest,
+    signUpUser,
+    startReplica,
+    restartReplica,
+    terminateConnections,
+    stop,
+  };
 }

@@ -1,23 +1,8 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { ContactInput, CrisisReport } from '@wellness/domain';
 import { ALERT_QUEUE } from '../../src/features/contacts/alert-queue.ts';
 import type { TestServer } from '../support/test-server.ts';
-
-export const generatePhoneNumber = () => `+9198${randomInt(1_000_000, 9_999_999)}1`;
-
-export function createReport(now: Date, overrides: Partial<CrisisReport> = {}): CrisisReport {
-  return {
-    id: randomUUID(),
-    source: 'journal',
-    primaryCategory: 'suicidal_ideation',
-    categories: ['suicidal_ideation'],
-    severity: 'high',
-    isOwnRisk: true,
-    canAlert: true,
-    createdAt: now.toISOString(),
-    ...overrides,
-  };
-}
+import { createReport, generatePhoneNumber } from './alert-samples.ts';
 
 export async function advanceAlertQueue(server: TestServer, durationMs = 30_000) {
   server.clock.advanceTime(durationMs);

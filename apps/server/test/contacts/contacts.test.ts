@@ -3,7 +3,8 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { runUserTransaction } from '../../src/database/user-transaction.ts';
 import { addOfferedContact, removeOfferedContact } from '../../src/features/contacts/contact-service.ts';
 import { createTestServer } from '../support/test-server.ts';
-import { createUserWithContact, generatePhoneNumber } from './alert-fixtures.ts';
+import { createUserWithContact } from './alert-fixtures.ts';
+import { generatePhoneNumber } from './alert-samples.ts';
 
 const server = await createTestServer();
 afterAll(server.close);

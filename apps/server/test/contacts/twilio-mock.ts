@@ -7,12 +7,12 @@ type MockResponse = { status: number; code?: number } | 'disconnect' | 'no_respo
 
 /** Serves Twilio's Messages endpoint on loopback. It accepts a message unless nextResponses holds another response. */
 export async function startTwilioMock() {
-  const requests: { url?: string; authorization?: string; fields: Record<string, string> }[] = [];
+  const requests: { url?: string; authorization?: string; fields: Record<string, string>; receivedTime: number }[] = [];
   const nextResponses: MockResponse[] = [];
 
   const server = createServer(async (request, response) => {
     const fields = Object.fromEntries(new URLSearchParams(await readText(request)));
-    requests.push({ url: request.url, authorization: request.headers.authorization, fields });
+    requests.push({ url: request.url, authorization: request.headers.authorization, fields, receivedTime: Date.now() });
     const next = nextResponses.shift() ?? { status: 201 };
     if (next === 'disconnect') response.destroy();
     if (typeof next === 'string') return;

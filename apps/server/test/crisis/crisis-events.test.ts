@@ -3,7 +3,8 @@ import { DAY_MS, HOUR_MS } from '@wellness/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { runUserTransaction } from '../../src/database/user-transaction.ts';
 import { findCrisisWindow, recordCrisisEvent } from '../../src/features/crisis/crisis-service.ts';
-import { advanceAlertQueue, createReport, createUserWithContact } from '../contacts/alert-fixtures.ts';
+import { advanceAlertQueue, createUserWithContact } from '../contacts/alert-fixtures.ts';
+import { createReport } from '../contacts/alert-samples.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();

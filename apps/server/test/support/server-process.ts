@@ -1,28 +1,30 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { PRODUCTION_ENVIRONMENT } from './production-environment.ts';
 
 const ENTRY_PATH = path.join(import.meta.dirname, '../../src/main.ts');
 
-/** Runs the production entry on a free port. Rejects with its output when it exits before listening. */
-export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+/** Runs the production entry, or entryPath, on free ports. Rejects with its output when it exits before listening. */
+export async function startServerProcess(environment: Record<string, string>, entryPath = ENTRY_PATH) {
+  const child = spawn(process.execPath, [entryPath], {
     env: { ...PRODUCTION_ENVIRONMENT, PORT: '0', METRICS_PORT: '0', ...environment },
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
-  const outputLines: string[] = [];
+  let startupOutput = '';
 
   const url = await new Promise<string>((resolve, reject) => {
-    for (const input of [child.stdout, child.stderr]) {
-      createInterface({ input }).on('line', (line) => {
-        outputLines.push(line);
-        const listeningUrl = /listening at (http:[^"]+)/.exec(line)?.[1];
-        if (listeningUrl) resolve(listeningUrl);
-      });
+    function readOutput(chunk: Buffer) {
+      startupOutput += chunk.toString();
+      const listeningUrl = /listening at (http:[^"]+)"/.exec(startupOutput)?.[1];
+      if (listeningUrl === undefined) return;
+      // The stream keeps flowing, so request logs are discarded.
+      child.stdout.off('data', readOutput).resume();
+      resolve(listeningUrl);
     }
-    void exitCode.then((code) => reject(new Error(`Server exited with code=${code}: ${outputLines.join('\n')}`)));
+    child.stdout.on('data', readOutput);
+    child.stderr.on('data', readOutput);
+    void exitCode.then((code) => reject(new Error(`Server exited with code=${code}: ${startupOutput.trim()}`)));
   });
 
   /** Resolves to the exit code. */
@@ -31,5 +33,7 @@ export async function startServerProcess(environment: Record<string, string>) {
     return exitCode;
   }
 
-  return { url, outputLines, stop };
+  return { url, metricsUrl: /"metricsUrl":"([^"]+)/.exec(startupOutput)?.[1] ?? '', stop };
 }
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
