@@ -23,6 +23,15 @@ export const screens: ScreenDefinition[] = [
           await page.getByText('We couldn’t open your things').waitFor();
         },
       },
+      'sign-out': {
+        path: '/',
+        async prepare({ page }) {
+          await corruptStoredValue(page, 'secret/storageKeys');
+          await page.getByRole('button', { name: 'Try again' }).click();
+          await page.getByRole('button', { name: 'Start again from my backup' }).click();
+          await page.getByRole('dialog').waitFor();
+        },
+      },
     },
   },
   {

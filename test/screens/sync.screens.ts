@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createJournalEntry } from '../../packages/domain/src/index.ts';
+import { corruptStoredValue } from '../e2e/support/crisis.ts';
 import { saveRecords } from '../support/records.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
 
@@ -34,6 +35,16 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await saveEntry(page, SENTENCE);
           await page.getByText('Backup carries on by itself').waitFor();
+        },
+      },
+      damaged: {
+        path: '/backup',
+        async prepare({ page }) {
+          await page.route('**/v1/sync/push', (route) => route.abort());
+          await saveEntry(page, SENTENCE);
+          const storageKeys = await page.evaluate(() => Object.keys(localStorage));
+          await corruptStoredValue(page, String(storageKeys.find((key) => key.includes('/journal_entry/'))));
+          await page.getByRole('heading', { name: 'Something won’t open' }).waitFor();
         },
       },
       'server-error': {

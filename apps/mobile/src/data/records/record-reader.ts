@@ -84,7 +84,7 @@ export function createRecordReader(table: RecordTable): RecordReader {
         .listKeysWithStatus('rejected')
         .sort(compareRecordKeys)
         .slice(0, maxCount)
-        .map((key) => table.readRow(key));
+        .flatMap((key) => table.findRow(key) ?? []);
       return rows.map(({ record, rejectionReason }) => ({ record, reason: rejectionReason ?? 'invalid' }));
     },
     getPreference<Value>({ name, defaultValue }: Preference<Value>) {

@@ -6,7 +6,7 @@ import type { RecordTable } from './record-table';
 /** Marks a personal record that holds writing which a book refused. */
 export const MOVED_RECORD_ID_PREFIX = 'moved.';
 
-/** The side of the record store that only the sync engine uses. */
+/** The side of the record store that only the sync engine uses. It skips a record with a malformed value. */
 export interface RecordReplica {
   listPendingIds(): string[];
   /** Returns null when the record is no longer pending. */
@@ -29,7 +29,8 @@ interface Dependencies {
 
 export function createRecordReplica({ table, notifier, userId, getDeviceId }: Dependencies): RecordReplica {
   function moveToOwnJournal(key: RecordKey): void {
-    const { record } = table.readRow(key);
+    const record = table.findRow(key)?.record;
+    if (record === undefined) return;
     // The id is derived from the version, so repeating the move after a crash creates no second copy.
     const id = `${MOVED_RECORD_ID_PREFIX}${record.id}.${getDeviceId()}.${record.version[getDeviceId()] ?? 0}`;
     if (record.state !== 'deleted' && table.findKey(id) === undefined) {
@@ -71,10 +72,13 @@ export function createRecordReplica({ table, notifier, userId, getDeviceId }: De
   }
 
   return {
-    listPendingIds: () => table.listKeysWithStatus('pending').map(({ id }) => id),
+    listPendingIds() {
+      const malformedIds = new Set(table.listMalformedKeys().map(({ id }) => id));
+      return table.listKeysWithStatus('pending').flatMap(({ id }) => (malformedIds.has(id) ? [] : id));
+    },
     readPendingRecord(id) {
       const key = table.findKey(id);
-      return key?.syncStatus === 'pending' ? table.readRow(key).record : null;
+      return key?.syncStatus === 'pending' ? (table.findRow(key)?.record ?? null) : null;
     },
     applyPushResults(pushedRecords, results) {
       notifier.runBatch('sync', () =>
@@ -102,8 +106,8 @@ export function createRecordReplica({ table, notifier, userId, getDeviceId }: De
     requeueOwnRecords() {
       notifier.runBatch('sync', () => {
         for (const key of table.listKeysWithStatus('synced')) {
-          const { record } = table.readRow(key);
-          if (record.authorId === userId) table.writeRow(record, 'pending');
+          const record = table.findRow(key)?.record;
+          if (record?.authorId === userId) table.writeRow(record, 'pending');
         }
       });
     },

@@ -5,6 +5,7 @@ import type { RandomSource } from '../../ports/random-source';
 import { createChangeNotifier, type ChangeNotifier } from './change-notifier';
 import { getOrCreateDeviceId } from './device-id';
 import { createRecordReader, type LocalRecord, type RecordReader } from './record-reader';
+import { createRecordRepair, type RecordRepair } from './record-repair';
 import { createRecordReplica, type RecordReplica } from './record-replica';
 import { createRecordTable } from './record-table';
 import { createRecordWriter, type RecordInput, type RecordWriter } from './record-writer';
@@ -18,7 +19,10 @@ export interface RecordStore extends RecordReader, RecordWriter, Pick<ChangeNoti
   setPreference<Value>(preference: Preference<Value>, value: Value): void;
   /** Returns every rejected record to the outbox. */
   retryRejectedRecords(): void;
+  /** listener can run during a render, so it must not update React state. */
+  subscribeToMalformedValues(listener: () => void): () => void;
   replica: RecordReplica;
+  repair: RecordRepair;
 }
 
 interface Dependencies {
@@ -38,7 +42,12 @@ export function createRecordStore({ storage, clock, random, userId }: Dependenci
   }
 
   const notifier = createChangeNotifier();
-  const table = createRecordTable(storage, notifier.markChanged);
+  const malformedValueListeners = new Set<() => void>();
+  const table = createRecordTable({
+    storage,
+    onChange: notifier.markChanged,
+    onMalformedValue: () => malformedValueListeners.forEach((listener) => listener()),
+  });
   const writer = createRecordWriter({ table, clock, random, userId, getDeviceId });
 
   function runWrite<Result>(write: () => Result): Result {
@@ -50,6 +59,11 @@ export function createRecordStore({ storage, clock, random, userId }: Dependenci
     subscribe: notifier.subscribe,
     getChangeCount: notifier.getChangeCount,
     replica: createRecordReplica({ table, notifier, userId, getDeviceId }),
+    repair: createRecordRepair(table, notifier),
+    subscribeToMalformedValues(listener) {
+      malformedValueListeners.add(listener);
+      return () => void malformedValueListeners.delete(listener);
+    },
     saveRecord: (input) => runWrite(() => writer.saveRecord(input)),
     saveRecords: (inputs) => runWrite(() => inputs.map((input) => writer.saveRecord(input))),
     trashRecord: (id) => runWrite(() => writer.trashRecord(id)),
@@ -62,7 +76,10 @@ export function createRecordStore({ storage, clock, random, userId }: Dependenci
     },
     retryRejectedRecords() {
       runWrite(() => {
-        for (const key of table.listKeysWithStatus('rejected')) table.writeRow(table.readRow(key).record, 'pending');
+        for (const key of table.listKeysWithStatus('rejected')) {
+          const row = table.findRow(key);
+          if (row) table.writeRow(row.record, 'pending');
+        }
       });
     },
   };

@@ -2,7 +2,7 @@ import type { LocalDateRange, RecordRejectionReason, RecordType, SyncRecord } fr
 import type { KeyValueStorage } from '../../ports/key-value-storage';
 import { createKeyIndex, type KeyIndex } from './key-index';
 import { formatRecordKey, type RecordKey, type RecordSyncStatus } from './record-key';
-import { readStoredValue, writeStoredValue } from './stored-value';
+import { MalformedValueError, readStoredValue, skipMalformedValue, writeStoredValue } from './stored-value';
 
 interface RecordRow {
   record: SyncRecord;
@@ -15,11 +15,23 @@ export interface RecordTable {
   listKeysOfType(type: RecordType, range?: LocalDateRange): RecordKey[];
   listKeysWithStatus(syncStatus: RecordSyncStatus): RecordKey[];
   readRow(key: RecordKey): RecordRow;
+  /** Returns undefined for a malformed value, for which readRow throws. */
+  findRow(key: RecordKey): RecordRow | undefined;
+  /** The records whose last read found a malformed value. */
+  listMalformedKeys(): RecordKey[];
   writeRow(record: SyncRecord, syncStatus: RecordSyncStatus, rejectionReason?: RecordRejectionReason): void;
   removeRow(key: RecordKey): void;
 }
 
-export function createRecordTable(storage: KeyValueStorage, onChange: (type: RecordType) => void): RecordTable {
+interface Dependencies {
+  storage: KeyValueStorage;
+  onChange: (type: RecordType) => void;
+  /** Called once per record, during the read. */
+  onMalformedValue: () => void;
+}
+
+export function createRecordTable({ storage, onChange, onMalformedValue }: Dependencies): RecordTable {
+  const malformedIds = new Set<string>();
   let cachedIndex: KeyIndex | null = null;
 
   function getIndex(): KeyIndex {
@@ -42,13 +54,26 @@ export function createRecordTable(storage: KeyValueStorage, onChange: (type: Rec
     return formatRecordKey(isMoved ? { ...key, generation: key.generation + 1 } : key);
   }
 
+  function findRow(key: RecordKey): RecordRow | undefined {
+    const row = skipMalformedValue(() => readStoredValue<RecordRow>(storage, formatRecordKey(key)));
+    if (row !== undefined) {
+      malformedIds.delete(key.id);
+    } else if (!malformedIds.has(key.id)) {
+      malformedIds.add(key.id);
+      onMalformedValue();
+    }
+    return row;
+  }
+
   return {
+    findRow,
+    listMalformedKeys: () => [...malformedIds].flatMap((id) => getIndex().findKey(id) ?? []),
     findKey: (id) => getIndex().findKey(id),
     listKeysOfType: (type, range) => getIndex().listKeysOfType(type, range),
     listKeysWithStatus: (syncStatus) => getIndex().listKeysWithStatus(syncStatus),
     readRow(key) {
-      const row = readStoredValue<RecordRow>(storage, formatRecordKey(key));
-      if (row === undefined) throw new Error(`Storage returned no value for the record with id=${key.id}`);
+      const row = findRow(key);
+      if (row === undefined) throw new MalformedValueError(`The record with id=${key.id} has a malformed value`);
       return row;
     },
     writeRow(record, syncStatus, rejectionReason) {
@@ -56,6 +81,7 @@ export function createRecordTable(storage: KeyValueStorage, onChange: (type: Rec
       // This write commits the change. Removing the previous key afterwards only frees its space.
       writeStoredValue(storage, storageKey, { record, rejectionReason: rejectionReason ?? null } satisfies RecordRow);
       getIndex().addKey(storageKey);
+      malformedIds.delete(record.id);
       onChange(record.type);
       removeStaleKeys();
     },
@@ -64,6 +90,7 @@ export function createRecordTable(storage: KeyValueStorage, onChange: (type: Rec
       removeStaleKeys();
       storage.removeKey(formatRecordKey(key));
       getIndex().removeKey(key.id);
+      malformedIds.delete(key.id);
       onChange(key.type);
     },
   };

@@ -2,12 +2,14 @@ import type { PushResponse, RecordRejectionReason, SyncRecord } from '@wellness/
 import type { KeyValueStorage } from '../../ports/key-value-storage';
 import type { ApiClient } from '../api/api-client';
 import { hasErrorCode } from '../api/api-error';
+import type { RecordRepair } from '../records/record-repair';
 import type { RecordReplica } from '../records/record-replica';
 import { readOutboxBatches } from './outbox-batches';
 import { readCheckpoint, saveCheckpoint } from './sync-checkpoint';
 
 interface SyncContext {
   replica: RecordReplica;
+  repair: RecordRepair;
   storage: KeyValueStorage;
   apiClient: Pick<ApiClient, 'request'>;
   /** Called after each response: a sign-out during the request has cleared storage, which must stay empty. */
@@ -80,6 +82,20 @@ async function pullPage(context: SyncContext): Promise<boolean> {
   return page.hasMore;
 }
 
+async function pullAllPages(context: SyncContext): Promise<void> {
+  let hasMore = true;
+  while (hasMore) hasMore = await pullPage(context);
+}
+
+async function replaceMalformedRecords(context: SyncContext): Promise<void> {
+  const { repair, storage } = context;
+  if (!repair.hasReplaceableRecords()) return;
+  // In this order, the records return with a later pull after a crash or a lost connection.
+  saveCheckpoint(storage, { ...readCheckpoint(storage), cursor: {} });
+  repair.removeReplaceableRecords();
+  await pullAllPages(context);
+}
+
 /** Pushes and pulls until the outbox is empty. An edit, a refusal or a new epoch can refill it during a round. */
 export async function syncRecords(context: SyncContext): Promise<void> {
   do {
@@ -87,8 +103,8 @@ export async function syncRecords(context: SyncContext): Promise<void> {
     for (const batch of readOutboxBatches(context.replica, (error) => readErrors.push(error))) {
       await pushBatch(context, batch);
     }
-    let hasMore = true;
-    while (hasMore) hasMore = await pullPage(context);
+    await pullAllPages(context);
+    await replaceMalformedRecords(context);
     if (readErrors.length > 0) throw readErrors[0];
   } while (context.replica.listPendingIds().length > 0);
 }

@@ -1,6 +1,6 @@
 import type { SyncCursor } from '@wellness/domain';
 import type { KeyValueStorage } from '../../ports/key-value-storage';
-import { readStoredValue, writeStoredValue } from '../records/stored-value';
+import { readStoredValue, skipMalformedValue, writeStoredValue } from '../records/stored-value';
 
 const CHECKPOINT_KEY = 'sync/checkpoint';
 
@@ -10,8 +10,10 @@ interface SyncCheckpoint {
   cursor: SyncCursor;
 }
 
+/** A malformed checkpoint counts as none, so the next sync pulls from the start and replaces it. */
 export function readCheckpoint(storage: KeyValueStorage): SyncCheckpoint {
-  return readStoredValue<SyncCheckpoint>(storage, CHECKPOINT_KEY) ?? { syncEpoch: null, cursor: {} };
+  const checkpoint = skipMalformedValue(() => readStoredValue<SyncCheckpoint>(storage, CHECKPOINT_KEY));
+  return checkpoint ?? { syncEpoch: null, cursor: {} };
 }
 
 /** Skips an unchanged checkpoint, so that an idle sync writes nothing. */

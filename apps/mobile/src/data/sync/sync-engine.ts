@@ -20,7 +20,7 @@ export interface SyncActivity {
 }
 
 export interface SyncEngine {
-  /** Syncs now, after each local write, and with backoff after a failure. */
+  /** Syncs now, after each local write or read of a malformed value, and with backoff after a failure. */
   start(): void;
   /** No response that arrives afterwards is written to the record store. */
   stop(): void;
@@ -50,7 +50,7 @@ export function createSyncEngine(dependencies: Dependencies): SyncEngine {
   const { recordStore, storage, apiClient, stepsBeforeRecords, stepsAfterRecords } = dependencies;
   const activity = createStore<SyncActivity>(() => ({ isSyncing: false, errorCode: null, hasSynced: false }));
   let lifecycle: 'created' | 'started' | 'stopped' = 'created';
-  let unsubscribe: (() => void) | undefined;
+  let unsubscribeCallbacks: (() => void)[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isRetryUrgent = false;
@@ -70,7 +70,7 @@ export function createSyncEngine(dependencies: Dependencies): SyncEngine {
 
   // Each stage has its own queue, so a new crisis event never waits for a long import or an upload.
   const runStepsBefore = createStage(stepsBeforeRecords);
-  const context = { replica: recordStore.replica, storage, apiClient, throwIfStopped };
+  const context = { replica: recordStore.replica, repair: recordStore.repair, storage, apiClient, throwIfStopped };
   const runRecordSync = createStage([{ run: () => syncRecords(context) }]);
   const runStepsAfter = createStage(stepsAfterRecords);
 
@@ -122,14 +122,17 @@ export function createSyncEngine(dependencies: Dependencies): SyncEngine {
     start() {
       if (lifecycle === 'started') return;
       lifecycle = 'started';
-      unsubscribe = recordStore.subscribe((origin) => {
-        if (origin === 'local') scheduleSync(WRITE_DELAY_MS);
-      });
+      unsubscribeCallbacks = [
+        recordStore.subscribe((origin) => {
+          if (origin === 'local') scheduleSync(WRITE_DELAY_MS);
+        }),
+        recordStore.subscribeToMalformedValues(() => scheduleSync(WRITE_DELAY_MS)),
+      ];
       void syncNow();
     },
     stop() {
       lifecycle = 'stopped';
-      unsubscribe?.();
+      unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
       clearTimeout(timer);
     },
     countUnsynced() {

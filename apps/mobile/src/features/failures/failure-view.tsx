@@ -1,5 +1,6 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../ui/button';
 import { StateView } from '../../ui/state-view';
 import { HotlineCard } from '../hotlines/hotline-card';
 
@@ -7,11 +8,12 @@ interface FailureViewProps {
   cause: 'crash' | 'storage';
   onRetry: () => void;
   isRetrying?: boolean;
+  secondaryAction?: ButtonProps;
   onOpenHotlines: () => void;
 }
 
 /** Reads no storage and needs no navigator. */
-export function FailureView({ cause, onRetry, isRetrying, onOpenHotlines }: FailureViewProps) {
+export function FailureView({ cause, onRetry, isRetrying, secondaryAction, onOpenHotlines }: FailureViewProps) {
   const { t } = useTranslation(['crisis', 'common', 'hotlines']);
   return (
     <StateView
@@ -19,6 +21,7 @@ export function FailureView({ cause, onRetry, isRetrying, onOpenHotlines }: Fail
       title={t(`failure.${cause}Title`)}
       message={t(`failure.${cause}Message`)}
       action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, loading: isRetrying, onPress: onRetry }}
+      secondaryAction={secondaryAction}
     >
       <HotlineCard
         title={t('failure.helpTitle')}

@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { BackupSummaryView } from './backup-summary-view';
+import { MalformedRecordsView } from './malformed-records-view';
 import { RejectedRecordList } from './rejected-record-list';
 import { SyncFailureNotice } from './sync-failure-notice';
 import { useBackUpNow } from './use-back-up-now';
@@ -24,6 +25,14 @@ export function BackupScreen() {
     return (
       <Screen title={t('title')}>
         <StateView kind="error" title={t('readFailed.title')} message={t('readFailed.message')} action={action} />
+      </Screen>
+    );
+  }
+
+  if (summary.malformedCount > 0) {
+    return (
+      <Screen title={t('title')}>
+        <MalformedRecordsView count={summary.malformedCount} />
       </Screen>
     );
   }

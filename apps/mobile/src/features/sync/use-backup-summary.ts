@@ -10,6 +10,8 @@ export interface BackupSummary {
   status: RecordSyncStatus;
   /** The number of rejected items when status is 'rejected', otherwise of unsynced items. */
   itemCount: number;
+  /** Unsynced records that cannot be read. */
+  malformedCount: number;
 }
 
 export function useBackupSummary() {
@@ -17,9 +19,10 @@ export function useBackupSummary() {
   const readSummary = useCallback(
     (store: RecordStore): BackupSummary => {
       const rejectedCount = store.countRecords('rejected');
-      if (rejectedCount > 0) return { status: 'rejected', itemCount: rejectedCount };
+      const malformedCount = store.repair.countUnsynced();
+      if (rejectedCount + malformedCount > 0) return { status: 'rejected', itemCount: rejectedCount, malformedCount };
       const itemCount = syncEngine.countUnsynced();
-      return { status: itemCount > 0 ? 'pending' : 'synced', itemCount };
+      return { status: itemCount > 0 ? 'pending' : 'synced', itemCount, malformedCount };
     },
     [syncEngine],
   );

@@ -67,7 +67,7 @@ describe('a failed read', () => {
     const storage = createStorageWithEntries(1);
     storage.setString(storage.writtenKeys.at(-1), value);
     storage.resetCounts();
-    expect(() => saveEntry(openStore(storage), 'edited', { id: 'entry-0' })).toThrow('formatVersion=1');
+    expect(() => saveEntry(openStore(storage), 'edited', { id: 'entry-0' })).toThrow('malformed value');
     expect(storage.writtenKeys).toEqual([]);
   });
 });
