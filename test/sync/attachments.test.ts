@@ -111,6 +111,18 @@ describe('transfer', () => {
   });
 });
 
+it('uploads the files of other records while one record is unreadable', async () => {
+  await syncInOrder(phone);
+  phone.storage.setString(
+    phone.storage.listKeys().find((key) => key.includes(`/${record.id}/`)),
+    '{',
+  );
+  const restartedPhone = startSync(restartPhone(phone));
+  const laterRecord = await savePageWithPhoto(restartedPhone);
+  await syncInOrder(restartedPhone);
+  expect(await readPhoto(secondPhone, laterRecord)).toEqual(JPEG_BYTES);
+});
+
 describe('a corrupt file', () => {
   it('is replaced from the server', async () => {
     await syncInOrder(phone);

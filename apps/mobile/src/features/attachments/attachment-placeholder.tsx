@@ -23,7 +23,7 @@ interface AttachmentPlaceholderProps {
   isCompact?: boolean;
 }
 
-/** Fills the place of a photo or drawing that cannot be shown yet. */
+/** Rendered instead of a photo or drawing that cannot be shown yet. */
 export function AttachmentPlaceholder({ failure, isCompact = false }: AttachmentPlaceholderProps) {
   const { t } = useTranslation('attachments');
   const { colors } = useTheme();

@@ -3,9 +3,9 @@ import type { SyncStep } from '../../data/sync/sync-step';
 import { readLocalFile, TRANSFER_TIMEOUT_MS, type AttachmentDependencies } from './attachment-files';
 import { collectFiles } from './collect-files';
 import {
-  FILE_INDEX,
+  isFileUnsynced,
+  listAllIndexedFiles,
   listIndexedFiles,
-  listUnsyncedFiles,
   updateIndexedFiles,
   type IndexedFile,
   type UploadStatus,
@@ -64,12 +64,16 @@ export function createAttachmentSyncStep(dependencies: AttachmentDependencies): 
 
   return {
     async run() {
-      await collectFiles(dependencies, accountValues.getValue(FILE_INDEX).filter(needsVerification));
-      if (!hasVerifiedAllFiles) await queueMissingFiles();
-      hasVerifiedAllFiles = true;
-      await uploadPendingFiles();
+      try {
+        await collectFiles(dependencies, listAllIndexedFiles(accountValues).filter(needsVerification));
+      } finally {
+        // One unreadable record stops the collection. It must not stop the backup of other records' files.
+        if (!hasVerifiedAllFiles) await queueMissingFiles();
+        hasVerifiedAllFiles = true;
+        await uploadPendingFiles();
+      }
     },
 
-    countPending: () => listUnsyncedFiles(accountValues).length,
+    countPending: () => listAllIndexedFiles(accountValues).filter(isFileUnsynced).length,
   };
 }

@@ -9,17 +9,18 @@ import { Notice } from '../../ui/notice';
 import { spacing } from '../../ui/tokens';
 import type { AttachmentOwner } from './attachment-files';
 import { DrawingImage } from './drawing-image';
-import { listIndexedFiles } from './file-index';
+import { findIndexedFile } from './file-index';
 import { PhotoPrint } from './photo-print';
 import { PhotoViewer } from './photo-viewer';
 import { VoiceClipPlayer } from './voice-clip-player';
 
 function useUploadFailure({ attachments }: JournalEntry) {
   const { accountValues } = useAccountServices();
-  return useSyncExternalStore(accountValues.subscribe, () => {
-    const failedFiles = listIndexedFiles(accountValues, 'over_quota', 'rejected');
-    return failedFiles.find((file) => attachments.some(({ id }) => id === file.id))?.status;
-  });
+  return useSyncExternalStore(accountValues.subscribe, () =>
+    attachments
+      .map(({ id }) => findIndexedFile(accountValues, id)?.status)
+      .find((status) => status === 'over_quota' || status === 'rejected'),
+  );
 }
 
 /** The photos, drawing and voice clip of a saved entry, as they lie on its page. */

@@ -3,6 +3,7 @@ import { defineValue, type ValueStore } from '../../data/values/value-store';
 /** 'draft': no saved record names the file yet. 'rejected': it is damaged, or the server refused its type or size. */
 export type UploadStatus = 'draft' | 'pending' | 'uploaded' | 'over_quota' | 'rejected';
 
+/** An attachment file on this phone. A file is indexed before it is written, so none goes untracked. */
 export interface IndexedFile {
   id: string;
   /** The record last seen to name the file. Looking there first avoids reading every record. */
@@ -11,41 +12,59 @@ export interface IndexedFile {
   storedAtMs: number;
 }
 
-/** Every attachment file on this phone. A file is indexed before it is written, so none goes untracked. */
-export const FILE_INDEX = defineValue<IndexedFile[]>('attachments/index', []);
+/** Each file has its own key, so the cost of a change does not depend on the file count. */
+const FILE_KEY_PREFIX = 'attachments/file/';
 
-export function findIndexedFile(accountValues: ValueStore, id: string): IndexedFile | undefined {
-  return accountValues.getValue(FILE_INDEX).find((file) => file.id === id);
+/** Listing keys scans the whole storage, so it is done once per store. */
+const fileIdsByStore = new WeakMap<ValueStore, Set<string>>();
+
+const defineFileValue = (id: string) => defineValue<IndexedFile | null>(FILE_KEY_PREFIX + id, null);
+
+function getFileIds(accountValues: ValueStore): Set<string> {
+  const ids =
+    fileIdsByStore.get(accountValues) ??
+    new Set(accountValues.listKeys(FILE_KEY_PREFIX).map((key) => key.slice(FILE_KEY_PREFIX.length)));
+  fileIdsByStore.set(accountValues, ids);
+  return ids;
+}
+
+export function findIndexedFile(accountValues: ValueStore, id: string): IndexedFile | null {
+  return accountValues.getValue(defineFileValue(id));
+}
+
+export function listAllIndexedFiles(accountValues: ValueStore): IndexedFile[] {
+  return [...getFileIds(accountValues)].flatMap((id) => findIndexedFile(accountValues, id) ?? []);
 }
 
 export function listIndexedFiles(accountValues: ValueStore, ...statuses: UploadStatus[]): IndexedFile[] {
-  return accountValues.getValue(FILE_INDEX).filter(({ status }) => statuses.includes(status));
+  return listAllIndexedFiles(accountValues).filter(({ status }) => statuses.includes(status));
 }
 
-/** The files of saved records that exist only on this phone. */
-export function listUnsyncedFiles(accountValues: ValueStore): IndexedFile[] {
-  return listIndexedFiles(accountValues, 'pending', 'over_quota', 'rejected');
+/** True for a file of a saved record that exists only on this phone. */
+export function isFileUnsynced(file: IndexedFile | null): boolean {
+  return file !== null && file.status !== 'draft' && file.status !== 'uploaded';
 }
 
-export function addIndexedFile(accountValues: ValueStore, newFile: IndexedFile): void {
-  const otherFiles = accountValues.getValue(FILE_INDEX).filter(({ id }) => id !== newFile.id);
-  accountValues.setValue(FILE_INDEX, [...otherFiles, newFile]);
+export function addIndexedFile(accountValues: ValueStore, file: IndexedFile): void {
+  getFileIds(accountValues).add(file.id);
+  accountValues.setValue(defineFileValue(file.id), file);
 }
 
+/** Skips a file that has been removed since it was listed. */
 export function updateIndexedFiles(
   accountValues: ValueStore,
   files: readonly Pick<IndexedFile, 'id'>[],
   change: Partial<IndexedFile>,
 ): void {
-  if (files.length === 0) return;
-  const ids = new Set(files.map(({ id }) => id));
-  const index = accountValues.getValue(FILE_INDEX).map((file) => (ids.has(file.id) ? { ...file, ...change } : file));
-  accountValues.setValue(FILE_INDEX, index);
+  for (const { id } of files) {
+    const file = findIndexedFile(accountValues, id);
+    if (file !== null) accountValues.setValue(defineFileValue(id), { ...file, ...change });
+  }
 }
 
 export function removeIndexedFile(accountValues: ValueStore, id: string): void {
-  const otherFiles = accountValues.getValue(FILE_INDEX).filter((file) => file.id !== id);
-  accountValues.setValue(FILE_INDEX, otherFiles);
+  accountValues.removeValue(defineFileValue(id));
+  getFileIds(accountValues).delete(id);
 }
 
 /** Call it just before saving the record that names attachments. */

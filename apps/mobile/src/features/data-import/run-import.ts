@@ -19,6 +19,9 @@ import { BATCH_ENTRY_COUNT, hasRecord, LAST_IMPORT_SOURCE_KEYS, LAST_IMPORT_TIME
 import type { ImportFile } from './read-import-file';
 import { readZipEntry } from './zip-reader';
 
+/** A photo fills as much of a batch as this many entries, so that progress is still reported every few seconds. */
+const PHOTO_BATCH_WEIGHT = 20;
+
 type ImportDependencies = AttachmentDependencies & DataImportPorts & { photoPicker: PhotoPicker };
 
 export interface ImportRequest {
@@ -86,44 +89,72 @@ async function storePhotos(
   return photos;
 }
 
+function splitIntoBatches(entries: readonly ImportEntry[]): ImportEntry[][] {
+  const batches: ImportEntry[][] = [];
+  let remainingCapacity = 0;
+  for (const entry of entries) {
+    if (remainingCapacity <= 0) {
+      batches.push([]);
+      remainingCapacity = BATCH_ENTRY_COUNT;
+    }
+    batches.at(-1)?.push(entry);
+    remainingCapacity -= 1 + entry.photoNames.length * PHOTO_BATCH_WEIGHT;
+  }
+  return batches;
+}
+
+/** Resolves to null, and saves no record, when signal aborts. The sync step then collects the stored photos. */
+async function importBatch(
+  dependencies: ImportDependencies,
+  { file, moodMapping }: ImportRequest,
+  entries: readonly ImportEntry[],
+  signal: AbortSignal,
+): Promise<{ missingPhotoCount: number } | null> {
+  const { recordStore, accountValues, clock } = dependencies;
+  const timeZone = clock.getTimeZone();
+  const records: ImportRecord[] = [];
+  const storedPhotos: PhotoAttachment[] = [];
+  for (const entry of entries) {
+    const photos = await storePhotos(dependencies, file, entry);
+    if (signal.aborted) return null;
+    const mood = moodMapping.get(entry.moodLabel) ?? null;
+    // An entry's first record marks it as imported, so that record is written last.
+    records.push(...createImportRecords(entry, { mood, photos, timeZone }).reverse());
+    storedPhotos.push(...photos);
+  }
+
+  queueAttachmentUploads(accountValues, storedPhotos);
+  recordStore.saveRecords(records);
+  accountValues.setValue(LAST_IMPORT_TIME, clock.getCurrentTime().toISOString());
+  return { missingPhotoCount: entries.flatMap(({ photoNames }) => photoNames).length - storedPhotos.length };
+}
+
 /** Writes straight to the record store. Imported text is never checked for a crisis: it can be years old. */
 export async function runImport(
   dependencies: ImportDependencies,
-  { file, moodMapping }: ImportRequest,
+  request: ImportRequest,
   { signal, reportProgress }: TaskControl,
 ): Promise<ImportReport> {
-  const { recordStore, accountValues, clock } = dependencies;
-  const timeZone = clock.getTimeZone();
-  const newEntries = listNewEntries(recordStore, file.entries);
+  const { entries, skippedRows } = request.file;
+  const newEntries = listNewEntries(dependencies.recordStore, entries);
   const sourceKeys = newEntries.map(({ sourceKey }) => sourceKey);
-  if (sourceKeys.length > 0) accountValues.setValue(LAST_IMPORT_SOURCE_KEYS, sourceKeys);
-  let batch: ImportRecord[] = [];
+  if (sourceKeys.length > 0) dependencies.accountValues.setValue(LAST_IMPORT_SOURCE_KEYS, sourceKeys);
   let addedCount = 0;
   let missingPhotoCount = 0;
 
-  for (const [index, entry] of newEntries.entries()) {
-    const photos = await storePhotos(dependencies, file, entry);
-    if (signal.aborted) break;
-    missingPhotoCount += entry.photoNames.length - photos.length;
-    const mood = moodMapping.get(entry.moodLabel) ?? null;
-    // An entry's first record marks it as imported, so that record is written last.
-    batch.push(...createImportRecords(entry, { mood, photos, timeZone }).reverse());
-    const isBatchComplete = photos.length > 0 || batch.length >= BATCH_ENTRY_COUNT || index === newEntries.length - 1;
-    if (!isBatchComplete) continue;
-
-    queueAttachmentUploads(accountValues, photos);
-    recordStore.saveRecords(batch);
-    accountValues.setValue(LAST_IMPORT_TIME, clock.getCurrentTime().toISOString());
-    batch = [];
-    addedCount = index + 1;
+  for (const batch of splitIntoBatches(newEntries)) {
+    const result = await importBatch(dependencies, request, batch, signal);
+    if (result === null) break;
+    addedCount += batch.length;
+    missingPhotoCount += result.missingPhotoCount;
     reportProgress(addedCount / newEntries.length);
     await yieldToEventLoop();
   }
 
   return {
     addedCount,
-    presentCount: file.entries.length - newEntries.length,
-    skippedCount: file.skippedRows.length,
+    presentCount: entries.length - newEntries.length,
+    skippedCount: skippedRows.length,
     remainingCount: newEntries.length - addedCount,
     missingPhotoCount,
   };

@@ -119,7 +119,7 @@ export function PageSyncLabel({ record }: { record: JournalRecord }) {
   if (usePageActions(record) === null) return null;
   return (
     <View style={styles.syncLabel}>
-      <RecordSyncLabel recordId={record.id} />
+      <RecordSyncLabel recordId={record.id} attachments={getRecordEntry(record).attachments} />
     </View>
   );
 }

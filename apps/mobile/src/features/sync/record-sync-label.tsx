@@ -8,20 +8,26 @@ import { useAccountServices } from '../../data/services-context';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { listUnsyncedFiles } from '../attachments/file-index';
+import { findIndexedFile, isFileUnsynced } from '../attachments/file-index';
 import { ICON_BY_SYNC_STATUS } from './sync-status-icons';
 
 const ICON_SIZE = 16;
 
+interface RecordSyncLabelProps {
+  recordId: string;
+  /** The record is backed up only when these files are too. */
+  attachments?: readonly { id: string }[];
+}
+
 /** Renders nothing for a record that has not been saved. */
-export function RecordSyncLabel({ recordId }: { recordId: string }) {
+export function RecordSyncLabel({ recordId, attachments = [] }: RecordSyncLabelProps) {
   const { t } = useTranslation('sync');
   const { colors } = useTheme();
   const readStatus = useCallback((store: RecordStore) => store.findKey(recordId)?.syncStatus, [recordId]);
   const { data: recordStatus } = useRecordQuery(RECORD_TYPES, readStatus);
   const { accountValues } = useAccountServices();
   const hasUnsyncedFile = useSyncExternalStore(accountValues.subscribe, () =>
-    listUnsyncedFiles(accountValues).some((file) => file.recordId === recordId),
+    attachments.some(({ id }) => isFileUnsynced(findIndexedFile(accountValues, id))),
   );
   if (recordStatus === undefined) return null;
 
