@@ -4,10 +4,11 @@ import { pressButton } from '../support/journal-editor.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { clickToShow, waitForText } from './state-helpers.ts';
 
-function createFileState(fileText: string, expectedText: string): ScreenState {
+function createFileState(fileText: string, expectedText: string, encoding?: BufferEncoding): ScreenState {
   return {
     path: '/import',
-    prepare: ({ page }) => chooseImportFile(page, fileText).then(() => page.getByText(expectedText).first().waitFor()),
+    prepare: ({ page }) =>
+      chooseImportFile(page, fileText, encoding).then(() => page.getByText(expectedText).first().waitFor()),
   };
 }
 
@@ -36,6 +37,7 @@ export const screens: ScreenDefinition[] = [
       daylio: createFileState(DAYLIO_CSV, 'What did your moods mean?'),
       start: { path: '/import', prepare: waitForText('Bring your old pages') },
       'day-one': createFileState(DAY_ONE_JSON, 'Entry 3'),
+      'windows-1252': createFileState('full_date,mood\n2026-11-03,così così', 'look right?', 'latin1'),
       refused: createFileState('date,amount\n2026-11-03,40', 'Nothing was added'),
       report: { path: '/import', prepare: ({ page }) => importFile(page, DAY_ONE_JSON) },
       undo: {

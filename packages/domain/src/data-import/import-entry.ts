@@ -46,7 +46,7 @@ type ImportFailureReason =
   | 'encrypted'
   | 'too_large'
   | 'too_many_entries'
-  | 'not_utf8'
+  | 'unknown_encoding'
   | 'ambiguous_dates'
   | 'empty';
 

@@ -1,3 +1,4 @@
+export * from './decode-import-text.ts';
 export * from './import-entry.ts';
 export * from './import-records.ts';
 export * from './mood-mapping.ts';

@@ -1,4 +1,5 @@
 import type { ImportMoodMapping } from '@wellness/domain';
+import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordStore } from '../../data/records/record-store';
@@ -67,6 +68,13 @@ export function ImportPreviewView({
           ['skipped', file.skippedRows.length],
         ]}
       />
+      {file.encodingSample !== null && count > 0 && (
+        <Notice
+          icon={TextAaIcon}
+          title={t('preview.encodingTitle', { sample: file.encodingSample })}
+          message={t('preview.encodingMessage')}
+        />
+      )}
       {sample && (
         <StickyNote seed={sample.sourceKey} variant="paper">
           <Text variant="caption">{formatLocalDate(sample.localDate, 'dayMonthYear')}</Text>

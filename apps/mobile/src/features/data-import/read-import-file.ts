@@ -1,4 +1,5 @@
 import {
+  decodeImportText,
   IMPORT_MAX_ARCHIVE_BYTE_COUNT,
   IMPORT_MAX_ENTRY_COUNT,
   IMPORT_MAX_TEXT_BYTE_COUNT,
@@ -9,7 +10,6 @@ import {
   type ParsedImport,
   type SkippedImportRow,
 } from '@wellness/domain';
-import type { Bytes } from '../../ports/attachments-ports';
 import type { PickedDocument } from '../../ports/data-import-ports';
 import { isZipArchive, listZipEntries, readZipEntry, type ZipEntry } from './zip-reader';
 
@@ -22,14 +22,8 @@ export interface ImportFile {
   entries: ImportEntry[];
   skippedRows: (SkippedImportRow & { journalName?: string })[];
   photoByName: ReadonlyMap<string, ZipEntry>;
-}
-
-function decodeText(bytes: Bytes): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new ImportFileError('not_utf8');
-  }
+  /** From decodeImportText. */
+  encodingSample: string | null;
 }
 
 function indexPhotos(zipEntries: readonly ZipEntry[]): Map<string, ZipEntry> {
@@ -42,9 +36,9 @@ function indexPhotos(zipEntries: readonly ZipEntry[]): Map<string, ZipEntry> {
 }
 
 /** Returns null for JSON that is not a journal. */
-function parseArchivedJournal(bytes: Bytes, fallbackTimeZone: string): ParsedImport | null {
+function parseArchivedJournal(text: string, fallbackTimeZone: string): ParsedImport | null {
   try {
-    return parseDayOneJson(decodeText(bytes), { fallbackTimeZone });
+    return parseDayOneJson(text, { fallbackTimeZone });
   } catch (error) {
     if (error instanceof ImportFileError && error.reason === 'unknown_format') return null;
     throw error;
@@ -60,10 +54,11 @@ async function readArchive(document: PickedDocument, fallbackTimeZone: string): 
   const jsonByteCount = jsonEntries.reduce((sum, { byteCount }) => sum + byteCount, 0);
   if (jsonByteCount > IMPORT_MAX_TEXT_BYTE_COUNT) throw new ImportFileError('too_large');
 
-  const journals: (ParsedImport & { journalName: string })[] = [];
+  const journals: (ParsedImport & { journalName: string; encodingSample: string | null })[] = [];
   for (const entry of jsonEntries) {
-    const journal = parseArchivedJournal(await readZipEntry(document, entry), fallbackTimeZone);
-    if (journal !== null) journals.push({ ...journal, journalName: entry.path });
+    const { text, encodingSample } = decodeImportText(await readZipEntry(document, entry));
+    const journal = parseArchivedJournal(text, fallbackTimeZone);
+    if (journal !== null) journals.push({ ...journal, journalName: entry.path, encodingSample });
   }
   if (journals.length === 0) throw new ImportFileError('unknown_format');
   return {
@@ -74,13 +69,14 @@ async function readArchive(document: PickedDocument, fallbackTimeZone: string): 
       skippedRows.map((row) => ({ ...row, journalName })),
     ),
     photoByName: indexPhotos(zipEntries),
+    encodingSample: journals.find(({ encodingSample }) => encodingSample !== null)?.encodingSample ?? null,
   };
 }
 
 async function readTextFile(document: PickedDocument, fallbackTimeZone: string): Promise<ImportFile> {
   if (document.byteCount > IMPORT_MAX_TEXT_BYTE_COUNT) throw new ImportFileError('too_large');
-  const text = decodeText(await document.readBytes(0, document.byteCount));
-  const file = { document, photoByName: new Map<string, ZipEntry>() };
+  const { text, encodingSample } = decodeImportText(await document.readBytes(0, document.byteCount));
+  const file = { document, encodingSample, photoByName: new Map<string, ZipEntry>() };
   return /^\s*\{/.test(text)
     ? { ...file, source: 'dayOne', ...parseDayOneJson(text, { fallbackTimeZone }) }
     : { ...file, source: 'daylio', ...parseDaylioCsv(text) };

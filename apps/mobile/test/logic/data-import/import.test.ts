@@ -1,6 +1,6 @@
 import { listLocalDates, suggestImportMoodMapping } from '@wellness/domain';
 import { strToU8, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { undoLastImport } from '../../../src/features/data-import/last-import';
 import { readImportFile } from '../../../src/features/data-import/read-import-file';
 import { runImport } from '../../../src/features/data-import/run-import';
@@ -44,7 +44,6 @@ describe('readImportFile', () => {
     ['a Daylio backup', zipSync({ 'backup.daylio': strToU8('e30=') }), 'daylio_backup'],
     ['a truncated archive', createArchive(1).slice(0, -30), 'truncated'],
     ['an archive with an altered byte', createArchive(1).with(80, 0x37), 'truncated'],
-    ['UTF-16 text', Buffer.from(`\uFEFF${createCsv(1)}`, 'utf16le'), 'not_utf8'],
     ['a header without rows', createCsv(0), 'empty'],
   ])('refuses %s', async (_, content, reason) => {
     await expect(readFile(content)).rejects.toMatchObject({ reason });
@@ -53,6 +52,11 @@ describe('readImportFile', () => {
   it('refuses a text file over 64 MB', async () => {
     const document = Object.assign(new MemoryDocument(createCsv(1)), { byteCount: 64 * 1024 ** 2 + 1 });
     await expect(readImportFile(document, 'UTC')).rejects.toMatchObject({ reason: 'too_large' });
+  });
+
+  it('reads the tab-separated UTF-16 that Excel saves as Unicode Text', async () => {
+    const file = await readFile(Buffer.from('\uFEFFfull_date\tmood\tnote\r\n2026-11-03\tgood\tचाय 🪁\r\n', 'utf16le'));
+    expect(file.entries).toMatchObject([{ localDate: '2026-11-03', text: 'चाय 🪁' }]);
   });
 
   it('reads every journal of a compressed archive', async () => {
@@ -123,6 +127,23 @@ describe('runImport', () => {
     const phone = createImportPhone();
     await importFile(phone, createArchive(5));
     expect(listEntries(phone).map(({ data }) => data.attachments.length)).toEqual([4, 1]);
+  });
+
+  it('writes as much to storage for the 41st photo as for the second', async () => {
+    const phone = createImportPhone();
+    const writeSpy = vi.spyOn(phone.storage, 'setString');
+    await importFile(phone, createArchive(41));
+    const draftFileWrites = writeSpy.mock.calls.filter(([, value]) => value.includes('"status":"draft"'));
+    expect(draftFileWrites[40][1]).toHaveLength(draftFileWrites[1][1].length);
+  });
+
+  it('notifies subscribers once for ten entries with a photo each', async () => {
+    const phone = createImportPhone();
+    const listener = vi.fn();
+    phone.recordStore.subscribe(listener);
+    const journal = createJournal(...Array(10).fill({ photos: [{ md5: 'f0' }] }));
+    await importFile(phone, zipSync({ 'Home.json': strToU8(journal), 'photos/f0.jpeg': new Uint8Array(10) }));
+    expect(listener).toHaveBeenCalledOnce();
   });
 
   it('adds an entry whose photo is missing', async () => {
