@@ -15,8 +15,8 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { getEntryText } from '../journal/journal-records';
 import { listDrafts, type EntryDraft } from './entry-draft';
-import { getTypedText } from './open-draft';
 
 const EXCERPT_WORD_COUNT = 12;
 
@@ -24,7 +24,7 @@ function DraftCard({ draft: { entryId, baseVersion, localDate, entry } }: { draf
   const { t } = useTranslation('journal-editor');
   const { colors } = useTheme();
   const date = useFormatters().formatLocalDate(localDate, 'dayShortMonth');
-  const excerpt = getTypedText(entry).trim().split(/\s+/, EXCERPT_WORD_COUNT).join(' ');
+  const excerpt = getEntryText(entry).trim().split(/\s+/, EXCERPT_WORD_COUNT).join(' ');
   return (
     <PressableCard
       label={null}

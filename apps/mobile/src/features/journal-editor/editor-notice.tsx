@@ -6,7 +6,7 @@ import { Notice } from '../../ui/notice';
 import type { EditorSession } from './editor-session';
 import { countExcessGraphemes } from './save-draft';
 
-/** Shows the most serious of the session's problems, if it has any. */
+/** Shows one error, by priority: a failed draft write, an overlong text, then session.problem. */
 export function EditorNotice({ session }: { session: EditorSession }) {
   const { t } = useTranslation(['journal-editor', 'common']);
   const { formatNumber } = useFormatters();

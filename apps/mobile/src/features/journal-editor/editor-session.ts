@@ -2,8 +2,9 @@ import { getChangedSentences, type Attachment, type JournalEntry } from '@wellne
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deleteLocalFile, type AttachmentDependencies, type AttachmentOwner } from '../attachments/attachment-files';
 import { listIndexedFiles } from '../attachments/file-index';
+import { getEntryText } from '../journal/journal-records';
 import { defineDraftValue, type EntryDraft } from './entry-draft';
-import { createDraftOfRecord, getTypedText } from './open-draft';
+import { createDraftOfRecord } from './open-draft';
 import { countExcessGraphemes, hasOverlongCaption, isEntryEmpty, saveDraftAsRecord } from './save-draft';
 
 type EditorProblem =
@@ -24,13 +25,13 @@ interface EditorState {
   /** How many attachments are being prepared. */
   taskCount: number;
   problem: EditorProblem | null;
-  /** Repeats the task that caused problem, where its input is still at hand. */
+  /** Repeats the task that caused problem, where its input is still in memory. */
   retryTask: (() => Promise<void>) | null;
   /** Set once. The session takes no edits afterwards. */
   outcome: EditorOutcome | null;
 }
 
-/** One visit to the editor. Every edit is stored in the draft at once; only saveEntry writes to the journal. */
+/** The state of one open editor. Every edit is stored in the draft at once; only saveEntry writes to the journal. */
 export interface EditorSession {
   dependencies: AttachmentDependencies;
   owner: AttachmentOwner;
@@ -144,7 +145,7 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
 
     takeUncheckedText() {
       const { entry, checkedText } = store.getState().draft;
-      const text = getTypedText(entry);
+      const text = getEntryText(entry);
       if (text === checkedText) return '';
       updateDraft({ checkedText: text });
       return getChangedSentences(checkedText, text);

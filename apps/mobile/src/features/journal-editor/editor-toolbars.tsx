@@ -14,7 +14,7 @@ import { TextUnderlineIcon } from 'phosphor-react-native/src/icons/TextUnderline
 import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { EditorCommand, EditorCommandState } from '../../ports/journal-editor-ports';
 import { artworkColors } from '../../ui/colors';
 import type { Icon } from '../../ui/icon';
@@ -22,6 +22,7 @@ import { Column } from '../../ui/layout';
 import { ThemeOverride } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Toolbar, ToolbarButton } from '../attachments/toolbar';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import type { EditorTools } from './use-editor-tools';
 
 const COMMANDS: { command: EditorCommand; icon: Icon }[] = [
@@ -35,9 +36,6 @@ const COMMANDS: { command: EditorCommand; icon: Icon }[] = [
   { command: 'redo', icon: ArrowUUpRightIcon },
 ];
 
-/** Below this width, eight buttons leave the main toolbar no margin. */
-const FULL_TOOLBAR_MIN_WIDTH = 375;
-
 interface EditorToolbarsProps {
   tools: EditorTools;
   /** Null when the text cannot be formatted. */
@@ -49,7 +47,8 @@ interface EditorToolbarsProps {
 export function EditorToolbars({ tools, commandState, areOptionsOpen, onToggleOptions }: EditorToolbarsProps) {
   const { t } = useTranslation('journal-editor');
   const [isExpanded, setIsExpanded] = useState(false);
-  const mainCommandCount = useWindowDimensions().width < FULL_TOOLBAR_MIN_WIDTH ? 1 : 2;
+  // In a narrow window, eight buttons leave the main toolbar no margin.
+  const mainCommandCount = useIsNarrowWindow() ? 1 : 2;
 
   const commandButtons =
     commandState &&

@@ -3,7 +3,6 @@ import {
   findJournalPrompt,
   getInstantOfLocalTime,
   getLocalDate,
-  getPlainText,
   isLocalDate,
   MINUTE_MS,
   type JournalEntry,
@@ -12,6 +11,7 @@ import {
 import type { LocalRecord } from '../../data/records/record-reader';
 import { defineValue } from '../../data/values/value-store';
 import type { AttachmentDependencies } from '../attachments/attachment-files';
+import { getEntryText } from '../journal/journal-records';
 import { defineDraftValue, listDrafts, type EntryDraft } from './entry-draft';
 import { normalizeRichText } from './normalize-rich-text';
 
@@ -21,12 +21,6 @@ const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 export const LAST_PAGE_STYLE = defineValue<Partial<Pick<JournalEntry, 'paper' | 'font'>>>('journal-editor/style', {});
 
 export type DraftRequest = Partial<Record<'entryId' | 'promptId' | 'bookId' | 'date' | 'tool', string>>;
-
-/** Everything that the author typed. */
-export function getTypedText({ body, attachments }: JournalEntry): string {
-  const captions = attachments.flatMap((attachment) => (attachment.kind === 'photo' ? [attachment.caption] : []));
-  return [getPlainText(body), ...captions].join('\n\n');
-}
 
 /** Keeps the time of day, so that createdAt falls on localDate as it does for any other page. */
 export function moveDraftToDate(draft: EntryDraft, localDate: LocalDate, timeZone: string): EntryDraft {
@@ -41,7 +35,7 @@ export function moveDraftToDate(draft: EntryDraft, localDate: LocalDate, timeZon
 export function createDraftOfRecord(record: LocalRecord<'journal_entry'>): EntryDraft {
   const { id, bookId, version, localDate, createdAt, data } = record;
   const entry = { ...data, body: normalizeRichText(data.body) };
-  const checkedText = getTypedText(entry);
+  const checkedText = getEntryText(entry);
   return { entryId: id, bookId, baseVersion: version, localDate, createdAt, entry, canvasStrokes: null, checkedText };
 }
 

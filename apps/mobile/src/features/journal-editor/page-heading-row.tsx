@@ -10,6 +10,7 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
+import { getYear } from '../journal/calendar/get-year';
 import type { EntryDraft } from './entry-draft';
 import { PageAudience } from './page-audience';
 import { getTextPadding } from './page-css';
@@ -20,7 +21,7 @@ export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: Edi
   const { t } = useTranslation('journal-editor');
   const { colors } = useTheme();
   const { localDate, bookId, entry } = draft;
-  const isCurrentYear = localDate.slice(0, 4) === useToday().slice(0, 4);
+  const isCurrentYear = getYear(localDate) === getYear(useToday());
   const fullDateStyle = isCurrentYear ? 'dayMonth' : 'dayMonthYear';
   const date = useFormatters().formatLocalDate(localDate, tools.isKeyboardVisible ? 'dayShortMonth' : fullDateStyle);
   return (

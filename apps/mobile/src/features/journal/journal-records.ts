@@ -34,10 +34,13 @@ export function getRecordEntry(record: JournalRecord): JournalEntry {
 }
 
 /** The body, followed by the photo captions. */
-export function getWrittenText(record: JournalRecord): string {
-  const { body, attachments } = getRecordEntry(record);
+export function getEntryText({ body, attachments }: JournalEntry): string {
   const captions = attachments.filter((attachment) => attachment.kind === 'photo').map(({ caption }) => caption);
-  return [getPlainText(body), ...captions].join('\n');
+  return [getPlainText(body), ...captions].join('\n\n');
+}
+
+export function getWrittenText(record: JournalRecord): string {
+  return getEntryText(getRecordEntry(record));
 }
 
 export function toggleFavorite(store: RecordWriter, record: JournalRecord): void {

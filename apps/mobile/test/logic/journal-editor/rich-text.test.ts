@@ -52,20 +52,73 @@ describe('normalizeRichText', () => {
 });
 
 describe('applyPlainText', () => {
-  const list = createNode('bulletList', ...['a', 'b'].map((text) => createNode('listItem', createParagraph(text))));
-  const body = createNode('doc', createParagraph('a', 'bold'), createParagraph('b', 'italic'), list);
+  const createList = (...texts) =>
+    createNode('bulletList', ...texts.map((text) => createNode('listItem', createParagraph(text))));
+  const createSentence = (before, bold, after) =>
+    createNode('paragraph', createText(before), createText(bold, 'bold'), createText(after));
+  const editBlocks = (blocks, text) => applyPlainText(createNode('doc', ...blocks), text).content;
 
-  it('keeps the formatting of the blocks around an edit', () => {
-    expect(applyPlainText(body, 'a\nbc\na\nb').content).toEqual([
-      createParagraph('a', 'bold'),
-      createParagraph('bc'),
-      list,
+  it('keeps the marks of an edited paragraph', () => {
+    expect(editBlocks([createSentence('a ', 'good', ' day')], 'a good long day')).toEqual([
+      createSentence('a ', 'good', ' long day'),
     ]);
   });
 
+  it('gives a corrected word the marks of the word that it replaces', () => {
+    expect(editBlocks([createSentence('a ', 'good', ' day')], 'a fine day')).toEqual([
+      createSentence('a ', 'fine', ' day'),
+    ]);
+  });
+
+  it('gives a vowel sign the marks of its consonant', () => {
+    expect(editBlocks([createParagraph('क', 'bold')], 'कि')).toEqual([createParagraph('कि', 'bold')]);
+  });
+
+  it('ends a mark at a space typed after it', () => {
+    expect(editBlocks([createParagraph('good', 'bold')], 'good ')).toEqual([
+      createNode('paragraph', createText('good', 'bold'), createText(' ')),
+    ]);
+  });
+
+  it('keeps the marks on both sides of a new line', () => {
+    expect(editBlocks([createParagraph('ab', 'bold')], 'a\nb')).toEqual([
+      createParagraph('a', 'bold'),
+      createParagraph('b', 'bold'),
+    ]);
+  });
+
+  it('keeps an emoji whole when a similar one before it is deleted', () => {
+    const paragraph = createNode('paragraph', createText('😀'), createText('😁', 'bold'));
+    expect(editBlocks([paragraph], '😁')).toEqual([createParagraph('😁', 'bold')]);
+  });
+
+  it('keeps a list when an item is edited', () => {
+    expect(editBlocks([createList('a', 'b')], 'ax\nb')).toEqual([createList('ax', 'b')]);
+  });
+
+  it('makes a line between two items an item', () => {
+    expect(editBlocks([createList('a', 'c')], 'a\nb\nc')).toEqual([createList('a', 'b', 'c')]);
+  });
+
+  it('makes a line after the last item a paragraph', () => {
+    expect(editBlocks([createList('a')], 'a\nb')).toEqual([createList('a'), createParagraph('b')]);
+  });
+
+  it('keeps a list when the line before it is deleted', () => {
+    expect(editBlocks([createParagraph('x'), createList('a')], 'a')).toEqual([createList('a')]);
+  });
+
   it('reads back exactly as typed, so a keyboard composition is never rewritten', () => {
-    const textArbitrary = fc.string({ unit: fc.constantFrom('a', 'b', '\n', ' ', 'न', '्') });
-    const isUnchanged = (text) => getPlainText(applyPlainText(body, text)) === text;
-    fc.assert(fc.property(textArbitrary, isUnchanged), { seed: 1, numRuns: 500 });
+    const insertedTextArbitrary = fc.string({ unit: fc.constantFrom('a', '\n', ' ', 'न', '्', '😀') });
+    function isUnchanged(root, start, removedLength, insertedText) {
+      const body = normalizeRichText(root);
+      const previousText = getPlainText(body);
+      const text = previousText.slice(0, start) + insertedText + previousText.slice(start + removedLength);
+      return getPlainText(applyPlainText(body, text)) === text;
+    }
+    fc.assert(fc.property(documentArbitrary, fc.nat(30), fc.nat(20), insertedTextArbitrary, isUnchanged), {
+      seed: 1,
+      numRuns: 500,
+    });
   });
 });
