@@ -1,5 +1,7 @@
+import { setTimeout } from 'node:timers';
 import { SECOND_MS } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
+import { destination } from 'pino';
 import { createAiModel } from './adapters/ai-model/create-ai-model.ts';
 import { createAttachmentStore } from './adapters/attachment-store/create-attachment-store.ts';
 import { createMailer } from './adapters/mailer/create-mailer.ts';
@@ -17,6 +19,8 @@ import { buildMetricsServer } from './metrics/metrics-server.ts';
 
 /** Below the 30 seconds after which container platforms send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+/** Saves a system call per request. pino writes the rest of the buffer when the process exits. */
+const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 200 };
 
 function registerProcessHandlers(app: FastifyInstance): void {
   // Node's default handler prints the error message, which can quote user content.
@@ -38,7 +42,7 @@ await runEntryPoint(async () => {
   const config = readServerConfig(process.env);
   const context = createServerContext(config, {
     clock: systemClock,
-    logger: createLogger(config.logLevel),
+    logger: createLogger(config.logLevel, destination(LOG_BUFFERING)),
     mailer: createMailer(process.env),
     aiModel: createAiModel(process.env),
     smsSender: createSmsSender(process.env),

@@ -1,6 +1,5 @@
-import { subtle } from 'node:crypto';
-import type { Clock, Region } from '@wellness/domain';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { SECOND_MS, type Clock, type Region } from '@wellness/domain';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 export interface TokenKind<Claims extends object> {
   /** A token is accepted only for the audience that it was signed for. */
@@ -17,30 +16,33 @@ export interface TokenSigner {
   verifyToken<Claims extends object>(kind: TokenKind<Claims>, token: string): Promise<Claims | null>;
 }
 
+interface RegisteredClaims {
+  iss: string;
+  aud: string;
+  /** In seconds since the epoch. */
+  exp: number;
+}
+
+/** fast-jwt computes the HMAC synchronously. jose would add a thread pool job to every request. */
 export function createTokenSigner(tokenKey: Buffer, region: Region, clock: Clock): TokenSigner {
-  // Given raw bytes, jose would import the key again for every token.
-  const importedKey = subtle.importKey('raw', new Uint8Array(tokenKey), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]);
+  const signPayload = createSigner({ key: tokenKey, algorithm: 'HS256', noTimestamp: true });
+  // The verifier takes no clock, so verifyToken checks the expiry.
+  const verifySignature = createVerifier({ key: tokenKey, algorithms: ['HS256'], ignoreExpiration: true });
+  const getTimeMs = () => clock.getCurrentTime().getTime();
 
   return {
-    async signToken({ audience, lifetimeMs }, claims: object) {
-      return new SignJWT({ ...claims })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setIssuer(region)
-        .setAudience(audience)
-        .setExpirationTime(new Date(clock.getCurrentTime().getTime() + lifetimeMs))
-        .sign(await importedKey);
+    signToken({ audience, lifetimeMs }, claims: object) {
+      const exp = Math.floor((getTimeMs() + lifetimeMs) / SECOND_MS);
+      return Promise.resolve(signPayload({ ...claims, iss: region, aud: audience, exp }));
     },
 
-    async verifyToken<Claims extends object>({ audience }: TokenKind<Claims>, token: string) {
+    verifyToken<Claims extends object>({ audience }: TokenKind<Claims>, token: string) {
       try {
-        const options = { algorithms: ['HS256'], issuer: region, audience, currentDate: clock.getCurrentTime() };
-        const { payload } = await jwtVerify<Claims>(token, await importedKey, options);
-        return payload;
+        const claims = verifySignature(token) as Claims & RegisteredClaims;
+        const isValid = claims.iss === region && claims.aud === audience && claims.exp * SECOND_MS > getTimeMs();
+        return Promise.resolve(isValid ? claims : null);
       } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
+        if (error instanceof TokenError) return Promise.resolve(null);
         throw error;
       }
     },

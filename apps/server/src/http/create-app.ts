@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import { MINUTE_MS } from '@wellness/domain';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { AppError } from '../app-error.ts';
 import { handleError } from './error-handler.ts';
 import { registerJsonParser } from './json-parser.ts';
@@ -26,6 +26,11 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** Built once here, whereas @fastify/helmet builds it for each request. */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+});
+
 /** Creates a Fastify instance with the parsers, headers, logging and error handling that all routes share. */
 export async function createApp(logger: FastifyBaseLogger, trustedProxies: string[]): Promise<FastifyInstance> {
   const app = fastify({
@@ -45,9 +50,9 @@ export async function createApp(logger: FastifyBaseLogger, trustedProxies: strin
     throw new AppError('not_found', 'No route matches the method and path');
   });
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   // close() ends only the connections that are idle at that moment, and would wait out the keep-alive of the rest.
   app.addHook('onResponse', (_request, _reply, done) => {
@@ -57,6 +62,5 @@ export async function createApp(logger: FastifyBaseLogger, trustedProxies: strin
 
   registerJsonParser(app);
   await app.register(formBody);
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } });
   return app;
 }

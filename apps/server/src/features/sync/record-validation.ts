@@ -38,6 +38,11 @@ const DATA_SCHEMA_BY_TYPE: { [Type in RecordType]: Joi.AnySchema<RecordDataByTyp
   preference: preferenceSchema,
 };
 
+/** Joi caches the preferences of a schema, but merges an options argument again on every call. */
+const dataSchemaByType = Object.fromEntries(
+  RECORD_TYPES.map((type) => [type, DATA_SCHEMA_BY_TYPE[type].prefs(VALIDATION_OPTIONS)]),
+) as Record<RecordType, Joi.AnySchema>;
+
 const recordIdSchema = Joi.string().pattern(RECORD_ID_PATTERN);
 
 const envelopeSchema = Joi.object<SyncRecord>({
@@ -52,7 +57,7 @@ const envelopeSchema = Joi.object<SyncRecord>({
   updatedAt: instantSchema,
   version: Joi.object().max(VERSION_MAX_DEVICE_COUNT).pattern(DEVICE_ID_PATTERN, Joi.number().integer().min(1)),
   data: Joi.any(),
-});
+}).prefs(VALIDATION_OPTIONS);
 
 function hasValidId({ id, type, bookId, revisionOf }: SyncRecord): boolean {
   // A phone has one id namespace, so a member must not be able to choose the id of another's personal record.
@@ -68,13 +73,13 @@ function hasConsistentFields({ type, bookId, state, revisionOf, data }: SyncReco
 
 /** Returns the record, or the reason to reject it. */
 export function validateRecord(input: unknown, userId: string): SyncRecord | RecordRejectionReason {
-  const envelope = envelopeSchema.validate(input, VALIDATION_OPTIONS);
+  const envelope = envelopeSchema.validate(input);
   if (envelope.error) return 'invalid';
   const record = envelope.value;
   if (record.authorId !== userId || !hasValidId(record) || !hasConsistentFields(record)) return 'invalid';
   if (record.state === 'deleted') return record;
 
-  const { error } = DATA_SCHEMA_BY_TYPE[record.type].validate(record.data, VALIDATION_OPTIONS);
+  const { error } = dataSchemaByType[record.type].validate(record.data);
   if (error) return error.details[0]?.type === 'string.max' ? 'too_large' : 'invalid';
   return record;
 }
