@@ -20,6 +20,10 @@ export const screens: ScreenDefinition[] = [
     states: {
       default: { account: { hasHistory: true }, path: '/you', prepare: ({ page }) => waitForHistory(page) },
       empty: { path: '/you', prepare: ({ page }) => page.getByText('Your check-ins will show up here.').waitFor() },
+      scrolled: {
+        path: '/you',
+        prepare: ({ page }) => page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded(),
+      },
       week: {
         account: { hasHistory: true },
         path: '/you',

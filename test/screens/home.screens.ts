@@ -23,6 +23,12 @@ export const screens: ScreenDefinition[] = [
         time: '14:05',
         prepare: ({ page }) => page.getByText('How are you right now?').waitFor(),
       },
+      'other-script': {
+        account: { displayName: 'மீனாட்சி' },
+        path: '/',
+        time: '07:41',
+        prepare: ({ page }) => page.getByText('How are you right now?').waitFor(),
+      },
       'saved-offline': {
         path: '/',
         time: '18:20',

@@ -52,5 +52,5 @@ export function SectionHeader({ title, variant = 'heading', detail, action }: Se
 
 const styles = StyleSheet.create({
   // The touch target extends beyond the row, so a header has the same height with and without an action.
-  action: { marginVertical: -10 },
+  action: { marginVertical: -10, justifyContent: 'flex-end' },
 });

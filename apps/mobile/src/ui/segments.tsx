@@ -6,9 +6,13 @@ import { useTheme } from './theme';
 import { layout, radii, spacing } from './tokens';
 
 export function Segments<Value extends OptionValue>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surface }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isLargeText && styles.row, { backgroundColor: colors.surface }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -39,7 +43,8 @@ export function Segments<Value extends OptionValue>({ label, options, value, onC
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.lg },
+  track: { borderRadius: radii.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { flexGrow: 1, maxWidth: '100%', minHeight: layout.minTouchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,

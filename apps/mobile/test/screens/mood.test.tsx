@@ -4,7 +4,9 @@ import { isRecordKey, parseRecordKey } from '../../src/data/records/record-key';
 import { createRecordStore } from '../../src/data/records/record-store';
 import { openAccountStorage } from '../../src/data/session/account-storage';
 import { saveCheckpoint } from '../../src/data/sync/sync-checkpoint';
-import { createFakePorts } from '../fakes/create-fake-ports';
+import { createValueStore } from '../../src/data/values/value-store';
+import { HEALTH_SYNC_MODE } from '../../src/features/health/health-settings';
+import { createPortsWithPlan } from '../support/create-ports-with-plan';
 import { createSession } from '../support/create-session';
 import { renderApp } from '../support/render-app';
 
@@ -34,7 +36,9 @@ async function waitForCrisisReport({ ports }) {
 describe('storage reads', () => {
   /** The history is written through another record store, so the app starts with no cached value. */
   async function renderHomeWithHistory() {
-    const ports = createFakePorts();
+    const ports = createPortsWithPlan(true);
+    const note = { id: 'note-1', authorName: 'Amma', text: 'Proud of you' };
+    ports.api.setHandler('GET /v1/parent-notes', () => ({ isMuted: false, notes: [note] }));
     const userId = createSession().account.id;
     const storage = await openAccountStorage(ports, userId);
     createRecordStore({ ...ports, storage, userId }).saveRecords(
@@ -46,15 +50,25 @@ describe('storage reads', () => {
           data: createCheckIn({ mood: 'calm', tags: [], note: '' }),
         },
         { type: 'journal_entry', localDate, data: createJournalEntry('A page') },
+        { type: 'exercise_session', localDate, data: { exerciseId: 'box-breathing', seconds: 180 } },
+        {
+          type: 'screening_result',
+          localDate,
+          data: { tool: 'who5', answers: [3, 3, 3, 3, 3], score: 60, band: 'adequate' },
+        },
+        { type: 'saved_item', localDate, data: { kind: 'affirmation', itemId: localDate, text: 'I can rest.' } },
       ]),
     );
     saveCheckpoint(storage, { syncEpoch: 'epoch-1', cursor: {} });
+    createValueStore(storage).setValue(HEALTH_SYNC_MODE, 'read');
     const getString = jest.spyOn(storage, 'getString');
     // Sync would read the unsynced history in order to upload it.
     const disableSync = ({ getAccountServices }) =>
       Object.assign(getAccountServices().syncEngine, { start: jest.fn(), syncNow: jest.fn() });
     await renderApp('/', { ports, prepare: disableSync });
-    await screen.findByText('Calm');
+    for (const sectionText of [/Today’s affirmation/, 'Calm', 'Proud of you', 'See all', 'Steps', 'Today’s prompt']) {
+      await screen.findByText(sectionText);
+    }
     return function listReadRecords() {
       const keys = getString.mock.calls.flat().filter(isRecordKey).map(parseRecordKey);
       return [...new Set(keys.map(({ type, localDate }) => `${type}/${localDate}`))].sort();

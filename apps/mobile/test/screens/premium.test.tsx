@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { renderApp } from '../support/render-app';
@@ -12,9 +11,6 @@ const GRANT = {
   subscription: null,
 };
 const ACTIVE_RESPONSE = { state: 'active', entitlementStatus: { ...FREE_STATUS, grants: [GRANT] } };
-
-// The store's prices are a dependent query, whose notification timer is dropped when renderApp ends the fake timers.
-notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 const createPurchase = () => ({ purchaseToken: 'token', finishPurchase: jest.fn().mockResolvedValue(undefined) });
 

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import type { Account } from '@wellness/domain';
 import { act, configure, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
@@ -11,6 +12,9 @@ import { createSession } from './create-session';
 
 // The first render of a screen also transforms its modules.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The default scheduler is a zero-delay timer, which is dropped when renderApp ends the fake timers.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export type FakePorts = ReturnType<typeof createFakePorts>;
 
@@ -37,6 +41,12 @@ export async function renderApp(
   { account = {}, ports = createFakePorts(), prepare, onRender = () => {} }: RenderOptions = {},
 ) {
   const services = createServices(ports, FAKE_API_URLS);
+  const { queries, mutations } = services.queryClient.getDefaultOptions();
+  // A finite gcTime starts timers that keep Jest from exiting.
+  services.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   const app: TestApp = {
     ports,
     services,
@@ -59,7 +69,7 @@ export async function renderApp(
       </Profiler>
     ),
   });
-  // renderRouter enables fake timers. TanStack Query reports a result in a zero-delay timer, which must not be dropped.
+  // renderRouter enables fake timers. Those that are due must run before real timers replace them.
   await act(() => jest.advanceTimersByTimeAsync(0));
   jest.useRealTimers();
   await screen.findAllByRole('button');

@@ -21,12 +21,7 @@ export function ProfileCard() {
       {!isLargeText && <Avatar name={displayName} size={56} tint="study" />}
       <View style={styles.text}>
         <Text variant="title">{displayName}</Text>
-        <Text
-          variant="bodySmall"
-          color="textSecondary"
-          numberOfLines={isLargeText ? undefined : 1}
-          ellipsizeMode="middle"
-        >
+        <Text variant="bodySmall" color="textSecondary">
           {email}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import { WeekCard } from '../mood/week-card';
 import { AccountSection } from './account-section';
 import { CareSection } from './care-section';
 import { DataSection } from './data-section';
+import { RoutineSection } from './routine-section';
 
 export function YouScreen() {
   const { displayName } = useAccount();
@@ -11,6 +12,7 @@ export function YouScreen() {
     <Screen title={displayName} navigation="none">
       <WeekCard />
       <CareSection />
+      <RoutineSection />
       <AccountSection />
       <DataSection />
     </Screen>

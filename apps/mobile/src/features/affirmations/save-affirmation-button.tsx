@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import type { Affirmation } from './use-daily-affirmation';
-import { useSavedAffirmations } from './use-saved-affirmations';
+import { useIsAffirmationSaved } from './use-is-affirmation-saved';
 
 export function SaveAffirmationButton({
   affirmation,
@@ -13,15 +13,14 @@ export function SaveAffirmationButton({
   style?: StyleProp<ViewStyle>;
 }) {
   const { t } = useTranslation('affirmations');
-  const { savedAffirmations, setIsSaved } = useSavedAffirmations();
-  const isSaved = savedAffirmations.some(({ id }) => id === affirmation.id);
+  const { isSaved, setIsSaved } = useIsAffirmationSaved(affirmation);
   return (
     <IconButton
       variant="plain"
       icon={HeartIcon}
       iconWeight={isSaved ? 'fill' : 'regular'}
       label={t(isSaved ? 'remove' : 'save')}
-      onPress={() => setIsSaved(affirmation, !isSaved)}
+      onPress={() => setIsSaved(!isSaved)}
       style={style}
     />
   );

@@ -23,13 +23,15 @@ const openCheckIn = () => router.push('/check-in');
 
 function CheckInPromptCard() {
   const { t } = useTranslation('home');
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const contentWidth = useWindowDimensions().width - 2 * (layout.screenPadding + spacing.lg);
   const characterSize = Math.min(MAX_SMALL_CHARACTER_SIZE, contentWidth / MOODS.length);
   return (
     <PressableCard label={null} onPress={openCheckIn}>
-      <Row wrap justify="space-between">
-        <Text variant="heading">{t('checkIn.question')}</Text>
+      <Row wrap={isLargeText} justify="space-between">
+        <Text variant="heading" style={styles.question}>
+          {t('checkIn.question')}
+        </Text>
         <Row gap="xs">
           <Text variant="label" weight="bold" color="link">
             {t('checkIn.action')}
@@ -48,7 +50,7 @@ function CheckInPromptCard() {
 
 function LatestCheckInCard({ record }: { record: CheckInRecord }) {
   const { t } = useTranslation(['home', 'common']);
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme, isLargeText } = useTheme();
   const { mood, tags } = record.data.moodEntry;
   const time = useFormatters().formatTime(record.createdAt);
   return (
@@ -71,9 +73,11 @@ function LatestCheckInCard({ record }: { record: CheckInRecord }) {
           </Text>
         )}
       </View>
-      <View style={[styles.addIcon, { backgroundColor: colors.primary }]}>
-        <PlusIcon size={20} weight="bold" color={colors.onPrimary} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.addIcon, { backgroundColor: colors.primary }]}>
+          <PlusIcon size={20} weight="bold" color={colors.onPrimary} />
+        </View>
+      )}
     </PressableCard>
   );
 }
@@ -87,6 +91,7 @@ export function CheckInCard() {
 }
 
 const styles = StyleSheet.create({
+  question: { flexShrink: 1 },
   characters: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xxs },
   latestCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1 },

@@ -33,7 +33,7 @@ export function HomeHero({ timeOfDay }: { timeOfDay: TimeOfDay }) {
   return (
     <Scene name={timeOfDay}>
       <HeaderRow>{!isLargeText && greeting}</HeaderRow>
-      <ContentColumn style={styles.skyContent}>
+      <ContentColumn style={[styles.skyContent, isLargeText && styles.largeTextSkyContent]}>
         {isLargeText && greeting}
         <DailyAffirmation />
       </ContentColumn>
@@ -44,4 +44,6 @@ export function HomeHero({ timeOfDay }: { timeOfDay: TimeOfDay }) {
 const styles = StyleSheet.create({
   greeting: { flexShrink: 1 },
   skyContent: { gap: spacing.md, paddingTop: spacing.md },
+  // The wider caption would reach the tops of the palm trees.
+  largeTextSkyContent: { paddingBottom: spacing.xl },
 });

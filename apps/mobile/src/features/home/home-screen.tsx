@@ -8,6 +8,7 @@ import { HealthSection } from '../health/health-section';
 import { NotificationList } from '../notifications/notification-list';
 import { FormerParentContactCard } from '../parents/former-parent-contact-card';
 import { ParentNoteCard } from '../parents/parent-note-card';
+import { PromptOfDayCard } from '../prompts/prompt-of-day-card';
 import { CheckInCard } from './check-in-card';
 import { HomeHero } from './home-hero';
 import { HomeSkeleton } from './home-skeleton';
@@ -23,6 +24,7 @@ function HomeSections() {
       <ParentNoteCard />
       <ExerciseSuggestions />
       <HealthSection />
+      <PromptOfDayCard />
     </>
   );
 }

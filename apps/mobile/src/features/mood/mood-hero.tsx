@@ -33,6 +33,14 @@ function createScaleAnimation(initialScale: number) {
 }
 
 const CHARACTER_ANIMATION = createScaleAnimation(0.48);
+const STILL_IMAGE_ANIMATION = {
+  animationName: { from: { opacity: 1 }, '85%': { opacity: 1 }, to: { opacity: 0 } },
+  animationDuration: motion.durationMs.slow,
+};
+const LOOP_ANIMATION = {
+  animationName: { from: { opacity: 0 }, '70%': { opacity: 0 }, '85%': { opacity: 1 }, to: { opacity: 1 } },
+  animationDuration: motion.durationMs.slow,
+};
 const BACKGROUND_ANIMATION = createScaleAnimation(0.08);
 
 export function useHeroCharacterSize(): number {
@@ -60,6 +68,25 @@ function MoodBackground({ mood, characterSize }: { mood: Mood; characterSize: nu
   );
 }
 
+/** A still image grows, then the loop replaces it: a Lottie view that mounts scaled down can keep that resolution. */
+function GrowingCharacter(character: { mood: Mood; size: number }) {
+  const isReduceMotionEnabled = useReduceMotion();
+  return (
+    <View>
+      {!isReduceMotionEnabled && (
+        <Animated.View style={[styles.stillImage, STILL_IMAGE_ANIMATION]}>
+          <Animated.View style={CHARACTER_ANIMATION}>
+            <MoodCharacter {...character} isAnimated={false} />
+          </Animated.View>
+        </Animated.View>
+      )}
+      <Animated.View style={isReduceMotionEnabled ? FADE_ANIMATION : LOOP_ANIMATION}>
+        <MoodCharacter {...character} />
+      </Animated.View>
+    </View>
+  );
+}
+
 interface MoodHeroProps {
   mood: Mood;
   onChange: (mood: Mood) => void;
@@ -84,7 +111,6 @@ export function MoodHero({ mood, onChange }: MoodHeroProps) {
   const { t } = useTranslation(['mood', 'common']);
   const { colors } = useTheme();
   const characterSize = useHeroCharacterSize();
-  const characterAnimation = useReduceMotion() ? FADE_ANIMATION : CHARACTER_ANIMATION;
 
   return (
     <View style={styles.hero}>
@@ -92,9 +118,7 @@ export function MoodHero({ mood, onChange }: MoodHeroProps) {
       <View style={styles.characterRow}>
         <View key={mood} style={styles.characterRow}>
           <MoodBackground mood={mood} characterSize={characterSize} />
-          <Animated.View style={characterAnimation}>
-            <MoodCharacter mood={mood} size={characterSize} />
-          </Animated.View>
+          <GrowingCharacter mood={mood} size={characterSize} />
         </View>
         <AdjacentMoodButton mood={mood} offset={-1} onChange={onChange} />
         <AdjacentMoodButton mood={mood} offset={1} onChange={onChange} />
@@ -120,6 +144,7 @@ const styles = StyleSheet.create({
     borderRadius: '50%',
     pointerEvents: 'none',
   },
+  stillImage: { position: 'absolute', opacity: 0 },
   ring: { position: 'absolute', opacity: 0.09 },
   adjacentMood: { position: 'absolute', width: layout.minTouchTarget, overflow: 'hidden' },
   previousMood: { left: 0, alignItems: 'flex-end' },

@@ -35,11 +35,13 @@ function NotificationRow({ group, onRead }: { group: NotificationGroup; onRead: 
 export function NotificationList() {
   const { data: items = [] } = useNotifications();
   const { mutate: markRead } = useMarkNotificationsRead();
-  if (items.length === 0) return null;
+  // Home shows the newest parent note itself.
+  const groups = groupNotifications(items).filter(({ kind, itemIds }) => kind !== 'parent_note' || itemIds.length > 1);
+  if (groups.length === 0) return null;
   return (
     <Card style={styles.card}>
       <List>
-        {groupNotifications(items).map((group) => (
+        {groups.map((group) => (
           <NotificationRow key={group.key} group={group} onRead={() => markRead(group.itemIds)} />
         ))}
       </List>
