@@ -45,7 +45,7 @@ export function OptionSheet<Value extends OptionValue>({
         />
       )}
       {matchingOptions.length > 0 ? (
-        <RadioGroup label={title} options={matchingOptions} value={value} onChange={handleChange} />
+        <RadioGroup isCompact label={title} options={matchingOptions} value={value} onChange={handleChange} />
       ) : (
         <Notice isAnnounced message={t('select.noResults')} />
       )}

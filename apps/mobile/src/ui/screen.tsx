@@ -14,11 +14,11 @@ import { ScreenScrollView } from './screen-scroll-view';
 import { useIsScreenVisible } from './screen-visibility';
 import { Text } from './text';
 import { ThemeOverride, useTheme } from './theme';
-import { motion, radii, spacing } from './tokens';
+import { getFooterFadeStyle, motion, radii, spacing } from './tokens';
 import { useHardwareBack } from './use-hardware-back';
 
 /** With large text, a footer that is taller than this fraction of the window scrolls with the content. */
-const MAX_PINNED_FOOTER_FRACTION = 0.25;
+const MAX_PINNED_FOOTER_FRACTION = 0.2;
 
 interface ScreenProps {
   title?: string;
@@ -100,6 +100,7 @@ function ThemedScreen({
   const isFooterInline =
     isScrollable && isLargeText && measuredFooterHeight > windowHeight * MAX_PINNED_FOOTER_FRACTION;
   const footerHeight = footer && !isFooterInline ? measuredFooterHeight : 0;
+  const hasFooterFade = isScrollable && !isFooterInline && !backdrop && !hasFooterPanel;
 
   useHardwareBack(onBack);
   useEffect(() => {
@@ -133,6 +134,7 @@ function ThemedScreen({
       style={[
         { paddingBottom: bottomPadding },
         !backdrop && backgroundStyle,
+        hasFooterFade && getFooterFadeStyle(backgroundStyle.backgroundColor),
         hasFooterPanel && [styles.footerPanel, { backgroundColor: colors.background }],
       ]}
     >

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from './button';
 import { Illustration, type Artwork } from './illustration';
 import { Column } from './layout';
 import { Text } from './text';
+import { useTheme } from './theme';
 import { spacing } from './tokens';
 
 const MAX_ARTWORK_HEIGHT = 228;
@@ -41,6 +42,7 @@ export function StateView({
   children,
 }: StateViewProps) {
   const artworkHeight = Math.min(MAX_ARTWORK_HEIGHT, useWindowDimensions().height * ARTWORK_WINDOW_FRACTION);
+  const { isLargeText } = useTheme();
   useAnnouncement(kind === 'empty' ? null : title);
 
   return (
@@ -49,14 +51,14 @@ export function StateView({
         <Illustration
           artwork={artwork}
           width="100%"
-          height={isCompact ? artworkHeight * 0.6 : artworkHeight}
+          height={isCompact || isLargeText ? artworkHeight * 0.6 : artworkHeight}
           style={styles.artwork}
         />
         <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="textSecondary" align="center" style={styles.message}>
+          <Text color="textSecondary" align="center" style={!isLargeText && styles.message}>
             {message}
           </Text>
         )}

@@ -29,6 +29,11 @@ export const shadows = {
   overlay: { boxShadow: '0 -8px 32px #0F1D2626' },
 } as const;
 
+/** Fades out the content that scrolls behind a pinned footer. It ends within that content's bottom padding. */
+export function getFooterFadeStyle(backgroundColor: string): { boxShadow: string } {
+  return { boxShadow: `0 -4px 8px 4px ${backgroundColor}` };
+}
+
 export const motion = {
   durationMs: {
     press: 90,

@@ -24,7 +24,7 @@ describe('the backup screen', () => {
     expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
   });
 
-  it('says so when a rejected entry cannot be read', async () => {
+  it('discards a malformed entry after confirmation', async () => {
     await renderApp('/backup', {
       async prepare(app) {
         await saveRejectedEntry(app);
@@ -33,6 +33,8 @@ describe('the backup screen', () => {
         storage.setString(entryKey, '{');
       },
     });
-    expect(screen.getByText('We couldn’t check your backup')).toBeOnTheScreen();
+    await fireEvent.press(await screen.findByRole('button', { name: 'Remove what’s damaged' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Remove it' }));
+    expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
   });
 });

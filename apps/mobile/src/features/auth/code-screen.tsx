@@ -22,6 +22,8 @@ import { StepIllustration } from './step-illustration';
 import { useSubmitCode } from './use-submit-code';
 
 const UNUSABLE_CODE_ERRORS = ['code_expired', 'code_used', 'code_attempts_exceeded', 'sign_up_token_invalid'] as const;
+/** An address has no spaces, so a larger one would break inside a word. */
+const EMAIL_MAX_SCALE = 1.4;
 
 export function CodeScreen() {
   const sentCode = useAuthFlow((flow) => flow.sentCode);
@@ -66,7 +68,7 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
         <StepIllustration artwork={artworks.mail} />
         <PageHeading title={t('code.title')} message={t('code.message')} align="center" />
         <Row wrap justify="center" style={styles.recipient}>
-          <Text variant="bodyStrong" align="center">
+          <Text variant="bodyStrong" align="center" maxScale={EMAIL_MAX_SCALE}>
             {sentCode.email}
           </Text>
           <Button

@@ -8,7 +8,6 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { useTheme } from '../../ui/theme';
 import { useAuthFlow } from './auth-flow';
 import { DataStorageSummary } from './data-storage-summary';
 import { SignUpProgress } from './sign-up-progress';
@@ -16,7 +15,6 @@ import { useCreateAccount } from './use-create-account';
 
 export function DataConsentScreen() {
   const { t } = useTranslation('auth');
-  const { isLargeText } = useTheme();
   const getErrorMessage = useErrorMessage();
   const { profile, hasDataConsent, sentCode, signUpToken } = useAuthFlow();
   const { mutate: createAccount, isPending, error } = useCreateAccount();
@@ -29,21 +27,17 @@ export function DataConsentScreen() {
     else router.push('/email');
   };
 
-  const agreementCheckbox = (
-    <Checkbox
-      label={t('dataConsent.agreement')}
-      description={t('dataConsent.withdrawal')}
-      isChecked={hasDataConsent}
-      onChange={(isChecked) => useAuthFlow.setState({ hasDataConsent: isChecked })}
-    />
-  );
-
   return (
     <Screen
       headerLeading={<SignUpProgress stepName="dataConsent" />}
       footer={
         <>
-          {!isLargeText && agreementCheckbox}
+          <Checkbox
+            label={t('dataConsent.agreement')}
+            description={t('dataConsent.withdrawal')}
+            isChecked={hasDataConsent}
+            onChange={(isChecked) => useAuthFlow.setState({ hasDataConsent: isChecked })}
+          />
           {error && <Notice kind="error" message={getErrorMessage(error)} />}
           <Button
             label={t('dataConsent.continue')}
@@ -63,7 +57,6 @@ export function DataConsentScreen() {
           label={t('dataConsent.privacyNotice')}
           onPress={() => router.push('/legal/privacy')}
         />
-        {isLargeText && agreementCheckbox}
       </Column>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KiteProgress } from '../../ui/kite-progress';
+import { spacing } from '../../ui/tokens';
 
 const SIGN_UP_STEPS = ['profile', 'dataConsent', 'email', 'code'] as const;
 
@@ -16,5 +17,5 @@ export function SignUpProgress({ stepName }: { stepName: (typeof SIGN_UP_STEPS)[
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, marginRight: spacing.xs },
 });

@@ -13,12 +13,14 @@ import { Notice } from '../../ui/notice';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { useAuthFlow } from './auth-flow';
 import { useAuthFlowLifetime } from './use-auth-flow-lifetime';
 
 const ESTIMATED_CONTENT_HEIGHT = 294;
-const MIN_SCENE_HEIGHT = 230;
+/** Of the width, below the top inset. A lower scene would put its kite behind the help button. */
+const MIN_SCENE_RATIO = 0.62;
 /** Below this ratio of height to width, the welcome artwork loses its large kite. */
 const MIN_WELCOME_SCENE_RATIO = 1.15;
 
@@ -32,9 +34,12 @@ const openSignIn = () => router.push('/sign-in');
 
 function Introduction() {
   const { t } = useTranslation('auth');
+  const { script, isLargeText } = useTheme();
+  // Indic scripts have taller lines, and the large variant would take the space of the scene.
+  const variant = script === 'latin' && !isLargeText ? 'displayLarge' : 'display';
   return (
     <>
-      <PageHeading variant="displayLarge" title={t('welcome.title')} message={t('welcome.message')} />
+      <PageHeading variant={variant} title={t('welcome.title')} message={t('welcome.message')} />
       <Column gap="xxs">
         <Button label={t('welcome.start')} onPress={openSignUp} />
         <Button variant="link" label={t('welcome.signIn')} onPress={openSignIn} />
@@ -66,7 +71,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const sessionState = useSessionState();
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
-  const sceneHeight = Math.max(MIN_SCENE_HEIGHT, height - contentHeight - insets.bottom);
+  const sceneHeight = Math.max(insets.top + width * MIN_SCENE_RATIO, height - contentHeight - insets.bottom);
   useAuthFlowLifetime();
   useFocusEffect(clearSignUpToken);
 
