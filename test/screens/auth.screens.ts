@@ -12,7 +12,7 @@ function createSignedOutState(path: string, prepare: (page: Page) => Promise<unk
 async function openEmailStep(page: Page) {
   await submitProfile(page, { age: 19 });
   await submitDataConsent(page);
-  await waitForHeading(page, 'What’s your e-mail?');
+  await page.getByRole('textbox', { name: 'Your e-mail' }).waitFor();
 }
 
 async function openCodeStep(page: Page) {

@@ -11,8 +11,14 @@ type EncryptionKeys = Record<string, string>;
 
 const getStorageName = (userId: string) => `account-${userId}`;
 
+/** A malformed secret holds no usable key. Existing storage then stays closed until a sign-out deletes it. */
 async function readEncryptionKeys({ secretStore }: Dependencies): Promise<EncryptionKeys> {
-  return JSON.parse((await secretStore.getSecret('storageKeys')) ?? '{}') as EncryptionKeys;
+  const json = (await secretStore.getSecret('storageKeys')) ?? '{}';
+  try {
+    return JSON.parse(json) as EncryptionKeys;
+  } catch {
+    return {};
+  }
 }
 
 async function removeUnusedEncryptionKeys(ports: Dependencies): Promise<void> {

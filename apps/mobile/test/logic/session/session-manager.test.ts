@@ -86,6 +86,15 @@ describe('restoreSession', () => {
     expect(await ports.secretStore.getSecret('storageKeys')).toBeNull();
   });
 
+  it('signs in again after a sign-out when the encryption key is malformed', async () => {
+    const { ports } = await launchSignedInApp();
+    await ports.secretStore.setSecret('storageKeys', '{');
+    const { manager, getState } = await launchApp(ports);
+    await manager.signOut();
+    await manager.signIn(createSession());
+    expect(getState().status).toBe('signed_in');
+  });
+
   it('has all 200 entries on the launch after a failed read', async () => {
     const app = await launchSignedInApp();
     for (let index = 0; index < 200; index += 1) app.saveEntry();
