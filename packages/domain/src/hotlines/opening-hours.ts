@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { getWallClockTime } from '../time/wall-clock.ts';
 import type { HotlineOpeningHours } from './hotline.ts';
 
 const SUNDAY = 7;
@@ -6,9 +6,9 @@ const SUNDAY = 7;
 export function isWithinOpeningHours(openingHours: HotlineOpeningHours, timeZone: string, now: Date): boolean {
   if (typeof openingHours === 'string') return openingHours === 'always';
 
-  const zonedNow = new TZDate(now, timeZone);
-  const time = zonedNow.toISOString().slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:MM'.length);
-  const weekday = zonedNow.getDay() || SUNDAY;
+  const wallClockTime = getWallClockTime(now, timeZone);
+  const time = wallClockTime.toISOString().slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:MM'.length);
+  const weekday = wallClockTime.getUTCDay() || SUNDAY;
   const previousWeekday = weekday - 1 || SUNDAY;
 
   return openingHours.some(({ weekdays, from, to }) => {

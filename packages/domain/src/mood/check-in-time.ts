@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
 import { getInstantOfLocalTime, getLocalDate, type Instant, type LocalDate } from '../time/index.ts';
+import { getWallClockTime } from '../time/wall-clock.ts';
 
 /** localDate is stored, not derived from createdAt, so that travel never moves a check-in to another day. */
 export interface CheckInTime {
@@ -18,8 +18,8 @@ export function getCurrentCheckInTime(now: Date, timeZone: string): CheckInTime 
 }
 
 export function getCheckInClockTime({ createdAt }: CheckInTime, timeZone: string): { hour: number; minute: number } {
-  const zonedTime = new TZDate(createdAt, timeZone);
-  return { hour: zonedTime.getHours(), minute: zonedTime.getMinutes() };
+  const wallClockTime = getWallClockTime(new Date(createdAt), timeZone);
+  return { hour: wallClockTime.getUTCHours(), minute: wallClockTime.getUTCMinutes() };
 }
 
 /** Keeps the fields that changes omits. A result after now is replaced by now. */

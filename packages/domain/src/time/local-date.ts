@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { DAY_MS } from './clock.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './clock.ts';
+import { getInstantOfWallClockTime, getWallClockTime } from './wall-clock.ts';
 
 /** A calendar date as YYYY-MM-DD. String order equals date order. */
 export type LocalDate = string;
@@ -14,7 +14,7 @@ export interface LocalDateRange {
 }
 
 export function getLocalDate(time: Date, timeZone: string): LocalDate {
-  return new TZDate(time, timeZone).toISOString().slice(0, 10);
+  return getWallClockTime(time, timeZone).toISOString().slice(0, 10);
 }
 
 export function isLocalDate(text: string): boolean {
@@ -36,7 +36,5 @@ export function listLocalDates({ from, to }: LocalDateRange): LocalDate[] {
 
 /** Returns the instant at which a clock in timeZone shows localDate at hour:minute. */
 export function getInstantOfLocalTime(localDate: LocalDate, timeZone: string, hour = 0, minute = 0): Date {
-  const date = new Date(localDate);
-  const zonedTime = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), hour, minute, timeZone);
-  return new Date(zonedTime.getTime());
+  return getInstantOfWallClockTime(new Date(Date.parse(localDate) + hour * HOUR_MS + minute * MINUTE_MS), timeZone);
 }

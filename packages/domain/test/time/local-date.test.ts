@@ -20,6 +20,18 @@ describe('getInstantOfLocalTime', () => {
     const end = getInstantOfLocalTime('2027-03-29', 'Europe/Berlin');
     expect(end.getTime() - start.getTime()).toBe(23 * HOUR_MS);
   });
+
+  it('moves a skipped midnight forward', () => {
+    expect(getInstantOfLocalTime('2026-09-06', 'America/Santiago').toISOString()).toBe('2026-09-06T04:00:00.000Z');
+  });
+
+  it('takes the first occurrence of a repeated time', () => {
+    expect(getInstantOfLocalTime('2026-10-25', 'Europe/Berlin', 2, 30).toISOString()).toBe('2026-10-25T00:30:00.000Z');
+  });
+
+  it('uses the new offset later on the day of a change', () => {
+    expect(getInstantOfLocalTime('2026-10-25', 'Europe/Berlin', 9).toISOString()).toBe('2026-10-25T08:00:00.000Z');
+  });
 });
 
 describe('isLocalDate', () => {
