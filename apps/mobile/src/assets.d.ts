@@ -12,3 +12,8 @@ declare module '*.m4a' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.translations' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,19 +1,11 @@
 // Hermes has no Intl.PluralRules, and without it i18next applies the English rule to every language.
 import 'intl-pluralrules';
 import type { Language } from '@wellness/domain';
-import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18next';
+import { createInstance, type i18n as I18n } from 'i18next';
 import { resources as englishResources } from '../locales/en';
+import type { TranslationLoader } from '../ports/translation-loader';
 
 export const NAMESPACES = Object.keys(englishResources) as (keyof typeof englishResources)[];
-
-const RESOURCE_LOADERS: Record<Exclude<Language, 'en'>, () => Promise<{ resources: ResourceLanguage }>> = {
-  hi: () => import('../locales/hi'),
-  ta: () => import('../locales/ta'),
-  te: () => import('../locales/te'),
-  kn: () => import('../locales/kn'),
-  bn: () => import('../locales/bn'),
-  mr: () => import('../locales/mr'),
-};
 
 /** i18n.language is a locale such as hi-IN, for Intl. Resources are stored by its language. */
 export function createI18n(): I18n {
@@ -32,8 +24,9 @@ export function createI18n(): I18n {
   return i18n;
 }
 
-export async function loadLanguage(i18n: I18n, language: Language): Promise<void> {
+/** Never rejects: after a failed read, as on a full disk, the app opens in English and the next call reads again. */
+export async function loadLanguage(i18n: I18n, language: Language, loadTranslations: TranslationLoader): Promise<void> {
   if (language === 'en' || i18n.hasResourceBundle(language, 'common')) return;
-  const { resources } = await RESOURCE_LOADERS[language]();
+  const resources = await loadTranslations(language).catch(() => ({}));
   for (const [namespace, messages] of Object.entries(resources)) i18n.addResourceBundle(language, namespace, messages);
 }

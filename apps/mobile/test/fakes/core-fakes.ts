@@ -65,6 +65,7 @@ export function createFakeCorePorts() {
       openAppSettings: () => Promise.resolve(),
     },
     fetch: api.fetch,
+    loadTranslations: () => Promise.resolve({}),
     networkMonitor: new FakeNetworkMonitor(),
     random: { generateId: () => randomUUID(), generateBytes: (byteCount: number) => randomBytes(byteCount) },
     secretStore: new MemorySecretStore(),

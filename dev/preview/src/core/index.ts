@@ -3,6 +3,7 @@ import type { NetworkMonitor } from '@wellness/mobile/src/ports/network-monitor'
 import type { SecretStore } from '@wellness/mobile/src/ports/secret-store';
 import { readPreviewSetting, recordPreviewEvent } from '../preview-controls';
 import { browserStorageProvider } from './browser-storage-provider';
+import { importTranslations } from './import-translations';
 
 const isOnline = () => navigator.onLine && !readPreviewSetting('isAirplaneMode', false);
 
@@ -36,6 +37,7 @@ export function createPreviewCorePorts(): CorePorts {
       openAppSettings: () => Promise.resolve(recordPreviewEvent('openAppSettings')),
     },
     fetch: (url, init) => (isOnline() ? fetch(url, init) : Promise.reject(new TypeError('Network request failed'))),
+    loadTranslations: importTranslations,
     networkMonitor: browserNetworkMonitor,
     random: {
       generateId: () => crypto.randomUUID(),

@@ -3,6 +3,7 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Linking, Platform } from 'react-native';
 import type { CorePorts } from '../../ports/core-ports';
+import { loadTranslationAsset } from './asset-translation-loader';
 import { createMmkvStorageProvider } from './mmkv-storage-provider';
 import { nativeNetworkMonitor } from './native-network-monitor';
 import { nativeSecretStore } from './native-secret-store';
@@ -19,6 +20,7 @@ export function createNativeCorePorts(): CorePorts {
       openAppSettings: () => Linking.openSettings(),
     },
     fetch: (url, init) => fetch(url, init),
+    loadTranslations: loadTranslationAsset,
     networkMonitor: nativeNetworkMonitor,
     random: { generateId: randomUUID, generateBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)) },
     secretStore: nativeSecretStore,

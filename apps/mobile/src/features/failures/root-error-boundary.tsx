@@ -14,13 +14,14 @@ import { CrashScreen } from './crash-screen';
 /** Keeps the locale that the root layout applied. If it failed before applying one, uses the device's language. */
 function useLanguageWithoutStorage(): Language {
   const { i18n } = useTranslation();
-  const { languageCode } = useServices().deviceSystem.getLocale();
+  const { deviceSystem, loadTranslations } = useServices();
+  const { languageCode } = deviceSystem.getLocale();
   const [language, appliedCountryCode] = i18n.language.split('-');
 
   useEffect(() => {
     if (appliedCountryCode !== undefined || languageCode === language || !isLanguage(languageCode)) return;
-    void loadLanguage(i18n, languageCode).then(() => i18n.changeLanguage(languageCode));
-  }, [i18n, language, languageCode, appliedCountryCode]);
+    void loadLanguage(i18n, languageCode, loadTranslations).then(() => i18n.changeLanguage(languageCode));
+  }, [i18n, language, languageCode, appliedCountryCode, loadTranslations]);
 
   return isLanguage(language) ? language : 'en';
 }

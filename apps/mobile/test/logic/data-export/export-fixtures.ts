@@ -7,9 +7,13 @@ import { MemoryExportDirectory } from '../../fakes/memory-export-directory';
 
 export const TASK_CONTROL = { signal: new AbortController().signal, reportProgress: () => undefined };
 
+async function importTranslations(language) {
+  return (await import(`../../../src/locales/${language}/index.ts`)).resources;
+}
+
 export async function createDocumentContext(language = 'en', overrides = {}) {
   const i18n = createI18n();
-  await loadLanguage(i18n, language);
+  await loadLanguage(i18n, language, importTranslations);
   return {
     ...createFormatters(`${language}-IN`),
     t: i18n.getFixedT(language, DOCUMENT_NAMESPACES),
