@@ -1,24 +1,45 @@
-import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
+import { randomUUID } from 'expo-crypto';
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 import type { StorageProvider } from '../../ports/key-value-storage';
 
+const DELETED_KEY_PREFIX = 'deleted/';
+
+function openFile(id: string, encryptionKey?: string): MMKV {
+  // The default recoveryStrategy discards the whole file after a checksum error.
+  return createMMKV({ id, encryptionKey, encryptionType: 'AES-256', recoveryStrategy: 'recover-on-error' });
+}
+
+/** The index maps each storage name to a file id. Opening it removes the files that an earlier process emptied. */
+function openIndex(): MMKV {
+  const index = openFile('index');
+  for (const key of index.getAllKeys().filter((key) => key.startsWith(DELETED_KEY_PREFIX))) {
+    deleteMMKV(key.slice(DELETED_KEY_PREFIX.length));
+    index.remove(key);
+  }
+  return index;
+}
+
+/**
+ * deleteMMKV frees the native instance, which the library's own AppState listener then uses on the next foreground.
+ * So deleteStorage only empties the file, and a storage that is created again gets a new file.
+ */
 export function createMmkvStorageProvider(): StorageProvider {
-  const instanceByName = new Map<string, ReturnType<typeof createMMKV>>();
+  const instanceByName = new Map<string, MMKV>();
+  let index: MMKV | undefined;
+  const getIndex = () => (index ??= openIndex());
 
   return {
-    hasStorage: existsMMKV,
+    hasStorage: (name) => getIndex().contains(name),
 
     openStorage(name, encryptionKey) {
-      const instance = createMMKV({
-        id: name,
-        encryptionKey,
-        encryptionType: 'AES-256',
-        // The default strategy discards the whole file after a checksum error.
-        recoveryStrategy: 'recover-on-error',
-      });
+      const storedFileId = getIndex().getString(name);
+      const fileId = storedFileId ?? randomUUID();
+      if (storedFileId === undefined) getIndex().set(name, fileId);
+      const instance = openFile(fileId, encryptionKey);
       instanceByName.set(name, instance);
 
-      // deleteMMKV frees the native instance, so a late call, such as a sync response after sign-out, must not reach it.
-      function getOpenInstance() {
+      // A late call, such as a sync response after sign-out, must not write to a deleted storage.
+      function getOpenInstance(): MMKV {
         if (instanceByName.get(name) !== instance) throw new Error(`Storage name=${name} is closed`);
         return instance;
       }
@@ -32,8 +53,12 @@ export function createMmkvStorageProvider(): StorageProvider {
     },
 
     deleteStorage(name) {
+      const fileId = getIndex().getString(name);
+      if (fileId === undefined) return;
+      instanceByName.get(name)?.clearAll();
       instanceByName.delete(name);
-      deleteMMKV(name);
+      getIndex().remove(name);
+      getIndex().set(DELETED_KEY_PREFIX + fileId, true);
     },
   };
 }
