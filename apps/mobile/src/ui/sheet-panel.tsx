@@ -11,7 +11,7 @@ import { layout, radii, shadows, spacing } from './tokens';
 import { useSheetMotion } from './use-sheet-motion';
 
 /** A modal with the scrim, the help button, and a panel that slides in above the keyboard. */
-export function SheetPanel({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+export function SheetPanel({ title, onClose, children }: { title: string; onClose: () => void; children?: ReactNode }) {
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -18,6 +18,8 @@ interface SheetProps extends BaseSheetProps {
   /** Artwork above title. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** True while a picker, share sheet or permission dialog that the sheet opened is on screen. */
+  hasSystemView?: boolean;
   children?: ReactNode;
 }
 
@@ -25,10 +27,12 @@ interface SheetProps extends BaseSheetProps {
  * A native modal covers every screen, so the sheet unmounts while the crisis screen or the app lock is above its
  * own screen. State that must survive this belongs in the component that renders the sheet.
  */
-export function Sheet({ isVisible, onClose, title, message, header, footer, children }: SheetProps) {
+export function Sheet({ isVisible, onClose, title, message, header, footer, hasSystemView, children }: SheetProps) {
   const { isLargeText } = useTheme();
   const isScreenVisible = useIsScreenVisible();
-  if (!isVisible || !isScreenVisible) return null;
+  if (!isVisible) return null;
+  // On iOS, unmounting a modal under a system view dismisses only that view. The empty modal then blocks every touch.
+  if (!isScreenVisible) return hasSystemView ? <SheetPanel title="" onClose={onClose} /> : null;
 
   // With large text, a pinned footer would leave no room for the content.
   const footerBar = Boolean(footer) && <ContentColumn style={styles.footer}>{footer}</ContentColumn>;

@@ -59,6 +59,7 @@ export function HealthSetupSheet({ isVisible, onClose }: { isVisible: boolean; o
   return (
     <Sheet
       isVisible={isVisible}
+      hasSystemView={request.isPending}
       onClose={closeSheet}
       header={<HealthIconRow />}
       title={t('sheet.title', { provider })}

@@ -15,7 +15,14 @@ import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { useRevokeInvite } from './use-invites';
 
-export function InviteLinkPanel({ invite, onRevoked }: { invite: Invite; onRevoked: () => void }) {
+interface InviteLinkPanelProps {
+  invite: Invite;
+  /** Reports whether the system's share sheet is open. */
+  onSharingChange: (isSharing: boolean) => void;
+  onRevoked: () => void;
+}
+
+export function InviteLinkPanel({ invite, onSharingChange, onRevoked }: InviteLinkPanelProps) {
   const { t } = useTranslation('invites');
   const translateMessage = useTranslationIn(invite.language, 'invite-message');
   const { linkSharer, clipboard } = useServices();
@@ -31,7 +38,9 @@ export function InviteLinkPanel({ invite, onRevoked }: { invite: Invite; onRevok
   });
 
   async function shareMessage() {
+    onSharingChange(true);
     setOutcome((await linkSharer.shareText(message)) === 'opened' ? null : 'shareFailed');
+    onSharingChange(false);
   }
 
   async function copyMessage() {

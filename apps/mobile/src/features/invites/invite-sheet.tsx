@@ -28,6 +28,7 @@ export function InviteSheet({ id, bookId, onClose }: Pick<Invite, 'id' | 'bookId
   const [language, setLanguage] = useState(appLanguage);
   const [name, setName] = useState('');
   const [shouldShowError, setShouldShowError] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
   const nameError = findDisplayNameError(name);
   const kind = bookId === null ? 'note' : 'join';
 
@@ -40,8 +41,14 @@ export function InviteSheet({ id, bookId, onClose }: Pick<Invite, 'id' | 'bookId
   if (invite) {
     const message = t('link.message', { date: formatDate(invite.expiresAt, 'dayMonth') });
     return (
-      <Sheet isVisible onClose={onClose} title={t('link.title', { name: invite.name })} message={message}>
-        <InviteLinkPanel invite={invite} onRevoked={onClose} />
+      <Sheet
+        isVisible
+        hasSystemView={isSharing}
+        onClose={onClose}
+        title={t('link.title', { name: invite.name })}
+        message={message}
+      >
+        <InviteLinkPanel invite={invite} onSharingChange={setIsSharing} onRevoked={onClose} />
       </Sheet>
     );
   }

@@ -45,7 +45,13 @@ export function PhotoSourceSheet({ session, freeSlotCount, onClose }: PhotoSourc
   }
 
   return (
-    <Sheet isVisible onClose={onClose} title={t('photos.title')} message={t('photos.room', { count: freeSlotCount })}>
+    <Sheet
+      isVisible
+      hasSystemView={isPending}
+      onClose={onClose}
+      title={t('photos.title')}
+      message={t('photos.room', { count: freeSlotCount })}
+    >
       <List>
         <ListRow
           icon={ImagesIcon}

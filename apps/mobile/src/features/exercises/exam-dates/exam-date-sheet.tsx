@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { countGraphemes, EXAM_DATE_KINDS, EXAM_NAME_MAX_GRAPHEME_COUNT } from '@wellness/domain';
+import { countGraphemes, EXAM_DATE_KINDS, EXAM_NAME_MAX_GRAPHEME_COUNT, type LocalDate } from '@wellness/domain';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,8 @@ import { useAccountServices } from '../../../data/services-context';
 import { useToday } from '../../../data/use-current-time';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
-import { DatePickerSheet } from '../../../ui/date-picker-sheet';
 import { FieldButton } from '../../../ui/field-button';
+import { MonthCalendar } from '../../../ui/month-calendar';
 import { Notice } from '../../../ui/notice';
 import { Segments } from '../../../ui/segments';
 import { Sheet } from '../../../ui/sheet';
@@ -61,6 +61,20 @@ export function ExamDateSheet({ record, isVisible, onClose }: ExamDateSheetProps
     showToast({ message: t('examDates.deleted'), action: { label: t('examDates.undo'), onPress: undoDeletion } });
   }
 
+  function handleDateChange(localDate: LocalDate) {
+    setDate(localDate);
+    setIsPickerVisible(false);
+  }
+
+  // Both steps render the same Sheet, because iOS leaves the outer of two nested modals open when both unmount.
+  if (isPickerVisible) {
+    return (
+      <Sheet isVisible={isVisible} onClose={() => setIsPickerVisible(false)} title={t('examDates.date')}>
+        <MonthCalendar value={date} onChange={handleDateChange} today={today} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -101,14 +115,6 @@ export function ExamDateSheet({ record, isVisible, onClose }: ExamDateSheetProps
         onPress={() => setIsPickerVisible(true)}
       />
       {isError && <Notice kind="error" message={t('saveFailed')} />}
-      <DatePickerSheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        title={t('examDates.date')}
-        value={date}
-        onChange={setDate}
-        today={today}
-      />
     </Sheet>
   );
 }
