@@ -66,6 +66,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(theme.textScale, maxScale)}
+      // React Native maps aria-live on View, but not on Text.
+      accessibilityLiveRegion={textProps['aria-live'] === 'off' ? 'none' : textProps['aria-live']}
       {...textProps}
       style={[
         styles.text,

@@ -51,7 +51,7 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
               {title}
             </Text>
           </HeaderRow>
-          <View role="img" aria-label={photo.caption || title} style={styles.fill}>
+          <View accessible role="img" aria-label={photo.caption || title} style={styles.fill}>
             <ZoomableView key={photo.id} onSwipe={showAdjacentPhoto}>
               <PhotoImage owner={owner} photo={photo} contentFit="contain" />
             </ZoomableView>
