@@ -1,5 +1,6 @@
 import { useAccount } from '../data/services-context';
 import { CrisisBannerHost } from '../features/crisis/crisis-banner-host';
+import { useDetectorWarmUp } from '../features/crisis/use-detector-warm-up';
 import { PurchaseEffects } from '../features/premium/purchase-effects';
 import { ReminderEffects } from '../features/reminders/reminder-effects';
 import { useResumeJoinLink } from '../features/shared-books/use-resume-join-link';
@@ -10,6 +11,7 @@ export function AccountEffects() {
   const { state, role } = useAccount();
   useAccountRefresh();
   useResumeJoinLink();
+  useDetectorWarmUp();
 
   if (state !== 'active') return null;
   return (
