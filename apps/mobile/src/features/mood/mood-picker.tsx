@@ -18,7 +18,7 @@ const CHARACTER_TO_TILE_RATIO = 0.74;
 /** The height of everything on the screen except the tiles: a fixed part, and text that scales with the font. */
 const FIXED_CONTENT_HEIGHT = 170;
 const TEXT_CONTENT_HEIGHT = 180;
-/** Larger labels would break inside a word. */
+/** Above this, most labels would shrink to fit their tile, each to a different size. */
 const LABEL_MAX_SCALE = 1.35;
 
 /** The tiles shrink with the window and the text size, so that no mood is hidden behind a scroll. */
@@ -45,7 +45,7 @@ export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
               <Diamond size={tileSize} color={moodColors[mood].container[colorScheme]}>
                 <MoodCharacter mood={mood} size={tileSize * CHARACTER_TO_TILE_RATIO} />
               </Diamond>
-              <Text variant="heading" align="center" maxScale={LABEL_MAX_SCALE}>
+              <Text variant="heading" align="center" maxScale={LABEL_MAX_SCALE} numberOfLines={1} adjustsFontSizeToFit>
                 {t(`moods.${mood}`)}
               </Text>
             </PressableScale>
