@@ -53,21 +53,28 @@ export function ListRow({
   disabled = false,
 }: ListRowProps) {
   const { colors, isLargeText } = useTheme();
+  const chevron = trailing === undefined && onPress && !disabled && (
+    <CaretRightIcon size={18} color={colors.textSecondary} />
+  );
+  const isChevronBesideValue = value !== undefined && description !== undefined;
   const content = (
     <>
       {icon && !isLargeText && <IconDiamond icon={icon} tint={tint} />}
       {avatarName !== undefined && <Avatar name={avatarName} size={44} />}
       {leading}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'textPrimary'}>
-            {title}
-          </Text>
-          {value !== undefined && (
-            <Text variant="bodySmall" color="textSecondary">
-              {value}
+        <View style={styles.titleRow}>
+          <View style={styles.titleLine}>
+            <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'textPrimary'}>
+              {title}
             </Text>
-          )}
+            {value !== undefined && (
+              <Text variant="bodySmall" color="textSecondary">
+                {value}
+              </Text>
+            )}
+          </View>
+          {isChevronBesideValue && chevron}
         </View>
         {description !== undefined && (
           <Text variant="bodySmall" color="textSecondary">
@@ -75,7 +82,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && !disabled && <CaretRightIcon size={18} color={colors.textSecondary} />)}
+      {trailing ?? (!isChevronBesideValue && chevron)}
     </>
   );
 
@@ -102,7 +109,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   titleLine: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

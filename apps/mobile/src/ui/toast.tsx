@@ -12,7 +12,7 @@ import { PressableScale } from './pressable-scale';
 import { useReduceMotion } from './reduce-motion';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { layout, motion, radii, spacing } from './tokens';
+import { layout, motion, radii, shadows, spacing } from './tokens';
 
 const ICON_BY_KIND = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon, offline: CloudSlashIcon };
 
@@ -50,7 +50,10 @@ function ToastMessage({ message, kind = 'success', action, isExiting }: ToastOpt
 
   return (
     <ContentColumn aria-hidden={isExiting} style={{ marginBottom: bottomBarHeight }}>
-      <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+      <View
+        role="status"
+        style={[styles.toast, { backgroundColor: colors.inverseSurface, borderColor: colors.background }]}
+      >
         <KindIcon size={20} weight="fill" color={colors.onInverseSurface} />
         <Text variant="label" color="onInverseSurface" style={styles.message}>
           {message}
@@ -102,6 +105,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
+    ...shadows.paper,
+    borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
