@@ -1,9 +1,8 @@
 import { createAccount, createSecondSession } from '../support/dev-api.ts';
 import { openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { addAutoAlertContact, answerQuestions, startScreening } from './support/screenings.ts';
-
-const CRISIS_HEADING = { name: 'You don’t have to get through this alone.' };
+import { addContact, CRISIS_HEADING } from './support/crisis.ts';
+import { answerQuestions, startScreening } from './support/screenings.ts';
 
 test.describe('screenings', { tag: '@screenings' }, () => {
   test(
@@ -16,7 +15,7 @@ test.describe('screenings', { tag: '@screenings' }, () => {
       await answerQuestions(page, Array(9).fill('More than half the days'));
 
       // Item 9 is a risk answer, so help opens above the result.
-      await expect(page.getByRole('heading', CRISIS_HEADING)).toBeVisible();
+      await expect(page.getByRole('heading', { name: CRISIS_HEADING })).toBeVisible();
       await page.getByRole('button', { name: 'Close' }).click();
       await expect(page.getByText('18 of 27')).toBeVisible();
       await expect(page.getByText('15–19 is a score range')).toBeVisible();
@@ -48,12 +47,12 @@ test.describe('screenings', { tag: '@screenings' }, () => {
     await page.getByRole('radio', { name: 'Several days' }).click();
     await page.getByRole('button', { name: 'Close' }).click();
 
-    await expect(page.getByRole('heading', CRISIS_HEADING)).toBeVisible();
+    await expect(page.getByRole('heading', { name: CRISIS_HEADING })).toBeVisible();
   });
 
   test('the PHQ-9 and the C-SSRS name the alerted contact before the first question', async ({ page }) => {
     const session = await createAccount();
-    await addAutoAlertContact(session);
+    await addContact(session, { name: 'Kabir' });
 
     await openApp(page, { session, path: '/screenings/phq9' });
     await expect(page.getByText('Kabir').first()).toBeInViewport();

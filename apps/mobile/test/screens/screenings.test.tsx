@@ -25,12 +25,17 @@ async function startScreening(tool: string) {
   return app;
 }
 
-async function openPhq9Item9() {
-  const draft = { resultId: 'result', startDate: '2027-01-08', itemIndex: 8, answers: [0, 0, 0, 0, 0, 0, 0, 0, null] };
-  const app = await renderApp('/screenings/phq9', {
+function openPhq9Draft(item9Answer: number | null) {
+  const answers = [0, 0, 0, 0, 0, 0, 0, 0, item9Answer];
+  const draft = { resultId: 'result', startDate: '2027-01-08', itemIndex: 8, answers };
+  return renderApp('/screenings/phq9', {
     prepare: ({ getAccountServices }) =>
       getAccountServices().accountValues.setValue(defineScreeningDraft('phq9'), draft),
   });
+}
+
+async function openPhq9Item9(storedAnswer: number | null = null) {
+  const app = await openPhq9Draft(storedAnswer);
   await pressButton('Carry on where I stopped');
   return app;
 }
@@ -93,6 +98,20 @@ describe('risk answers', () => {
     await selectAnswer('Not at all');
     await pressButton('See my result');
     expect(listReports(app)).toEqual([]);
+  });
+
+  it('shows a helpline on the introduction while a draft holds a risk answer', async () => {
+    await openPhq9Draft(1);
+    expect(screen.getByText('You can talk to someone now')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [false, 'Close'],
+    [true, 'See my result'],
+  ])('reports a restored answer with canAlert=%s on %s', async (canAlert, buttonName) => {
+    const app = await openPhq9Item9(1);
+    await pressButton(buttonName);
+    await waitFor(() => expect(listReports(app)).toMatchObject([{ severity: 'high', canAlert }]));
   });
 
   it('offers the C-SSRS after a risk answer on PHQ-9 item 9', async () => {

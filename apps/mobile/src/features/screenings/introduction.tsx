@@ -1,4 +1,4 @@
-import { createEmptyScreeningAnswers, hasRiskItems, type ScreeningTool } from '@wellness/domain';
+import { createEmptyScreeningAnswers, getScreeningSeverity, hasRiskItems, type ScreeningTool } from '@wellness/domain';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
@@ -19,6 +19,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { AutoAlertNotice } from '../contacts/auto-alert-notice';
+import { HotlineCard } from '../hotlines/hotline-card';
 import { InstrumentNotice } from './instrument-notice';
 import { INSTRUMENTS } from './instruments';
 import { defineScreeningDraft, type ScreeningDraft } from './screening-draft';
@@ -68,6 +69,9 @@ export function Introduction({ tool, onStart }: IntroductionProps) {
           kind="success"
           message={t('introduction.draft', { date: formatLocalDate(draft.startDate, 'dayMonth') })}
         />
+      )}
+      {draft !== null && getScreeningSeverity(tool, draft.answers) !== null && (
+        <HotlineCard title={t('question.helpTitle')} categories={['suicidal_ideation']} link={null} />
       )}
       <Card color={color}>
         <Illustration artwork={artwork} width="100%" height={artworkHeight} />

@@ -1,11 +1,13 @@
 import { getMaxScreeningScore } from '@wellness/domain';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { getTypeStyle } from '../../ui/typography';
 import { BandScale } from './band-scale';
 import { INSTRUMENTS } from './instruments';
 import type { ScoredResult } from './score-history';
@@ -19,9 +21,12 @@ interface ScoreCardProps {
 export function ScoreCard({ result, explanation }: ScoreCardProps) {
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
+  const { script, textScale } = useTheme();
   const { tool, localDate, score, band } = result;
   const isProminent = explanation !== undefined;
   const bandName = t(`bands.${band.name}`);
+  // iOS takes a line's height from its first character, and some languages put the larger score last.
+  const scoreLineHeight = getTypeStyle('display', script, textScale).lineHeight;
 
   return (
     <Card color={isProminent ? 'breathing' : 'surface'} style={styles.card}>
@@ -33,8 +38,13 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
           <Text role="heading" variant={isProminent ? 'display' : 'heading'}>
             {isProminent ? t('result.bandRange', { band: bandName }) : bandName}
           </Text>
-          <Text variant="display">
-            {score} <Text>{t('result.maxScore', { maxScore: getMaxScreeningScore(tool) })}</Text>
+          <Text style={{ lineHeight: scoreLineHeight }}>
+            <Trans
+              t={t}
+              i18nKey="result.score"
+              values={{ score, maxScore: getMaxScreeningScore(tool) }}
+              components={{ score: <Text variant="display" /> }}
+            />
           </Text>
         </Row>
       </View>

@@ -28,7 +28,9 @@ export function useQuestionnaire({ tool, initialDraft, onReturnToIntroduction }:
   const askedIndexes = listAskedItemIndexes(tool, answers);
   const previousIndex = askedIndexes.findLast((index) => index < itemIndex);
   const nextIndex = askedIndexes.find((index) => index > itemIndex);
-  const { reportRisk, markCompleted } = useRiskReport(tool, getAnswerSeverity(tool, itemIndex, answer));
+  const isRestored = answer !== null && answer === initialDraft.answers[itemIndex];
+  const severity = getAnswerSeverity(tool, itemIndex, answer);
+  const { reportRisk, markCompleted } = useRiskReport(tool, { severity, isRestored });
 
   /** A failed write must block neither the questionnaire nor help. */
   function attemptWrite(write: () => void) {
@@ -60,7 +62,7 @@ export function useQuestionnaire({ tool, initialDraft, onReturnToIntroduction }:
   function showPreviousItem() {
     if (previousIndex === undefined) onReturnToIntroduction();
     else updateDraft({ itemIndex: previousIndex });
-    reportRisk();
+    if (!isRestored) reportRisk();
   }
 
   function confirmAnswer() {
