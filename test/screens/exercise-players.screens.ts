@@ -5,6 +5,7 @@ import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 
 const ROUTE = '(youth)/exercise/[exerciseId]';
 const SKIP = 'Skip ahead';
+const URGE_BUTTON_NAMES = ['Start', 'Next', 'Next', SKIP, 'Next', SKIP];
 const THOUGHT = 'I always mess things up when it matters';
 
 function createState(
@@ -28,6 +29,23 @@ function selectRadio(page: Page, name: string): Promise<void> {
 
 export const screens: ScreenDefinition[] = [
   {
+    name: 'exercise-introduction',
+    route: ROUTE,
+    states: {
+      breathing: createState('box-breathing', []),
+      timer: createState('pomodoro', []),
+      sound: createState('rain-sounds', []),
+    },
+  },
+  {
+    name: 'timed-step-player',
+    route: ROUTE,
+    states: {
+      narration: createState('meditation', ['Start', SKIP]),
+      muscle: { ...createState('muscle-relaxation', ['Start', SKIP]), hasMotion: true },
+    },
+  },
+  {
     name: 'breathing-player',
     route: ROUTE,
     states: {
@@ -35,7 +53,6 @@ export const screens: ScreenDefinition[] = [
         ...createState('box-breathing', ['Start'], (page) => page.getByText(/2:5[0-4] left/).waitFor()),
         hasMotion: true,
       },
-      introduction: createState('box-breathing', []),
       paused: createState('four-seven-eight', ['Start', 'Pause']),
       'voice-failed': {
         ...createState('long-exhale', ['Start'], (page) => page.getByText('couldn’t speak').waitFor()),
@@ -60,15 +77,11 @@ export const screens: ScreenDefinition[] = [
           await page.getByRole('button', { name: `Row ${row}, column ${column},` }).click({ clickCount: tapCount });
         }
       }),
-      narration: createState('meditation', ['Start', SKIP]),
-      muscle: { ...createState('muscle-relaxation', ['Start', SKIP]), hasMotion: true },
       leaves: createState('leaves-on-a-stream', ['Start', SKIP, 'Put it on a leaf', 'Put it on a leaf']),
       countdown: createState('count-back', ['Start'], (page) => page.getByRole('checkbox', { name: '40' }).click()),
       checklist: createState('night-before-exam', ['Start'], (page) => page.getByRole('checkbox').first().click()),
       choice: createState('results-day', ['Start', SKIP], (page) => selectRadio(page, 'lower than I hoped')),
-      'strong-urge': createState('urge-five-minutes', ['Start', 'Next', 'Next', SKIP, 'Next', SKIP], (page) =>
-        selectRadio(page, '4 out of 5'),
-      ),
+      'strong-urge': createState('urge-five-minutes', URGE_BUTTON_NAMES, (page) => selectRadio(page, '4 out of 5')),
     },
   },
   {
@@ -120,7 +133,6 @@ export const screens: ScreenDefinition[] = [
         }),
         time: '16:00',
       },
-      introduction: createState('pomodoro', []),
       'break-notifications-denied': {
         ...createState('pomodoro', ['Start', SKIP], (page) => page.getByText('Notifications are off').waitFor()),
         settings: { notificationPermission: 'denied' },
@@ -161,6 +173,7 @@ export const screens: ScreenDefinition[] = [
         await pressButtons(page, 'Finish');
         await page.getByText('wasn’t added to your history').waitFor();
       }),
+      urge: createState('urge-five-minutes', [...URGE_BUTTON_NAMES, 'Finish']),
       night: { ...createState('rain-sounds', ['Start', 'Finish']), time: '22:30' },
     },
   },

@@ -1,18 +1,14 @@
 import type { Page } from '@playwright/test';
 import { pressButtons } from '../e2e/support/exercises.ts';
 import { openPath } from '../support/device.ts';
+import { corruptRecord } from '../support/journal.ts';
 import { saveRecords } from '../support/records.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-
-function waitForText(text: string): ScreenState['prepare'] {
-  return ({ page }) => page.getByText(text).first().waitFor();
-}
+import { waitForText } from './state-helpers.ts';
 
 async function restartWithUnreadableRecord(page: Page, type: string, data: unknown): Promise<void> {
-  await saveRecords(page, [{ type, data }]);
-  await page.evaluate((keyPart) => {
-    for (const key of Object.keys(localStorage)) if (key.includes(keyPart)) localStorage.setItem(key, '{');
-  }, `/${type}/`);
+  await saveRecords(page, [{ type, id: 'sample', data }]);
+  await corruptRecord(page, 'sample');
   await page.reload();
   await page.getByText('We couldn’t open your').waitFor();
 }

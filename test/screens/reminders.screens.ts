@@ -1,19 +1,17 @@
-import type { Page } from '@playwright/test';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { waitForText } from './state-helpers.ts';
 
-function createSheetState(switchNames: string[], finish: (page: Page) => Promise<unknown>): ScreenState {
+function createSheetState(switchNames: string[], finishPreparing: ScreenState['prepare']): ScreenState {
   return {
     path: '/you',
     time: '09:41',
-    async prepare({ page }) {
+    async prepare({ page, session }) {
       await page.getByRole('button', { name: 'Reminders' }).click();
       for (const name of switchNames) await page.getByRole('switch', { name }).click();
-      await finish(page);
+      await finishPreparing({ page, session });
     },
   };
 }
-
-const waitForText = (text: string) => (page: Page) => page.getByText(text).waitFor();
 
 export const screens: ScreenDefinition[] = [
   {
@@ -22,7 +20,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       enabled: createSheetState(['Morning reminder', 'Evening reminder'], waitForText('Next: today')),
       disabled: createSheetState([], waitForText('Morning reminder')),
-      'time-picker': createSheetState(['Evening reminder'], (page) =>
+      'time-picker': createSheetState(['Evening reminder'], ({ page }) =>
         page.getByRole('button', { name: 'Evening time' }).click(),
       ),
       denied: {

@@ -1,4 +1,4 @@
-import { getPlainText, MINUTE_MS } from '@wellness/domain';
+import { EXERCISES, getPlainText, HOUR_MS, MINUTE_MS } from '@wellness/domain';
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { CRISIS_OUTBOX } from '../../src/features/crisis/crisis-outbox';
 import { mockAppState } from '../support/app-state';
 import { renderApp } from '../support/render-app';
+import { renderExercise } from '../support/render-exercise';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}) }));
 
@@ -15,16 +16,15 @@ async function pressButtons(...labels) {
   for (const label of labels) await fireEvent.press(screen.getByLabelText(label));
 }
 
-async function startExercise(exerciseId) {
-  const app = await renderApp(`/exercise/${exerciseId}`);
+async function startExercise(exerciseId, options?) {
+  const app = await renderExercise(exerciseId, options);
   await pressButtons('Start');
-  return app;
+  return { ...app, exerciseId };
 }
 
-async function restartApp({ ports, getPathname, unmount }) {
-  const path = getPathname();
+async function restartApp({ exerciseId, ports, unmount }) {
   await unmount();
-  return renderApp(path, { ports, account: null });
+  return renderExercise(exerciseId, { ports, account: null });
 }
 
 async function advanceTime({ ports }, durationMs) {
@@ -46,6 +46,25 @@ function listNotificationDelayMinutes({ ports: { localNotifications, clock } }) 
     ({ trigger }) => (trigger.time - clock.currentTime) / MINUTE_MS,
   );
 }
+
+describe('every exercise', () => {
+  const MAX_STEP_COUNT = 12;
+
+  /** Answers a step that waits for the user, and lets a timed step run to its end. Nothing is skipped. */
+  async function completeCurrentStep(app, player) {
+    if (screen.queryByDisplayValue('')) await typeText('Chemistry notes');
+    const nextButton = player === 'sound' ? null : screen.queryByLabelText(/^(Next|Finish)/);
+    await (nextButton ? fireEvent.press(nextButton) : advanceTime(app, 2 * HOUR_MS));
+  }
+
+  it.each(EXERCISES)('opens $id offline and records one session at its end', async ({ id, player }) => {
+    const app = await startExercise(id, { prepare: ({ ports }) => ports.networkMonitor.setOnline(false) });
+    for (let count = 0; count < MAX_STEP_COUNT && !screen.queryByLabelText('Done'); count++) {
+      await completeCurrentStep(app, player);
+    }
+    expect(listRecords(app, 'exercise_session')).toMatchObject([{ data: { exerciseId: id } }]);
+  });
+});
 
 describe('breathing', () => {
   it('pauses visibly when the phone locks', async () => {
@@ -86,11 +105,32 @@ describe('breathing', () => {
     await waitFor(() => expect(impactAsync.mock.calls.flat()).toEqual(expectedStyles));
   });
 
-  it('saves the mood chosen at the end as a check-in', async () => {
-    const app = await startExercise('physiological-sigh');
+  it('offers no fifth cycle of 4-7-8', async () => {
+    await advanceTime(await startExercise('four-seven-eight'), 76_000);
+    expect(screen.getByText('How do you feel now?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Go again')).toBeNull();
+  });
+
+  it.each(['Done', 'Go again', 'Close'])('saves the mood chosen at the end as a check-in on %s', async (label) => {
+    const app = await startExercise('humming-breath');
     await advanceTime(app, MINUTE_MS);
-    await pressButtons('Calm', 'Go again');
+    await pressButtons('Calm', label);
     expect(listRecords(app, 'check_in')).toMatchObject([{ data: { moodEntry: { mood: 'calm' } } }]);
+  });
+});
+
+describe('an urge exercise', () => {
+  it('ends with a helpline even when the last rating is skipped', async () => {
+    await startExercise('urge-five-minutes');
+    await pressButtons('Next', 'Next', 'Skip ahead', 'Next', 'Skip ahead', 'Finish');
+    expect(screen.getByLabelText('Call Tele-MANAS 14416')).toBeOnTheScreen();
+  });
+
+  it('keeps the time of its activity while the user is in another app', async () => {
+    const app = await startExercise('urge-fifteen-minutes');
+    await pressButtons('Next', 'Next', 'Next');
+    await lockPhone(app, 2 * MINUTE_MS);
+    expect(screen.getByText('3:00 left in this part')).toBeOnTheScreen();
   });
 });
 
@@ -164,8 +204,7 @@ describe('a worksheet', () => {
     await app.unmount();
     writeSpy.mockRestore();
 
-    const restartedApp = await renderApp('/exercises', { ports: app.ports, account: null });
-    await act(() => router.push('/exercise/brain-dump'));
+    const restartedApp = await renderExercise('brain-dump', { ports: app.ports, account: null });
     await pressButtons('Continue');
     expect(listCrisisReports(restartedApp)).toMatchObject([{ severity: 'high', canAlert: false }]);
   });

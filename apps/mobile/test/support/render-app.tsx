@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import type { Account } from '@wellness/domain';
 import { act, configure, renderRouter, screen } from 'expo-router/testing-library';
-import { Profiler } from 'react';
+import { Profiler, type ReactElement } from 'react';
 import type { Services } from '../../src/data/services';
 import type { AccountServices } from '../../src/data/session/session-state';
 import { AppProviders } from '../../src/root/app-providers';
@@ -24,7 +24,7 @@ export interface TestApp {
   getAccountServices: () => AccountServices;
 }
 
-interface RenderOptions {
+export interface RenderOptions {
   /** Null starts with whatever ports holds, which for new ports is no session. */
   account?: Partial<Account> | null;
   /** Pass the ports of an earlier render to restart the app on the same phone. */
@@ -33,12 +33,14 @@ interface RenderOptions {
   prepare?: (app: TestApp) => unknown;
   /** Called for every React commit. */
   onRender?: () => void;
+  /** Replaces the real route tree, so that other screens are neither loaded nor rendered. */
+  routes?: Record<string, () => ReactElement | null>;
 }
 
 /** Renders the real route tree at path, on fake ports. */
 export async function renderApp(
   path: string,
-  { account = {}, ports = createFakePorts(), prepare, onRender = () => {} }: RenderOptions = {},
+  { account = {}, ports = createFakePorts(), prepare, onRender = () => {}, routes }: RenderOptions = {},
 ) {
   const services = createServices(ports, FAKE_API_URLS);
   const { queries, mutations } = services.queryClient.getDefaultOptions();
@@ -61,7 +63,7 @@ export async function renderApp(
   if (account !== null) await services.sessionManager.signIn(createSession(account));
   await prepare?.(app);
 
-  const view = await renderRouter('./src/app', {
+  const view = await renderRouter(routes ?? './src/app', {
     initialUrl: path,
     wrapper: ({ children }) => (
       <Profiler id="app" onRender={onRender}>

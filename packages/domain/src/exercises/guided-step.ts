@@ -17,7 +17,11 @@ export type InteractiveStep = { id: string } & (
 );
 
 /** Advances by the clock. */
-export type TimedStep = { id: string } & (
+export type TimedStep = {
+  id: string;
+  /** Set when the step sends the user to another activity, which may be in another app. */
+  continuesWhenHidden?: boolean;
+} & (
   { kind: 'narration'; seconds: number; lineCount: number } | { kind: 'breaths'; count: number } | { kind: 'muscle' }
 );
 

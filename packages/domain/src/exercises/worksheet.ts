@@ -1,5 +1,4 @@
 import { countGraphemes } from '../text/index.ts';
-import { addDaysToLocalDate, getInstantOfLocalTime, getLocalDate } from '../time/index.ts';
 
 export const WORKSHEET_FIELD_MAX_GRAPHEME_COUNT = 2000;
 
@@ -50,15 +49,4 @@ export function validateWorksheetField(field: WorksheetField, answers: Worksheet
   const text = answers.textByFieldId[field.id] ?? '';
   if (countGraphemes(text) > WORKSHEET_FIELD_MAX_GRAPHEME_COUNT) return 'tooLong';
   return text.trim() === '' && !field.isOptional ? 'empty' : null;
-}
-
-/** Returns hour:minute today, or tomorrow when that time has passed. */
-export function getWorryWindowTime(
-  { hour, minute }: { hour: number; minute: number },
-  now: Date,
-  timeZone: string,
-): Date {
-  const today = getLocalDate(now, timeZone);
-  const timeToday = getInstantOfLocalTime(today, timeZone, hour, minute);
-  return timeToday > now ? timeToday : getInstantOfLocalTime(addDaysToLocalDate(today, 1), timeZone, hour, minute);
 }

@@ -38,3 +38,14 @@ export function listLocalDates({ from, to }: LocalDateRange): LocalDate[] {
 export function getInstantOfLocalTime(localDate: LocalDate, timeZone: string, hour = 0, minute = 0): Date {
   return getInstantOfWallClockTime(new Date(Date.parse(localDate) + hour * HOUR_MS + minute * MINUTE_MS), timeZone);
 }
+
+/** Returns hour:minute today, or tomorrow when that time has passed. */
+export function getNextInstantOfLocalTime(
+  { hour, minute }: { hour: number; minute: number },
+  now: Date,
+  timeZone: string,
+): Date {
+  const today = getLocalDate(now, timeZone);
+  const timeToday = getInstantOfLocalTime(today, timeZone, hour, minute);
+  return timeToday > now ? timeToday : getInstantOfLocalTime(addDaysToLocalDate(today, 1), timeZone, hour, minute);
+}

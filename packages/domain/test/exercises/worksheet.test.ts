@@ -1,10 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  EMPTY_WORKSHEET_ANSWERS,
-  getWorryWindowTime,
-  listWorksheetLines,
-  validateWorksheetField,
-} from '../../src/index.ts';
+import { EMPTY_WORKSHEET_ANSWERS, listWorksheetLines, validateWorksheetField } from '../../src/index.ts';
 
 const createAnswers = (text) => ({ ...EMPTY_WORKSHEET_ANSWERS, textByFieldId: { note: text } });
 const validateText = (text, isOptional = false) =>
@@ -34,16 +29,5 @@ describe('listWorksheetLines', () => {
       { line: 'maths', optionId: null },
       { line: 'constructor', optionId: null },
     ]);
-  });
-});
-
-describe('getWorryWindowTime', () => {
-  it.each([
-    ['today when it is still ahead', '2027-03-27T17:59:00+01:00', '2027-03-27T18:00:00+01:00'],
-    ['tomorrow when it has passed, across a DST change', '2027-03-27T18:00:00+01:00', '2027-03-28T18:00:00+02:00'],
-  ])('returns the local time %s', (_title, now, expectedTime) => {
-    expect(getWorryWindowTime({ hour: 18, minute: 0 }, new Date(now), 'Europe/Berlin').getTime()).toBe(
-      Date.parse(expectedTime),
-    );
   });
 });

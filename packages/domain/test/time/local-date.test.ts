@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { getInstantOfLocalTime, getLocalDate, getTimeOfDay, HOUR_MS, isLocalDate } from '../../src/index.ts';
+import {
+  getInstantOfLocalTime,
+  getLocalDate,
+  getNextInstantOfLocalTime,
+  getTimeOfDay,
+  HOUR_MS,
+  isLocalDate,
+} from '../../src/index.ts';
 
 describe('getLocalDate', () => {
   it.each([
@@ -49,5 +56,16 @@ describe('getTimeOfDay', () => {
     ['20:00', 'night'],
   ])('maps %s to %s', (time, expected) => {
     expect(getTimeOfDay(new Date(`2027-01-08T${time}:00+05:30`), 'Asia/Kolkata')).toBe(expected);
+  });
+});
+
+describe('getNextInstantOfLocalTime', () => {
+  it.each([
+    ['today when it is still ahead', '2027-03-27T17:59:00+01:00', '2027-03-27T18:00:00+01:00'],
+    ['tomorrow when it has passed, across a DST change', '2027-03-27T18:00:00+01:00', '2027-03-28T18:00:00+02:00'],
+  ])('returns the local time %s', (_title, now, expectedTime) => {
+    expect(getNextInstantOfLocalTime({ hour: 18, minute: 0 }, new Date(now), 'Europe/Berlin').getTime()).toBe(
+      Date.parse(expectedTime),
+    );
   });
 });

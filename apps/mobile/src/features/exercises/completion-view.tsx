@@ -29,7 +29,8 @@ interface CompletionViewProps {
   durationMs: number;
   /** Set when the session was not recorded. */
   onRetryRecord: (() => void) | null;
-  onRestart: () => void;
+  /** Null for an exercise that must not be repeated at once. */
+  onRestart: (() => void) | null;
 }
 
 interface MoodChoicesProps {
@@ -99,13 +100,14 @@ export function CompletionView({ durationMs, onRetryRecord, onRestart }: Complet
   return (
     <Screen
       navigation="close"
+      onBack={() => saveMoodThen(navigateBack)}
       hero={hasScene && <Scene name={isDark ? 'night' : timeOfDay} height={windowHeight * SCENE_WINDOW_FRACTION} />}
       colorScheme={isDark ? 'dark' : undefined}
       heroColorScheme={isDark ? 'dark' : 'light'}
       footer={
         <>
           <Button label={t('common:actions.done')} onPress={() => saveMoodThen(navigateBack)} />
-          <Button variant="link" label={t('completion.again')} onPress={() => saveMoodThen(onRestart)} />
+          {onRestart && <Button variant="link" label={t('completion.again')} onPress={() => saveMoodThen(onRestart)} />}
         </>
       }
     >

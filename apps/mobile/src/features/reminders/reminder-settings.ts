@@ -1,4 +1,4 @@
-import { getInstantOfLocalTime, getLocalDate } from '@wellness/domain';
+import { getLocalDate, getNextInstantOfLocalTime } from '@wellness/domain';
 import { defineValue } from '../../data/values/value-store';
 
 export const REMINDER_NAMES = ['morning', 'evening'] as const;
@@ -16,7 +16,7 @@ export const REMINDER_SETTINGS = defineValue<Record<ReminderName, Reminder>>('re
   evening: { isEnabled: false, hour: 21, minute: 30 },
 });
 
-export function getNextOccurrenceDay({ hour, minute }: Reminder, now: Date, timeZone: string): 'today' | 'tomorrow' {
-  const timeToday = getInstantOfLocalTime(getLocalDate(now, timeZone), timeZone, hour, minute);
-  return timeToday > now ? 'today' : 'tomorrow';
+export function getNextOccurrenceDay(reminder: Reminder, now: Date, timeZone: string): 'today' | 'tomorrow' {
+  const nextTime = getNextInstantOfLocalTime(reminder, now, timeZone);
+  return getLocalDate(nextTime, timeZone) === getLocalDate(now, timeZone) ? 'today' : 'tomorrow';
 }

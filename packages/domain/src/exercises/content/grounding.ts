@@ -85,7 +85,7 @@ export const GROUNDING_EXERCISES: Exercise[] = [
       { id: 'before', kind: 'rating' },
       { id: 'space', kind: 'checklist', optionIds: ['distance', 'light', 'soft'] },
       { id: 'need', kind: 'choice', optionIds: ['angry', 'sad', 'numb', 'alone'] },
-      { id: 'activity', kind: 'narration', seconds: 300, lineCount: 5 },
+      { id: 'activity', kind: 'narration', seconds: 300, lineCount: 5, continuesWhenHidden: true },
       { id: 'count', kind: 'countdown', start: 50, decrement: 4 },
       { id: 'hands', kind: 'rangoli' },
       { id: 'thoughts', kind: 'leaves' },

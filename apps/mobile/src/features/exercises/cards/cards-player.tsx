@@ -34,6 +34,7 @@ function CardsSession({ exercise, onComplete }: PlayerProps<CardsExercise>) {
     <Screen
       title={getText('title')}
       navigation="close"
+      scrollResetKey={cardIndex}
       footer={<SwipeDeckControls index={cardIndex} cardCount={cards.length} onIndexChange={handleIndexChange} />}
     >
       <SwipeDeck cards={cards} index={cardIndex} onIndexChange={handleIndexChange} />

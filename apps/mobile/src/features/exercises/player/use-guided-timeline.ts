@@ -25,10 +25,11 @@ export interface GuidedTimeline<Phase> {
   togglePause: () => void;
 }
 
-/** Plays phases from mount with the screen kept on. Guidance cannot be followed unseen, so it pauses when hidden. */
+/** Plays phases from mount with the screen kept on. It pauses when hidden, unless continuesWhenHidden is true. */
 export function useGuidedTimeline<Phase extends TimelinePhase>(
   phases: readonly Phase[],
   onEnd: () => void,
+  { continuesWhenHidden = false }: { continuesWhenHidden?: boolean } = {},
 ): GuidedTimeline<Phase> {
   const { clock, screenWakeLock } = useServices();
   const [stopwatch, setStopwatch] = useState(() => resumeStopwatch(ZERO_STOPWATCH, clock.getCurrentTime()));
@@ -36,12 +37,13 @@ export function useGuidedTimeline<Phase extends TimelinePhase>(
   const animatedElapsedMs = useSharedValue(0);
   const isActive = useIsPlayerActive();
   const isRunning = isStopwatchRunning(stopwatch);
+  const needsWakeLock = isRunning && isActive;
   const durationMs = getTimelineDurationMs(phases);
 
-  if (isRunning && !isActive) setStopwatch({ accumulatedMs: elapsedMs, resumedAtMs: null });
+  if (isRunning && !isActive && !continuesWhenHidden) setStopwatch({ accumulatedMs: elapsedMs, resumedAtMs: null });
 
   useOnEnd(elapsedMs >= durationMs, onEnd);
-  useEffect(() => (isRunning ? screenWakeLock.acquireLock() : undefined), [isRunning, screenWakeLock]);
+  useEffect(() => (needsWakeLock ? screenWakeLock.acquireLock() : undefined), [needsWakeLock, screenWakeLock]);
   useEffect(() => {
     const startMs = Math.min(durationMs, getStopwatchElapsedMs(stopwatch, clock.getCurrentTime()));
     animatedElapsedMs.set(startMs);

@@ -31,7 +31,7 @@ export function TimedStepView({ exercise, step, progress, voice, onNext }: StepP
   const trackSize = useTrackSize(RESERVED_HEIGHT);
   const isReduceMotionEnabled = useReduceMotion();
   const phases = listStepPhases(step);
-  const timeline = useGuidedTimeline(phases, onNext);
+  const timeline = useGuidedTimeline(phases, onNext, { continuesWhenHidden: step.continuesWhenHidden });
   const { position, remainingMs, isRunning, animatedElapsedMs } = timeline;
   const durationMs = getTimelineDurationMs(phases);
   const kiteFraction = useDerivedValue(() =>

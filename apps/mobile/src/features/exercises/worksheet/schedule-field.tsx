@@ -1,4 +1,4 @@
-import { getLocalDate, getWorryWindowTime, type Instant } from '@wellness/domain';
+import { getLocalDate, getNextInstantOfLocalTime, type Instant } from '@wellness/domain';
 import { BellSimpleIcon } from 'phosphor-react-native/src/icons/BellSimple';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useState } from 'react';
@@ -40,12 +40,14 @@ export function ScheduleField({ exerciseId, scheduledAt, onSchedule }: ScheduleF
   const [clockTime, setClockTime] = useAccountValue(defineValue(`exercises/scheduledTime/${exerciseId}`, DEFAULT_TIME));
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isScheduled = scheduledAt !== null && new Date(scheduledAt) > now;
-  const windowTime = isScheduled ? new Date(scheduledAt) : getWorryWindowTime(clockTime, now, clock.getTimeZone());
+  const windowTime = isScheduled
+    ? new Date(scheduledAt)
+    : getNextInstantOfLocalTime(clockTime, now, clock.getTimeZone());
   const isToday = getLocalDate(windowTime, clock.getTimeZone()) === today;
   const time = formatTime(windowTime);
 
   function scheduleWindow(nextClockTime: typeof DEFAULT_TIME) {
-    const nextTime = getWorryWindowTime(nextClockTime, clock.getCurrentTime(), clock.getTimeZone());
+    const nextTime = getNextInstantOfLocalTime(nextClockTime, clock.getCurrentTime(), clock.getTimeZone());
     onSchedule(nextTime.toISOString());
     replaceNotifications([{ time: nextTime, next: 'window' }]);
   }

@@ -1,0 +1,37 @@
+import type { CrisisCategory, Exercise } from '@wellness/domain';
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../ui/announce';
+import { Button, type ButtonProps } from '../../ui/button';
+import { PageHeading } from '../../ui/headings';
+import { Screen } from '../../ui/screen';
+import { HotlineCard } from '../hotlines/hotline-card';
+import { getExerciseArtwork } from './exercise-artwork';
+import { TintedHero } from './tinted-hero';
+
+interface HelplineCompletionViewProps {
+  exercise: Exercise;
+  categories?: readonly CrisisCategory[];
+  exitAction: ButtonProps;
+  onRestart: () => void;
+}
+
+/** Ends an exercise that is done in a crisis. Unlike CompletionView it offers a helpline and shows no house. */
+export function HelplineCompletionView({ exercise, categories, exitAction, onRestart }: HelplineCompletionViewProps) {
+  const { t } = useTranslation('exercises');
+  useAnnouncement(t('grounding.title'));
+  return (
+    <Screen
+      navigation="close"
+      hero={<TintedHero tint={exercise.category} artwork={getExerciseArtwork(exercise)} />}
+      footer={
+        <>
+          <Button variant="secondary" {...exitAction} />
+          <Button variant="link" label={t('completion.again')} onPress={onRestart} />
+        </>
+      }
+    >
+      <PageHeading align="center" title={t('grounding.title')} message={t('grounding.message')} />
+      <HotlineCard title={t('grounding.hotlineTitle')} categories={categories} />
+    </Screen>
+  );
+}
