@@ -3,17 +3,14 @@ import { reportCrisisEvent } from '../e2e/support/crisis.ts';
 import { addSubscription, buyMonthlyPlan, createAccessCode, submitAccessCode } from '../e2e/support/premium.ts';
 import { callApi, callInbox } from '../support/dev-api.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-
-function waitForText(text: string): ScreenState['prepare'] {
-  return ({ page }) => page.getByText(text).first().waitFor();
-}
+import { createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
 
 function createState(
   expectedText: string,
   prepareData: (session: DeviceSession) => Promise<unknown>,
   path = '/premium',
 ): ScreenState {
-  return { path: ({ session }) => prepareData(session).then(() => path), prepare: waitForText(expectedText) };
+  return { path: seedBeforePath(path, prepareData), prepare: waitForText(expectedText) };
 }
 
 function createCheckoutState(expectedText: string, purchaseResult: string): ScreenState {
@@ -67,11 +64,12 @@ export const screens: ScreenDefinition[] = [
         prepare: waitForText('No payment details'),
       },
       'crisis-window': createState('Nothing to decide today', reportCrisisEvent),
-      loading: {
-        path: ({ page }) => page.route('**/v1/entitlements', () => undefined).then(() => '/premium'),
-        prepare: ({ page }) => page.getByRole('progressbar').waitFor(),
+      'chat-restricted': {
+        account: { countryCode: 'US', subdivisionCode: 'US-IL' },
+        path: '/premium',
+        prepare: waitForText('billed once a year'),
       },
-      offline: { path: '/premium', settings: { isAirplaneMode: true }, prepare: waitForText('couldn’t connect') },
+      ...createRequestStates({ path: '/premium' }, '**/v1/entitlements'),
     },
   },
   {

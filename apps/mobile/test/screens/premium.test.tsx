@@ -25,6 +25,12 @@ async function buyMonthlyPlan(storeResult, serverResponse?) {
   return ports;
 }
 
+it('does not offer unlimited chat where chat is restricted', async () => {
+  await renderApp('/premium', { account: { countryCode: 'US', subdivisionCode: 'US-IL' } });
+  await screen.findByText('Chat is off where you live, with or without Premium.');
+  expect(screen.queryByText('Unlimited chat')).toBeNull();
+});
+
 describe('checkout', () => {
   it('finishes a purchase that the server verified', async () => {
     const purchase = createPurchase();

@@ -1,4 +1,4 @@
-import { FREE_CHAT_MESSAGE_COUNT } from '@wellness/domain';
+import { FREE_CHAT_MESSAGE_COUNT, isChatRestricted } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { ChatTeardropIcon } from 'phosphor-react-native/src/icons/ChatTeardrop';
@@ -6,6 +6,8 @@ import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/services-context';
+import { useCurrentTime } from '../../data/use-current-time';
+import { Notice } from '../../ui/notice';
 import { OfferScreen } from './offer-screen';
 import { OfferSummary, type Benefit } from './offer-summary';
 import { SharedJournalsRow } from './premium-rows';
@@ -13,8 +15,12 @@ import { SchoolCodeSheet } from './school-code-sheet';
 import { SharedJournalsOfferScreen } from './shared-journals-offer-screen';
 import { useOffer } from './use-offer';
 
-const BENEFITS: Benefit[] = [
-  { icon: ChatTeardropIcon, textKey: 'premium.benefits.chat', values: { messageCount: FREE_CHAT_MESSAGE_COUNT } },
+const CHAT_BENEFIT: Benefit = {
+  icon: ChatTeardropIcon,
+  textKey: 'premium.benefits.chat',
+  values: { messageCount: FREE_CHAT_MESSAGE_COUNT },
+};
+const OTHER_BENEFITS: Benefit[] = [
   { icon: ChartLineIcon, textKey: 'premium.benefits.trends' },
   { icon: HeartbeatIcon, textKey: 'premium.benefits.health' },
 ];
@@ -25,6 +31,7 @@ function PremiumOfferScreen() {
   const [isSchoolCodeVisible, setIsSchoolCodeVisible] = useState(sheet === 'school-code');
   const offer = useOffer('premium');
   const addOnOffer = useOffer('shared_journals');
+  const hasChat = !isChatRestricted(useAccount(), useCurrentTime());
   return (
     <>
       <OfferScreen
@@ -33,12 +40,15 @@ function PremiumOfferScreen() {
         declineLabel={t('premium.decline')}
         onEnterSchoolCode={() => setIsSchoolCodeVisible(true)}
         summary={
-          <OfferSummary
-            title={t(`premium.headings.${offer.phase}.title`)}
-            message={t(`premium.headings.${offer.phase}.message`)}
-            benefits={BENEFITS}
-            guaranteeKey="premium.alwaysFree"
-          />
+          <>
+            <OfferSummary
+              title={t(`premium.headings.${offer.phase}.title`)}
+              message={t(`premium.headings.${offer.phase}.message`)}
+              benefits={hasChat ? [CHAT_BENEFIT, ...OTHER_BENEFITS] : OTHER_BENEFITS}
+              guaranteeKey="premium.alwaysFree"
+            />
+            {!hasChat && <Notice message={t('premium.chatRestricted')} />}
+          </>
         }
       >
         {(addOnOffer.canSubscribe || addOnOffer.phase === 'active') && <SharedJournalsRow />}

@@ -24,8 +24,6 @@ export function useEntitlements() {
   return {
     hasPremium: premiumGrants.length > 0,
     hasSharedJournals: sharedJournalsGrants.length > 0,
-    premiumGrants,
-    sharedJournalsGrants,
     schoolName: premiumGrants.find((grant) => grant.source === 'school')?.schoolName ?? null,
     /** True until the first response or failure, when nothing is cached. */
     isLoading: isPending,
