@@ -79,6 +79,14 @@ export const screens: ScreenDefinition[] = [
           await page.getByText('Amma can’t be alerted yet').waitFor();
         },
       },
+      'medical-emergency': {
+        path: prepareCheckIn,
+        async prepare({ page }) {
+          await saveMoodNote(page, 'I took an overdose');
+          await page.getByText('Emergency services · India').waitFor();
+          await page.getByRole('button', { name: 'Send now' }).waitFor();
+        },
+      },
       paused: {
         path: prepareCheckIn,
         async prepare({ page }) {

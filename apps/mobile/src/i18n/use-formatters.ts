@@ -12,6 +12,7 @@ const DATE_STYLES = {
   shortMonth: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createRecordStore } from '../data/records/record-store';
 import type { AccountServices } from '../data/session/session-state';
 import { createSyncEngine } from '../data/sync/sync-engine';
@@ -8,6 +9,7 @@ import type { Ports } from '../ports/ports';
 
 export function createAccountServices(
   ports: Ports,
+  queryClient: QueryClient,
   { userId, storage, apiClient }: Pick<AccountServices, 'userId' | 'storage' | 'apiClient'>,
 ): AccountServices {
   const recordStore = createRecordStore({ storage, clock: ports.clock, random: ports.random, userId });
@@ -16,7 +18,7 @@ export function createAccountServices(
     recordStore,
     storage,
     apiClient,
-    stepsBeforeRecords: [createCrisisEventSyncStep({ ...ports, ...services })],
+    stepsBeforeRecords: [createCrisisEventSyncStep({ ...ports, ...services, queryClient })],
     stepsAfterRecords: [createAttachmentSyncStep({ ...ports, ...services })],
   });
   return { ...services, syncEngine };

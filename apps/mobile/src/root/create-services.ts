@@ -25,7 +25,7 @@ export function createServices(ports: Ports, apiUrlByRegion: Record<Region, stri
       ports,
       apiUrlByRegion,
       deviceStorage,
-      createAccountServices: (base) => createAccountServices(ports, base),
+      createAccountServices: (base) => createAccountServices(ports, queryClient, base),
       removeAccountFiles: (userId) => removeAttachmentFiles(ports, userId),
       async onSessionClosed() {
         queryClient.clear();

@@ -101,8 +101,8 @@ describe('a locked app', () => {
 
   it('hides the crisis banner', async () => {
     await renderLockedApp('/settings');
-    const latestMatch = { primaryCategory: 'panic', categories: ['panic'], severity: 'low', isOwnRisk: true };
-    await act(() => useCrisisStore.setState({ latestMatch, isBannerVisible: true }));
+    const bannerMatch = { primaryCategory: 'panic', categories: ['panic'], severity: 'low', isOwnRisk: true };
+    await act(() => useCrisisStore.setState({ bannerMatch }));
     expect(listTexts()).toEqual(LOCK_SCREEN_TEXTS);
   });
 

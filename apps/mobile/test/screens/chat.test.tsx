@@ -55,6 +55,16 @@ describe('chat', () => {
     expect(screen.queryByText('See Premium')).toBeNull();
   });
 
+  it('makes the emergency number the main action after an overdose', async () => {
+    const { dialer } = await renderChat();
+    await fireEvent.changeText(screen.getByLabelText('Message'), 'I took an overdose');
+
+    await pressButton('Send');
+    await pressButton(/Call now/);
+
+    expect(dialer.dialedNumbers).toEqual(['112']);
+  });
+
   it('reports a reply with the chosen reason', async () => {
     const { api } = await renderChat([MESSAGE]);
     const route = 'PUT /v1/chat/messages/message-1/report';

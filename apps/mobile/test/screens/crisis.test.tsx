@@ -97,6 +97,12 @@ describe('crisis screen', () => {
   });
 });
 
+it('says that no helpline is open on a card that calls emergency services', async () => {
+  await renderApp('/help/safety-plan', { account: { countryCode: 'HR' } });
+  await screen.findByRole('button', { name: 'Call Emergency services 112' });
+  expect(screen.getByText(/^No helpline on our list is open/)).toBeOnTheScreen();
+});
+
 describe('contacts', () => {
   it('closes the form after removing a contact', async () => {
     const { ports } = await renderApp('/contacts', { prepare: storePersonalHelp });

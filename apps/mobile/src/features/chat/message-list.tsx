@@ -44,7 +44,7 @@ function HistoryStart({ history }: { history: History }) {
 /** The list is inverted, so the newest message stays in view when the keyboard opens or an older page loads. */
 export function MessageList({ messages, history, pendingReply, onRetry }: MessageListProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
-  const isBannerVisible = useCrisisStore((state) => state.isBannerVisible);
+  const isBannerVisible = useCrisisStore((state) => state.bannerMatch !== null);
   const [reportedMessage, setReportedMessage] = useState<ChatMessage | null>(null);
   const latestMessageId = messages[0]?.id;
 

@@ -1,12 +1,37 @@
 import { shouldPauseAlerts, type CrisisMatch } from '@wellness/domain';
 import { router } from 'expo-router';
-import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
 import { AlertPrompt } from './alert-prompt';
 import { AlertStatusCard } from './alert-status-card';
 import { QueuedAlertCard } from './queued-alert-card';
 import { useAlertPanelState } from './use-alert-panel-state';
+
+function ManualChoiceCard({ isPaused }: { isPaused: boolean }) {
+  const { t } = useTranslation('contacts');
+  return (
+    <Card color="surfaceRaised">
+      <Column gap="xxs">
+        {isPaused && <Text variant="bodyStrong">{t('paused.title')}</Text>}
+        <Text variant="bodySmall" color="textSecondary">
+          {t('pending.pausedMessage')}
+        </Text>
+      </Column>
+      <Button
+        size="small"
+        variant="secondary"
+        icon={UsersIcon}
+        label={t('pending.choose')}
+        onPress={() => router.push('/help/notify')}
+      />
+    </Card>
+  );
+}
 
 /** The alerts on the crisis screen. Renders nothing when there are none. */
 export function AlertPanel({ match }: { match: CrisisMatch | null }) {
@@ -17,14 +42,7 @@ export function AlertPanel({ match }: { match: CrisisMatch | null }) {
 
   return (
     <>
-      {shouldOfferManualChoice && undecidedAlerts.length === 0 && (
-        <Notice
-          icon={ShieldCheckIcon}
-          title={t('paused.title')}
-          message={t('pending.pausedMessage')}
-          action={{ label: t('pending.choose'), onPress: () => router.push('/help/notify') }}
-        />
-      )}
+      {shouldOfferManualChoice && undecidedAlerts.length === 0 && <ManualChoiceCard isPaused={isPaused} />}
       {queuedAlert && <QueuedAlertCard {...queuedAlert} />}
       {isCancelling && <Notice isAnnounced title={t('pending.cancellingTitle')} message={t('pending.cancelling')} />}
       {!isCancelling && undecidedAlerts.length > 0 && (

@@ -1,5 +1,6 @@
 import { ALERT_DELAY_MS, SECOND_MS, type ContactAlert, type EmergencyContact } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../data/api/query-client';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAnnouncement } from '../../ui/announce';
@@ -52,9 +53,16 @@ export function AlertPrompt({ alerts, contacts, serverTime }: AlertPromptProps) 
           size="small"
           label={t('pending.sendNow')}
           loading={sendNow.isPending}
+          style={styles.button}
           onPress={() => sendNow.mutate(alerts.map((alert) => alert.id))}
         />
-        <Button size="small" variant="secondary" label={t('pending.cancel')} onPress={cancel.mutate} />
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('pending.cancel')}
+          style={styles.button}
+          onPress={cancel.mutate}
+        />
       </Grid>
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
       {(sendNow.isError || !isOnline) &&
@@ -62,3 +70,8 @@ export function AlertPrompt({ alerts, contacts, serverTime }: AlertPromptProps) 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Both buttons take the height of the one whose label wraps.
+  button: { flexGrow: 1 },
+});

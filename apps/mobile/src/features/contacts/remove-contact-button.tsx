@@ -12,7 +12,12 @@ export function RemoveContactButton({ contact, onRemoved }: { contact: Emergency
   const { t } = useTranslation(['contacts', 'common']);
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate: deleteContact, isPending, error } = useDeleteContact();
+  const { mutateAsync: deleteContact, isPending, error } = useDeleteContact();
+
+  // Removal unmounts this button, which would drop an onSuccess callback. A failure is shown through error.
+  function handleRemove(): void {
+    deleteContact(contact.id).then(onRemoved, () => undefined);
+  }
 
   if (!isConfirming) {
     return <Button variant="link" icon={TrashIcon} label={t('form.remove')} onPress={() => setIsConfirming(true)} />;
@@ -32,7 +37,7 @@ export function RemoveContactButton({ contact, onRemoved }: { contact: Emergency
           size="small"
           label={t('remove.confirm')}
           loading={isPending}
-          onPress={() => deleteContact(contact.id, { onSuccess: onRemoved })}
+          onPress={handleRemove}
         />
         <Button
           variant="secondary"

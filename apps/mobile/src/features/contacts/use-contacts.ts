@@ -2,8 +2,7 @@ import type { ContactInput } from '@wellness/domain';
 import { useCachedQuery } from '../../data/api/use-cached-query';
 import { useQueryDataMutation } from '../../data/api/use-query-data-mutation';
 import { useAccount, useAccountServices } from '../../data/services-context';
-
-export const CONTACTS_QUERY_KEY = ['contacts'];
+import { CONTACTS_QUERY_KEY } from './contacts-cache';
 
 /** The last list stays on the phone, for use offline and after consent is revoked. */
 export function useContacts() {

@@ -33,7 +33,7 @@ export function CallCard({ name, phoneNumber, details }: CallOption) {
           <Text variant="bodyStrong" color="onCall" style={hasArtwork && styles.nameBesideArtwork}>
             {t('nameAndCountry', { name, country: t(`places:countries.${countryCode}`) })}
           </Text>
-          <Text variant={isShortNumber ? 'numeral' : 'displayLarge'} script="latin" color="onCall" maxScale={1.2}>
+          <Text variant={isShortNumber ? 'numeral' : 'display'} script="latin" color="onCall" maxScale={1.2}>
             {phoneNumber}
           </Text>
           <Text variant="bodySmall" color="onCall">

@@ -1,4 +1,4 @@
-import type { CrisisCategory, CrisisMatch } from '@wellness/domain';
+import type { CrisisMatch } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,9 +9,6 @@ import { EmergencyCard } from '../hotlines/emergency-card';
 import { useCallOptions, useHotlines } from '../hotlines/use-hotlines';
 import { CallCard } from './call-card';
 
-/** At high severity these mean an overdose, a medical emergency or danger to others. */
-const EMERGENCY_CATEGORIES: CrisisCategory[] = ['substance', 'other', 'violence'];
-
 export function CallSection({ match }: { match: CrisisMatch | null }) {
   const { t } = useTranslation('crisis');
   const { emergencyNumber } = useHotlines();
@@ -19,8 +16,7 @@ export function CallSection({ match }: { match: CrisisMatch | null }) {
   const [skippedCount, setSkippedCount] = useState(0);
   const option = options[skippedCount % options.length] ?? options[0];
   const nextOption = options[(skippedCount + 1) % options.length] ?? options[0];
-  const isEmergencyFirst =
-    match?.severity === 'high' && match.categories.some((category) => EMERGENCY_CATEGORIES.includes(category));
+  const isEmergencyFirst = match?.severity === 'high' && match.categories.includes('violence');
   const emergencyCard = !option.isEmergency && <EmergencyCard emergencyNumber={emergencyNumber} />;
 
   function showNextOption(): void {

@@ -12,7 +12,7 @@ import { useCanShowAlerts } from './use-personal-help';
 
 /** Shows banners below the header of whichever screen is open. It unmounts at sign-out. */
 export function CrisisBannerHost() {
-  const { latestMatch, isBannerVisible } = useCrisisStore();
+  const bannerMatch = useCrisisStore((state) => state.bannerMatch);
   const canShowAlerts = useCanShowAlerts();
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
@@ -24,7 +24,7 @@ export function CrisisBannerHost() {
   return (
     <View style={[styles.host, { top: insets.top + layout.headerHeight + spacing.xs }]}>
       <ContentColumn style={styles.banners}>
-        {isBannerVisible && latestMatch && <CrisisBanner match={latestMatch} />}
+        {bannerMatch && <CrisisBanner match={bannerMatch} />}
         {canShowAlerts && pathname !== '/alert-history' && <AlertBanner />}
       </ContentColumn>
     </View>

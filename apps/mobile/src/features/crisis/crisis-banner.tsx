@@ -7,7 +7,7 @@ import { BannerFrame } from './banner-frame';
 import { useCrisisStore } from './crisis-store';
 
 function hideBanner(): void {
-  useCrisisStore.setState({ isBannerVisible: false });
+  useCrisisStore.setState({ bannerMatch: null });
 }
 
 function handleMoreHelp(): void {

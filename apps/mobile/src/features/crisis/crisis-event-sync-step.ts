@@ -1,13 +1,17 @@
-import { CRISIS_EVENT_BATCH_MAX_COUNT } from '@wellness/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import { CRISIS_EVENT_BATCH_MAX_COUNT, shouldPauseAlerts } from '@wellness/domain';
 import { hasErrorCode } from '../../data/api/api-error';
 import type { SyncStepDependencies } from '../../data/session/sync-step-dependencies';
 import type { SyncStep } from '../../data/sync/sync-step';
+import { markAlertsPaused } from '../contacts/contacts-cache';
 import { storeAlertList } from '../contacts/stored-alerts';
 import { CRISIS_OUTBOX, updateCrisisOutbox } from './crisis-outbox';
 
-type Dependencies = Pick<SyncStepDependencies, 'accountValues' | 'apiClient' | 'clock'>;
+interface Dependencies extends Pick<SyncStepDependencies, 'accountValues' | 'apiClient' | 'clock'> {
+  queryClient: QueryClient;
+}
 
-export function createCrisisEventSyncStep({ accountValues, apiClient, clock }: Dependencies): SyncStep {
+export function createCrisisEventSyncStep({ accountValues, apiClient, clock, queryClient }: Dependencies): SyncStep {
   async function sendCancellation(): Promise<void> {
     const sentCount = accountValues.getValue(CRISIS_OUTBOX).cancellationCount;
     const alertList = await apiClient.request('POST /v1/alerts/cancel');
@@ -22,6 +26,7 @@ export function createCrisisEventSyncStep({ accountValues, apiClient, clock }: D
     const sentAt = clock.getCurrentTime().toISOString();
     const alertList = await apiClient.request('POST /v1/crisis-events', { body: { reports: batch, sentAt } });
     storeAlertList(accountValues, alertList, clock.getCurrentTime());
+    if (batch.some(shouldPauseAlerts)) markAlertsPaused(queryClient);
     updateCrisisOutbox(accountValues, ({ reports }) => ({ reports: reports.slice(batch.length) }));
   }
 

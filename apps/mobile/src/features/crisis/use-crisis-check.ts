@@ -44,9 +44,10 @@ function submitReport({ accountValues, syncEngine, apiClient }: AccountServices,
   }
 }
 
-function showHelp(match: CrisisMatch, canShowBanner: boolean): void {
-  useCrisisStore.setState({ latestMatch: match, isBannerVisible: canShowBanner && match.severity === 'low' });
-  if (match.severity === 'high') openHelp();
+function showHelp(report: CrisisReport, canShowBanner: boolean): void {
+  const bannerMatch = canShowBanner && report.severity === 'low' ? report : null;
+  useCrisisStore.setState(({ reports }) => ({ reports: [...reports, report], bannerMatch }));
+  if (report.severity === 'high') openHelp();
 }
 
 /** Both functions queue the event and open the crisis screen or the banner, so call them after your own navigation. */
@@ -62,7 +63,7 @@ export function useCrisisCheck() {
     const createdAt = clock.getCurrentTime().toISOString();
     const report = { id: eventId, source, primaryCategory, categories, severity, isOwnRisk, canAlert, createdAt };
     submitReport(accountServices, report);
-    showHelp(match, canShowBanner);
+    showHelp(report, canShowBanner);
   }
 
   function checkText({ text, ...options }: ReportOptions & { text: string }): CrisisMatch | null {

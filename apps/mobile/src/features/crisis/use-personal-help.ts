@@ -1,7 +1,8 @@
 import type { CrisisMatch } from '@wellness/domain';
 import { useOptionalAccount } from '../../data/services-context';
+import { useCurrentTime } from '../../data/use-current-time';
 import { useAppLock } from '../app-lock/app-lock-context';
-import { useCrisisStore } from './crisis-store';
+import { findCurrentMatch, useCrisisStore } from './crisis-store';
 
 /**
  * Help routes are open to everyone. This is the only check of whether they may also show the user's contacts,
@@ -14,10 +15,11 @@ export function useCanShowPersonalHelp(): boolean {
 }
 
 /** The order of hotlines reveals the categories of the match, so a locked app never uses it. */
-export function useLatestCrisisMatch(): CrisisMatch | null {
-  const latestMatch = useCrisisStore((state) => state.latestMatch);
+export function useCurrentCrisisMatch(): CrisisMatch | null {
+  const reports = useCrisisStore((state) => state.reports);
+  const now = useCurrentTime();
   const { isLocked } = useAppLock();
-  return useCanShowPersonalHelp() && !isLocked ? latestMatch : null;
+  return isLocked ? null : findCurrentMatch(reports, now);
 }
 
 /** A plan that shows while the app is locked is read-only. */

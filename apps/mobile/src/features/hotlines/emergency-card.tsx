@@ -27,6 +27,7 @@ export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) 
           icon={PhoneIcon}
           label={t('emergency.call', { number: emergencyNumber })}
           onPress={() => dialNumber(emergencyNumber)}
+          style={styles.button}
         />
       </Card>
       <LaunchFailureCard target={failedTarget} />
@@ -36,5 +37,7 @@ export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.md },
-  description: { flexGrow: 1, flexShrink: 1 },
+  // The button grows only when it wraps onto its own row.
+  description: { flexGrow: 100, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

@@ -16,6 +16,7 @@ import { useLauncher } from './use-launcher';
 
 interface HotlineCardProps {
   title: string;
+  /** Describes a helpline, so it is replaced when the only open number is the emergency number. */
   message?: string;
   categories?: readonly CrisisCategory[];
   /** Replaces the link to all helplines. Null removes it. */
@@ -25,8 +26,9 @@ interface HotlineCardProps {
 
 export function HotlineCard({ title, message, categories, link, onDismiss }: HotlineCardProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
-  const { name, phoneNumber } = usePrimaryHotline(categories);
+  const { name, phoneNumber, isEmergency } = usePrimaryHotline(categories);
   const { dialNumber, failedTarget } = useLauncher();
+  const shownMessage = isEmergency ? t('noneOpen') : message;
 
   return (
     <Card color="successContainer" style={styles.card}>
@@ -41,9 +43,9 @@ export function HotlineCard({ title, message, categories, link, onDismiss }: Hot
             </View>
           )}
         </Row>
-        {message !== undefined && (
+        {shownMessage !== undefined && (
           <Text variant="bodySmall" color="textSecondary">
-            {message}
+            {shownMessage}
           </Text>
         )}
       </Column>

@@ -24,28 +24,31 @@ export function HotlineRow({ hotline }: { hotline: Hotline }) {
   const { channel, isOpen } = hotline;
   const ChannelIcon = ICON_BY_CHANNEL[channel];
   const actionColor = isOpen ? 'onCall' : 'textPrimary';
+  // A list of opening periods needs the full width of the card.
+  const hasOpeningPeriods = Array.isArray(hotline.openingHours);
+  const details = (
+    <Text variant="bodySmall" color="textSecondary">
+      {formatDetails(hotline)}
+    </Text>
+  );
 
   return (
     <Column>
-      <PressableCard
-        color="surfaceRaised"
-        label={null}
-        onPress={() => launchTarget(getHotlineTarget(hotline))}
-        style={!isLargeText && styles.horizontalCard}
-      >
-        <View style={!isLargeText && styles.description}>
-          <Text variant="heading">{formatName(hotline)}</Text>
-          <Text variant="bodyStrong">{formatAddress(hotline)}</Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {formatDetails(hotline)}
-          </Text>
+      <PressableCard color="surfaceRaised" label={null} onPress={() => launchTarget(getHotlineTarget(hotline))}>
+        <View style={[styles.summary, !isLargeText && styles.horizontalSummary]}>
+          <View style={!isLargeText && styles.description}>
+            <Text variant="heading">{formatName(hotline)}</Text>
+            <Text variant="bodyStrong">{formatAddress(hotline)}</Text>
+            {!hasOpeningPeriods && details}
+          </View>
+          <Row justify="center" style={[styles.action, { backgroundColor: isOpen ? colors.call : colors.overlay }]}>
+            <ChannelIcon size={18} weight="fill" color={colors[actionColor]} />
+            <Text variant="label" weight="bold" color={actionColor}>
+              {t(`channels.${channel}`)}
+            </Text>
+          </Row>
         </View>
-        <Row justify="center" style={[styles.action, { backgroundColor: isOpen ? colors.call : colors.overlay }]}>
-          <ChannelIcon size={18} weight="fill" color={colors[actionColor]} />
-          <Text variant="label" weight="bold" color={actionColor}>
-            {t(`channels.${channel}`)}
-          </Text>
-        </Row>
+        {hasOpeningPeriods && details}
       </PressableCard>
       <LaunchFailureCard target={failedTarget} />
     </Column>
@@ -53,7 +56,8 @@ export function HotlineRow({ hotline }: { hotline: Hotline }) {
 }
 
 const styles = StyleSheet.create({
-  horizontalCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { gap: spacing.md },
+  horizontalSummary: { flexDirection: 'row', alignItems: 'center' },
   description: { flex: 1 },
   action: { ...shapes.button, minHeight: layout.minTouchTarget, paddingHorizontal: spacing.lg },
 });

@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { PageHeading } from '../../ui/headings';
 import { Screen } from '../../ui/screen';
 import { SelectField } from '../../ui/select-field';
-import { useLatestCrisisMatch } from '../crisis/use-personal-help';
+import { useCurrentCrisisMatch } from '../crisis/use-personal-help';
 import { HotlineDirectory } from './hotline-directory';
 import { useHotlineCountryChoice, useHotlines } from './use-hotlines';
 
 export function HotlinesScreen() {
   const { t } = useTranslation('hotlines');
   const countryChoice = useHotlineCountryChoice();
-  const hotlineList = useHotlines(useLatestCrisisMatch()?.categories);
+  const hotlineList = useHotlines(useCurrentCrisisMatch()?.categories);
   return (
-    <Screen title={t('title')} backgroundColor="crisisBackground">
+    <Screen backgroundColor="crisisBackground">
       <PageHeading title={t('heading')} message={t('intro')} />
       <SelectField {...countryChoice} />
       <HotlineDirectory {...hotlineList} />

@@ -11,7 +11,9 @@ export function useHotlineText() {
   const { formatLocalDate, formatTime } = useFormatters();
 
   function formatWeekdays(weekdays: number[]): string {
-    const names = weekdays.map((weekday) => formatLocalDate(addDaysToLocalDate(REFERENCE_SUNDAY, weekday), 'weekday'));
+    const names = weekdays.map((weekday) =>
+      formatLocalDate(addDaysToLocalDate(REFERENCE_SUNDAY, weekday), 'shortWeekday'),
+    );
     const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
     return isConsecutive && weekdays.length >= MIN_DAY_COUNT_FOR_RANGE
       ? t('hours.dayRange', { firstDay: names[0], lastDay: names.at(-1) })

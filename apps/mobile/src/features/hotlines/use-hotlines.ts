@@ -53,17 +53,17 @@ export function useHotlines(categories?: readonly CrisisCategory[]): HotlineList
   return listHotlines({ countryCode, age: account && getAccountAge(account, now), now, categories });
 }
 
+export function useEmergencyOption(): CallOption {
+  const { t } = useTranslation('hotlines');
+  const { emergencyNumber } = useHotlines();
+  return { name: t('emergency.name'), phoneNumber: emergencyNumber, details: t('hours.always'), isEmergency: true };
+}
+
 /** The numbers to try now, best first. The emergency number is always the last. */
 export function useCallOptions(categories?: readonly CrisisCategory[]): [CallOption, ...CallOption[]] {
-  const { t } = useTranslation('hotlines');
   const { formatName, formatAddress, formatDetails } = useHotlineText();
-  const { emergencyNumber, hotlines } = useHotlines(categories);
-  const emergencyOption = {
-    name: t('emergency.name'),
-    phoneNumber: emergencyNumber,
-    details: t('hours.always'),
-    isEmergency: true,
-  };
+  const { hotlines } = useHotlines(categories);
+  const emergencyOption = useEmergencyOption();
   const [firstOption, ...otherOptions] = hotlines
     .filter(({ channel, isOpen, isRelevant }) => channel === 'call' && isOpen && isRelevant)
     .map((hotline) => ({

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCachedQuery } from '../../data/api/use-cached-query';
 import { useAccountServices } from '../../data/services-context';
-import { CONTACTS_QUERY_KEY } from '../contacts/use-contacts';
+import { CONTACTS_QUERY_KEY } from '../contacts/contacts-cache';
 
 const PARENT_LINK_QUERY_KEY = ['parent-link'];
 

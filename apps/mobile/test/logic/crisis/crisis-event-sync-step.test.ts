@@ -1,6 +1,8 @@
+import { QueryClient } from '@tanstack/react-query';
 import { describe, expect, it } from 'vitest';
 import { ApiError } from '../../../src/data/api/api-error';
 import { createValueStore } from '../../../src/data/values/value-store';
+import { CONTACTS_QUERY_KEY } from '../../../src/features/contacts/contacts-cache';
 import { createCrisisEventSyncStep } from '../../../src/features/crisis/crisis-event-sync-step';
 import { enqueueAlertCancellation, enqueueCrisisReport } from '../../../src/features/crisis/crisis-outbox';
 import { FakeDeviceClock } from '../../fakes/core-fakes';
@@ -10,6 +12,8 @@ const NOW = '2027-01-08T04:11:00.000Z';
 
 function createPhone(handleRequest = (_requestCount) => undefined) {
   const accountValues = createValueStore(new MemoryStorageProvider().openStorage('account'));
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(CONTACTS_QUERY_KEY, { contacts: [], areAlertsPaused: false });
   const requests = [];
   const apiClient = {
     async request(_route, input) {
@@ -20,8 +24,10 @@ function createPhone(handleRequest = (_requestCount) => undefined) {
   };
   return {
     requests,
-    step: createCrisisEventSyncStep({ accountValues, apiClient, clock: new FakeDeviceClock() }),
-    enqueueReport: (id) => enqueueCrisisReport(accountValues, { id, severity: 'high', canAlert: true, createdAt: NOW }),
+    step: createCrisisEventSyncStep({ accountValues, apiClient, queryClient, clock: new FakeDeviceClock() }),
+    getContactList: () => queryClient.getQueryData(CONTACTS_QUERY_KEY),
+    enqueueReport: (id, categories = ['self_harm']) =>
+      enqueueCrisisReport(accountValues, { id, categories, severity: 'high', canAlert: true, createdAt: NOW }),
     enqueueCancellation: () => enqueueAlertCancellation(accountValues),
   };
 }
@@ -39,6 +45,16 @@ describe('crisis event sync step', () => {
     phone.enqueueReport('b');
     await phone.step.run();
     expect(phone.requests).toMatchObject([[{ id: 'a' }, { id: 'b' }]]);
+  });
+
+  it.each([
+    ['abuse', true],
+    ['self_harm', false],
+  ])('after sending a report of %s, the cached areAlertsPaused is %s', async (category, expected) => {
+    const phone = createPhone();
+    phone.enqueueReport('a', [category]);
+    await phone.step.run();
+    expect(phone.getContactList().areAlertsPaused).toBe(expected);
   });
 
   it('keeps a report whose request failed', async () => {
