@@ -1,13 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import englishPermissionTexts from './permission-texts/en.json';
 
 const APPLICATION_ID = 'app.teenmentalwellness.mobile';
 const LIGHT_BACKGROUND = '#FBF3E4';
 const DARK_BACKGROUND = '#0F1D26';
 const PRIMARY_COLOR = '#14474A';
 const LINK_PATH_PREFIXES = ['/consent/', '/invite/', '/join/'];
-
-const microphonePermission = 'Wellness uses the microphone only while you record a voice clip or dictate.';
-const faceIDPermission = 'Wellness uses Face ID to unlock the app, if you turn on the app lock.';
+const LANGUAGES = ['en', 'hi', 'ta', 'te', 'kn', 'bn', 'mr'];
+const RELEASE_PROFILES = ['preview', 'production'];
 
 const apiUrls = [
   process.env.EXPO_PUBLIC_API_URL_IN,
@@ -16,6 +16,14 @@ const apiUrls = [
 ];
 // Universal links and Android App Links require HTTPS, which excludes a development server.
 const linkHosts = [...new Set(apiUrls.flatMap((url) => (url?.startsWith('https://') ? [new URL(url).hostname] : [])))];
+const hasOnlyHttpsUrls = apiUrls.every((url) => url?.startsWith('https://'));
+
+// Without this check the build would succeed, and the app would stop at launch or fail every request.
+if (RELEASE_PROFILES.includes(process.env.EAS_BUILD_PROFILE ?? '') && !hasOnlyHttpsUrls) {
+  throw new Error(
+    `Profile ${process.env.EAS_BUILD_PROFILE} requires EXPO_PUBLIC_API_URL_IN, _EU and _US as HTTPS URLs`,
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Wellness',
@@ -28,10 +36,15 @@ const config: ExpoConfig = {
   backgroundColor: LIGHT_BACKGROUND,
   primaryColor: PRIMARY_COLOR,
   icon: './assets/icons/app-icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./permission-texts/${language}.json`])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    infoPlist: {
+      ...englishPermissionTexts.ios,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !hasOnlyHttpsUrls },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -62,10 +75,15 @@ const config: ExpoConfig = {
     'expo-asset',
     'expo-font',
     'expo-image',
+    'expo-image-picker',
+    'expo-local-authentication',
+    'expo-secure-store',
+    'expo-speech-recognition',
     'expo-status-bar',
     'expo-iap',
     'react-native-health-connect',
     ['./plugins/with-health-privacy-link.ts', { url: 'wellness://legal/privacy' }],
+    './plugins/with-backup-exclusion.ts',
     ['expo-dev-client', { addGeneratedScheme: false }],
     // API level 27 guarantees the FLAC decoder that the ambient sounds need.
     // The debug manifest overrides usesCleartextTraffic, so a development build reaches the development server.
@@ -79,39 +97,13 @@ const config: ExpoConfig = {
         dark: { image: './assets/icons/splash.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'hi', 'ta', 'te', 'kn', 'bn', 'mr'] }],
-    ['expo-secure-store', { faceIDPermission }],
-    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-notifications',
       { icon: './assets/icons/notification.png', color: PRIMARY_COLOR, enableRemoteNotifications: false },
     ],
-    ['expo-audio', { microphonePermission, enableBackgroundPlayback: true, enableBackgroundRecording: false }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Wellness adds only the photos you choose to your journal.',
-        cameraPermission: 'Wellness uses the camera only when you take a photo for your journal.',
-        microphonePermission,
-      },
-    ],
-    [
-      'expo-speech-recognition',
-      {
-        microphonePermission,
-        speechRecognitionPermission: 'Wellness turns your voice into text on this phone when you dictate.',
-      },
-    ],
-    [
-      '@kingstinct/react-native-healthkit',
-      {
-        background: false,
-        NSHealthShareUsageDescription:
-          'Wellness shows your sleep, steps, heart rate and mindful minutes. They stay on this phone.',
-        NSHealthUpdateUsageDescription:
-          'Wellness can save the breathing and relaxation exercises you finish as mindful minutes.',
-      },
-    ],
+    ['expo-audio', { enableBackgroundPlayback: true, enableBackgroundRecording: false }],
+    ['@kingstinct/react-native-healthkit', { background: false }],
   ],
 };
 
