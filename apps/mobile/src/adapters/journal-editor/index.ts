@@ -1,7 +1,7 @@
 import type { JournalEditorPorts } from '../../ports/journal-editor-ports';
 import { loadAssetFile } from '../core/asset-file';
+import { LazyRichTextEditor } from './lazy-rich-text-editor';
 import { nativeDictation } from './native-dictation';
-import { NativeRichTextEditor } from './native-rich-text-editor';
 
 /** The web view has no access to the app's files, so it receives an asset as a data URL. */
 async function loadAssetUrl(assetId: number): Promise<string> {
@@ -11,5 +11,5 @@ async function loadAssetUrl(assetId: number): Promise<string> {
 }
 
 export function createNativeJournalEditorPorts(): JournalEditorPorts {
-  return { RichTextEditor: NativeRichTextEditor, loadAssetUrl, dictation: nativeDictation };
+  return { RichTextEditor: LazyRichTextEditor, loadAssetUrl, dictation: nativeDictation };
 }
