@@ -18,7 +18,7 @@ export interface ScreenState {
   path: string | ((context: StateContext) => Promise<string>);
   /** Values for readPreviewSetting, such as `{ isAirplaneMode: true }`. */
   settings?: Record<string, unknown>;
-  /** The device's local time today, as HH:MM. */
+  /** The device's local time today, as HH:MM. A state that uses page.clock must set it. */
   time?: string;
   /** Turns Reduce Motion off. */
   hasMotion?: boolean;

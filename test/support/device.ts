@@ -25,14 +25,16 @@ export async function openApp(page: Page, { session, path = '/', settings = {} }
   const items = Object.entries({ ...settings, apiUrlByRegion }).map(([name, value]) => [`preview/${name}`, value]);
   if (session !== undefined) items.push(['secret/session', session], ['storage/device/storageFormatVersion', 1]);
 
-  await page.addInitScript(
+  const initScript = await page.addInitScript(
     ({ origin, initialItems }) => {
-      if (location.origin !== origin || localStorage.length > 0) return;
+      if (location.origin !== origin || window !== top) return;
+      localStorage.clear();
       for (const [key, value] of initialItems) localStorage.setItem(key, JSON.stringify(value));
     },
     { origin: previewUrl, initialItems: items },
   );
   await openPath(page, path);
+  await initScript.dispose();
 }
 
 /** Restarts an installed app at path, as a deep link does. */
