@@ -35,6 +35,11 @@ export const screens: ScreenDefinition[] = [
     route: '(youth)/import',
     states: {
       daylio: createFileState(DAYLIO_CSV, 'What did your moods mean?'),
+      'mood-sheet': {
+        path: '/import',
+        prepare: ({ page }) =>
+          chooseImportFile(page, DAYLIO_CSV).then(() => clickToShow(page, 'button', 'a bit foggy', 'Which is closest')),
+      },
       start: { path: '/import', prepare: waitForText('Bring your old pages') },
       'day-one': createFileState(DAY_ONE_JSON, 'Entry 3'),
       'windows-1252': createFileState('full_date,mood\n2026-11-03,così così', 'look right?', 'latin1'),
@@ -64,8 +69,8 @@ export const screens: ScreenDefinition[] = [
           await clickToShow(page, 'button', 'Make my PDF', 'Your copy is ready');
         },
       },
-      progress: createArchiveState('Packing your things', { exportWriteResult: 'pending' }),
-      ready: createArchiveState('All my data'),
+      progress: createArchiveState('Making your copy', { exportWriteResult: 'pending' }),
+      ready: createArchiveState('Your copy is ready'),
       'ready-offline': createArchiveState('Missing from this copy', { isAirplaneMode: true }),
       'parent-offline': {
         account: { role: 'parent' },

@@ -19,6 +19,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { usePinConfirmation } from '../app-lock/use-pin-confirmation';
+import { getYear } from '../journal/calendar/get-year';
 import { JOURNAL_RECORD_TYPES } from '../journal/journal-records';
 import { exportArtwork } from './export-artwork';
 
@@ -36,7 +37,7 @@ function usePeriods(dates: readonly LocalDate[]): { label: string; range?: Local
   const today = useToday();
   const recentRange = { from: addDaysToLocalDate(today, 1 - RECENT_DAY_COUNT), to: today };
   const hasRecentEntry = dates.some((date) => date >= recentRange.from && date <= today);
-  const years = [...new Set(dates.map((date) => date.slice(0, 4)))].reverse();
+  const years = [...new Set(dates.map(getYear))].reverse();
   return [
     { label: t('periods.all') },
     ...(hasRecentEntry ? [{ label: t('periods.recent', { dayCount: RECENT_DAY_COUNT }), range: recentRange }] : []),
@@ -74,7 +75,7 @@ export function ExportOptionsView({ options, error, onChange, onExport }: Export
       {error && <Notice kind="error" message={error instanceof ApiError ? getErrorMessage(error) : t('failed')} />}
       {!isOnline && <Notice icon={WifiSlashIcon} title={t('offline.title')} message={t('offline.message')} />}
       {isOnline && !error && <Illustration artwork={exportArtwork} width="100%" height={144} />}
-      <PageHeading title={t('heading')} message={t('message')} />
+      <PageHeading align="center" title={t('heading')} message={t('message')} />
       <Column gap="md">
         <RadioGroup
           label={t('formats.label')}

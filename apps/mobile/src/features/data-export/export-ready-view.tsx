@@ -19,7 +19,6 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
-import { useHardwareBack } from '../mood/use-hardware-back';
 import { formatDateRange } from './documents/render-document';
 import { useDocumentContext } from './documents/use-document-context';
 import { exportArtwork } from './export-artwork';
@@ -56,7 +55,7 @@ function OmissionNotice({ missingSections, missingAttachmentIds }: ExportResult)
   ];
   if (missingAttachmentIds.length > 0) omissions.push(t('missing.attachments', { count: missingAttachmentIds.length }));
   if (omissions.length === 0) return null;
-  const lines = [...omissions.map((text) => `• ${text}`), t('missing.advice')];
+  const lines = [...omissions.map((text) => `• ${text}`), '', t('missing.advice')];
   return <Notice title={t('missing.title')} message={lines.join('\n')} />;
 }
 
@@ -69,14 +68,15 @@ interface ExportReadyViewProps {
 export function ExportReadyView({ result, directory, onBack }: ExportReadyViewProps) {
   const { t } = useTranslation(['data-export', 'common']);
   const documentContext = useDocumentContext();
-  const { files } = result;
+  const { files, unreadableRecordIds } = result;
   const onlyFile = files.length === 1 ? files[0] : undefined;
+  const getJournalTitle = (index: number) =>
+    onlyFile ? t('ready.journal') : t('ready.journalPart', { number: index + 1 });
   const share = useMutation({
     networkMode: 'always',
     mutationFn: (fileName: string) => directory.shareFile(fileName),
     onError: () => showToast({ kind: 'error', message: t('ready.shareFailed') }),
   });
-  useHardwareBack(onBack);
   useAnnouncement(t('ready.title'));
 
   const footer = (
@@ -96,13 +96,16 @@ export function ExportReadyView({ result, directory, onBack }: ExportReadyViewPr
         message={onlyFile ? t('ready.message') : t('ready.splitMessage', { fileCount: files.length })}
       />
       <OmissionNotice {...result} />
+      {unreadableRecordIds.length > 0 && (
+        <Notice message={t('missing.unreadable', { count: unreadableRecordIds.length })} />
+      )}
       <Card>
         <List>
-          {files.map(({ fileName, range }) => (
+          {files.map(({ fileName, range }, index) => (
             <ListRow
               key={fileName}
-              title={range ? formatDateRange(documentContext, range) : t('ready.archive')}
-              description={fileName}
+              title={range ? getJournalTitle(index) : t('ready.archive')}
+              description={range ? formatDateRange(documentContext, range) : fileName}
               icon={range ? FilePdfIcon : FileZipIcon}
               tint={range ? 'cbt' : 'study'}
               onPress={() => share.mutate(fileName)}

@@ -6,4 +6,6 @@ export interface ExportResult {
   /** The sections that the server did not send, or sent only in part. */
   missingSections: ExportSection[];
   missingAttachmentIds: string[];
+  /** The records that are damaged on this phone, and were left out. */
+  unreadableRecordIds: string[];
 }

@@ -60,7 +60,7 @@ export function ChooseFileView({ error, isReading, onChoose }: ChooseFileViewPro
           <Illustration artwork={importArtwork} width={180} />
         </Column>
       )}
-      <PageHeading title={t('choose.title')} message={t('choose.message')} />
+      <PageHeading align="center" title={t('choose.title')} message={t('choose.message')} />
       <List>
         <ListRow title={t('sources.daylio')} description={t('choose.daylio')} icon={SmileyIcon} tint="breathing" />
         <ListRow title={t('sources.dayOne')} description={t('choose.dayOne')} icon={BookOpenIcon} tint="relaxation" />

@@ -13,7 +13,6 @@ import { Screen } from '../../ui/screen';
 import { StickyNote } from '../../ui/sticky-note';
 import { Text } from '../../ui/text';
 import { JOURNAL_RECORD_TYPES } from '../journal/journal-records';
-import { useHardwareBack } from '../mood/use-hardware-back';
 import { ImportCounts } from './import-counts';
 import { ImportFacts } from './import-facts';
 import { MoodMappingList } from './mood-mapping-list';
@@ -46,7 +45,6 @@ export function ImportPreviewView({
   const [from, to] = [dates[0], dates.at(-1)].map((date) => date && formatLocalDate(date, 'dayMonthYear'));
   const sample = file.source === 'dayOne' ? newEntries.find(({ text }) => text !== '') : undefined;
   const count = newEntries.length;
-  useHardwareBack(onCancel);
 
   const footer =
     count > 0 ? (

@@ -31,6 +31,14 @@ async function writePage(phone, text, request, photoUris = []) {
   return listEntries(phone)[0];
 }
 
+function saveUnreadableEntry({ recordStore, storage }) {
+  saveEntry(recordStore, 'Damaged', { id: 'damaged' });
+  storage.setString(
+    storage.listKeys().find((key) => key.includes('/damaged/')),
+    '{',
+  );
+}
+
 afterEach(() => vi.unstubAllEnvs());
 
 describe('exportArchive', () => {
@@ -86,6 +94,16 @@ describe('exportArchive', () => {
     });
   });
 
+  it('lists an unreadable record in the manifest and exports the others', async () => {
+    const phone = createOfflinePhone();
+    saveUnreadableEntry(phone);
+    saveEntry(phone.recordStore, 'Intact');
+    expect(await readExportedFiles(phone)).toMatchObject({
+      'manifest.json': { unreadableRecordIds: ['damaged'] },
+      'unsynced-records.json': [{ text: 'Intact' }],
+    });
+  });
+
   it('stops when the server refuses the PIN', async () => {
     await expect(readExportedFiles(createFailingPhone('pin_wrong'))).rejects.toMatchObject({ code: 'pin_wrong' });
   });
@@ -96,6 +114,13 @@ describe('exportJournal', () => {
     const phone = createOfflinePhone();
     saveEntry(phone.recordStore, '<b>hi</b>');
     expect(await printJournal(phone)).toContain('&#60;b&#62;hi&#60;/b&#62;');
+  });
+
+  it('prints the other pages when one is unreadable', async () => {
+    const phone = createOfflinePhone();
+    saveUnreadableEntry(phone);
+    saveEntry(phone.recordStore, 'Intact');
+    expect(await printJournal(phone)).toContain('Intact');
   });
 
   it('prints only the chosen dates', async () => {

@@ -56,7 +56,12 @@ export async function exportArchive(
     const zip = createZipWriter(output);
     await zip.addFile('README.txt', readmeText);
     await writeOtherSections(zip, server, scaleProgress(control, 0, 0.25));
-    const attachmentIndex = await writeRecords(dependencies, zip, server, scaleProgress(control, 0.25, 0.5));
+    const { attachmentIndex, unreadableRecordIds } = await writeRecords(
+      dependencies,
+      zip,
+      server,
+      scaleProgress(control, 0.25, 0.5),
+    );
     await zip.addFile('phone.json', JSON.stringify(readPhoneValues(accountValues), null, 2));
     for (const { entryId, entry } of listDrafts(accountValues)) {
       indexAttachments(attachmentIndex, { id: entryId, authorId: userId }, entry.attachments);
@@ -68,7 +73,7 @@ export async function exportArchive(
       scaleProgress(control, 0.5, 1),
     );
 
-    const omissions = { missingSections: server.missingSections, missingAttachmentIds };
+    const omissions = { missingSections: server.missingSections, missingAttachmentIds, unreadableRecordIds };
     const manifest = { formatVersion: EXPORT_FORMAT_VERSION, exportedAt, userId, ...omissions };
     await zip.addFile('manifest.json', JSON.stringify(manifest, null, 2));
     await zip.endArchive();

@@ -21,17 +21,27 @@ function listAllRecordKeys({ accountValues, recordStore }: AttachmentDependencie
   return [...ids].flatMap((id) => recordStore.findKey(id) ?? []);
 }
 
-/** Writes the backed-up records and the unsynced ones to separate files. Resolves to the attachments that they name. */
+/** Writes the backed-up records and the unsynced ones to separate files. */
 export async function writeRecords(
   dependencies: AttachmentDependencies,
   zip: ZipWriter,
   server: ServerExport,
   control: TaskControl,
-): Promise<AttachmentIndex> {
+): Promise<{ attachmentIndex: AttachmentIndex; unreadableRecordIds: string[] }> {
   const { recordStore, userId } = dependencies;
   const keys = listAllRecordKeys(dependencies);
   const attachmentIndex: AttachmentIndex = new Map();
   const writtenIds = new Set<string>();
+  const unreadableRecordIds: string[] = [];
+
+  function readRecord({ type, id }: RecordKey): LocalRecord | null {
+    try {
+      return recordStore.getRecord(type, id);
+    } catch {
+      unreadableRecordIds.push(id);
+      return null;
+    }
+  }
 
   async function appendRecords(file: JsonArrayWriter, records: readonly LocalRecord[]): Promise<void> {
     throwIfAborted(control);
@@ -50,9 +60,7 @@ export async function writeRecords(
 
   async function appendLocalRecords(file: JsonArrayWriter, selectedKeys: readonly RecordKey[]): Promise<void> {
     for (let offset = 0; offset < selectedKeys.length; offset += BATCH_RECORD_COUNT) {
-      const records = selectedKeys
-        .slice(offset, offset + BATCH_RECORD_COUNT)
-        .flatMap(({ type, id }) => recordStore.getRecord(type, id) ?? []);
+      const records = selectedKeys.slice(offset, offset + BATCH_RECORD_COUNT).flatMap((key) => readRecord(key) ?? []);
       await appendRecords(
         file,
         records.filter(({ authorId }) => authorId === userId),
@@ -62,7 +70,7 @@ export async function writeRecords(
 
   const syncedFile = zip.startJsonArray('records.json');
   await server.readSection('records', (items) => appendRecords(syncedFile, items as LocalRecord[]));
-  // The phone's copies stand in for whatever the server could not send.
+  // The phone's copies replace the records that the server did not send.
   await appendLocalRecords(
     syncedFile,
     keys.filter(({ id, syncStatus }) => syncStatus === 'synced' && !writtenIds.has(id)),
@@ -75,5 +83,5 @@ export async function writeRecords(
     keys.filter(({ syncStatus }) => syncStatus !== 'synced'),
   );
   await unsyncedFile.endArray();
-  return attachmentIndex;
+  return { attachmentIndex, unreadableRecordIds };
 }

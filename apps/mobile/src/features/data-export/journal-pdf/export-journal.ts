@@ -39,14 +39,19 @@ export async function exportJournal(
   control: TaskControl,
 ): Promise<ExportResult> {
   const { recordStore } = dependencies;
+  const result: ExportResult = { files: [], missingSections: [], missingAttachmentIds: [], unreadableRecordIds: [] };
   const entries: JournalVolumeEntry[] = [];
   await visitInTimeSlices(recordStore.listKeys(JOURNAL_RECORD_TYPES, { range }), control.signal, ({ id }) => {
-    const record = readJournalRecord(recordStore, id);
-    if (record !== null) entries.push(measureRecord(record));
+    try {
+      const record = readJournalRecord(recordStore, id);
+      if (record !== null) entries.push(measureRecord(record));
+    } catch {
+      result.unreadableRecordIds.push(id);
+    }
   });
 
+  if (entries.length === 0) throw new Error('No record in range is readable');
   const volumes = splitJournalVolumes(entries);
-  const result: ExportResult = { files: [], missingSections: [], missingAttachmentIds: [] };
   for (const [index, { from, to, recordIds }] of volumes.entries()) {
     const records = recordIds.flatMap((id) => readJournalRecord(recordStore, id) ?? []);
     const images = records.flatMap((record) => listImages(record).map((image) => ({ record, image })));

@@ -40,10 +40,10 @@ export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () 
     >
       {share.isError && <Notice kind="error" message={t('failed')} />}
       <PageHeading variant="title" title={t('summary.previewTitle')} message={t('summary.previewMessage')} />
+      <IconLine icon={LockSimpleOpenIcon}>{t('facts.unlocked')}</IconLine>
       <View style={styles.page}>
         <HtmlPreview html={html} label={t('summary.previewLabel')} />
       </View>
-      <IconLine icon={LockSimpleOpenIcon}>{t('facts.unlocked')}</IconLine>
       {pinSheet}
     </Screen>
   );
