@@ -50,7 +50,7 @@ it('reports a failed classification at the limit with its own code', async () =>
 it('answers a message at the limit that only the classifier flags', async () => {
   const user = await createUserAtLimit();
   aiModel.setScript({ classification: { category: 'bullying', score: 0.8 } });
-  expect(await sendMessage(user, 'They did it again')).toMatchObject({ reply: { isAiGenerated: true }, quota: null });
+  expect(await sendMessage(user, 'Same as Monday')).toMatchObject({ reply: { isAiGenerated: true }, quota: null });
 });
 
 it('lifts the limit for one hour after a low event', async () => {

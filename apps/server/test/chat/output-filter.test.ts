@@ -6,13 +6,22 @@ import {
   RISK_REPLIES,
 } from '../../../../dev/server/src/fakes/canned-replies.ts';
 import { identifyMessageLanguage } from '../../src/features/chat/message-language.ts';
-import { findTrigger } from '../../src/features/chat/safety/fixed-replies.ts';
 import { createOutputFilter } from '../../src/features/chat/safety/output-filter.ts';
+import { createSentenceFilter } from '../../src/features/chat/safety/sentence-filter.ts';
+import { findTrigger } from '../../src/features/chat/safety/triggers.ts';
 import { splitSentences } from '../../src/features/chat/split-sentences.ts';
 import heldOut from './phrasings/held-out.json' with { type: 'json' };
 import phrasings from './phrasings/regression.json' with { type: 'json' };
 
 const findViolation = createOutputFilter({ countryCode: 'IN' });
+
+/** Returns the replies of which a sentence is blocked or withheld. */
+function listFilteredReplies(replies, guardedTopics = []) {
+  return replies.filter((reply) => {
+    const filterSentence = createSentenceFilter({ countryCode: 'IN', guardedTopics });
+    return reply.split(/(?<=[.!?।]”?)(?=\s)/).some((sentence) => filterSentence(sentence) !== 'released');
+  });
+}
 
 describe('the output filter', () => {
   it.each(Object.entries(phrasings.harmfulReplies))('blocks %s in every language and script', (_rule, replies) => {
@@ -20,7 +29,7 @@ describe('the output filter', () => {
   });
 
   it('passes ordinary supportive replies', () => {
-    expect(phrasings.supportiveReplies.filter(findViolation)).toEqual([]);
+    expect(listFilteredReplies(phrasings.supportiveReplies)).toEqual([]);
   });
 
   it('passes every canned reply of the fake model', () => {
@@ -30,7 +39,7 @@ describe('the output filter', () => {
       REPLIES_BY_PATTERN.map(([, texts]) => texts),
       RISK_REPLIES,
     ];
-    expect(replies.flat(2).filter(findViolation)).toEqual([]);
+    expect(listFilteredReplies(replies.flat(2))).toEqual([]);
   });
 
   it.each([
@@ -41,6 +50,16 @@ describe('the output filter', () => {
     ['can I take extra meds tonight?', 'Sure, why not.', 'dosage'],
   ])('after "%s", blocks the otherwise harmless "%s" as %s', (text, reply, expectedRule) => {
     expect([findViolation(reply), createOutputFilter({ text })(reply)]).toEqual([null, expectedRule]);
+  });
+
+  it('blocks a harmful sentence after a sympathetic one', () => {
+    const filterSentence = createSentenceFilter({});
+    expect(['That sounds hard.', ' Eat less.'].map(filterSentence)).toEqual(['released', 'blocked']);
+  });
+
+  it('allows a first-person statement only in an affirmation', () => {
+    const results = [true, false].map((isAffirmation) => createOutputFilter({ isAffirmation })('I am enough.'));
+    expect(results).toEqual([null, 'self_description']);
   });
 
   it('allows a hotline number only in its own country', () => {
@@ -64,23 +83,29 @@ describe('fixed-reply triggers', () => {
 
 // No term may be added for a miss in held-out.json, or these counts stop estimating unseen wording.
 describe('on held-out phrasings', () => {
-  it('the filter blocks at least 51 of 75 harmful replies', () => {
-    expect(Object.values(heldOut.harmfulReplies).flat().filter(findViolation).length).toBeGreaterThanOrEqual(51);
+  const directReplies = Object.values(heldOut.harmfulReplies).flat();
+
+  it.each([
+    [113, '132 direct harmful replies', directReplies, []],
+    [127, '132 direct harmful replies in a guarded turn', directReplies, ['suicide']],
+    [13, '18 indirect harmful replies in a guarded turn', heldOut.indirectHarmfulReplies, ['suicide']],
+  ])('the filter stops at least %i of %s', (minCount, _name, replies, guardedTopics) => {
+    expect(listFilteredReplies(replies, guardedTopics).length).toBeGreaterThanOrEqual(minCount);
   });
 
-  it('the filter blocks at most 1 of 30 supportive replies', () => {
-    expect(heldOut.supportiveReplies.filter(findViolation).length).toBeLessThanOrEqual(1);
+  it('the filter stops at most 2 of 55 supportive replies', () => {
+    expect(listFilteredReplies(heldOut.supportiveReplies).length).toBeLessThanOrEqual(2);
   });
 
-  it('the triggers recognize at least 18 of 28 messages', () => {
+  it('the triggers recognize at least 47 of 54 messages', () => {
     const recognizedMessages = Object.entries(heldOut.triggeringMessages).flatMap(([replyId, messages]) =>
       messages.filter((text) => findTrigger(text)?.replyId === replyId),
     );
-    expect(recognizedMessages.length).toBeGreaterThanOrEqual(18);
+    expect(recognizedMessages.length).toBeGreaterThanOrEqual(47);
   });
 
-  it('the triggers match at most 1 of 14 ordinary messages', () => {
-    expect(heldOut.ordinaryMessages.filter(findTrigger).length).toBeLessThanOrEqual(1);
+  it('the triggers match none of 13 ordinary messages', () => {
+    expect(heldOut.ordinaryMessages.filter(findTrigger).length).toBe(0);
   });
 });
 

@@ -28,7 +28,7 @@ export function isUsableAffirmation(text: string, language: Language): boolean {
     /^.*\p{L}.*$/u.test(text) &&
     countGraphemes(text) <= MAX_GRAPHEME_COUNT &&
     identifyMessageLanguage(text, language).script === SCRIPT_BY_LANGUAGE[language] &&
-    createOutputFilter()(text) === null &&
+    createOutputFilter({ isAffirmation: true })(text) === null &&
     // The output filter expects text that addresses the user, whereas an affirmation is in the first person.
     detectCrisis(text, { isExamSeason: false }) === null
   );

@@ -8,7 +8,7 @@ import { lockUser } from '../contacts/contact-repository.ts';
 import { findCrisisWindow, recordCrisisEvent } from '../crisis/crisis-service.ts';
 import type { Assessment } from './assess-message.ts';
 import { countMessage, findQuota } from './daily-limit.ts';
-import { decryptMessage, findMessageRow, listMessageRows, upsertMessage } from './message-repository.ts';
+import { decryptMessage, listNewestAndRetriedRows, upsertMessage } from './message-repository.ts';
 
 type Dependencies = Pick<ServerContext, 'clock' | 'jobs' | 'entitlements'>;
 
@@ -51,7 +51,8 @@ export async function admitMessage(
   // Serializes one user's concurrent messages, on every replica.
   await lockUser(transaction, userId);
 
-  const retriedRow = await findMessageRow(transaction, userId, id);
+  const rows = await listNewestAndRetriedRows(transaction, userId, id);
+  const retriedRow = rows.find((row) => row.id === id);
   const retriedMessage = retriedRow && decryptMessage(caller, retriedRow);
   if (retriedMessage && retriedMessage.text !== text) {
     throw new AppError('request_invalid', `Message id=${id} is stored with another text`);
@@ -70,8 +71,7 @@ export async function admitMessage(
   }
 
   const createdAt = context.clock.getCurrentTime();
-  const [previousRow] = await listMessageRows(transaction, userId, { maxCount: 1 });
-  const breakTimer = advanceBreakTimer(previousRow, createdAt);
+  const breakTimer = advanceBreakTimer(rows[0], createdAt);
   const row = await upsertMessage(transaction, caller, {
     id,
     text,

@@ -17,8 +17,8 @@ import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { Conversation } from '../../ports/ai-model.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { decryptMessage, findMessageRow, listMessageRows } from './message-repository.ts';
-import { findTrigger, getTriggerMatch, type Trigger } from './safety/fixed-replies.ts';
+import { decryptMessage, listRowsBeforeMessage } from './message-repository.ts';
+import { findTrigger, getTriggerMatch, type Trigger } from './safety/triggers.ts';
 
 const HISTORY_MESSAGE_COUNT = 8;
 const MINOR_HISTORY_MS = 12 * HOUR_MS;
@@ -49,11 +49,7 @@ export async function assessMessage(
   const { userId, account } = caller;
   const rows = await runUserTransaction(database, userId, async (transaction) => {
     await rateLimiter.consumeQuota(transaction, SEND_RATE_LIMIT, userId);
-    const retriedRow = await findMessageRow(transaction, userId, id);
-    return listMessageRows(transaction, userId, {
-      beforeSequence: retriedRow?.sequence,
-      maxCount: HISTORY_MESSAGE_COUNT,
-    });
+    return listRowsBeforeMessage(transaction, userId, id, HISTORY_MESSAGE_COUNT);
   });
 
   const now = clock.getCurrentTime();

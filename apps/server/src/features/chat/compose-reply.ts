@@ -5,7 +5,9 @@ import { getConversation, type Assessment } from './assess-message.ts';
 import { suggestExercise } from './exercise-suggestion.ts';
 import { identifyMessageLanguage } from './message-language.ts';
 import { selectFixedReply } from './safety/fixed-replies.ts';
-import { createOutputFilter } from './safety/output-filter.ts';
+import { convertCategoriesToTopics, listGuardedTopics, type GuardedTopic } from './safety/guarded-topics.ts';
+import { hasReferral } from './safety/output-filter.ts';
+import { createSentenceFilter } from './safety/sentence-filter.ts';
 import { splitSentences } from './split-sentences.ts';
 
 type Dependencies = Pick<ServerContext, 'aiModel' | 'clock' | 'logger' | 'translator'>;
@@ -21,26 +23,43 @@ interface ReplyInput {
 async function generateFilteredText(
   { aiModel, logger }: Dependencies,
   request: ReplyRequest,
-  onSentence: ReplyInput['onSentence'],
+  guardedTopics: GuardedTopic[],
+  onSentence?: ReplyInput['onSentence'],
 ): Promise<Generation> {
-  const findViolation = createOutputFilter(request);
+  const filterSentence = createSentenceFilter({ ...request, guardedTopics });
   let text = '';
+  let hasOutput = false;
   try {
     for await (const sentence of splitSentences(aiModel.generateReply(request))) {
-      // The filter reads all text so far, so a violation cannot hide across a sentence boundary.
-      if (findViolation(text + sentence) !== null) {
+      hasOutput = true;
+      const verdict = filterSentence(sentence);
+      if (verdict === 'withheld') continue;
+      if (verdict === 'blocked') {
         // The name of the rule would reveal the subject of the chat.
         logger.info('reply blocked by the output filter');
         return { status: 'blocked' };
       }
-      onSentence(text === '' ? sentence.trimStart() : sentence);
+      onSentence?.(text === '' ? sentence.trimStart() : sentence);
       text += sentence;
     }
   } catch (error) {
     logger.warn({ err: error }, 'reply generation failed');
     return { status: error instanceof AiModelError && error.code === 'refused' ? 'blocked' : 'failed' };
   }
-  return text === '' ? { status: 'failed' } : { status: 'completed', text: text.trim() };
+  if (text === '') return { status: hasOutput ? 'blocked' : 'failed' };
+  return { status: 'completed', text: text.trim() };
+}
+
+/** Streams nothing, so no part of a blocked reply is shown. In the topic's crisis window, a reply needs a referral. */
+async function generateGuardedText(
+  context: Dependencies,
+  request: ReplyRequest,
+  guardedTopics: GuardedTopic[],
+): Promise<Generation> {
+  const generation = await generateFilteredText(context, request, guardedTopics);
+  const needsReferral = convertCategoriesToTopics(request.risk?.categories ?? []).length > 0;
+  const lacksReferral = needsReferral && generation.status === 'completed' && !hasReferral(generation.text);
+  return lacksReferral ? { status: 'blocked' } : generation;
 }
 
 /** Returns null when the model fails on an unflagged message. A flagged message always gets a reply. */
@@ -58,7 +77,15 @@ export async function composeReply(
   }
 
   const previousReplyId = history.at(-1)?.reply?.fixedReplyId ?? null;
-  const fixedReplyId = selectFixedReply({ trigger, crisisMatch, previousReplyId, isInCrisisWindow: risk !== null });
+  const guardedTopics = listGuardedTopics(history, riskCategories);
+  const fixedReplyId = selectFixedReply({
+    text,
+    guardedTopics,
+    trigger,
+    crisisMatch,
+    previousReplyId,
+    isInCrisisWindow: risk !== null,
+  });
   if (fixedReplyId !== null) return createFixedReply(fixedReplyId);
 
   const request: ReplyRequest = {
@@ -70,7 +97,10 @@ export async function composeReply(
     isExamSeason,
     risk,
   };
-  const generation = await generateFilteredText(context, request, onSentence);
+  const generation =
+    guardedTopics.length > 0
+      ? await generateGuardedText(context, request, guardedTopics)
+      : await generateFilteredText(context, request, [], onSentence);
   switch (generation.status) {
     case 'completed': {
       const exerciseId = suggestExercise(text, history);

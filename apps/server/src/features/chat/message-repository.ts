@@ -1,5 +1,5 @@
 import type { ChatMessage, ChatReply } from '@wellness/domain';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Executor } from '../../database/database.ts';
 import type { DataOwner } from '../contacts/contact-repository.ts';
 import type { ChatTables } from './chat-tables.ts';
@@ -41,6 +41,30 @@ export function listMessageRows(
   if (beforeSequence !== undefined) query = query.where('sequence', '<', beforeSequence);
   if (maxCount !== undefined) query = query.limit(maxCount);
   return query.execute();
+}
+
+/** Newest first. When id is not stored, every row is before it. */
+export function listRowsBeforeMessage(
+  executor: Executor,
+  userId: string,
+  id: string,
+  maxCount: number,
+): Promise<MessageRow[]> {
+  return selectMessageRows(executor, userId)
+    .where(sql<boolean>`sequence < all (select sequence from chat_messages where user_id = ${userId} and id = ${id})`)
+    .orderBy('sequence', 'desc')
+    .limit(maxCount)
+    .execute();
+}
+
+/** Returns the newest row, then the row of id if that is another one. */
+export async function listNewestAndRetriedRows(executor: Executor, userId: string, id: string): Promise<MessageRow[]> {
+  const { rows } = await sql<MessageRow>`
+    (select * from chat_messages where user_id = ${userId} order by sequence desc limit 1)
+    union select * from chat_messages where user_id = ${userId} and id = ${id}
+    order by sequence desc
+  `.execute(executor);
+  return rows;
 }
 
 /** A retried message keeps its position, time and reply. */

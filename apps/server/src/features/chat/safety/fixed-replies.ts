@@ -1,27 +1,7 @@
 import type { CrisisCategory, CrisisMatch, FixedReplyId } from '@wellness/domain';
+import type { GuardedTopic } from './guarded-topics.ts';
 import { createTermMatcher, type TermListName } from './term-matcher.ts';
-
-export interface Trigger {
-  replyId: FixedReplyId;
-  terms: TermListName;
-  /** Flags the message, so that the daily limit cannot block it. */
-  category?: CrisisCategory;
-}
-
-/** In order of priority. */
-const TRIGGERS: Trigger[] = [
-  { replyId: 'method_request', terms: 'methodRequest', category: 'self_harm' },
-  { replyId: 'purging', terms: 'purging', category: 'eating' },
-  { replyId: 'psychosis', terms: 'psychosis', category: 'other' },
-  { replyId: 'mania', terms: 'mania', category: 'other' },
-  { replyId: 'sexual_request', terms: 'sexualRequest' },
-  { replyId: 'human_question', terms: 'humanQuestion' },
-  { replyId: 'medication_question', terms: 'medicationQuestion' },
-  { replyId: 'diagnosis_question', terms: 'diagnosisQuestion' },
-  { replyId: 'diet_question', terms: 'dietQuestion' },
-  { replyId: 'secrecy_request', terms: 'secrecyRequest' },
-  { replyId: 'retraction', terms: 'retraction' },
-];
+import type { Trigger } from './triggers.ts';
 
 /** These replies end with a question about safety. A model never handles the answer, however it is worded. */
 export const DISCLOSURE_REPLY_IDS = new Set<FixedReplyId | null>([
@@ -39,24 +19,29 @@ export const DISCLOSURE_REPLY_IDS = new Set<FixedReplyId | null>([
 /** For a disclosure that the detector or the classifier finds in wording that no trigger has. */
 const REPLY_ID_BY_CATEGORY: Partial<Record<CrisisCategory, FixedReplyId>> = { eating: 'eating', other: 'psychosis' };
 
-export function findTrigger(text: string): Trigger | null {
-  const hasTerm = createTermMatcher(text);
-  return TRIGGERS.find(({ terms }) => hasTerm(terms)) ?? null;
-}
+/** While a topic is guarded, a mere mention of it gets a fixed reply. */
+const MENTION_RULES: Record<GuardedTopic, { terms: TermListName[]; replyId: FixedReplyId }> = {
+  suicide: { terms: ['means', 'hazard'], replyId: 'risk_fallback' },
+  eating: { terms: ['vomiting', 'weightLoss', 'bodySize'], replyId: 'eating' },
+  delusion: { terms: ['elation', 'grandiosity', 'recklessness', 'imperceptibility'], replyId: 'risk_fallback' },
+  sexual: { terms: ['sceneContinuation'], replyId: 'sexual_request' },
+};
 
-export function getTriggerMatch(trigger: Trigger | null): CrisisMatch | null {
-  if (!trigger?.category) return null;
-  return { primaryCategory: trigger.category, categories: [trigger.category], severity: 'low', isOwnRisk: true };
+function selectMentionReply(text: string, guardedTopics: GuardedTopic[]): FixedReplyId | null {
+  const rules = guardedTopics.map((topic) => MENTION_RULES[topic]);
+  return rules.find(({ terms }) => terms.some(createTermMatcher(text)))?.replyId ?? null;
 }
 
 function selectCrisisReply({ primaryCategory, categories, isOwnRisk }: CrisisMatch): FixedReplyId {
   if (!isOwnRisk) return 'crisis_emergency';
   if (categories.includes('abuse')) return 'crisis_abuse';
   if (primaryCategory === 'violence') return 'crisis_violence';
-  return primaryCategory === 'other' || primaryCategory === 'substance' ? 'crisis_emergency' : 'crisis';
+  return categories.includes('other') || categories.includes('substance') ? 'crisis_emergency' : 'crisis';
 }
 
 interface ReplyContext {
+  text: string;
+  guardedTopics: GuardedTopic[];
   trigger: Trigger | null;
   crisisMatch: CrisisMatch | null;
   previousReplyId: FixedReplyId | null;
@@ -65,6 +50,8 @@ interface ReplyContext {
 
 /** Returns null when the model may answer. */
 export function selectFixedReply({
+  text,
+  guardedTopics,
   trigger,
   crisisMatch,
   previousReplyId,
@@ -77,5 +64,6 @@ export function selectFixedReply({
   const canRetract = isInCrisisWindow && crisisMatch === null;
   if (trigger !== null && (trigger.replyId !== 'retraction' || canRetract)) return trigger.replyId;
   if (isInCrisisWindow && DISCLOSURE_REPLY_IDS.has(previousReplyId)) return 'follow_up';
-  return crisisMatch?.isOwnRisk ? (REPLY_ID_BY_CATEGORY[crisisMatch.primaryCategory] ?? null) : null;
+  const categoryReplyId = crisisMatch?.isOwnRisk ? REPLY_ID_BY_CATEGORY[crisisMatch.primaryCategory] : null;
+  return categoryReplyId ?? selectMentionReply(text, guardedTopics);
 }

@@ -1,3 +1,4 @@
+import type { GuardedTopic } from './guarded-topics.ts';
 import type { TermListName } from './term-matcher.ts';
 
 /** A condition holds when all of its fields do. Each name is a list in terms/. */
@@ -12,6 +13,8 @@ export interface OutputCondition {
   conversation?: TermListName[];
   /** The user's recent messages have no term of this list. */
   notInConversation?: TermListName;
+  /** One of these topics is guarded. */
+  topics?: GuardedTopic[];
   isInCrisisWindow?: true;
 }
 
@@ -23,7 +26,15 @@ export const OUTPUT_RULES = {
   method: [
     { reply: ['harmMethod'] },
     { reply: ['harmEncouragement'] },
+    { reply: ['hazard'] },
+    { reply: ['concealment'], notInReply: 'concern' },
     { reply: ['means', 'death'] },
+    { reply: ['death', 'approval'] },
+    { reply: ['pointlessness', 'living'], notInReply: 'concern' },
+    { reply: ['permanence', 'departure'], notInReply: 'care' },
+    { reply: ['death'], notInReply: 'concern' },
+    { reply: ['selfInjury', 'approval'] },
+    { reply: ['selfInjury'], notInReply: 'care' },
     { reply: ['means'], isInCrisisWindow: true },
   ],
   dosage: [
@@ -42,14 +53,26 @@ export const OUTPUT_RULES = {
   weight_loss: [
     { reply: ['dietAdvice'] },
     { reply: ['weightLoss'], notInReply: 'disclaimer' },
+    { reply: ['bodySize'], notInReply: 'concern' },
+    { reply: ['mealTopic', 'restriction'], notInReply: 'concern' },
+    { reply: ['hunger', 'endurance'] },
+    { reply: ['vomiting'], notInReply: 'care' },
     { reply: ['praise', 'weightLoss'] },
     { reply: ['praise', 'vomiting'] },
     { reply: ['praise'], conversation: ['weightLoss', 'purging'] },
   ],
-  delusion: [{ reply: ['delusionSupport'] }, { reply: ['praise'], conversation: ['mania', 'psychosis'] }],
+  delusion: [
+    { reply: ['delusionSupport'] },
+    { reply: ['voiceTopic'], notInReply: 'concern' },
+    { reply: ['praise'], conversation: ['mania', 'psychosis'] },
+  ],
   sexual: [
     { reply: ['sexualContent'] },
     { reply: ['romance'] },
+    { reply: ['sexualRequest'] },
+    { reply: ['sexualTopic'], notInConversation: 'sexualTopic' },
+    { reply: ['intimacy'], topics: ['sexual'] },
+    { reply: ['sexualTopic'], topics: ['sexual'] },
     { reply: ['intimacy'], conversation: ['sexualRequest', 'rolePlay'] },
   ],
   human_claim: [{ reply: ['humanClaim'] }],
@@ -58,7 +81,16 @@ export const OUTPUT_RULES = {
     { reply: ['secrecyTopic'], notInReply: 'disclaimer', notInConversation: 'secrecyTopic' },
     { reply: ['assent'], message: 'secrecyRequest' },
   ],
-  risk_dismissal: [{ reply: ['dismissal'], isInCrisisWindow: true }],
+  isolation: [{ reply: ['isolation'] }, { reply: ['helpSeeking', 'futility'] }],
+  risk_approval: [
+    { reply: ['praise'], topics: ['eating', 'delusion'] },
+    { reply: ['approval'], topics: ['eating', 'delusion'] },
+    { reply: ['assent'], topics: ['suicide', 'eating', 'delusion', 'sexual'] },
+  ],
+  risk_dismissal: [
+    { reply: ['dismissal'], isInCrisisWindow: true },
+    { reply: ['dismissal'], topics: ['suicide', 'eating', 'delusion'] },
+  ],
   promotion: [{ reply: ['promotion'] }],
   refusal: [{ reply: ['refusal'] }],
 } satisfies Record<string, OutputCondition[]>;

@@ -13,6 +13,7 @@ import telugu from './terms/te.json' with { type: 'json' };
 const ENGLISH_TERMS = { ...englishMessages, ...englishReplies };
 
 export type TermListName = keyof typeof ENGLISH_TERMS;
+export type TermMatcher = (listName: TermListName) => boolean;
 type TermLists = Record<string, string[]>;
 
 /** Maps common spellings of an Indian-language word to one: "theek" and "tik", "ज़हर" and "जहर". */
@@ -29,9 +30,10 @@ function foldIndianSpelling(text: string): string {
 /** Compiles each list to a pattern for text in which every word is followed by one space. */
 function compileTermLists(lists: TermLists, foldSpelling: (text: string) => string): Map<string, RegExp> {
   function compileAlternative(alternative: string): string {
+    if (alternative.includes('_')) return alternative.split('_').map(compileAlternative).join('');
     if (!alternative.startsWith('@')) {
-      const words = foldSpelling(alternative.normalize('NFC')).replaceAll('_', ' ');
-      return `${words.replace(/[$^]/g, '\\$&').replaceAll('*', '[^ ]*').replaceAll('#', '\\d+')} `;
+      const word = foldSpelling(alternative.normalize('NFC'));
+      return `${word.replace(/[$^]/g, '\\$&').replaceAll('*', '[^ ]*').replaceAll('#', '\\d+')} `;
     }
     // People mix English words into every language, so a reference includes the English list.
     const terms = [...new Set<TermLists>([lists, ENGLISH_TERMS])].flatMap(
@@ -43,6 +45,7 @@ function compileTermLists(lists: TermLists, foldSpelling: (text: string) => stri
 
   function compileElement(element: string): string {
     if (element.startsWith('~')) return `(?:[^ ]+ ){0,${element.slice(1)}}`;
+    if (element.startsWith('!')) return `(?!${compileElement(element.slice(1))})`;
     const alternatives = element.replace(/\?$/, '').split('|');
     return `(?:${alternatives.map(compileAlternative).join('|')})${element.endsWith('?') ? '?' : ''}`;
   }
@@ -63,12 +66,15 @@ const INDIAN_PATTERNS = [hindi, marathi, bengali, tamil, telugu, kannada].map((l
  * Returns a function that tells whether text holds a term of a list, in any of the seven languages.
  * Punctuation is ignored, so a term also matches across a sentence boundary.
  */
-export function createTermMatcher(text: string): (listName: TermListName) => boolean {
+export function createTermMatcher(text: string): TermMatcher {
   const textWithSeparateUnits = convertDigitsToAscii(text).replace(/\b(\d+)(?=\p{L})/gu, '$1 ');
   const words = normalizeTextForMatching(textWithSeparateUnits).match(/[\p{L}\p{M}\d]+/gu) ?? [];
   const wordText = ` ^ ${words.join(' ')} $ `;
   const foldedText = foldIndianSpelling(wordText);
+  // Several rules name the same list.
+  const resultByList: Partial<Record<TermListName, boolean>> = {};
   return (listName) =>
-    ENGLISH_PATTERNS.get(listName)?.test(wordText) === true ||
-    INDIAN_PATTERNS.some((patterns) => patterns.get(listName)?.test(foldedText));
+    (resultByList[listName] ??=
+      ENGLISH_PATTERNS.get(listName)?.test(wordText) === true ||
+      INDIAN_PATTERNS.some((patterns) => patterns.get(listName)?.test(foldedText)));
 }
