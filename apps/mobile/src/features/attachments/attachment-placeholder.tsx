@@ -45,5 +45,5 @@ export function AttachmentPlaceholder({ failure, isCompact = false }: Attachment
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xs },
+  placeholder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
 });

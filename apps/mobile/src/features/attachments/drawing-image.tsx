@@ -60,5 +60,5 @@ export function DrawingImage({ owner, drawing, isCompact = false }: DrawingImage
 const styles = StyleSheet.create({
   thumbnail: { flex: 1 },
   drawing: { alignSelf: 'center', width: '100%' },
-  placeholder: { height: 120, borderRadius: radii.sm, overflow: 'hidden' },
+  placeholder: { minHeight: 120, borderRadius: radii.sm, overflow: 'hidden' },
 });

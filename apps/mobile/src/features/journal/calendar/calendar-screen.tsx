@@ -42,7 +42,7 @@ function DayRecords({ date }: { date: LocalDate }) {
   const { formatLocalDate } = useFormatters();
   const { data: keys } = useRecordKeys(JOURNAL_RECORD_TYPES, { range: { from: date, to: date } });
   return (
-    <Column>
+    <Column gap="md">
       <SectionHeader title={formatLocalDate(date, 'weekdayDayMonth')} />
       {keys?.length === 0 && <Text color="textSecondary">{t('calendar.emptyDay')}</Text>}
       {keys?.map(({ id }) => (

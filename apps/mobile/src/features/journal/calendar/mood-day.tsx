@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   day: {
     width: `${100 / 7}%`,
     alignItems: 'center',
-    paddingTop: spacing.xxs,
+    paddingVertical: spacing.xxs,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: radii.md,

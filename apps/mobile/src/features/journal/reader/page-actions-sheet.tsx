@@ -12,6 +12,7 @@ import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list-row';
 import { MonthCalendar } from '../../../ui/month-calendar';
+import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { useSafetyPlan } from '../../safety-plan/use-safety-plan';
 import { MemberSheet } from '../../shared-books/member-sheet';
@@ -35,12 +36,13 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
   const { formatLocalDate } = useFormatters();
   const today = useToday();
   const writeJournal = useJournalWrite();
-  const { plan, removeItem } = useSafetyPlan();
+  const { plan, saveItem, removeItem } = useSafetyPlan();
   // Deleting is the only change that a read-only book accepts.
   const [step, setStep] = useState<'menu' | 'date' | 'delete'>(useIsBookReadOnly(record.bookId) ? 'delete' : 'menu');
   const { id, type, data, version } = record;
   const { kind, isFavorite } = getRecordEntry(record);
   const subject = type === 'check_in' ? 'checkIn' : 'page';
+  const pinnedItem = plan.reasonsForLiving.find((item) => item.id === id);
 
   function handleEdit() {
     onClose();
@@ -62,12 +64,17 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
     });
   }
 
+  function undoDelete() {
+    writeJournal((store) => store.restoreFromTrash(id));
+    if (pinnedItem) saveItem('reasonsForLiving', pinnedItem);
+  }
+
   function handleDelete() {
     onClose();
-    if (plan.reasonsForLiving.some((item) => item.id === id)) removeItem('reasonsForLiving', id);
+    if (pinnedItem) removeItem('reasonsForLiving', id);
     writeJournal((store) => store.trashRecord(id), {
       message: t('actions.trashed'),
-      action: { label: t('actions.undo'), onPress: () => writeJournal((store) => store.restoreFromTrash(id)) },
+      action: { label: t('actions.undo'), onPress: undoDelete },
     });
   }
 
@@ -87,6 +94,7 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
         title={t(`actions.${subject}.deleteTitle`)}
         message={t('actions.deleteMessage', { count: TRASH_RETENTION_DAY_COUNT })}
       >
+        {pinnedItem && <Notice message={t('actions.unpinMessage')} />}
         <Column>
           <Button
             variant="destructive"

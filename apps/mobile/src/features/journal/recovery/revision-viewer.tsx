@@ -30,12 +30,15 @@ export function RevisionViewer({ current, revisions }: RevisionViewerProps) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const selected = revisions.find(({ id }) => id === selectedId) ?? current;
   const savedAt = { date: formatDate(selected.updatedAt, 'dayShortMonth'), time: formatTime(selected.updatedAt) };
+  // The initial selection is first, so that it is visible without scrolling.
   const options = [
+    ...revisions
+      .map(({ id }, index) => ({
+        value: id,
+        label: revisions.length === 1 ? t('revisions.other') : t('revisions.numbered', { number: index + 1 }),
+      }))
+      .reverse(),
     { value: current.id, label: t('revisions.current') },
-    ...revisions.map(({ id }, index) => ({
-      value: id,
-      label: revisions.length === 1 ? t('revisions.other') : t('revisions.numbered', { number: index + 1 }),
-    })),
   ];
 
   function restoreRevision() {

@@ -20,13 +20,15 @@ export function TrashedRecordActions({ record, onDelete }: { record: JournalReco
       <Text variant="caption" color="textSecondary" style={styles.remainingTime}>
         {t('trash.daysLeft', { count: Math.max(1, TRASH_RETENTION_DAY_COUNT - elapsedDayCount) })}
       </Text>
-      <IconButton icon={TrashIcon} iconWeight="regular" label={t('trash.deleteForever')} onPress={onDelete} />
-      <Button
-        size="small"
-        icon={ArrowCounterClockwiseIcon}
-        label={t('trash.restore')}
-        onPress={() => writeJournal((store) => store.restoreFromTrash(record.id), { message: t('trash.restored') })}
-      />
+      <Row>
+        <IconButton icon={TrashIcon} iconWeight="regular" label={t('trash.deleteForever')} onPress={onDelete} />
+        <Button
+          size="small"
+          icon={ArrowCounterClockwiseIcon}
+          label={t('trash.restore')}
+          onPress={() => writeJournal((store) => store.restoreFromTrash(record.id), { message: t('trash.restored') })}
+        />
+      </Row>
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
+import { useMicrophoneDenial } from '../../attachments/use-microphone-denial';
 import { openNewEntry } from '../journal-navigation';
 
 const TOOLS = [
@@ -19,6 +20,8 @@ const TOOLS = [
 export function WriteButtons() {
   const { t } = useTranslation('journal');
   const { isLargeText } = useTheme();
+  const isMicrophoneDenied = useMicrophoneDenial().isDenied;
+  const tools = TOOLS.filter(({ tool }) => tool !== 'voice' || !isMicrophoneDenied);
   return (
     <Row wrap={isLargeText} justify="center">
       <Button
@@ -27,7 +30,7 @@ export function WriteButtons() {
         onPress={() => openNewEntry(null)}
         style={isLargeText ? styles.fullWidth : styles.flexibleWidth}
       />
-      {TOOLS.map(({ tool, icon }) => (
+      {tools.map(({ tool, icon }) => (
         <IconButton
           key={tool}
           variant="surface"
