@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
 import { destination } from 'pino';
@@ -32,7 +32,7 @@ function registerProcessHandlers(app: FastifyInstance): void {
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
       app.log.info({ signal }, 'shutting down');
-      setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+      void setTimeout(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }).then(() => process.exit(1));
       void app.close();
     });
   }
