@@ -32,7 +32,7 @@ function DraftCard({ draft: { entryId, baseVersion, localDate, entry } }: { draf
       onPress={() => router.push({ pathname: '/write', params: { entryId } })}
       style={styles.card}
     >
-      <IconDiamond icon={NotePencilIcon} tint="study" />
+      <IconDiamond icon={NotePencilIcon} tint="breathing" />
       <View style={styles.text}>
         <Text variant="label">{t(baseVersion === null ? 'drafts.newPage' : 'drafts.changes', { date })}</Text>
         {excerpt === '' ? (

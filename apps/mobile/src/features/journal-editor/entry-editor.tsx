@@ -1,20 +1,18 @@
 import { Stack } from 'expo-router';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useDeviceValue } from '../../data/values/use-stored-value';
 import type { EditorCommandState, RichTextHandle } from '../../ports/journal-editor-ports';
-import { Button } from '../../ui/button';
 import { paperColors } from '../../ui/colors';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { DrawingScreen } from '../attachments/drawing-screen';
 import { PaperBackground } from '../journal/paper-background';
+import { DoneControl } from './done-control';
 import { EditorFooter } from './editor-footer';
 import { EditorNotice } from './editor-notice';
 import type { EditorSession } from './editor-session';
@@ -28,27 +26,6 @@ import { RichTextArea } from './rich-text-area';
 import { isEntryEmpty } from './save-draft';
 import { useEditorExit } from './use-editor-exit';
 import { useEditorTools } from './use-editor-tools';
-
-function DoneControl({ session, onDone }: { session: EditorSession; onDone: () => Promise<void> }) {
-  const { t } = useTranslation(['journal-editor', 'common']);
-  const draftStatus = useStore(session.store, (state) => state.draftStatus);
-  return (
-    <>
-      <Button
-        size="small"
-        icon={CheckIcon}
-        label={t('common:actions.done')}
-        onPress={() => void onDone()}
-        style={styles.done}
-      />
-      {draftStatus === 'stored' && (
-        <Text variant="caption" color={paperColors.textSecondary} maxScale={1} numberOfLines={1} style={styles.status}>
-          {t('draftStored')}
-        </Text>
-      )}
-    </>
-  );
-}
 
 export function EntryEditor({ session, initialTool }: { session: EditorSession; initialTool: string | undefined }) {
   const { t } = useTranslation('journal-editor');
@@ -124,8 +101,6 @@ export function EntryEditor({ session, initialTool }: { session: EditorSession; 
 }
 
 const styles = StyleSheet.create({
-  done: { marginLeft: -spacing.xs },
-  status: { flex: 1 },
   cards: { flexGrow: 0 },
   cardsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,0 +1,51 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../ui/button';
+import { paperColors } from '../../ui/colors';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import type { EditorSession } from './editor-session';
+
+/** In Indic scripts the text does not fit between Done and the help button, so an icon replaces it. */
+function DraftStoredLabel() {
+  const { t } = useTranslation('journal-editor');
+  const { script } = useTheme();
+  if (script !== 'latin') {
+    return (
+      <View accessible role="img" aria-label={t('draftStored')}>
+        <CheckCircleIcon size={20} color={paperColors.textSecondary} />
+      </View>
+    );
+  }
+  return (
+    <Text variant="caption" color={paperColors.textSecondary} maxScale={1} numberOfLines={1} style={styles.status}>
+      {t('draftStored')}
+    </Text>
+  );
+}
+
+export function DoneControl({ session, onDone }: { session: EditorSession; onDone: () => Promise<void> }) {
+  const { t } = useTranslation('common');
+  const draftStatus = useStore(session.store, (state) => state.draftStatus);
+  return (
+    <>
+      <Button
+        size="small"
+        icon={CheckIcon}
+        label={t('actions.done')}
+        onPress={() => void onDone()}
+        style={styles.done}
+      />
+      {draftStatus === 'stored' && <DraftStoredLabel />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  done: { marginLeft: -spacing.xs },
+  status: { flex: 1 },
+});
