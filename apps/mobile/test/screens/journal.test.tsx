@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
-import { addDaysToLocalDate, createCheckIn, createJournalEntry } from '@wellness/domain';
+import { addDaysToLocalDate, createCheckIn, createJournalEntry, EMPTY_SAFETY_PLAN } from '@wellness/domain';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
@@ -67,6 +68,42 @@ describe('the reader at 10,000 entries', () => {
   });
 });
 
+describe('help at 6,246 entries', () => {
+  it('opens while the search index is still being built', async () => {
+    const app = await renderJournal('/backup', createEntries(6246));
+    // Each read blocks for a whole time slice, so the index needs one timer per entry on a machine of any speed.
+    const readSpy = replaceStoredEntries((value) => {
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 9);
+      return value;
+    });
+    await act(() => router.push('/pages?filter=favorite'));
+    await fireEvent.press(screen.getByRole('button', { name: 'Get help now' }));
+
+    expect(app.getPathname()).toBe('/help');
+    expect(listEntryIds(readSpy)).toContain('entry-6246');
+    expect(listEntryIds(readSpy)).not.toContain('entry-1');
+  });
+
+  it('opens from the shelf with no entry read', async () => {
+    let readSpy;
+    const app = await renderJournal('/journal', createEntries(6246), {
+      prepare: () => (readSpy = jest.spyOn(MemoryStorage.prototype, 'getString')),
+    });
+    await fireEvent.press(screen.getByRole('button', { name: 'Get help now' }));
+    expect([app.getPathname(), listEntryIds(readSpy)]).toEqual(['/help', []]);
+  });
+});
+
+describe('the shelf', () => {
+  it('hides voice clips while the microphone is denied', async () => {
+    await renderJournal('/journal', createEntries(1), {
+      prepare: ({ ports }) => (ports.voiceRecorder.permission = 'denied'),
+    });
+    await screen.findByRole('button', { name: 'Draw something' });
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Record a voice clip' })).toBeNull());
+  });
+});
+
 describe('the reader', () => {
   it('does not render during the frames of a drag', async () => {
     enableSharedValues();
@@ -130,6 +167,19 @@ describe('the reader', () => {
     });
     await fireEvent.press(screen.getByRole('checkbox', { name: 'Favourite' }));
     expect(await screen.findByText(/That change wasn’t saved/)).toBeOnTheScreen();
+  });
+
+  it('returns a pinned note to the safety plan when its deletion is undone', async () => {
+    const reasonsForLiving = [{ id: 'note', text: 'Chai is on me' }];
+    const app = await renderJournal('/book', [
+      { type: 'journal_entry', id: 'note', data: createJournalEntry('Chai is on me', { kind: 'supporter' }) },
+      { type: 'safety_plan', id: 'safety_plan', data: { ...EMPTY_SAFETY_PLAN, reasonsForLiving } },
+    ]);
+    for (const name of ['More for this page', 'Move to the trash', 'Delete page', 'Undo']) {
+      await fireEvent.press(await screen.findByRole('button', { name }));
+    }
+    const { data } = app.getAccountServices().recordStore.getRecord('safety_plan', 'safety_plan');
+    expect(data.reasonsForLiving).toEqual(reasonsForLiving);
   });
 
   it('offers no editing on a page by another author', async () => {
