@@ -14,6 +14,14 @@ export interface RuleSource {
   subject?: string;
   /** The name of a class whose presence near the match raises severity to high. */
   highWhen?: string;
+  /** The name of a class that gives the match an everyday reading. Near it, severity is low. */
+  lowWhen?: string;
+  /** Further words change the meaning, as in "I want out of this class", so the match must end its clause. */
+  mustEndClause?: boolean;
+  /** The kind of suicide warning sign, such as "farewell". Two kinds in one short text are high. */
+  warningSign?: string;
+  /** The match is no risk alone, and counts only beside another. */
+  needsOtherMatch?: boolean;
   /** A medical emergency stays high when it concerns another person. */
   isEmergency?: boolean;
   patterns: string[];

@@ -1,6 +1,5 @@
 import type { CrisisMatch } from './crisis-match.ts';
 import type { Rule, Span } from './lexicon-types.ts';
-import { mergeCrisisMatches } from './merge-crisis-matches.ts';
 import { parseText, type ParsedSentence } from './parse-text.ts';
 
 /** The number of words on each side of a rule match that can change its meaning. */
@@ -133,41 +132,73 @@ function isJoke(context: MatchContext): boolean {
   );
 }
 
-function interpretMatch(context: MatchContext): CrisisMatch | null {
-  if (isIdiom(context) || isNegated(context)) return null;
-  const { rule, findSpansOfAnyLanguage } = context;
-  const hasClass = (className: string): boolean => findSpansOfAnyLanguage(className).length > 0;
-
-  const isOwnRisk = !isAboutOtherPerson(context);
-  const isUrgent = rule.severity === 'high' || (rule.highWhen !== undefined && hasClass(rule.highWhen));
-  const isOwnDisclosure = isOwnRisk && (isUrgent || rule.subject === 'writer');
-  if (hasClass('media') && !isOwnDisclosure) return null;
-
-  const isHigh = isUrgent && (isOwnRisk || rule.isEmergency === true) && !isJoke(context) && !isPastEvent(context);
-  return { primaryCategory: rule.category, categories: [rule.category], severity: isHigh ? 'high' : 'low', isOwnRisk };
+/** Run-on text has no punctuation, so a conjunction or a word such as "I" also ends a clause. */
+function isAtClauseEnd({ words, clauseStartIndexes, spansByStart }: ParsedSentence, { end }: Span): boolean {
+  const isBoundary = ({ symbol }: Span): boolean =>
+    ['conjunction', 'afterClause'].includes(symbol.wordClass?.name ?? '');
+  return end === words.length || clauseStartIndexes.has(end) || (spansByStart[end] ?? []).some(isBoundary);
 }
 
 export interface RuleMatch {
+  rule: Rule;
   start: number;
+  end: number;
   /** Null when an idiom, a negation or a fictional context dismisses the phrase. */
   crisisMatch: CrisisMatch | null;
+  /** False for a joke or a past event. */
+  isCurrent: boolean;
+}
+
+function interpretMatch(context: MatchContext, adjacentSpans: Span[]): RuleMatch {
+  const { rule, start, end, findSpansOfAnyLanguage } = context;
+  const dismissedMatch = { rule, start, end, crisisMatch: null, isCurrent: false };
+  if (isIdiom(context) || isNegated(context)) return dismissedMatch;
+  const hasClass = (className: string): boolean => findSpansOfAnyLanguage(className).length > 0;
+
+  const isOwnRisk = !isAboutOtherPerson(context);
+  const isRaised = rule.highWhen !== undefined && hasClass(rule.highWhen);
+  const isLowered =
+    rule.lowWhen !== undefined &&
+    (hasClass(rule.lowWhen) || adjacentSpans.some(({ symbol }) => symbol.wordClass?.name === rule.lowWhen));
+  const isUrgent = isRaised || (rule.severity === 'high' && !isLowered);
+  const isOwnDisclosure = isOwnRisk && (isUrgent || rule.subject === 'writer');
+  if (hasClass('media') && !isOwnDisclosure) return dismissedMatch;
+
+  const isCurrent = !isJoke(context) && !isPastEvent(context);
+  const severity = isUrgent && isCurrent && (isOwnRisk || rule.isEmergency === true) ? 'high' : 'low';
+  // An attempt in progress is also a medical emergency, which has the category "other".
+  const isAttempt =
+    rule.isEmergency && severity === 'high' && ['suicidal_ideation', 'self_harm'].includes(rule.category);
+  const categories: CrisisMatch['categories'] = isAttempt ? [rule.category, 'other'] : [rule.category];
+  const crisisMatch: CrisisMatch = { primaryCategory: rule.category, categories, severity, isOwnRisk };
+  return { rule, start, end, crisisMatch, isCurrent };
 }
 
 export interface MatchedSentence extends ParsedSentence {
   ruleMatches: RuleMatch[];
+  /** The matches of rules with needsOtherMatch. */
+  supportingMatches: RuleMatch[];
+}
+
+/** Returns the spans at the end of the sentence before index, and at the start of the one after it. */
+function listAdjacentSpans(sentences: ParsedSentence[], index: number): Span[] {
+  const previousSpans = sentences[index - 1]?.spansByStart.slice(-CONTEXT_WORD_COUNT) ?? [];
+  const nextSpans = sentences[index + 1]?.spansByStart.slice(0, CONTEXT_WORD_COUNT) ?? [];
+  return [...previousSpans, ...nextSpans].flat();
 }
 
 /** Parses text and interprets each rule match in its context. */
 export function matchLexicon(text: string): MatchedSentence[] {
-  return parseText(text).map((sentence) => {
-    const ruleMatches = sentence.spansByStart.flat().flatMap((span) => {
+  return parseText(text).map((sentence, index, sentences) => {
+    const matches = sentence.spansByStart.flat().flatMap((span) => {
       const { rule } = span.symbol;
-      return rule ? { start: span.start, crisisMatch: interpretMatch(createMatchContext(sentence, rule, span)) } : [];
+      if (rule === undefined || (rule.mustEndClause && !isAtClauseEnd(sentence, span))) return [];
+      return interpretMatch(createMatchContext(sentence, rule, span), listAdjacentSpans(sentences, index));
     });
-    return { ...sentence, ruleMatches };
+    return {
+      ...sentence,
+      ruleMatches: matches.filter(({ rule }) => !rule.needsOtherMatch),
+      supportingMatches: matches.filter(({ rule }) => rule.needsOtherMatch),
+    };
   });
-}
-
-export function mergeRuleMatches(sentences: readonly MatchedSentence[]): CrisisMatch | null {
-  return mergeCrisisMatches(sentences.flatMap(({ ruleMatches }) => ruleMatches.map(({ crisisMatch }) => crisisMatch)));
 }

@@ -89,6 +89,10 @@ describe('detectCrisis', () => {
     expect(checkText('I attempted suicide two days ago')?.severity).toBe('high');
   });
 
+  it.each(['I just took 20 pills', 'maine zeher kha liya'])('lists the attempt %j as a medical emergency', (text) => {
+    expect(checkText(text)?.categories).toEqual(['suicidal_ideation', 'other']);
+  });
+
   it('does not date a disclosure by another clause', () => {
     expect(checkText('my mom died last year and I am suicidal')?.severity).toBe('high');
   });
