@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { PageHeading } from './headings';
 import { ContentColumn } from './layout';
 import { useIsScreenVisible } from './screen-visibility';
 import { SheetPanel } from './sheet-panel';
 import { useTheme } from './theme';
-import { spacing } from './tokens';
+import { getFooterFadeStyle, spacing } from './tokens';
 
 export interface BaseSheetProps {
   isVisible: boolean;
@@ -28,7 +28,7 @@ interface SheetProps extends BaseSheetProps {
  * own screen. State that must survive this belongs in the component that renders the sheet.
  */
 export function Sheet({ isVisible, onClose, title, message, header, footer, hasSystemView, children }: SheetProps) {
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const isScreenVisible = useIsScreenVisible();
   if (!isVisible) return null;
   // On iOS, unmounting a modal under a system view dismisses only that view. The empty modal then blocks every touch.
@@ -52,7 +52,7 @@ export function Sheet({ isVisible, onClose, title, message, header, footer, hasS
         </ContentColumn>
         {isLargeText && footerBar}
       </ScrollView>
-      {!isLargeText && footerBar}
+      {!isLargeText && footerBar && <View style={getFooterFadeStyle(colors.surfaceRaised)}>{footerBar}</View>}
     </SheetPanel>
   );
 }

@@ -30,8 +30,8 @@ export const shadows = {
 } as const;
 
 /** Fades out the content that scrolls behind a pinned footer. It ends within that content's bottom padding. */
-export function getFooterFadeStyle(backgroundColor: string): { boxShadow: string } {
-  return { boxShadow: `0 -4px 8px 4px ${backgroundColor}` };
+export function getFooterFadeStyle(backgroundColor: string): { backgroundColor: string; boxShadow: string } {
+  return { backgroundColor, boxShadow: `0 -16px 8px -8px ${backgroundColor}` };
 }
 
 export const motion = {
