@@ -11,6 +11,7 @@ import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
 
 const FIRST_MESSAGE = 'mock is on monday and my mind starts racing every time i open the physics book';
+const SHORT_MESSAGE = 'i think i’ll ask sir about it tomorrow';
 
 const createChatPath = (...texts: string[]) => seedBeforePath('/chat', (session) => seedChatMessages(session, texts));
 const conversationPath = createChatPath(FIRST_MESSAGE);
@@ -34,6 +35,18 @@ function createSendState(
   };
 }
 
+/** Seeds text, then replaces searchText in every response of the history. */
+function createEditedHistoryPath(text: string, searchText: string, replacement: string): ScreenState['path'] {
+  return async ({ page, session }) => {
+    await seedChatMessages(session, [text]);
+    await page.route(CHAT_API_PATTERN, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: JSON.parse((await response.text()).replace(searchText, replacement)) });
+    });
+    return '/chat';
+  };
+}
+
 const openAboutSheet = (page: Page) => clickToShow(page, 'button', 'AI companion', 'About the companion');
 
 export const screens: ScreenDefinition[] = [
@@ -49,11 +62,10 @@ export const screens: ScreenDefinition[] = [
         'Generating a reply',
         () => undefined,
       ),
-      timeout: createSendState(
-        '/chat',
-        'i think i’ll ask sir about it tomorrow #timeout',
-        'I’m having trouble replying',
-      ),
+      timeout: {
+        path: createEditedHistoryPath(`${SHORT_MESSAGE} #timeout`, ' #timeout', ''),
+        prepare: waitForText('I’m having trouble replying'),
+      },
       'not-sent': createSendState(
         conversationPath,
         'ok did it. a bit better actually, going to try one chapter',
@@ -68,15 +80,7 @@ export const screens: ScreenDefinition[] = [
       limit: createSendState(limitPath, 'one more thing', 'See Premium'),
       'limit-unclassified': createSendState(limitPath, 'one more thing #timeout', 'talk to a person'),
       break: {
-        async path({ page, session }) {
-          await seedChatMessages(session, ['i think i’ll ask sir about it tomorrow']);
-          await page.route(CHAT_API_PATTERN, async (route) => {
-            const response = await route.fetch();
-            const body = (await response.text()).replace('"hasBreakReminder":false', '"hasBreakReminder":true');
-            await route.fulfill({ response, json: JSON.parse(body) });
-          });
-          return '/chat';
-        },
+        path: createEditedHistoryPath(SHORT_MESSAGE, '"hasBreakReminder":false', '"hasBreakReminder":true'),
         prepare: waitForText('chatting for an hour'),
       },
       dictation: {

@@ -4,6 +4,7 @@ import { addContact, reportCrisisEvent, waitForStoredContacts } from '../e2e/sup
 import { callApi } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { createRequestStates, seedBeforePath } from './state-helpers.ts';
 
 async function addSampleContacts(session: DeviceSession) {
   return [
@@ -13,25 +14,11 @@ async function addSampleContacts(session: DeviceSession) {
 }
 
 function createFilledState(path: string, prepare: ScreenState['prepare']): ScreenState {
-  return { path: ({ session }) => addSampleContacts(session).then(() => path), prepare };
+  return { path: seedBeforePath(path, addSampleContacts), prepare };
 }
 
 function createOfflineState(path: string) {
   return createFilledState(path, ({ page }) => waitForStoredContacts(page).then(() => setAirplaneMode(page, true)));
-}
-
-function createMissingListStates(path: string, apiPath: string): Record<string, ScreenState> {
-  return {
-    loading: {
-      path: ({ page }) => page.route(`**${apiPath}`, () => undefined).then(() => path),
-      prepare: ({ page }) => page.getByRole('progressbar').waitFor(),
-    },
-    'load-failed': {
-      path,
-      settings: { isAirplaneMode: true },
-      prepare: ({ page }) => page.getByRole('button', { name: 'Try again' }).waitFor(),
-    },
-  };
 }
 
 export const screens: ScreenDefinition[] = [
@@ -62,7 +49,7 @@ export const screens: ScreenDefinition[] = [
         await page.getByRole('button', { name: 'Save' }).click();
         await page.getByText('Please check the digits').waitFor();
       }),
-      ...createMissingListStates('/contacts', '/v1/contacts'),
+      ...createRequestStates({ path: '/contacts' }, '**/v1/contacts'),
     },
   },
   {
@@ -93,7 +80,7 @@ export const screens: ScreenDefinition[] = [
         prepare: ({ page }) => page.getByText('Didn’t reach Kabir').waitFor(),
       },
       empty: { path: '/alert-history', prepare: ({ page }) => page.getByText('No alerts so far').waitFor() },
-      ...createMissingListStates('/alert-history', '/v1/alerts'),
+      ...createRequestStates({ path: '/alert-history' }, '**/v1/alerts'),
     },
   },
 ];

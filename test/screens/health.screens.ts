@@ -31,13 +31,17 @@ export const screens: ScreenDefinition[] = [
     name: 'health',
     route: '(youth)/(tabs)/index',
     states: {
-      tiles: createHomeState('7h 20m', {}, storeHealthSyncMode),
+      tiles: { ...createHomeState('7h 20m', {}, storeHealthSyncMode), anchorText: 'Health today' },
       invitation: createHomeState('See your sleep and steps here'),
       'no-data': createHomeState('doesn’t tell us which', { healthValues: NO_VALUES }, storeHealthSyncMode),
       denied: createHomeState('Health access is off', createAndroidSettings('denied'), storeHealthSyncMode),
       'install-required': createHomeState('isn’t ready', createAndroidSettings('install_required'), setUpHealthSync),
       unavailable: createHomeState('This phone doesn’t have', createAndroidSettings('unavailable'), setUpHealthSync),
-      error: createHomeState('didn’t answer', { isHealthStoreFailing: true }, storeHealthSyncMode),
+      error: createHomeState('didn’t answer', { healthReadAccess: 'failed' }, storeHealthSyncMode),
+      loading: createHomeState('Health today', { healthReadAccess: 'pending' }, async (page) => {
+        await storeHealthSyncMode(page);
+        await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
+      }),
     },
   },
   {
@@ -55,6 +59,14 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await storeHealthSyncMode(page, 'read_write');
           await page.getByText('Adds breathing and relaxation time').scrollIntoViewIfNeeded();
+        },
+      },
+      'premium-ended': {
+        path: '/you',
+        async prepare({ page }) {
+          await storeHealthSyncMode(page, 'read_write');
+          await page.getByText('Adds breathing and relaxation time').scrollIntoViewIfNeeded();
+          await page.getByText('The tiles are paused on Free').waitFor();
         },
       },
       free: { path: '/you', prepare: ({ page }) => clickToShow(page, 'switch', 'Health sync', 'part of Premium') },

@@ -24,6 +24,8 @@ export interface ScreenState {
   hasMotion?: boolean;
   /** Brings the screen into the state, in English, and waits until it shows. */
   prepare: (context: StateContext) => Promise<unknown>;
+  /** English text whose element is scrolled to the top in every variant. */
+  anchorText?: string;
 }
 
 export interface ScreenDefinition {

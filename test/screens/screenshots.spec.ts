@@ -61,10 +61,12 @@ for (const screen of screens) {
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       await switchVariant('light');
       await openState(page, state);
+      const anchor = state.anchorText === undefined ? null : await page.getByText(state.anchorText).elementHandle();
       for (const variant of variants) {
         await switchVariant(variant);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.evaluate(() => document.fonts.ready);
+        await anchor?.evaluate((element) => element.scrollIntoView());
         await page.screenshot({ path: `screenshots/${screen.name}.${stateName}.${variant}.png` });
         // The dark theme changes only colors, so one state per screen covers it.
         const shouldAudit = variant === 'light' || (variant === 'dark' && stateIndex === 0);

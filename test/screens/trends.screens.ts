@@ -88,8 +88,8 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await storeHealthSyncMode(page);
           await page.getByText('on days with less sleep').waitFor();
-          await page.getByText('Most often, by time of day').evaluate((heading) => heading.scrollIntoView());
         },
+        anchorText: 'Most often, by time of day',
       },
     },
   },

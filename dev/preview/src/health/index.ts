@@ -19,9 +19,9 @@ const readValues = () => readPreviewSetting('healthValues', DEFAULT_VALUES);
 const getWriteAccess = () => readPreviewSetting<HealthWriteAccess>('healthWriteAccess', 'granted');
 
 function getReadAccess(): Promise<HealthReadAccess> {
-  return readPreviewSetting('isHealthStoreFailing', false)
-    ? Promise.reject(new Error('isHealthStoreFailing is set'))
-    : Promise.resolve(readPreviewSetting<HealthReadAccess>('healthReadAccess', 'granted'));
+  const access = readPreviewSetting<HealthReadAccess | 'pending' | 'failed'>('healthReadAccess', 'granted');
+  if (access === 'pending') return new Promise(() => undefined);
+  return access === 'failed' ? Promise.reject(new Error('healthReadAccess=failed')) : Promise.resolve(access);
 }
 
 function createSleepSamples(daysAgo: number): SleepSample[] {
