@@ -8,12 +8,15 @@ import { layout, spacing } from '../../ui/tokens';
 import { SaveAffirmationButton } from './save-affirmation-button';
 import { useDailyAffirmation } from './use-daily-affirmation';
 
+/** Larger text would reach the rooftops of the scene. */
+const MAX_TEXT_SCALE = 1.5;
+
 /** For the sky of a Scene. Its width leaves the kite free. */
 export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
   const { t } = useTranslation('affirmations');
   const affirmation = useDailyAffirmation();
   const text = (
-    <Text variant="title" maxScale={1.5}>
+    <Text variant="title" maxScale={MAX_TEXT_SCALE}>
       {affirmation.text}
     </Text>
   );
@@ -32,7 +35,7 @@ export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
       )}
       <View style={styles.captionRow}>
         <SaveAffirmationButton affirmation={affirmation} style={styles.saveButton} />
-        <Text variant="caption" style={styles.caption}>
+        <Text variant="caption" maxScale={MAX_TEXT_SCALE} style={styles.caption}>
           {t(affirmation.isAiGenerated ? 'todayGenerated' : 'today')}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { GraphemeCounter } from '../../ui/grapheme-counter';
 import { IconButton } from '../../ui/icon-button';
@@ -18,6 +18,7 @@ import type { DraftStore } from './draft-store';
 
 const COUNTER_MIN_LENGTH = 0.9 * CHAT_MESSAGE_MAX_GRAPHEME_COUNT;
 const INPUT_MAX_HEIGHT = 140;
+const MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER = 360;
 
 interface ComposerProps {
   draftStore: DraftStore;
@@ -28,12 +29,14 @@ interface ComposerProps {
 
 export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   const { t } = useTranslation('chat');
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const isNarrow = useWindowDimensions().width / fontScale < MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER;
   const { draft, setText, appendText } = useStore(draftStore);
   const dictation = useDictation({ onText: appendText });
   const { isListening, partialText } = dictation;
   const hasText = `${draft.text}${partialText}`.trim() !== '';
-  const placeholder = t(isOnline ? 'composer.placeholder' : 'composer.offlinePlaceholder');
+  const onlinePlaceholder = t(isNarrow ? 'composer.label' : 'composer.placeholder');
+  const placeholder = isOnline ? onlinePlaceholder : t('composer.offlinePlaceholder');
 
   return (
     <>

@@ -26,10 +26,10 @@ export function useSleepMinutes(range: LocalDateRange): SleepMinutesByDate {
   const { healthStore, clock } = useServices();
   const { isSyncOn, hasPremium } = useHealthSync();
   const canRead = isSyncOn && hasPremium;
-  const { data } = useQuery({
+  const { data, isSuccess } = useQuery({
     queryKey: [...HEALTH_QUERY_KEY, 'sleep', range],
     queryFn: () => readSleepMinutes(healthStore, range, clock.getTimeZone()),
     enabled: canRead,
   });
-  return canRead && data ? data : NO_SLEEP_DATA;
+  return canRead && isSuccess ? data : NO_SLEEP_DATA;
 }

@@ -31,6 +31,8 @@ function PremiumOfferScreen() {
   const [isSchoolCodeVisible, setIsSchoolCodeVisible] = useState(sheet === 'school-code');
   const offer = useOffer('premium');
   const addOnOffer = useOffer('shared_journals');
+  // The paywall makes one offer at a time. The journal shelf also leads to the add-on.
+  const hasAddOnRow = addOnOffer.phase === 'active' || (offer.phase === 'active' && addOnOffer.canSubscribe);
   const hasChat = !isChatRestricted(useAccount(), useCurrentTime());
   return (
     <>
@@ -51,7 +53,7 @@ function PremiumOfferScreen() {
           </>
         }
       >
-        {(addOnOffer.canSubscribe || addOnOffer.phase === 'active') && <SharedJournalsRow />}
+        {hasAddOnRow && <SharedJournalsRow />}
       </OfferScreen>
       <SchoolCodeSheet isVisible={isSchoolCodeVisible} onClose={() => setIsSchoolCodeVisible(false)} />
     </>

@@ -79,7 +79,7 @@ function ReasonsNote({ plan, onEdit }: PlanViewProps) {
       <SectionTitle section="reasonsForLiving" onEdit={onEdit} />
       {plan.reasonsForLiving.length === 0 && <Text variant="bodySmall">{t('sections.reasonsForLiving.hint')}</Text>}
       {plan.reasonsForLiving.map(({ id, text, authorName }) => (
-        <View key={id}>
+        <View key={id} style={styles.reason}>
           <HandwritingText color="textPrimary">{text}</HandwritingText>
           {authorName !== undefined && (
             <Text variant="caption" align="right">
@@ -127,6 +127,7 @@ export function PlanView({ plan, onEdit }: PlanViewProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
   note: { marginVertical: spacing.sm },
+  reason: { marginBottom: spacing.sm },
   titleRow: { minHeight: layout.minTouchTarget },
   title: { flex: 1 },
   textItem: { paddingVertical: 10 },
