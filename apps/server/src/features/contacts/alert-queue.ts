@@ -9,6 +9,6 @@ export interface AlertJob {
 export const ALERT_QUEUE: JobQueue<AlertJob> = {
   name: 'send-alert',
   jobOptions: { expireInSeconds: 20, retryLimit: 12, retryDelay: 1, retryBackoff: true, retryDelayMax: 60 },
-  concurrency: 4,
+  concurrency: 8,
   pollingIntervalSeconds: 2,
 };
