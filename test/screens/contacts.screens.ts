@@ -28,7 +28,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       default: createFilledState('/contacts', ({ page }) => page.getByText('Kabir').waitFor()),
       empty: { path: '/contacts', prepare: ({ page }) => page.getByText('Nobody here yet').waitFor() },
-      offline: createOfflineState('/contacts'),
+      'offline-cached': createOfflineState('/contacts'),
       paused: {
         async path({ session }) {
           await addSampleContacts(session);

@@ -3,7 +3,8 @@ import { addContact } from '../e2e/support/crisis.ts';
 import { createSecondSession } from '../support/dev-api.ts';
 import { createDevice, openApp, setAirplaneMode } from '../support/device.ts';
 import { saveRecords } from '../support/records.ts';
-import type { ScreenDefinition } from './screen-definition.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow } from './state-helpers.ts';
 
 const createItems = (...texts: string[]) => texts.map((text) => ({ id: text, text }));
 
@@ -24,6 +25,21 @@ function savePlan(page: Page, overrides = {}) {
   return saveRecords(page, [{ type: 'safety_plan', id: 'safety_plan', data: { ...SAMPLE_PLAN, ...overrides } }]);
 }
 
+const revisionState: ScreenState = {
+  path: '/help/safety-plan',
+  settings: { isAirplaneMode: true },
+  async prepare({ page, session }) {
+    await savePlan(page);
+    const secondPage = await createDevice(page.context().browser());
+    await openApp(secondPage, { session: await createSecondSession(session), path: '/help/safety-plan' });
+    await savePlan(secondPage, { copingStrategies: [] });
+    await secondPage.getByText(/^Backed up/).waitFor();
+    await secondPage.context().close();
+    await setAirplaneMode(page, false);
+    await page.getByRole('button', { name: 'Another version of your plan' }).click();
+  },
+};
+
 export const screens: ScreenDefinition[] = [
   {
     name: 'safety-plan',
@@ -35,18 +51,12 @@ export const screens: ScreenDefinition[] = [
         prepare: ({ page }) => savePlan(page).then(() => page.getByText('It works offline').scrollIntoViewIfNeeded()),
       },
       empty: { path: '/help/safety-plan', prepare: ({ page }) => page.getByText('Make my plan').waitFor() },
-      revision: {
-        path: '/help/safety-plan',
-        settings: { isAirplaneMode: true },
-        async prepare({ page, session }) {
-          await savePlan(page);
-          const secondPage = await createDevice(page.context().browser());
-          await openApp(secondPage, { session: await createSecondSession(session), path: '/help/safety-plan' });
-          await savePlan(secondPage, { copingStrategies: [] });
-          await secondPage.getByText(/^Backed up/).waitFor();
-          await secondPage.context().close();
-          await setAirplaneMode(page, false);
-          await page.getByRole('button', { name: 'Another version of your plan' }).click();
+      revision: revisionState,
+      'delete-revision': {
+        ...revisionState,
+        async prepare(context) {
+          await revisionState.prepare(context);
+          await clickToShow(context.page, 'button', 'Delete this version', 'It can’t be brought back');
         },
       },
       'read-failed': {

@@ -96,5 +96,5 @@ export function AffirmationsScreen() {
 
 const styles = StyleSheet.create({
   scene: { ...shapes.card, overflow: 'hidden' },
-  sky: { padding: spacing.xl, paddingBottom: 0 },
+  sky: { padding: spacing.xl },
 });
