@@ -15,6 +15,17 @@ const ruleModules = await Promise.all(
 );
 const ruleByRoute: RuleByRoute = Object.assign({}, ...ruleModules.map(({ rules }) => rules));
 
+/** The owner's response to these holds PRIVATE_MARKER, which shows that a leak would be detected. */
+const MARKED_ROUTES = [
+  'GET /v1/account',
+  'GET /v1/attachments/:attachmentId',
+  'GET /v1/chat/messages',
+  'GET /v1/contacts',
+  'GET /v1/devices',
+  'GET /v1/invites',
+  'GET /v1/supporter-notes/:noteId',
+  'POST /v1/sync/pull',
+];
 const READABLE_MARKERS_BY_CALLER = { owner: [PRIVATE_MARKER, BOOK_MARKER], member: [BOOK_MARKER] };
 
 /** Calls route as every caller. The owner and the writers go last, because their calls can use up the subject. */
@@ -47,20 +58,6 @@ it('has a rule for exactly the routes of the server', () => {
   expect(Object.keys(ruleByRoute).sort()).toEqual([...server.app.accessByRoute.keys()].sort());
 });
 
-it.each([
-  'GET /v1/account',
-  'GET /v1/attachments/:attachmentId',
-  'GET /v1/chat/messages',
-  'GET /v1/contacts',
-  'GET /v1/devices',
-  'GET /v1/invites',
-  'GET /v1/supporter-notes/:noteId',
-  'POST /v1/sync/pull',
-])('detects the marker in the owner’s own response to %s', async (route) => {
-  const { responses } = await callRoute(route, ruleByRoute[route]);
-  expect(responses).toContainEqual({ callerName: 'owner', statusCode: 200, markers: [PRIVATE_MARKER] });
-});
-
 describe.each(Object.entries(ruleByRoute))('%s', (route, rule) => {
   let result: Awaited<ReturnType<typeof callRoute>>;
   beforeAll(async () => {
@@ -80,6 +77,12 @@ describe.each(Object.entries(ruleByRoute))('%s', (route, rule) => {
     );
     expect(leaks).toEqual([]);
   });
+
+  if (MARKED_ROUTES.includes(route)) {
+    it('gives the owner their own data', () => {
+      expect(result.responses).toContainEqual({ callerName: 'owner', statusCode: 200, markers: [PRIVATE_MARKER] });
+    });
+  }
 
   it('lets only the listed writers change the owner’s rows', () => {
     expect(result.rowsAfter).toEqual(result.rowsBefore);

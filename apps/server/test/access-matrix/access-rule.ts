@@ -16,7 +16,7 @@ export interface RequestInput {
 export interface AccessRule {
   /** The callers whose status is below 400. On a route for one's own account, each reaches only their own. */
   succeeds: CallerName[];
-  /** The callers, besides the owner, who may change the owner's rows. */
+  /** The callers, besides the owner, who may change the owner's rows. They are called in this order. */
   writers?: CallerName[];
   /** For a route that would make the shared scenario unusable for later rules. */
   needsNewScenario?: boolean;

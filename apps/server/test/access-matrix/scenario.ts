@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createJournalEntry } from '@wellness/domain';
 import { linkSampleFamily } from '../../../../dev/server/src/seed/parents.ts';
+import { sendParentPageMail } from '../../src/features/parents/parent-page-links.ts';
 import { createReport, generatePhoneNumber } from '../contacts/alert-samples.ts';
 import { createFamilyFlow } from '../support/family-flow.ts';
 import { createBook, createEntryRecord, createInvite, createSharingFlow, pushEntry } from '../support/sharing-flow.ts';
@@ -20,8 +21,10 @@ export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 /** The owner's first parent withdrew consent, and the second gave it. */
 async function createParents(server: TestServer) {
   const flow = createFamilyFlow(server);
-  const getPageToken = async ({ account }: SignedInClient) =>
-    (await flow.requestParentPagePath(account.email)).split('/').at(-1);
+  async function getPageToken({ account }: SignedInClient) {
+    await sendParentPageMail(server.context, account.id);
+    return flow.getLinkPath(account.email).split('/').at(-1);
+  }
 
   const email = `${PRIVATE_MARKER}-${randomUUID()}@example.test`;
   const {

@@ -24,7 +24,7 @@ const previewRule = {
 function createAnswerRule(body: object) {
   return {
     succeeds: EVERYONE,
-    writers: ['parent', ...EVERYONE],
+    writers: EVERYONE,
     needsNewScenario: true,
     prepareInput: async (scenario: Scenario) => ({ params: await createLinkParams(scenario), body }),
   };

@@ -9,11 +9,11 @@ async function createNote({ server, owner }: Scenario) {
   return { params: { noteId } };
 }
 
-/** The link is the credential. The supporter's submission makes the note, and its repetitions succeed. */
+/** The link is the credential. The first submission makes the note, and its repetitions succeed. */
 function createSubmissionRule(body: object): AccessRule {
   return {
     succeeds: EVERYONE,
-    writers: ['supporter', ...EVERYONE],
+    writers: EVERYONE,
     prepareInput: async ({ owner }) => ({
       params: { token: (await createInvite(owner, { name: PRIVATE_MARKER })).token },
       body,
