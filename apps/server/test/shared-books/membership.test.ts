@@ -62,6 +62,12 @@ describe('joining', () => {
     expect(await listNotificationKinds(owner)).toEqual(['join_request']);
   });
 
+  it('notifies the requester once for a repeated approval', async () => {
+    const { member, approveRequest } = await createBookWithMember();
+    await approveRequest(member);
+    expect(await listNotificationKinds(member)).toEqual(['join_approval']);
+  });
+
   it('refuses a link that another user has used', async () => {
     const { owner, bookId } = await createBookWithMember();
     const { token } = await createInvite(owner, { bookId });
@@ -108,6 +114,13 @@ describe('leaving', () => {
     await pushEntry(member, bookId, 'Hello');
     await removeMember(member, member);
     expect(await listBooks(owner)).toMatchObject([{ members: [{ name: 'Meera' }], formerAuthors: [{ name: 'Riya' }] }]);
+  });
+
+  it('deletes a removed member’s notifications about the book', async () => {
+    const { owner, member, bookId, removeMember } = await createBookWithMember();
+    await pushEntry(owner, bookId, 'Hello');
+    await removeMember(member);
+    expect(await listNotificationKinds(member)).toEqual([]);
   });
 
   it('passes the book on when its owner leaves', async () => {

@@ -1,5 +1,11 @@
 export type NotificationKind =
-  'parent_note' | 'supporter_note' | 'join_request' | 'shared_entry' | 'contact_offer' | 'contact_offer_withdrawn';
+  | 'parent_note'
+  | 'supporter_note'
+  | 'join_request'
+  | 'join_approval'
+  | 'shared_entry'
+  | 'contact_offer'
+  | 'contact_offer_withdrawn';
 
 /** Holds no name and no text. */
 export interface NotificationItem {
@@ -15,7 +21,7 @@ export interface NotificationGroup extends Omit<NotificationItem, 'id'> {
 }
 
 /** The subjectId of these kinds is a book. */
-const BOOK_KINDS: NotificationKind[] = ['join_request', 'shared_entry'];
+const BOOK_KINDS: NotificationKind[] = ['join_request', 'join_approval', 'shared_entry'];
 
 /** One group per kind, or per kind and book. A group has the position and subjectId of its first item. */
 export function groupNotifications(items: NotificationItem[]): NotificationGroup[] {

@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@wellness/domain';
 import type { Href } from 'expo-router';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
@@ -22,5 +23,6 @@ export const PRESENTATION_BY_KIND: Record<NotificationKind, NotificationPresenta
   contact_offer_withdrawn: { icon: UsersIcon, tint: 'relaxation', getDestination: () => '/contacts' },
   supporter_note: { icon: EnvelopeSimpleIcon, tint: 'cbt', getDestination: () => '/notes' },
   join_request: { icon: UserPlusIcon, tint: 'grounding', getDestination: getSharedBookHref },
+  join_approval: { icon: BooksIcon, tint: 'relaxation', getDestination: getSharedBookHref },
   shared_entry: { icon: BookOpenIcon, tint: 'breathing', getDestination: getSharedBookHref },
 };

@@ -6,7 +6,7 @@ import { findAccountById, hashEmail } from '../account/account-repository.ts';
 import { wasEverApproved } from '../consent/consent-repository.ts';
 import { revokeConsentOfDeletedParent } from '../consent/consent-service.ts';
 import { lockUser } from '../contacts/contact-repository.ts';
-import { transferOwnedBooks } from './transfer-books.ts';
+import { transferOwnedBooks } from '../shared-books/book-transfer.ts';
 
 /** The links stay, because their decisions are what protects a child from the purge of unapproved accounts. */
 async function anonymizeConsentLinks(context: ServerContext, transaction: Executor, parentId: string): Promise<void> {

@@ -19,7 +19,7 @@ export async function deleteNotificationsById(executor: Executor, userId: string
 /** For items whose subject no longer exists. */
 export async function deleteNotifications(
   executor: Executor,
-  filter: { userId: string; kind: NotificationItem['kind']; subjectId?: string },
+  filter: { userId: string; kind?: NotificationItem['kind']; subjectId?: string },
 ): Promise<void> {
   await executor
     .deleteFrom('notifications')

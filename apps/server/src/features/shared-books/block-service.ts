@@ -2,6 +2,7 @@ import { AppError } from '../../app-error.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { deleteBlock, insertBlock } from './block-repository.ts';
+import { deleteMembership } from './book-service.ts';
 import { getBookOverview } from './overview-service.ts';
 
 /** Also removes the blocked user from every book that the caller owns. */
@@ -19,11 +20,9 @@ export async function blockUser(context: ServerContext, caller: Caller, blockedU
 
   await context.database.transaction().execute(async (transaction) => {
     await insertBlock(transaction, { userId, blockedUserId });
-    await transaction
-      .deleteFrom('bookMembers')
-      .where('userId', '=', blockedUserId)
-      .where('bookId', 'in', transaction.selectFrom('books').select('id').where('ownerId', '=', userId))
-      .execute();
+    for (const { id: bookId } of books.filter(({ ownerId }) => ownerId === userId)) {
+      await deleteMembership(transaction, { bookId, userId: blockedUserId });
+    }
   });
 }
 

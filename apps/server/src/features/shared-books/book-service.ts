@@ -8,6 +8,7 @@ import { deleteNotifications } from '../notifications/notification-repository.ts
 import { createBook } from '../sync/book-repository.ts';
 import { requireAddOn, requireBookMember, requireBookOwner } from './book-access.ts';
 import { upsertBookDetails } from './book-details-repository.ts';
+import { transferBook } from './book-transfer.ts';
 
 /** An open join request counts as a book, so that its approval cannot exceed the limit. */
 export async function assertBelowBookLimit(executor: Executor, userId: string): Promise<void> {
@@ -46,24 +47,10 @@ export async function saveBook(context: ServerContext, ids: BookMemberIds, detai
   }
 }
 
-/** Passes the book to the active member who joined first, or deletes it when nobody is left. */
-async function replaceOwner({ clock }: ServerContext, transaction: Executor, ids: BookMemberIds): Promise<void> {
-  const { bookId } = ids;
-  const successor = await transaction
-    .selectFrom('bookMembers')
-    .innerJoin('users', 'users.id', 'bookMembers.userId')
-    .select('userId')
-    .where('bookId', '=', bookId)
-    .orderBy((builder) => builder('users.state', '=', 'active'), 'desc')
-    .orderBy('joinedAt')
-    .executeTakeFirst();
-  if (successor === undefined) {
-    await transaction.deleteFrom('books').where('id', '=', bookId).execute();
-    return;
-  }
-  await revokeInvites(transaction, ids, clock.getCurrentTime());
-  await transaction.deleteFrom('bookJoinRequests').where('bookId', '=', bookId).execute();
-  await transaction.updateTable('books').set({ ownerId: successor.userId }).where('id', '=', bookId).execute();
+/** Also deletes the user's notifications about the book, which they can no longer open. */
+export async function deleteMembership(transaction: Executor, { bookId, userId }: BookMemberIds): Promise<void> {
+  await transaction.deleteFrom('bookMembers').where('bookId', '=', bookId).where('userId', '=', userId).execute();
+  await deleteNotifications(transaction, { userId, subjectId: bookId });
 }
 
 export function removeMember(context: ServerContext, callerId: string, ids: BookMemberIds): Promise<void> {
@@ -71,8 +58,9 @@ export function removeMember(context: ServerContext, callerId: string, ids: Book
   return context.database.transaction().execute(async (transaction) => {
     const requireAccess = userId === callerId ? requireBookMember : requireBookOwner;
     const { ownerId } = await requireAccess(transaction, { bookId, userId: callerId });
-    await transaction.deleteFrom('bookMembers').where('bookId', '=', bookId).where('userId', '=', userId).execute();
-    await deleteNotifications(transaction, { userId, kind: 'shared_entry', subjectId: bookId });
-    if (userId === ownerId) await replaceOwner(context, transaction, ids);
+    await deleteMembership(transaction, ids);
+    if (userId !== ownerId) return;
+    await revokeInvites(transaction, ids, context.clock.getCurrentTime());
+    await transferBook(transaction, ids);
   });
 }

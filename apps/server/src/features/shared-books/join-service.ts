@@ -89,6 +89,11 @@ export function approveJoinRequest(context: ServerContext, ownerId: string, ids:
       .insertInto('bookMembers')
       .values({ ...ids, joinedAt: context.clock.getCurrentTime() })
       .execute();
+    await context.notifier.notifyUser(transaction, {
+      userId: ids.userId,
+      kind: 'join_approval',
+      subjectId: ids.bookId,
+    });
   });
 }
 
