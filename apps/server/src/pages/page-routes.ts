@@ -1,12 +1,11 @@
-import { APP_NAME, isLanguage, type Language } from '@wellness/domain';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import Joi from 'joi';
+import { APP_NAME, type Language } from '@wellness/domain';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { prepareErrorReply } from '../http/error-handler.ts';
 import { registerRawRoute, type RawRouteOptions } from '../http/routes.ts';
-import { languageSchema } from '../http/schemas.ts';
 import { renderTemplate } from '../render-template.ts';
 import type { ServerContext } from '../server-context.ts';
 import type { Translator } from '../translator.ts';
+import { getPageLanguage, listLanguageLinks } from './page-languages.ts';
 
 export interface Page {
   /** Relative to the server's source directory, without the .eta extension. */
@@ -25,21 +24,10 @@ interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCo
   link?: { label: string; path: string };
 }
 
-/** Ignores other parameters, which mail clients append to links. */
-export const languageQuerySchema = Joi.object<{ language?: Language }, true>({
-  language: languageSchema.optional(),
-}).unknown();
-
 /** A page with an illustration, a title and one paragraph: a confirmation, or with an error status a refusal. */
 export function createMessagePage({ body, link, statusCode = 200, ...page }: MessagePageOptions): Page {
   const illustration = statusCode >= 400 ? 'empty-error' : 'illustration-mail';
   return { ...page, statusCode, templatePath: 'pages/message', data: { body, link, illustration } };
-}
-
-/** The first supported language in Accept-Language, for a visitor whose language is not stored. */
-export function getBrowserLanguage(request: FastifyRequest): Language {
-  const languageRanges = request.headers['accept-language']?.split(',') ?? [];
-  return languageRanges.map((range) => /[a-z]+/.exec(range)?.[0]).find(isLanguage) ?? 'en';
 }
 
 function sendPage(
@@ -48,8 +36,9 @@ function sendPage(
   { templatePath, language, title, data, statusCode = 200 }: Page,
 ): FastifyReply {
   const contentHtml = renderTemplate(templatePath, { title, ...data });
-  const helpLabel = translator.getFixedT(language, 'common')('getHelpNow');
-  const html = renderTemplate('pages/layout', { language, title, contentHtml, helpLabel, appName: APP_NAME });
+  const t = translator.getFixedT(language, 'common');
+  const languageLinks = listLanguageLinks(reply.request);
+  const html = renderTemplate('pages/layout', { t, language, languageLinks, title, contentHtml, appName: APP_NAME });
   return reply.code(statusCode).type('text/html; charset=utf-8').send(html);
 }
 
@@ -76,7 +65,7 @@ export function registerPageRoute<Params = undefined, Query = undefined, Body = 
     errorHandler(error, request, reply) {
       prepareErrorReply(error, request, reply);
       const { statusCode } = reply;
-      const language = getBrowserLanguage(request);
+      const language = getPageLanguage(request);
       const t = translator.getFixedT(language, 'common');
       const textKey = getErrorTextKey(statusCode);
       sendPage(

@@ -76,6 +76,17 @@ describe('the parent page', () => {
     expect(await getHtml(path)).toContain('<html lang="ta">');
   });
 
+  it('keeps a selected language after a consent change', async () => {
+    const { childPath } = await createFamilyWithPage();
+    const { headers } = await submitForm(`${childPath}/consent?language=ta`, { change: 'withdraw' });
+    expect(await getHtml(headers.location)).toContain('<html lang="ta">');
+  });
+
+  it('reports an error in the language of the form', async () => {
+    const { childPath } = await createFamilyWithPage();
+    expect((await submitForm(`${childPath}/note`, { language: 'ta' })).body).toContain('<html lang="ta">');
+  });
+
   it('shows markup in names as text, as does its e-mail', async () => {
     const parent = await server.createUser({ role: 'parent', displayName: '<b>Amma' });
     const { path, childPath } = await createFamilyWithPage({ displayName: '<b>Ravi' }, parent);
@@ -113,6 +124,39 @@ describe('the parent page', () => {
     const html =
       (await getHtml(`${path}?childId=${child.userId}`)) + (await getHtml(`${path}/children/${child.userId}/consent`));
     expect(html).not.toContain('Kabir');
+  });
+});
+
+describe('the page of a parent who has a PIN', () => {
+  async function createFamilyWithPin() {
+    const family = await createFamilyWithPage();
+    await family.parent.request('PUT /v1/pin', { body: { pin: null, newPin: '482913' } });
+    return family;
+  }
+
+  it.each([
+    [{}, 'active'],
+    [{ pin: '135790' }, 'active'],
+    [{ pin: '482913' }, 'pending_consent'],
+  ])('leaves the child, after a withdrawal with %o, in state %s', async (fields, expectedState) => {
+    const { child, childPath } = await createFamilyWithPin();
+    await submitForm(`${childPath}/consent`, { change: 'withdraw', ...fields });
+    expect(await getAccountState(child)).toBe(expectedState);
+  });
+
+  it.each([
+    [{}, []],
+    [{ pin: '135790' }, []],
+    [{ pin: '482913' }, ['Hello']],
+  ])('delivers, for a note with %o, the notes %o', async (fields, expectedTexts) => {
+    const { child, submitNote } = await createFamilyWithPin();
+    await submitNote('Hello', fields);
+    expect(await listNoteTexts(child)).toEqual(expectedTexts);
+  });
+
+  it('keeps the text of a note after a wrong PIN', async () => {
+    const { submitNote } = await createFamilyWithPin();
+    expect((await submitNote('Hello', { pin: '135790' })).body).toContain('>Hello</textarea>');
   });
 });
 

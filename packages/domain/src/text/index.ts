@@ -1,2 +1,3 @@
+export * from './note-text.ts';
 export * from './text-length.ts';
 export * from './typed-input.ts';

@@ -6,9 +6,10 @@ import { useErrorMessage } from '../../data/api/use-error-message';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import type { LanguageChoice } from '../invites/use-link-language';
 import { ApprovalSheet } from './approval-sheet';
 import { ConsentDetails } from './consent-details';
-import { ConsentLinkFrame, type LanguageChoice } from './consent-link-frame';
+import { ConsentLinkFrame } from './consent-link-frame';
 import { ConsentLinkOutcome } from './consent-link-outcome';
 import { useAnswerConsentLink } from './use-consent-link';
 

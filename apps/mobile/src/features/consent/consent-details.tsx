@@ -19,7 +19,7 @@ const POINTS = [
 
 /** What a parent reads before deciding. */
 export function ConsentDetails({ childName: name }: { childName: string }) {
-  const { t } = useTranslation('consent-message');
+  const { t, i18n } = useTranslation('consent-message');
   return (
     <>
       <StepIllustration artwork={artworks.mail} />
@@ -44,7 +44,9 @@ export function ConsentDetails({ childName: name }: { childName: string }) {
           variant="link"
           size="small"
           label={t('approval.storage.link')}
-          onPress={() => router.push('/legal/privacy')}
+          onPress={() =>
+            router.push({ pathname: '/legal/[name]', params: { name: 'privacy', language: i18n.language } })
+          }
         />
       </Column>
     </>

@@ -1,14 +1,9 @@
-import type { Language } from '@wellness/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../ui/screen';
 import { LanguageButton } from '../account/language-button';
-
-export interface LanguageChoice {
-  language: Language;
-  onLanguageChange: (language: Language) => void;
-}
+import type { LanguageChoice } from '../invites/use-link-language';
 
 interface ConsentLinkFrameProps extends LanguageChoice {
   footer?: ReactNode;

@@ -1,14 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ConsentLinkPreview, Language } from '@wellness/domain';
+import type { ConsentLinkPreview } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../data/values/use-locale';
 import { LanguageOverride } from '../../i18n/language-override';
 import { artworks } from '../../ui/artworks';
 import { MissingListView } from '../contacts/list-states';
+import { useLinkLanguage, type LanguageChoice } from '../invites/use-link-language';
 import { ConsentAnswerForm } from './consent-answer-form';
-import { ConsentLinkFrame, type LanguageChoice } from './consent-link-frame';
+import { ConsentLinkFrame } from './consent-link-frame';
 import { ConsentLinkOutcome } from './consent-link-outcome';
 import { useConsentLinkPreview } from './use-consent-link';
 
@@ -47,12 +46,10 @@ function LinkContent({ token, query, ...languageChoice }: LinkContentProps) {
 export function ConsentLinkScreen() {
   const { token } = useLocalSearchParams<{ token: string }>();
   const query = useConsentLinkPreview(token);
-  const [appLanguage] = useLanguage();
-  const [selectedLanguage, setSelectedLanguage] = useState<Language | null>(null);
-  const language = selectedLanguage ?? query.data?.language ?? appLanguage;
+  const languageChoice = useLinkLanguage(query.data?.language);
   return (
-    <LanguageOverride language={language}>
-      <LinkContent key={token} token={token} query={query} language={language} onLanguageChange={setSelectedLanguage} />
+    <LanguageOverride language={languageChoice.language}>
+      <LinkContent key={token} token={token} query={query} {...languageChoice} />
     </LanguageOverride>
   );
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import {
   appendNoteOpening,
   findParentNoteError,
-  PARENT_NOTE_MAX_GRAPHEME_COUNT,
+  NOTE_MAX_GRAPHEME_COUNT,
   PARENT_NOTE_OPENINGS,
   type LinkedChild,
 } from '@wellness/domain';
@@ -52,7 +52,7 @@ export function NoteComposer({ child }: { child: LinkedChild }) {
       <NoteInput
         label={t('note.label')}
         placeholder={t('note.placeholder')}
-        maxGraphemeCount={PARENT_NOTE_MAX_GRAPHEME_COUNT}
+        maxGraphemeCount={NOTE_MAX_GRAPHEME_COUNT}
         value={draft.text}
         onChangeText={handleTextChange}
         readOnly={sending.isPending}

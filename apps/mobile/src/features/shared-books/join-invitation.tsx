@@ -14,13 +14,18 @@ export type JoinPreview = Extract<InvitePreview<BookDetails>, { errorCode: null 
 interface JoinInvitationProps {
   preview: JoinPreview;
   noticeText: string;
+  headerLeading?: ReactNode;
   footer: ReactNode;
 }
 
-export function JoinInvitation({ preview: { inviterName, title, cover }, noticeText, footer }: JoinInvitationProps) {
+export function JoinInvitation({
+  preview: { inviterName, title, cover },
+  noticeText,
+  ...screenProps
+}: JoinInvitationProps) {
   const { t } = useTranslation('invite-message');
   return (
-    <Screen navigation="close" footer={footer} contentStyle={styles.content}>
+    <Screen navigation="close" {...screenProps} contentStyle={styles.content}>
       <View style={styles.cover}>
         <BookCover cover={cover} title={title} width={170} />
       </View>

@@ -2,14 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useAccountServices, useOptionalAccount } from '../../data/services-context';
+import { useLanguage } from '../../data/values/use-locale';
+import { LanguageOverride } from '../../i18n/language-override';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { LanguageButton } from '../account/language-button';
 import { AppLockGate, DeferredScreen } from '../app-lock/app-lock-gate';
 import { useAuthFlow } from '../auth/auth-flow';
 import { LinkOutcomeScreen, UnavailableLinkScreen } from '../invites/link-status-screens';
 import { useInvitePreview } from '../invites/use-invites';
 import { useLinkErrorMessage } from '../invites/use-link-error-message';
+import { useLinkLanguage, type LanguageChoice } from '../invites/use-link-language';
 import { JoinInvitation, type JoinPreview } from './join-invitation';
 
 interface JoinProps {
@@ -17,10 +21,12 @@ interface JoinProps {
   preview: JoinPreview;
 }
 
-function SignedOutJoin({ token, preview }: JoinProps) {
-  const { t } = useTranslation('shared-books');
+function SignedOutJoin({ token, preview, language, onLanguageChange }: JoinProps & LanguageChoice) {
+  const { t } = useTranslation(['shared-books', 'invite-message']);
+  const [, setAppLanguage] = useLanguage();
 
   function startAuthFlow(path: '/sign-up' | '/sign-in') {
+    setAppLanguage(language);
     useAuthFlow.setState({ joinToken: token });
     router.replace(path, { withAnchor: true });
   }
@@ -28,6 +34,9 @@ function SignedOutJoin({ token, preview }: JoinProps) {
   return (
     <JoinInvitation
       preview={preview}
+      headerLeading={
+        <LanguageButton label={t('invite-message:language')} value={language} onChange={onLanguageChange} />
+      }
       noticeText={t(`join.regions.${preview.region}`)}
       footer={
         <>
@@ -97,8 +106,20 @@ export function JoinLinkScreen() {
     apiClient.request('GET /v1/join-links/:token', { params: { token } }),
   );
   const preview = query.data;
+  const languageChoice = useLinkLanguage(preview?.language);
+  // A reader who has just installed the app has not chosen its language yet.
+  if (account === null) {
+    return (
+      <LanguageOverride language={languageChoice.language}>
+        {preview?.errorCode === null ? (
+          <SignedOutJoin token={token} preview={preview} {...languageChoice} />
+        ) : (
+          <UnavailableLinkScreen query={query} />
+        )}
+      </LanguageOverride>
+    );
+  }
   if (preview?.errorCode !== null) return <UnavailableLinkScreen query={query} />;
-  if (account === null) return <SignedOutJoin token={token} preview={preview} />;
   // This route is public, but asking to join acts for the account.
   return (
     <AppLockGate>

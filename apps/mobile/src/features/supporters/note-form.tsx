@@ -1,7 +1,7 @@
 import {
   appendNoteOpening,
   findSupporterNoteError,
-  SUPPORTER_NOTE_MAX_GRAPHEME_COUNT,
+  NOTE_MAX_GRAPHEME_COUNT,
   SUPPORTER_NOTE_OPENINGS,
 } from '@wellness/domain';
 import { Stack } from 'expo-router';
@@ -85,7 +85,7 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
           onChangeText={setText}
           style={styles.input}
         />
-        <GraphemeCounter text={text} limit={SUPPORTER_NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
+        <GraphemeCounter text={text} limit={NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
       </StickyNote>
       <Column gap="xs">
         <Text variant="label">{t('note.openingsTitle')}</Text>

@@ -1,16 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Language, Region } from '@wellness/domain';
+import type { Region } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/services-context';
-import { useLanguage } from '../../data/values/use-locale';
 import { LanguageOverride } from '../../i18n/language-override';
 import { artworks } from '../../ui/artworks';
 import { LanguageButton } from '../account/language-button';
-import type { LanguageChoice } from '../consent/consent-link-frame';
 import { LinkOutcomeScreen, UnavailableLinkScreen } from '../invites/link-status-screens';
 import { useInvitePreview } from '../invites/use-invites';
+import { useLinkLanguage, type LanguageChoice } from '../invites/use-link-language';
 import { NoteForm } from './note-form';
 
 interface NoteSubmissionProps extends LanguageChoice {
@@ -54,20 +52,12 @@ export function NoteLinkScreen() {
   const query = useInvitePreview('note', token, (apiClient) =>
     apiClient.request('GET /v1/note-links/:token', { params: { token } }),
   );
-  const [appLanguage] = useLanguage();
-  const [selectedLanguage, setSelectedLanguage] = useState<Language | null>(null);
   const preview = query.data;
-  const language = selectedLanguage ?? preview?.language ?? appLanguage;
+  const languageChoice = useLinkLanguage(preview?.language);
   return (
-    <LanguageOverride language={language}>
+    <LanguageOverride language={languageChoice.language}>
       {preview?.errorCode === null ? (
-        <NoteSubmission
-          key={token}
-          {...preview}
-          token={token}
-          language={language}
-          onLanguageChange={setSelectedLanguage}
-        />
+        <NoteSubmission key={token} {...preview} token={token} {...languageChoice} />
       ) : (
         <UnavailableLinkScreen query={query} />
       )}

@@ -1,6 +1,6 @@
 import type { SupporterNoteSummary } from '@wellness/domain';
 import { router } from 'expo-router';
-import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../ui/headings';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
-import { List, ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/list-row';
+import { StickyNote } from '../../ui/sticky-note';
 import { DeleteNoteSheet } from './delete-note-sheet';
 
 export function WaitingNotes({ notes }: { notes: SupporterNoteSummary[] }) {
@@ -17,15 +18,15 @@ export function WaitingNotes({ notes }: { notes: SupporterNoteSummary[] }) {
   return (
     <>
       {notes.length > 0 && (
-        <Column gap="xs">
+        <Column gap="xl">
           <SectionHeader title={t('waiting.title')} />
-          <List>
-            {notes.map((note) => (
-              <Row key={note.id} gap="xs">
+          {notes.map((note) => (
+            <StickyNote key={note.id} seed={note.id} tapeColor="mint">
+              <Row gap="xs">
                 <View style={styles.link}>
                   <ListRow
-                    icon={NoteIcon}
-                    tint="study"
+                    icon={EnvelopeSimpleIcon}
+                    tint="cbt"
                     title={t('waiting.noteFrom', { name: note.authorName })}
                     description={t('waiting.hint')}
                     trailing={false}
@@ -40,8 +41,8 @@ export function WaitingNotes({ notes }: { notes: SupporterNoteSummary[] }) {
                   onPress={() => setNoteToDelete(note)}
                 />
               </Row>
-            ))}
-          </List>
+            </StickyNote>
+          ))}
         </Column>
       )}
       {noteToDelete && <DeleteNoteSheet note={noteToDelete} onClose={() => setNoteToDelete(null)} />}

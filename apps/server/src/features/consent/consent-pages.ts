@@ -3,14 +3,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { prepareErrorReply } from '../../http/error-handler.ts';
 import { languageSchema, typedInputSchema } from '../../http/schemas.ts';
-import { PAGE_LANGUAGES } from '../../pages/page-languages.ts';
-import {
-  createMessagePage,
-  getBrowserLanguage,
-  languageQuerySchema,
-  registerPageRoute,
-  type Page,
-} from '../../pages/page-routes.ts';
+import { getPageLanguage } from '../../pages/page-languages.ts';
+import { createMessagePage, registerPageRoute, type Page } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
 import { answerConsentRequest, previewConsentLink } from './consent-answer-service.ts';
@@ -39,7 +33,7 @@ async function createConsentPage(
   form: FormState,
 ): Promise<Page> {
   const preview = await previewConsentLink(context, token);
-  const language = form.language ?? preview.language ?? getBrowserLanguage(request);
+  const language = getPageLanguage(request, preview.language);
   const t = context.translator.getFixedT(language, 'consent-message');
 
   if (preview.errorCode !== null) {
@@ -58,7 +52,7 @@ async function createConsentPage(
     language,
     statusCode: form.statusCode,
     title: t('request.title', { name: preview.childName }),
-    data: { ...preview, t, language, languages: PAGE_LANGUAGES, form },
+    data: { ...preview, t, language, form },
   };
 }
 
@@ -66,9 +60,7 @@ export function registerConsentPages(app: FastifyInstance, context: ServerContex
   registerPageRoute(app, context, 'GET /consent/:token', {
     access: 'public',
     params: linkParamsSchema,
-    query: languageQuerySchema,
-    handler: ({ params, query, request }) =>
-      createConsentPage(context, request, params.token, { language: query.language }),
+    handler: ({ params, request }) => createConsentPage(context, request, params.token, {}),
   });
 
   registerPageRoute(app, context, 'POST /consent/:token', {

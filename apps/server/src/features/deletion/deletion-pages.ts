@@ -11,13 +11,8 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { AppError } from '../../app-error.ts';
 import { languageSchema, typedInputSchema } from '../../http/schemas.ts';
-import {
-  createMessagePage,
-  getBrowserLanguage,
-  languageQuerySchema,
-  registerPageRoute,
-  type Page,
-} from '../../pages/page-routes.ts';
+import { getPageLanguage } from '../../pages/page-languages.ts';
+import { createMessagePage, registerPageRoute, type Page } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { TokenKind } from '../../token-signer.ts';
 import { findAccountByEmail, findAccountById } from '../account/account-repository.ts';
@@ -80,9 +75,7 @@ function createOutcomePage(context: ServerContext, language: Language, outcome: 
 function registerEmailStep(app: FastifyInstance, context: ServerContext): void {
   registerPageRoute(app, context, 'GET /delete-account', {
     access: 'public',
-    query: languageQuerySchema,
-    handler: ({ query, request }) =>
-      createFormPage(context, { step: 'email', language: query.language ?? getBrowserLanguage(request) }),
+    handler: ({ request }) => createFormPage(context, { step: 'email', language: getPageLanguage(request) }),
   });
 
   registerPageRoute(app, context, 'POST /delete-account/email', {

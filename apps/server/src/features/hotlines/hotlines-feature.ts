@@ -3,7 +3,6 @@ import {
   getDialString,
   getRegion,
   isCountryCode,
-  isLanguage,
   listHotlines,
   type CountryCode,
   type Hotline,
@@ -13,7 +12,8 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { TFunction } from 'i18next';
 import Joi from 'joi';
-import { getBrowserLanguage, registerPageRoute } from '../../pages/page-routes.ts';
+import { getPageLanguage } from '../../pages/page-languages.ts';
+import { registerPageRoute } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 
 const DEFAULT_COUNTRY_CODE_BY_REGION: Record<Region, CountryCode> = { in: 'IN', eu: 'GB', us: 'US' };
@@ -45,9 +45,9 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
   registerPageRoute(app, context, 'GET /help', {
     access: 'public',
     // No query is refused: a damaged link must still show help.
-    query: Joi.object<{ country?: unknown; language?: unknown }>().unknown(),
+    query: Joi.object<{ country?: unknown }>().unknown(),
     handler({ query, request }) {
-      const language = isLanguage(query.language) ? query.language : getBrowserLanguage(request);
+      const language = getPageLanguage(request);
       const t = context.translator.getFixedT(language, 'hotlines');
       const countryCode = isCountryCode(query.country) ? query.country : getDefaultCountryCode(request, context.region);
       const countryNames = new Intl.DisplayNames(language, { type: 'region' });

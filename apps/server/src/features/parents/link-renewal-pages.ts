@@ -2,13 +2,8 @@ import { LINK_ERROR_STATUS, parseEmail, type Language, type LinkErrorCode } from
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { languageSchema, typedInputSchema } from '../../http/schemas.ts';
-import {
-  createMessagePage,
-  getBrowserLanguage,
-  languageQuerySchema,
-  registerPageRoute,
-  type Page,
-} from '../../pages/page-routes.ts';
+import { getPageLanguage } from '../../pages/page-languages.ts';
+import { createMessagePage, registerPageRoute, type Page } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { loadAccount } from '../account/account-repository.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
@@ -27,9 +22,10 @@ export function createUnusableLinkPage(
   token: string,
   { errorCode, link }: { errorCode: LinkErrorCode; link?: { language: Language } },
 ): Page {
-  const language = link?.language ?? getBrowserLanguage(request);
+  const language = getPageLanguage(request, link?.language);
   const t = translator.getFixedT(language, 'parents');
-  const renewalPath = errorCode === 'link_expired' ? `${getParentPagePath(token)}/renewal` : undefined;
+  const renewalPath =
+    errorCode === 'link_expired' ? `${getParentPagePath(token)}/renewal?language=${language}` : undefined;
   return {
     templatePath: TEMPLATE_PATH,
     language,
@@ -60,8 +56,7 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
 
   registerPageRoute(app, context, 'GET /parent', {
     access: 'public',
-    query: languageQuerySchema,
-    handler: ({ query, request }) => createEmailFormPage(query.language ?? getBrowserLanguage(request)),
+    handler: ({ request }) => createEmailFormPage(getPageLanguage(request)),
   });
 
   registerPageRoute(app, context, 'POST /parent', {
@@ -84,7 +79,7 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
       const { link } = await resolveParentPageLink(context, token);
       if (!link) return { redirectPath: getParentPagePath(token) };
       const { account } = await loadAccount(context, context.database, link.parentId);
-      return requestLink(request, account.email, account.language);
+      return requestLink(request, account.email, getPageLanguage(request, account.language));
     },
   });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, findParentNoteError, type Account, type ParentNoteInput } from '@wellness/domain';
+import { DAY_MS, findParentNoteError, normalizeNoteText, type Account, type ParentNoteInput } from '@wellness/domain';
 import { AppError } from '../../app-error.ts';
 import type { RateLimit } from '../../database/rate-limiter.ts';
 import type { ServerContext } from '../../server-context.ts';
@@ -21,7 +21,7 @@ export async function sendParentNote(
   const errorCode = findParentNoteError(input.text);
   if (errorCode !== null) throw new AppError(errorCode, 'text is empty or too long');
 
-  const text = input.text.replaceAll('\r\n', '\n').trim();
+  const text = normalizeNoteText(input.text);
   const pairKey = `${parent.id}:${childId}`;
   const note = {
     id: randomUUID(),

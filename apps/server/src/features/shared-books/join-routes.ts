@@ -1,8 +1,8 @@
 import { ROLES } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
 import { registerRoute } from '../../http/routes.ts';
-import { getBrowserLanguage, languageQuerySchema, registerPageRoute } from '../../pages/page-routes.ts';
-import { PAGE_LANGUAGES } from '../../pages/page-languages.ts';
+import { getPageLanguage } from '../../pages/page-languages.ts';
+import { registerPageRoute } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { createUnusableInvitePage } from '../invites/invite-page.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
@@ -14,10 +14,9 @@ export function registerJoinRoutes(app: FastifyInstance, context: ServerContext)
   registerPageRoute(app, context, 'GET /join/:token', {
     access: 'public',
     params: linkParamsSchema,
-    query: languageQuerySchema,
-    async handler({ params, query, request }) {
+    async handler({ params, request }) {
       const preview = await previewJoinLink(context, params.token);
-      const language = query.language ?? preview.language ?? getBrowserLanguage(request);
+      const language = getPageLanguage(request, preview.language);
       if (preview.errorCode !== null) return createUnusableInvitePage(context.translator, language, preview.errorCode);
       const t = context.translator.getFixedT(language, 'invite-message');
       const { inviterName, title: bookTitle } = preview;
@@ -25,7 +24,7 @@ export function registerJoinRoutes(app: FastifyInstance, context: ServerContext)
         templatePath: 'features/shared-books/join',
         language,
         title: t('join.title', { name: inviterName }),
-        data: { t, language, languages: PAGE_LANGUAGES, inviterName, bookTitle },
+        data: { t, inviterName, bookTitle },
       };
     },
   });

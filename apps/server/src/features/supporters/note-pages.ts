@@ -9,14 +9,8 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { prepareErrorReply } from '../../http/error-handler.ts';
 import { languageSchema } from '../../http/schemas.ts';
-import {
-  createMessagePage,
-  getBrowserLanguage,
-  languageQuerySchema,
-  registerPageRoute,
-  type Page,
-} from '../../pages/page-routes.ts';
-import { PAGE_LANGUAGES } from '../../pages/page-languages.ts';
+import { getPageLanguage } from '../../pages/page-languages.ts';
+import { createMessagePage, registerPageRoute, type Page } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { Translator } from '../../translator.ts';
 import { displayNameSchema } from '../account/account-schemas.ts';
@@ -54,7 +48,7 @@ function createNotePage(translator: Translator, form: NoteForm, errorLines: stri
     templatePath: 'features/supporters/note',
     language: form.language,
     title: t('note.title', { name: form.inviterName }),
-    data: { t, form, errorLines, languages: PAGE_LANGUAGES, openings: SUPPORTER_NOTE_OPENINGS },
+    data: { t, form, errorLines, openings: SUPPORTER_NOTE_OPENINGS },
   };
 }
 
@@ -64,10 +58,9 @@ export function registerNotePages(app: FastifyInstance, context: ServerContext):
   registerPageRoute(app, context, 'GET /invite/:token', {
     access: 'public',
     params: linkParamsSchema,
-    query: languageQuerySchema,
-    async handler({ params, query, request }) {
+    async handler({ params, request }) {
       const preview = await previewNoteLink(context, params.token);
-      const language = query.language ?? preview.language ?? getBrowserLanguage(request);
+      const language = getPageLanguage(request, preview.language);
       if (preview.errorCode !== null) return createUnusableInvitePage(translator, language, preview.errorCode);
       return createNotePage(translator, { text: '', language, inviterName: preview.inviterName });
     },

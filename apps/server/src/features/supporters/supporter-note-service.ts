@@ -3,7 +3,7 @@ import {
   createJournalEntry,
   findSupporterNoteError,
   getLocalDate,
-  normalizeSupporterNote,
+  normalizeNoteText,
   type InvitePreview,
   type SupporterNote,
 } from '@wellness/domain';
@@ -25,7 +25,7 @@ export function previewNoteLink(context: ServerContext, token: string): Promise<
 export async function submitSupporterNote(context: ServerContext, token: string, typedText: string): Promise<void> {
   const errorCode = findSupporterNoteError(typedText);
   if (errorCode !== null) throw new AppError(errorCode, 'text is empty or too long');
-  const note = { id: randomUUID(), text: normalizeSupporterNote(typedText), createdAt: context.clock.getCurrentTime() };
+  const note = { id: randomUUID(), text: normalizeNoteText(typedText), createdAt: context.clock.getCurrentTime() };
 
   await context.database.transaction().execute(async (transaction) => {
     const invite = await consumeInvite(context, transaction, { kind: 'invite', token }, note.text);

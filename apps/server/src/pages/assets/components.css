@@ -54,6 +54,10 @@ h2:has(+ .field-hint) {
   margin-top: -12px;
 }
 
+.language-menu + main > h1:first-child {
+  margin-top: 8px;
+}
+
 .language-menu summary {
   display: flex;
   align-items: center;

@@ -37,9 +37,10 @@ a {
 .brand {
   display: flex;
   align-items: center;
-  gap: 12px;
+  gap: 10px;
   margin-bottom: 24px;
   font-family: var(--font-display);
+  font-size: min(1.0625rem, 4.4vw);
   line-height: 1.15;
 }
 
@@ -62,6 +63,14 @@ a {
 
 .hero {
   text-align: center;
+}
+
+.hero.message {
+  margin: 8vh 0 24px;
+}
+
+.hero :is(h1, h2) {
+  text-wrap: balance;
 }
 
 .hero img {
