@@ -50,6 +50,12 @@ export function useAudienceGroups(): { groups: AudienceGroup[]; queries: UseQuer
   const invitedMembers = invites
     .filter(({ bookId, status }) => bookId !== null && status === 'open')
     .map((invite) => ({ ...invite, detail: t('invited') }));
+  const requestedOwners = (booksQuery.data?.requestedBooks ?? []).map(({ id, title, ownerName }) => ({
+    id,
+    name: ownerName,
+    detail: t('requested', { title }),
+  }));
+  const members = listOtherMembers(booksQuery.data?.books ?? [], userId);
   const autoAlertContacts = contactsQuery.data ? listAutoAlertContacts(contactsQuery.data) : [];
   const contacts = (contactsQuery.data?.contacts ?? []).map((contact) => ({
     ...contact,
@@ -61,7 +67,7 @@ export function useAudienceGroups(): { groups: AudienceGroup[]; queries: UseQuer
     groups: [
       { name: 'parent', people: parent ? [parent] : [] },
       { name: 'supporters', people: supporters },
-      { name: 'members', people: [...listOtherMembers(booksQuery.data?.books ?? [], userId), ...invitedMembers] },
+      { name: 'members', people: [...members, ...invitedMembers, ...requestedOwners] },
       { name: 'contacts', people: contacts },
       { name: 'school', people: schoolName === null ? [] : [{ id: 'school', name: schoolName }] },
     ],
