@@ -1,4 +1,5 @@
-import { createAccount, createSecondSession, generateEmail } from '../support/dev-api.ts';
+import { APP_NAME } from '../../packages/domain/src/index.ts';
+import { createAccount, createSecondSession, generateEmail, listMessages } from '../support/dev-api.ts';
 import { DEVICE_OPTIONS, openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { signUp } from './support/auth.ts';
@@ -14,6 +15,12 @@ import {
   sendNote,
   waitForLink,
 } from './support/families.ts';
+import {
+  TAMIL_CHILD_NAME,
+  TAMIL_CONSENT_TEXT,
+  TAMIL_PARENT_NAME,
+  TAMIL_PARENT_PAGE_TEXT,
+} from './support/tamil-text.ts';
 
 const HOME_QUESTION = 'How are you right now?';
 const NOTE_TEXT = 'Proud of you, <b>whatever</b> the marks say.';
@@ -78,6 +85,45 @@ test(
     await parentPage.close();
   },
 );
+
+test('a parent who reads only Tamil needs no English word', { tag: '@consent' }, async ({ browser }) => {
+  const { approval, consentChange, note } = TAMIL_CONSENT_TEXT;
+  const parentEmail = generateEmail();
+  const child = await createAccount({ ...PENDING_CHILD, displayName: TAMIL_CHILD_NAME });
+  // The browser's own language stays English, as on many phones in India.
+  const page = await browser.newPage({ ...DEVICE_OPTIONS, javaScriptEnabled: false });
+  const visibleTexts: string[] = [];
+  const recordPageText = async () => visibleTexts.push(await page.locator('body').innerText());
+  async function clickControl(role: 'button' | 'link', name: string) {
+    await page.getByRole(role, { name, exact: true }).waitFor();
+    await recordPageText();
+    await page.getByRole(role, { name, exact: true }).click();
+  }
+
+  await page.goto((await requestConsent(child, parentEmail, 'ta')).href);
+  await page.getByRole('textbox').fill(TAMIL_PARENT_NAME);
+  await page.getByRole('checkbox', { name: approval.confirmation }).check();
+  await clickControl('button', approval.approve);
+  const parentPageLink = await waitForLink(parentEmail, 2);
+  await recordPageText();
+  await page.goto(parentPageLink.href);
+  await clickControl('button', note.openings.missing.label);
+  await clickControl('button', TAMIL_PARENT_PAGE_TEXT.note.send);
+  await expect(page.getByRole('status')).toHaveText(note.sent);
+  await clickControl('link', consentChange.withdraw.confirm);
+  await clickControl('button', consentChange.withdraw.confirm);
+  await expect(page.getByRole('status')).toHaveText(consentChange.withdraw.done);
+  await recordPageText();
+  await page.close();
+
+  const mailTexts = (await listMessages(parentEmail)).flatMap(({ subject, text }) => [subject, text]);
+  const prose = [...visibleTexts, ...mailTexts]
+    .join('\n')
+    .replaceAll(APP_NAME, '')
+    .replace(/http\S+/g, '');
+  // The Tamil text keeps the abbreviation AI.
+  expect([...new Set(prose.match(/[A-Za-z]+/g))].filter((word) => word !== 'AI')).toEqual([]);
+});
 
 test(
   'an approval on the phone of the child neither uses nor ends their session',

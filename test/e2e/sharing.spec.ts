@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 import { callApi, createAccount, generateEmail } from '../support/dev-api.ts';
 import { DEVICE_OPTIONS, listPreviewEvents, openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getPageText } from '../support/journal-editor.ts';
 import { enterCode, fillProfile, requestCode, submitDataConsent } from './support/auth.ts';
-import { BOOK_OWNER, createFriendsBook, createInvite, NOTE_TEXT } from './support/sharing.ts';
+import { BOOK_OWNER, createFriendsBook, createInvite, NOTE_TEXT, writeBookEntry } from './support/sharing.ts';
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
@@ -16,14 +15,6 @@ async function shareInvite(page: Page, name: string) {
   await clickButton(page, 'Create the link');
   await clickButton(page, 'Share the link');
   return new URL(/http\S+/.exec(String(await listPreviewEvents(page, 'shareText')))![0]);
-}
-
-async function writePage(page: Page, bookTitle: string, text: string) {
-  await clickButton(page, /^Write$/);
-  await expect(page.getByText(`Everyone in ${bookTitle}`)).toBeVisible();
-  await getPageText(page).fill(text);
-  await clickButton(page, 'Done');
-  await expect(page.getByRole('button', { name: /^Read$/ })).toBeVisible();
 }
 
 test(
@@ -89,14 +80,14 @@ test(
 
     await page.reload();
     await clickButton(page, 'Let them in');
-    await writePage(page, 'Family table', 'Home on Friday.');
+    await writeBookEntry(page, 'Family table', 'Home on Friday.');
     await clickButton(page, /^Read$/);
     await expect(page.getByText('Backed up')).toBeVisible();
 
     await memberPage.reload();
     await expect(memberPage.getByText('Meera wrote a page')).toBeVisible();
-    await clickButton(memberPage, /^Family table/);
-    await writePage(memberPage, 'Family table', 'I will be at the station.');
+    await clickButton(memberPage, /^You were let into a shared book/);
+    await writeBookEntry(memberPage, 'Family table', 'I will be at the station.');
     await clickButton(memberPage, /^Read$/);
     await expect(memberPage.getByText('Backed up')).toBeVisible();
 
@@ -113,7 +104,7 @@ test('a removed member’s offline writing moves to their own journal', { tag: [
   await openApp(page, { session: member, path });
   await expect(page.getByText('2 people · 1 page')).toBeVisible();
   await setAirplaneMode(page, true);
-  await writePage(page, 'Back benchers', 'Written on the train.');
+  await writeBookEntry(page, 'Back benchers', 'Written on the train.');
   await callApi(owner, `DELETE /v1/books/${bookId}/members/${member.account.id}`);
   await setAirplaneMode(page, false);
 

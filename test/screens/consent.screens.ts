@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import type { DeviceSession, Language } from '../../packages/domain/src/index.ts';
 import {
   answerRequest,
   approveInApp,
@@ -10,12 +10,21 @@ import {
   requestConsent,
   revokeConsent,
 } from '../e2e/support/families.ts';
+import { TAMIL_CHILD_NAME, TAMIL_CONSENT_TEXT } from '../e2e/support/tamil-text.ts';
 import { callApi, generateEmail } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createMailState, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+import {
+  clickToShow,
+  createMailState,
+  createRequestStates,
+  seedBeforePath,
+  UNKNOWN_LINK_TOKEN,
+  waitForText,
+} from './state-helpers.ts';
 
 const account = PENDING_CHILD;
+const TAMIL_CHILD = { ...PENDING_CHILD, displayName: TAMIL_CHILD_NAME };
 const requestFromAnita = (child: DeviceSession) => requestConsent(child, 'anita@example.test');
 
 function createPendingState(seedData: (child: DeviceSession) => Promise<unknown>, title: string): ScreenState {
@@ -27,8 +36,15 @@ async function submitParentEmail(page: Page, email: string, expectedText: string
   await clickToShow(page, 'button', 'See the message', expectedText);
 }
 
+async function sendRequestMail(child: DeviceSession, language: Language) {
+  const parentEmail = generateEmail();
+  await requestConsent(child, parentEmail, language);
+  return parentEmail;
+}
+
 function createLinkStates({ isInApp }: { isInApp: boolean }): Record<string, ScreenState> {
   const part = isInApp ? 'pathname' : 'href';
+  const tamilPath: ScreenState['path'] = async ({ session }) => (await requestConsent(session, undefined, 'ta'))[part];
 
   function createState(
     prepare: ScreenState['prepare'],
@@ -49,9 +65,23 @@ function createLinkStates({ isInApp }: { isInApp: boolean }): Record<string, Scr
   return {
     open: createState(waitForText('is asking for your permission')),
     tamil: {
-      account,
-      path: async ({ session }) => (await requestConsent(session, undefined, 'ta'))[part],
-      prepare: ({ page }) => page.getByRole('heading', { name: 'Meera' }).waitFor(),
+      account: TAMIL_CHILD,
+      path: tamilPath,
+      prepare: ({ page }) => page.getByRole('heading', { name: TAMIL_CHILD_NAME }).waitFor(),
+    },
+    'tamil-incomplete': {
+      account: TAMIL_CHILD,
+      path: tamilPath,
+      async prepare({ page }) {
+        const { approval, errors } = TAMIL_CONSENT_TEXT;
+        if (isInApp) await page.getByRole('button', { name: approval.approve }).click();
+        await clickToShow(
+          page,
+          'button',
+          isInApp ? approval.confirm : approval.approve,
+          errors.adult_confirmation_required,
+        );
+      },
     },
     incomplete: createState(async ({ page }) => {
       await page.getByRole('button', { name: 'Approve' }).click();
@@ -143,7 +173,7 @@ export const screens: ScreenDefinition[] = [
     route: 'consent/[token]',
     states: {
       ...createLinkStates({ isInApp: true }),
-      ...createRequestStates({ isSignedOut: true, path: `/consent/in-${'0'.repeat(40)}` }, '**/v1/consent-links/*'),
+      ...createRequestStates({ isSignedOut: true, path: `/consent/${UNKNOWN_LINK_TOKEN}` }, '**/v1/consent-links/*'),
     },
   },
   { name: 'consent-page', route: null, states: createLinkStates({ isInApp: false }) },
@@ -151,11 +181,8 @@ export const screens: ScreenDefinition[] = [
     name: 'consent-mail',
     route: null,
     states: {
-      request: createMailState(async (child) => {
-        const parentEmail = generateEmail();
-        await requestConsent(child, parentEmail);
-        return parentEmail;
-      }, account),
+      request: createMailState((child) => sendRequestMail(child, 'en'), account),
+      tamil: createMailState((child) => sendRequestMail(child, 'ta'), TAMIL_CHILD),
     },
   },
   {

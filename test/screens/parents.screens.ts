@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import { setPin } from '../e2e/support/app-lock.ts';
 import {
   createFamily,
   expireLinks,
@@ -8,6 +10,7 @@ import {
   sendNote,
   type Family,
 } from '../e2e/support/families.ts';
+import { TAMIL_CHILD_NAME, TAMIL_CONSENT_TEXT, TAMIL_NOTE_TEXT, TAMIL_PARENT_NAME } from '../e2e/support/tamil-text.ts';
 import { callApi, callInbox, createAccount, type AccountOptions } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
 import { getTestUrls } from '../support/test-urls.ts';
@@ -15,8 +18,9 @@ import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { clickToShow, createMailState, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
 
 const PARENT: AccountOptions = { role: 'parent', displayName: 'Anita' };
+const TAMIL_PARENT: AccountOptions = { role: 'parent', displayName: TAMIL_PARENT_NAME, language: 'ta' };
 const CHILD: AccountOptions = { age: 15 };
-const NOTES = ['நீ என் பெருமை, கண்ணா.', 'Lights off soon, kanna. Dosa at eight!', 'Proud of you, whatever the marks say.'];
+const NOTES = [TAMIL_NOTE_TEXT, 'Lights off soon, kanna. Dosa at eight!', 'Proud of you, whatever the marks say.'];
 
 type Prepare = ScreenState['prepare'];
 type SeedFamily = (family: Family) => Promise<unknown>;
@@ -46,6 +50,22 @@ function createPageState(prepare: Prepare, seedFamily?: SeedFamily): ScreenState
       return href;
     },
   };
+}
+
+function createTamilPageState(prepare: Prepare): ScreenState {
+  return {
+    account: TAMIL_PARENT,
+    prepare,
+    async path({ session: parent }) {
+      await createFamily({ parent, child: await createAccount({ ...CHILD, displayName: TAMIL_CHILD_NAME }) });
+      return (await requestParentPageLink(parent)).href;
+    },
+  };
+}
+
+async function sendPageMail(parent: DeviceSession) {
+  await requestParentPageLink(parent);
+  return parent.account.email;
 }
 
 async function addSibling({ parent }: Family) {
@@ -170,6 +190,22 @@ export const screens: ScreenDefinition[] = [
       'withdraw-consent': createPageState(({ page }) =>
         clickToShow(page, 'link', 'Withdraw consent', 'Withdraw your consent?'),
       ),
+      'pin-required': createPageState(
+        async ({ page }) => {
+          await page.getByRole('link', { name: 'Withdraw consent' }).click();
+          await clickToShow(page, 'button', 'Withdraw consent', 'Please enter your PIN');
+        },
+        ({ parent }) => setPin(parent),
+      ),
+      tamil: createTamilPageState(({ page }) => page.getByRole('textbox').fill(TAMIL_NOTE_TEXT)),
+      'tamil-guide': createTamilPageState(async ({ page }) => {
+        await page.getByText(TAMIL_CONSENT_TEXT.guide.title).click();
+        await page.getByText(TAMIL_CONSENT_TEXT.guide.steps.reach.example).scrollIntoViewIfNeeded();
+      }),
+      'tamil-withdraw-consent': createTamilPageState(({ page }) => {
+        const { confirm, title } = TAMIL_CONSENT_TEXT.consentChange.withdraw;
+        return clickToShow(page, 'link', confirm, title);
+      }),
       revoked: createPageState(waitForText('Paused'), revokeConsent),
       empty: {
         account: PARENT,
@@ -191,7 +227,8 @@ export const screens: ScreenDefinition[] = [
     name: 'parent-mail',
     route: null,
     states: {
-      link: createMailState((parent) => requestParentPageLink(parent).then(() => parent.account.email), PARENT),
+      link: createMailState(sendPageMail, PARENT),
+      tamil: createMailState(sendPageMail, TAMIL_PARENT),
     },
   },
 ];

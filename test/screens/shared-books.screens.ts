@@ -1,9 +1,18 @@
-import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import { randomUUID } from 'node:crypto';
+import type { DeviceSession, Language } from '../../packages/domain/src/index.ts';
 import { fillProfile } from '../e2e/support/auth.ts';
-import { BOOK_OWNER, createBook, createFriendsBook, createInvite, createWaitingNote } from '../e2e/support/sharing.ts';
+import {
+  BOOK_OWNER,
+  createBook,
+  createFriendsBook,
+  createInvite,
+  createWaitingNote,
+  writeBookEntry,
+} from '../e2e/support/sharing.ts';
 import { callApi, createAccount } from '../support/dev-api.ts';
+import { setAirplaneMode } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+import { clickToShow, createRequestStates, seedBeforePath, UNKNOWN_LINK_TOKEN, waitForText } from './state-helpers.ts';
 
 async function createFamilyBook(owner: DeviceSession) {
   const member = await createAccount({ displayName: 'Appa', role: 'supporter', age: 52 });
@@ -19,15 +28,28 @@ async function seedSharing(session: DeviceSession) {
   await createWaitingNote(session);
 }
 
-function createJoinPath(target: 'path' | 'url'): ScreenState['path'] {
+function createJoinPath(target: 'path' | 'url', language: Language = 'en'): ScreenState['path'] {
   return async () => {
     const owner = await createAccount({ ...BOOK_OWNER, displayName: 'Riya' });
     const { bookId } = await createBook(owner, { title: 'Sunday letters', cover: 'moon' });
-    return (await createInvite(owner, { bookId }))[target];
+    return (await createInvite(owner, { bookId, language }))[target];
   };
 }
 
 const account = BOOK_OWNER;
+const SUPPORTER = { role: 'supporter', displayName: 'Paati', age: 71 } as const;
+
+/** Opens the owner's sheet for the member Appa, then runs prepareSheet. */
+function createMemberState(prepareSheet: ScreenState['prepare']): ScreenState {
+  return {
+    account,
+    path: async ({ session }) => (await createFamilyBook(session)).path,
+    async prepare(context) {
+      await context.page.getByRole('button', { name: 'Appa' }).click();
+      await prepareSheet(context);
+    },
+  };
+}
 
 export const screens: ScreenDefinition[] = [
   {
@@ -41,7 +63,30 @@ export const screens: ScreenDefinition[] = [
         path: '/shared-books',
         prepare: ({ page }) => clickToShow(page, 'button', 'Start a shared book', 'Start the book'),
       },
-      error: createRequestStates({ path: '/shared-books' }, '**/v1/books').error,
+      'requested-and-blocked': {
+        account,
+        path: seedBeforePath('/shared-books', async (session) => {
+          const { owner } = await createFriendsBook(session);
+          await callApi(session, `PUT /v1/blocks/${owner.account.id}`);
+          const requestedBook = await createBook(await createAccount({ ...BOOK_OWNER, displayName: 'Appa' }));
+          await requestedBook.addRequest(session);
+        }),
+        prepare: waitForText('Unblock'),
+      },
+      'moved-writing': {
+        path: '/shared-books',
+        async prepare({ page, session }) {
+          const { owner, bookId } = await createFriendsBook(session);
+          await page.reload();
+          await page.getByRole('button', { name: /^Back benchers.*1 page/ }).click();
+          await setAirplaneMode(page, true);
+          await writeBookEntry(page, 'Back benchers', 'Written on the train.');
+          await callApi(owner, `DELETE /v1/books/${bookId}/members/${session.account.id}`);
+          await setAirplaneMode(page, false);
+          await clickToShow(page, 'button', 'See my shared books', 'A page moved to your own journal');
+        },
+      },
+      ...createRequestStates({ path: '/shared-books' }, '**/v1/books'),
     },
   },
   {
@@ -57,6 +102,9 @@ export const screens: ScreenDefinition[] = [
         },
         prepare: waitForText('2 people · 1 page'),
       },
+      member: createMemberState(waitForText('Report Appa')),
+      block: createMemberState(({ page }) => clickToShow(page, 'button', 'Block Appa', 'Their pages disappear')),
+      remove: createMemberState(({ page }) => clickToShow(page, 'button', 'Remove from this book', 'Remove Appa?')),
       lapsed: {
         async path({ session }) {
           const { owner, bookId, path } = await createFriendsBook(session);
@@ -77,6 +125,8 @@ export const screens: ScreenDefinition[] = [
           await clickToShow(page, 'button', 'Report this page', 'Bullying or threats');
         },
       },
+      removed: { path: `/shared-books/${randomUUID()}`, prepare: waitForText('You’re not in this book') },
+      ...createRequestStates({ path: `/shared-books/${randomUUID()}` }, '**/v1/books'),
     },
   },
   {
@@ -95,17 +145,27 @@ export const screens: ScreenDefinition[] = [
     route: 'join/[token]',
     states: {
       'signed-out': { isSignedOut: true, path: createJoinPath('path'), prepare: waitForText('Create a free account') },
+      tamil: { isSignedOut: true, path: createJoinPath('path', 'ta'), prepare: waitForText('Sunday letters') },
+      'signed-in': { path: createJoinPath('path'), prepare: waitForText('will see your name') },
+      asked: {
+        path: createJoinPath('path'),
+        prepare: ({ page }) => clickToShow(page, 'button', 'Ask to join', 'You asked to join'),
+      },
       'other-region': {
         account: { countryCode: 'GB' },
         path: createJoinPath('path'),
         prepare: waitForText('kept in another region'),
       },
+      ...createRequestStates({ isSignedOut: true, path: `/join/${UNKNOWN_LINK_TOKEN}` }, '**/v1/join-links/*'),
     },
   },
   {
     name: 'join-page',
     route: null,
-    states: { open: { path: createJoinPath('url'), prepare: waitForText('How to join') } },
+    states: {
+      open: { path: createJoinPath('url'), prepare: waitForText('How to join') },
+      tamil: { path: createJoinPath('url', 'ta'), prepare: waitForText('Sunday letters') },
+    },
   },
   {
     name: 'role',
@@ -128,10 +188,12 @@ export const screens: ScreenDefinition[] = [
     route: '(supporter)/supporter',
     states: {
       books: {
-        account: { role: 'supporter', displayName: 'Paati', age: 71 },
+        account: SUPPORTER,
         path: seedBeforePath('/supporter', createFriendsBook),
         prepare: waitForText('Riya wrote a page'),
       },
+      empty: { account: SUPPORTER, path: '/supporter', prepare: waitForText('One book, many hands') },
+      error: createRequestStates({ account: SUPPORTER, path: '/supporter' }, '**/v1/books').error,
     },
   },
   {
@@ -140,7 +202,7 @@ export const screens: ScreenDefinition[] = [
     states: {
       people: { account, path: seedBeforePath('/visibility', seedSharing), prepare: waitForText('Appa') },
       nobody: { path: '/visibility', prepare: waitForText('You share no book with anyone.') },
-      loading: createRequestStates({ path: '/visibility' }, '**/v1/books').loading,
+      ...createRequestStates({ path: '/visibility' }, '**/v1/books'),
     },
   },
 ];

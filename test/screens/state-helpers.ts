@@ -3,6 +3,9 @@ import type { DeviceSession } from '../../packages/domain/src/index.ts';
 import { waitForMessage } from '../support/dev-api.ts';
 import type { ScreenState } from './screen-definition.ts';
 
+/** Well-formed, so the app requests its preview. */
+export const UNKNOWN_LINK_TOKEN = `in-${'0'.repeat(40)}`;
+
 /** Returns a path that first prepares the server's data for the state's account. */
 export function seedBeforePath(
   path: string,

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { createInvite, createWaitingNote, NOTE_TEXT } from '../e2e/support/sharing.ts';
+import { TAMIL_CHILD_NAME, TAMIL_NOTE_TEXT } from '../e2e/support/tamil-text.ts';
 import { callApi } from '../support/dev-api.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+import { clickToShow, createRequestStates, seedBeforePath, UNKNOWN_LINK_TOKEN, waitForText } from './state-helpers.ts';
 
 const notesPath = seedBeforePath('/notes', async (session) => {
   await createWaitingNote(session);
@@ -14,6 +16,12 @@ function createLinkStates(target: 'path' | 'url'): Record<string, ScreenState> {
   const path: ScreenState['path'] = async ({ session }) => (await createInvite(session))[target];
   return {
     writing: { isSignedOut: true, path, prepare: ({ page }) => page.getByRole('textbox').fill(NOTE_TEXT) },
+    tamil: {
+      account: { displayName: TAMIL_CHILD_NAME },
+      isSignedOut: true,
+      path: async ({ session }) => (await createInvite(session, { language: 'ta' }))[target],
+      prepare: ({ page }) => page.getByRole('textbox').fill(TAMIL_NOTE_TEXT),
+    },
     sent: {
       isSignedOut: true,
       path,
@@ -54,7 +62,8 @@ export const screens: ScreenDefinition[] = [
         path: notesPath,
         prepare: ({ page }) => clickToShow(page, 'button', 'without reading it', 'gone for good'),
       },
-      offline: createRequestStates({ path: '/notes' }, '**/v1/supporter-notes').offline,
+      empty: { path: '/notes', prepare: waitForText('A few kind words') },
+      ...createRequestStates({ path: '/notes' }, '**/v1/supporter-notes'),
     },
   },
   {
@@ -67,8 +76,24 @@ export const screens: ScreenDefinition[] = [
         hasMotion: true,
         prepare: ({ page }) => clickToShow(page, 'button', 'Keep it', 'on a hard day'),
       },
+      ...createRequestStates({ path: `/notes/${randomUUID()}` }, '**/v1/supporter-notes/*'),
     },
   },
-  { name: 'note-link', route: 'invite/[token]', states: createLinkStates('path') },
+  {
+    name: 'note-link',
+    route: 'invite/[token]',
+    states: {
+      ...createLinkStates('path'),
+      discard: {
+        isSignedOut: true,
+        path: async ({ session }) => (await createInvite(session)).path,
+        async prepare({ page }) {
+          await page.getByRole('textbox').fill(NOTE_TEXT);
+          await clickToShow(page, 'button', 'Close', 'Leave without sending?');
+        },
+      },
+      ...createRequestStates({ isSignedOut: true, path: `/invite/${UNKNOWN_LINK_TOKEN}` }, '**/v1/note-links/*'),
+    },
+  },
   { name: 'note-page', route: null, states: createLinkStates('url') },
 ];

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
 import {
   createJournalEntry,
   getLocalDate,
@@ -8,6 +9,7 @@ import {
   type InviteList,
 } from '../../../packages/domain/src/index.ts';
 import { callApi, createAccount, type AccountOptions } from '../../support/dev-api.ts';
+import { getPageText } from '../../support/journal-editor.ts';
 
 export const BOOK_OWNER: AccountOptions = { entitlements: ['shared_journals'] };
 export const NOTE_TEXT =
@@ -55,6 +57,15 @@ export async function createBook(owner: DeviceSession, details: Partial<BookDeta
   }
 
   return { bookId, path: `/shared-books/${bookId}`, addRequest, addMember, addEntry };
+}
+
+/** Starts and ends on the book's screen. */
+export async function writeBookEntry(page: Page, bookTitle: string, text: string) {
+  await page.getByRole('button', { name: 'Write', exact: true }).click();
+  await expect(page.getByText(`Everyone in ${bookTitle}`)).toBeVisible();
+  await getPageText(page).fill(text);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('button', { name: 'Read', exact: true })).toBeVisible();
 }
 
 /** A book that Riya owns and has written in, with member in it. */
