@@ -1,6 +1,5 @@
 import type { CrisisCategory } from '@wellness/domain';
 import { router } from 'expo-router';
-import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +9,8 @@ import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { LaunchFailureCard } from './launch-failure-card';
+import { HotlineCallButton } from './hotline-call-button';
 import { usePrimaryHotline } from './use-hotlines';
-import { useLauncher } from './use-launcher';
 
 interface HotlineCardProps {
   title: string;
@@ -26,8 +24,7 @@ interface HotlineCardProps {
 
 export function HotlineCard({ title, message, categories, link, onDismiss }: HotlineCardProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
-  const { name, phoneNumber, isEmergency } = usePrimaryHotline(categories);
-  const { dialNumber, failedTarget } = useLauncher();
+  const { isEmergency } = usePrimaryHotline(categories);
   const shownMessage = isEmergency ? t('noneOpen') : message;
 
   return (
@@ -49,13 +46,7 @@ export function HotlineCard({ title, message, categories, link, onDismiss }: Hot
           </Text>
         )}
       </Column>
-      <Button
-        variant="call"
-        icon={PhoneIcon}
-        label={t('callHotline', { name, number: phoneNumber })}
-        onPress={() => dialNumber(phoneNumber)}
-      />
-      <LaunchFailureCard target={failedTarget} />
+      <HotlineCallButton categories={categories} />
       {link !== null && (
         <Button
           variant="link"

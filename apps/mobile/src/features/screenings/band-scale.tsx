@@ -14,7 +14,8 @@ const MAX_LABEL_COUNT = 4;
 /** Decorative: the card around it states the band and the score. */
 export function BandScale({ result: { tool, score, band } }: { result: ScoredResult }) {
   const { t } = useTranslation('screenings');
-  const { colors, isLargeText, script } = useTheme();
+  const { colors, colorScheme, isLargeText, script } = useTheme();
+  const inactiveColor = colorScheme === 'dark' ? colors.background : colors.surfaceRaised;
   const bands = SCORE_BANDS[tool];
   const hasRoomForLabels = bands.length <= MAX_LABEL_COUNT && script === 'latin' && !isLargeText;
 
@@ -25,7 +26,7 @@ export function BandScale({ result: { tool, score, band } }: { result: ScoredRes
         return (
           <Column key={name} gap="xxs" style={styles.segment}>
             <View style={styles.track}>
-              <View style={[styles.bar, { backgroundColor: isCurrent ? colors.link : colors.surfaceRaised }]} />
+              <View style={[styles.bar, { backgroundColor: isCurrent ? colors.link : inactiveColor }]} />
               {isCurrent && (
                 <>
                   <View style={{ flexGrow: score - minScore }} />

@@ -29,7 +29,8 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
   const { itemCount, answerValues } = SCREENING_FORMATS[tool];
   const instruction = getInstructionText(itemIndex);
   const question = getQuestionText(itemIndex);
-  const isCompact = useIsHeightLimited() || question.wording.length > SHORT_QUESTION_MAX_LENGTH;
+  const isHeightLimited = useIsHeightLimited();
+  const isCompact = isHeightLimited || question.wording.length > SHORT_QUESTION_MAX_LENGTH;
   // An answer that is scrolled out of view is chosen less often, which would bias the score.
   const maxFullSizeAnswerCount = isCompact ? 2 : 4;
   const position = t(tool === 'cssrs' ? 'question.openPosition' : 'question.position', {
@@ -44,12 +45,17 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
   useAnnouncement(createAccessibleName(position, question.wording, question.readingAid));
 
   return (
-    <Column gap="lg">
-      <Column style={!isCompact && styles.prompt}>
+    <Column gap={isHeightLimited ? 'md' : 'lg'}>
+      <Column gap={isHeightLimited ? 'xs' : 'sm'} style={!isCompact && styles.prompt}>
         <Text variant="label" weight="bold" color="link">
           {position}
         </Text>
-        <Text script="latin" accessibilityLanguage="en" color="textSecondary">
+        <Text
+          script="latin"
+          accessibilityLanguage="en"
+          variant={isHeightLimited ? 'bodySmall' : 'body'}
+          color="textSecondary"
+        >
           {instruction.wording}
         </Text>
         <Text role="heading" script="latin" accessibilityLanguage="en" variant={isCompact ? 'title' : 'display'}>
@@ -79,5 +85,5 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
 const styles = StyleSheet.create({
   // The answers keep their position from one short question to the next.
   prompt: { minHeight: 176 },
-  readingAid: { gap: spacing.xs, paddingVertical: spacing.md },
+  readingAid: { gap: spacing.xxs, marginTop: spacing.xs, padding: spacing.md },
 });

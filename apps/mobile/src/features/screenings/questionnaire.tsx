@@ -9,11 +9,15 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { Question } from './question';
 import { useIsHeightLimited } from './use-is-height-limited';
 import { useQuestionnaire, type QuestionnaireOptions } from './use-questionnaire';
 
+const RISK_CATEGORIES = ['suicidal_ideation'] as const;
+
+/** With limited height, the kite line replaces the title and the helpline is pinned, so that it is seen. */
 export function Questionnaire(props: QuestionnaireOptions) {
   const { t } = useTranslation(['screenings', 'common']);
   const isHeightLimited = useIsHeightLimited();
@@ -22,9 +26,17 @@ export function Questionnaire(props: QuestionnaireOptions) {
     useQuestionnaire(props);
   useAnnouncement(hasRiskAnswer ? t('question.helpTitle') : null);
 
+  const progress = tool !== 'cssrs' && (
+    <KiteProgress
+      step={questionNumber}
+      stepCount={SCREENING_FORMATS[tool].itemCount}
+      style={isHeightLimited && styles.headerProgress}
+    />
+  );
   const footer = (
     <>
       {hasSaveFailed && <Notice kind="error" message={t('question.saveFailed')} />}
+      {hasRiskAnswer && isHeightLimited && <HotlineCallButton categories={RISK_CATEGORIES} />}
       <Row align="stretch">
         <Button
           variant="secondary"
@@ -49,13 +61,14 @@ export function Questionnaire(props: QuestionnaireOptions) {
 
   return (
     <Screen
-      title={t(`tools.${tool}.title`)}
+      title={isHeightLimited ? undefined : t(`tools.${tool}.title`)}
+      headerLeading={isHeightLimited && progress}
       navigation="close"
       footer={footer}
       scrollResetKey={itemIndex}
       contentStyle={styles.content}
     >
-      {tool !== 'cssrs' && <KiteProgress step={questionNumber} stepCount={SCREENING_FORMATS[tool].itemCount} />}
+      {!isHeightLimited && progress}
       <Question
         key={itemIndex}
         tool={tool}
@@ -64,13 +77,16 @@ export function Questionnaire(props: QuestionnaireOptions) {
         answer={answer}
         onAnswer={actions.selectAnswer}
       />
-      {hasRiskAnswer && <HotlineCard title={t('question.helpTitle')} categories={['suicidal_ideation']} link={null} />}
+      {hasRiskAnswer && !isHeightLimited && (
+        <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  headerProgress: { flex: 1 },
   backButton: { minWidth: '30%' },
   nextButton: { flex: 1 },
 });

@@ -35,7 +35,7 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
           {t('result.source', { instrument: INSTRUMENTS[tool].name, date: formatLocalDate(localDate, 'dayMonth') })}
         </Text>
         <Row wrap align="baseline" justify="space-between">
-          <Text role="heading" variant={isProminent ? 'display' : 'heading'}>
+          <Text role="heading" variant={isProminent ? 'title' : 'heading'}>
             {isProminent ? t('result.bandRange', { band: bandName }) : bandName}
           </Text>
           <Text style={{ lineHeight: scoreLineHeight }}>

@@ -15,6 +15,13 @@ const MAX_POINT_COUNT = 5;
 const MARKER_SIZE = 30;
 const LANE_HEIGHT = 34;
 const MIN_CHART_HEIGHT = 112;
+/** Keeps the marker of an extreme score clear of the text above and below the chart. */
+const EDGE_FRACTION = 0.08;
+
+function getHeightFraction({ tool, score }: ScoredResult): number {
+  const fraction = (score + 0.5) / (getMaxScreeningScore(tool) + 1);
+  return Math.min(1 - EDGE_FRACTION, Math.max(EDGE_FRACTION, fraction));
+}
 
 function describeChange(t: TFunction<'screenings'>, latest: ScoredResult, previous: ScoredResult | undefined): string {
   if (previous === undefined) return t('chart.first');
@@ -32,7 +39,6 @@ export function ScoreChart({ results, action }: { results: ScoredResult[]; actio
   if (latest === undefined) return null;
 
   const recentResults = results.slice(-MAX_POINT_COUNT);
-  const possibleScoreCount = getMaxScreeningScore(latest.tool) + 1;
   const bands = SCORE_BANDS[latest.tool];
   const pointDescriptions = recentResults.map(({ localDate, score, band }) =>
     t('chart.point', { date: formatLocalDate(localDate, 'dayMonth'), score, band: t(`bands.${band.name}`) }),
@@ -49,16 +55,14 @@ export function ScoreChart({ results, action }: { results: ScoredResult[]; actio
         height={Math.max(MIN_CHART_HEIGHT, bands.length * LANE_HEIGHT)}
         markerSize={MARKER_SIZE}
         lineColor="link"
-        lanes={bands
-          .toReversed()
-          .map(({ name, minScore, maxScore }) => ({
-            label: t(`bands.${name}`),
-            weight: maxScore - minScore + 1,
-            color: 'surface',
-          }))}
+        lanes={bands.toReversed().map(({ name, minScore, maxScore }) => ({
+          label: t(`bands.${name}`),
+          weight: maxScore - minScore + 1,
+          color: 'surface',
+        }))}
         points={recentResults.map((result, index) => ({
           x: (index + 0.5) / recentResults.length,
-          y: (result.score + 0.5) / possibleScoreCount,
+          y: getHeightFraction(result),
           label: String(result.score),
           color: result === latest ? 'accent' : 'link',
           labelColor: result === latest ? 'onAccent' : 'onPrimary',

@@ -27,11 +27,13 @@ export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResul
   );
 
   if (kind === 'explanation') {
+    const hasTrend = history.length > 1;
     return (
       <>
         <ScoreCard result={result} explanation={t(`explanations.${textKey}`)} />
-        {chart}
+        {hasTrend && chart}
         <NextSteps stepNames={[tool, 'talk']} />
+        {!hasTrend && chart}
       </>
     );
   }
