@@ -7,7 +7,6 @@ import { createDeviceStorage } from '../data/session/device-storage';
 import { createSessionManager } from '../data/session/session-manager';
 import { createValueStore } from '../data/values/value-store';
 import { removeAttachmentFiles } from '../features/attachments/remove-attachment-files';
-import { cancelAllNotifications } from '../features/reminders/cancel-all-notifications';
 import type { Ports } from '../ports/ports';
 import { createAccountServices } from './create-account-services';
 
@@ -29,7 +28,8 @@ export function createServices(ports: Ports, apiUrlByRegion: Record<Region, stri
       removeAccountFiles: (userId) => removeAttachmentFiles(ports, userId),
       async onSessionClosed() {
         queryClient.clear();
-        await cancelAllNotifications(ports);
+        // The next person to use a shared phone must not receive this account's reminders or timers.
+        await ports.localNotifications.cancelAllNotifications();
       },
     }),
   };

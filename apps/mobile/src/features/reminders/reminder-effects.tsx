@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useServices } from '../../data/services-context';
 import { getAudience } from '../../data/session/audience';
 import { useOnForeground } from '../../data/use-on-foreground';
-import { cancelAllNotifications } from './cancel-all-notifications';
 import { useReminderSchedule } from './use-reminder-schedule';
 
 /** Keeps reminders scheduled, and opens the route of any tapped notification. */
@@ -20,7 +19,7 @@ export function ReminderEffects() {
   useEffect(
     () =>
       sessionManager.store.subscribe((state) => {
-        if (getAudience(state) === 'pending_consent') void cancelAllNotifications({ localNotifications });
+        if (getAudience(state) === 'pending_consent') void localNotifications.cancelAllNotifications();
       }),
     [sessionManager, localNotifications],
   );
