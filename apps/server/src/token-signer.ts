@@ -1,5 +1,9 @@
+import { subtle } from 'node:crypto';
 import { SECOND_MS, type Clock, type Region } from '@wellness/domain';
-import { createSigner, createVerifier, TokenError } from 'fast-jwt';
+import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { LRUCache } from 'lru-cache';
+
+const CACHED_TOKEN_MAX_COUNT = 10_000;
 
 export interface TokenKind<Claims extends object> {
   /** A token is accepted only for the audience that it was signed for. */
@@ -16,35 +20,42 @@ export interface TokenSigner {
   verifyToken<Claims extends object>(kind: TokenKind<Claims>, token: string): Promise<Claims | null>;
 }
 
-interface RegisteredClaims {
-  iss: string;
-  aud: string;
-  /** In seconds since the epoch. */
-  exp: number;
-}
-
-/** fast-jwt computes the HMAC synchronously. jose would add a thread pool job to every request. */
 export function createTokenSigner(tokenKey: Buffer, region: Region, clock: Clock): TokenSigner {
-  const signPayload = createSigner({ key: tokenKey, algorithm: 'HS256', noTimestamp: true });
-  // The verifier takes no clock, so verifyToken checks the expiry.
-  const verifySignature = createVerifier({ key: tokenKey, algorithms: ['HS256'], ignoreExpiration: true });
-  const getTimeMs = () => clock.getCurrentTime().getTime();
+  // Given raw bytes, jose would import the key again for every token.
+  const importedKey = subtle.importKey('raw', new Uint8Array(tokenKey), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]);
+
+  // A phone sends the same access token with many requests, and each signature check is a thread pool job.
+  const payloadByToken = new LRUCache<string, JWTPayload>({ max: CACHED_TOKEN_MAX_COUNT });
+
+  async function verifyAndCacheToken(token: string): Promise<JWTPayload | null> {
+    try {
+      const options = { algorithms: ['HS256'], issuer: region, currentDate: clock.getCurrentTime() };
+      const { payload } = await jwtVerify(token, await importedKey, options);
+      payloadByToken.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return null;
+      throw error;
+    }
+  }
 
   return {
-    signToken({ audience, lifetimeMs }, claims: object) {
-      const exp = Math.floor((getTimeMs() + lifetimeMs) / SECOND_MS);
-      return Promise.resolve(signPayload({ ...claims, iss: region, aud: audience, exp }));
+    async signToken({ audience, lifetimeMs }, claims: object) {
+      return new SignJWT({ ...claims })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setIssuer(region)
+        .setAudience(audience)
+        .setExpirationTime(new Date(clock.getCurrentTime().getTime() + lifetimeMs))
+        .sign(await importedKey);
     },
 
-    verifyToken<Claims extends object>({ audience }: TokenKind<Claims>, token: string) {
-      try {
-        const claims = verifySignature(token) as Claims & RegisteredClaims;
-        const isValid = claims.iss === region && claims.aud === audience && claims.exp * SECOND_MS > getTimeMs();
-        return Promise.resolve(isValid ? claims : null);
-      } catch (error) {
-        if (error instanceof TokenError) return Promise.resolve(null);
-        throw error;
-      }
+    async verifyToken<Claims extends object>({ audience }: TokenKind<Claims>, token: string) {
+      const payload = payloadByToken.get(token) ?? (await verifyAndCacheToken(token));
+      const isExpired = (payload?.exp ?? 0) * SECOND_MS <= clock.getCurrentTime().getTime();
+      return payload?.aud === audience && !isExpired ? (payload as Claims) : null;
     },
   };
 }

@@ -13,7 +13,10 @@ export function registerRestoreCommands(program: Command, context: AdminContext)
       await verifyMasterKeys(context);
       const syncEpoch = randomUUID();
       const { numUpdatedRows } = await context.database.transaction().execute(async (transaction) => {
-        await transaction.updateTable('syncEpoch').set({ id: syncEpoch }).execute();
+        await transaction
+          .updateTable('syncEpoch')
+          .set({ id: syncEpoch, restoredAt: context.clock.getCurrentTime() })
+          .execute();
         // Each of these may have been sent or cancelled after the backup, so only its user can still send it.
         return transaction
           .updateTable('contactAlerts')

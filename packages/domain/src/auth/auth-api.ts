@@ -86,4 +86,6 @@ export const AUTH_ERROR_STATUS = {
   access_token_invalid: 401,
   /** The device session expired or was ended. The user must sign in again. */
   session_ended: 401,
+  /** A restored backup lacks the device session, so it may lack records too. The phone keeps all of its data. */
+  session_lost: 401,
 } as const;

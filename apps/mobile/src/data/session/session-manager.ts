@@ -49,11 +49,13 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
     await ports.secretStore.setSecret('session', JSON.stringify(session));
   }
 
-  async function closeSession({ wasEndedByServer }: { wasEndedByServer: boolean }): Promise<void> {
+  async function closeSession(reason: 'sign_out' | 'session_ended' | 'session_lost'): Promise<void> {
     const userId = currentSession?.account.id;
     const state = store.getState();
     const accountServices = state.status === 'signed_in' ? state.accountServices : null;
-    const shouldKeepData = wasEndedByServer && (accountServices === null || countLocalOnlyItems(accountServices) > 0);
+    const wasEndedByServer = reason !== 'sign_out';
+    const hasLocalOnlyItems = () => accountServices === null || countLocalOnlyItems(accountServices) > 0;
+    const shouldKeepData = reason === 'session_lost' || (wasEndedByServer && hasLocalOnlyItems());
 
     currentSession = null;
     accountServices?.syncEngine.stop();
@@ -68,7 +70,8 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
 
   function handleRequestError(session: DeviceSession, error: unknown): void {
     if (session !== currentSession) return;
-    if (hasErrorCode(error, 'session_ended')) void closeSession({ wasEndedByServer: true });
+    if (hasErrorCode(error, 'session_ended')) void closeSession('session_ended');
+    if (hasErrorCode(error, 'session_lost')) void closeSession('session_lost');
     const isStateOutdated =
       hasErrorCode(error, 'consent_required', 'account_deleted') && session.account.state === 'active';
     // A PIN can be refused because another phone has set or changed it.
@@ -135,7 +138,7 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
         // Sign-out must work offline. The tokens are deleted either way, and the server's session then expires.
         state.accountServices.apiClient.request('POST /v1/auth/sign-out').catch(() => undefined);
       }
-      await closeSession({ wasEndedByServer: false });
+      await closeSession('sign_out');
     },
   };
 }

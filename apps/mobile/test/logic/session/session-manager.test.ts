@@ -48,8 +48,8 @@ async function launchSignedInApp() {
   return app;
 }
 
-async function endSessionOnServer(app) {
-  app.ports.api.setHandler('GET /v1/account', () => createErrorResponse('session_ended'));
+async function endSessionOnServer(app, code = 'session_ended') {
+  app.ports.api.setHandler('GET /v1/account', () => createErrorResponse(code));
   await app.manager.refreshAccount().catch(() => undefined);
   await vi.waitUntil(() => !app.ports.secretStore.secretByName.has('session'));
 }
@@ -161,6 +161,12 @@ describe('a session that the server ended', () => {
     await endSessionOnServer(app);
     await app.manager.signIn(createSession({ id: OTHER_USER_ID }));
     expect(app.countEntries()).toBe(0);
+  });
+
+  it('keeps a storage with nothing unsynced when a restored backup lacks the session', async () => {
+    const app = await launchSignedInApp();
+    await endSessionOnServer(app, 'session_lost');
+    expect(app.ports.storageProvider.hasStorage(ACCOUNT_STORAGE_NAME)).toBe(true);
   });
 
   it('removes a storage that holds nothing unsynced', async () => {

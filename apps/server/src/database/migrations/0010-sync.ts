@@ -39,7 +39,7 @@ async function createBookTables(database: Kysely<unknown>): Promise<void> {
 
 async function createCounterTables(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create table sync_epoch (id uuid primary key);
+    create table sync_epoch (id uuid primary key, restored_at timestamptz);
     insert into sync_epoch values (gen_random_uuid());
 
     create table sync_counters (

@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { decryptAccount } from '../account/account-repository.ts';
-import { ACCESS_TOKEN } from './device-sessions.ts';
+import { ACCESS_TOKEN, createMissingSessionError } from './device-sessions.ts';
 
 /** The columns are listed, because a prepared `select *` fails once a migration adds one. */
 const CALLER_FIELDS = [
@@ -38,7 +38,12 @@ const CALLER_QUERY = `
 
 /** Runs on every signed-in request, so one query reads the device session, the account and its data key. */
 export async function authenticateCaller(
-  { pool, contentCipher, tokenSigner }: Pick<ServerContext, 'pool' | 'contentCipher' | 'tokenSigner'>,
+  {
+    database,
+    pool,
+    contentCipher,
+    tokenSigner,
+  }: Pick<ServerContext, 'database' | 'pool' | 'contentCipher' | 'tokenSigner'>,
   accessToken: string,
 ): Promise<Caller> {
   const claims = await tokenSigner.verifyToken(ACCESS_TOKEN, accessToken);
@@ -46,7 +51,7 @@ export async function authenticateCaller(
 
   const query = { name: 'find-caller', text: CALLER_QUERY, values: [claims.sessionId] };
   const [row] = (await pool.query<CallerRow>(query)).rows;
-  if (!row) throw new AppError('session_ended', 'The device session of the bearer token has ended');
+  if (!row) throw await createMissingSessionError(database, claims);
 
   const dataKey = contentCipher.unwrapDataKey(row);
   return { userId: row.id, sessionId: claims.sessionId, account: decryptAccount(row, dataKey), dataKey };

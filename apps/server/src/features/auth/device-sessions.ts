@@ -9,19 +9,35 @@ const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 type Context = Pick<ServerContext, 'database' | 'contentCipher' | 'tokenSigner' | 'clock'>;
 
-interface RefreshClaims {
+interface AccessClaims {
   sessionId: string;
+  issuedAtMs: number;
+}
+
+interface RefreshClaims extends AccessClaims {
   refreshCount: number;
 }
 
-export const ACCESS_TOKEN: TokenKind<{ sessionId: string }> = { audience: 'access', lifetimeMs: 15 * MINUTE_MS };
+export const ACCESS_TOKEN: TokenKind<AccessClaims> = { audience: 'access', lifetimeMs: 15 * MINUTE_MS };
 const REFRESH_TOKEN: TokenKind<RefreshClaims> = { audience: 'refresh', lifetimeMs: SESSION_IDLE_TIMEOUT_MS };
 
-async function signSessionTokens({ tokenSigner }: Context, claims: RefreshClaims): Promise<SessionTokens> {
+async function signSessionTokens(
+  { tokenSigner, clock }: Context,
+  sessionId: string,
+  refreshCount: number,
+): Promise<SessionTokens> {
+  const claims = { sessionId, issuedAtMs: clock.getCurrentTime().getTime() };
   return {
-    accessToken: await tokenSigner.signToken(ACCESS_TOKEN, { sessionId: claims.sessionId }),
-    refreshToken: await tokenSigner.signToken(REFRESH_TOKEN, claims),
+    accessToken: await tokenSigner.signToken(ACCESS_TOKEN, claims),
+    refreshToken: await tokenSigner.signToken(REFRESH_TOKEN, { ...claims, refreshCount }),
   };
+}
+
+export async function createMissingSessionError(executor: Executor, { issuedAtMs }: AccessClaims): Promise<AppError> {
+  const { restoredAt } = await executor.selectFrom('syncEpoch').select('restoredAt').executeTakeFirstOrThrow();
+  return restoredAt !== null && issuedAtMs < restoredAt.getTime()
+    ? new AppError('session_lost', 'The device session of the token is missing since a backup was restored')
+    : new AppError('session_ended', 'The device session of the token has ended');
 }
 
 function getSessionExpiry(now: Date): Date {
@@ -49,7 +65,7 @@ export async function createDeviceSession(
       expiresAt: getSessionExpiry(now),
     })
     .execute();
-  return { account, tokens: await signSessionTokens(context, { sessionId, refreshCount: 0 }) };
+  return { account, tokens: await signSessionTokens(context, sessionId, 0) };
 }
 
 /**
@@ -72,9 +88,9 @@ export async function refreshDeviceSession(context: Context, refreshToken: strin
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) {
     await endDeviceSession(context.database, sessionId);
-    throw new AppError('session_ended', 'refreshToken was superseded or its device session has ended');
+    throw await createMissingSessionError(context.database, claims);
   }
-  return signSessionTokens(context, { sessionId, refreshCount });
+  return signSessionTokens(context, sessionId, refreshCount);
 }
 
 export async function endDeviceSession(executor: Executor, sessionId: string): Promise<void> {

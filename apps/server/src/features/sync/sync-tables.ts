@@ -43,7 +43,7 @@ export interface SyncTables {
   books: BookTable;
   bookMembers: BookMemberTable;
   /** Has exactly one row. */
-  syncEpoch: { id: string };
+  syncEpoch: { id: string; restoredAt: Date | null };
   syncCounters: SyncCounterTable;
   syncRecords: SyncRecordTable;
   /** A view of other members' trash, revisions and tombstones. It is empty outside runUserTransaction. */
