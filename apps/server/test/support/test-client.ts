@@ -44,7 +44,8 @@ export function createTestClient(app: FastifyInstance, getAccessToken?: () => st
 /** Signs a new access token for each request, so the client still works after the clock advances. */
 export function createSignedInClient(app: FastifyInstance, context: ServerContext, session: DeviceSession) {
   const { sessionId } = decodeJwt<{ sessionId: string }>(session.tokens.accessToken);
-  const client = createTestClient(app, () => context.tokenSigner.signToken(ACCESS_TOKEN, { sessionId }));
+  const claims = { sessionId, issuedAtMs: context.clock.getCurrentTime().getTime() };
+  const client = createTestClient(app, () => context.tokenSigner.signToken(ACCESS_TOKEN, claims));
   return { ...client, ...session, userId: session.account.id, sessionId };
 }
 
