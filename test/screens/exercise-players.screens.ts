@@ -168,11 +168,14 @@ export const screens: ScreenDefinition[] = [
         }),
         time: '14:00',
       },
-      'record-failed': createState('rain-sounds', ['Start'], async (page) => {
-        await failStorage(page, 'setItem', 'exercise_session/');
-        await pressButtons(page, 'Finish');
-        await page.getByText('wasn’t added to your history').waitFor();
-      }),
+      'record-failed': {
+        ...createState('rain-sounds', ['Start'], async (page) => {
+          await failStorage(page, 'setItem', 'exercise_session/');
+          await pressButtons(page, 'Finish');
+          await page.getByText('wasn’t added to your history').waitFor();
+        }),
+        time: '14:00',
+      },
       urge: createState('urge-five-minutes', [...URGE_BUTTON_NAMES, 'Finish']),
       night: { ...createState('rain-sounds', ['Start', 'Finish']), time: '22:30' },
     },

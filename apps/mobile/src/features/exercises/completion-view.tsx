@@ -41,7 +41,7 @@ interface MoodChoicesProps {
 
 function MoodChoices({ size, value, onChange }: MoodChoicesProps) {
   const { t } = useTranslation(['exercises', 'common']);
-  const { colors, colorScheme } = useTheme();
+  const { colors, colorScheme, script } = useTheme();
   return (
     <View role="radiogroup" aria-label={t('completion.question')}>
       <Grid columnCount={4} largeTextColumnCount={4} gap="xxs">
@@ -62,7 +62,7 @@ function MoodChoices({ size, value, onChange }: MoodChoicesProps) {
             ]}
           >
             <MoodCharacter mood={mood} size={size} isAnimated={mood === value} />
-            <Text variant="label" align="center" maxScale={1.3}>
+            <Text variant={script === 'latin' ? 'label' : 'caption'} align="center" maxScale={1.3}>
               {t(`common:moods.${mood}`)}
             </Text>
           </PressableScale>

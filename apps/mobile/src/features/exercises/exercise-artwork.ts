@@ -28,6 +28,7 @@ export const ARTWORK_BY_CATEGORY: Record<ExerciseCategory, Artwork> = {
 
 const SOURCE_BY_EXERCISE_ID: Record<string, number> = {
   'four-seven-eight': moon,
+  'physiological-sigh': wave,
   'even-breathing': kite,
   'long-exhale': chai,
   'humming-breath': flowers,

@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../ui/announce';
 import { Button, type ButtonProps } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { getExerciseArtwork } from './exercise-artwork';
 import { TintedHero } from './tinted-hero';
@@ -18,10 +19,12 @@ interface HelplineCompletionViewProps {
 /** Ends an exercise that is done in a crisis. Unlike CompletionView it offers a helpline and shows no house. */
 export function HelplineCompletionView({ exercise, categories, exitAction, onRestart }: HelplineCompletionViewProps) {
   const { t } = useTranslation('exercises');
+  const { colorScheme } = useTheme();
   useAnnouncement(t('grounding.title'));
   return (
     <Screen
       navigation="close"
+      heroColorScheme={colorScheme}
       hero={<TintedHero tint={exercise.category} artwork={getExerciseArtwork(exercise)} />}
       footer={
         <>

@@ -6,7 +6,7 @@ import { Illustration, type Artwork } from '../../ui/illustration';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 
-const WINDOW_FRACTION_BY_SIZE = { regular: 0.18, large: 0.25 };
+const WINDOW_FRACTION_BY_SIZE = { small: 0.14, regular: 0.18, large: 0.25 };
 
 interface TintedHeroProps {
   tint: Tint;

@@ -55,12 +55,12 @@ export function FlashcardPlayer({ title, cards }: { title: string; cards: Flashc
   }
 
   return (
-    <Screen
+    <SwipeDeck
       title={title}
-      scrollResetKey={index}
-      footer={<SwipeDeckControls index={index} cardCount={cards.length} onIndexChange={setIndex} />}
-    >
-      <SwipeDeck cards={cards.map(createCardContent)} index={index} onIndexChange={setIndex} />
-    </Screen>
+      navigation="back"
+      cards={cards.map(createCardContent)}
+      index={index}
+      onIndexChange={setIndex}
+    />
   );
 }

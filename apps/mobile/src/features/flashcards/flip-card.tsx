@@ -31,7 +31,7 @@ export interface FlipCardContent {
   action?: ReactNode;
 }
 
-export function FlipCard({ card }: { card: FlipCardContent }) {
+export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact: boolean }) {
   const { t } = useTranslation('flashcards');
   const { colors } = useTheme();
   const [isFlipped, setIsFlipped] = useState(false);
@@ -59,7 +59,7 @@ export function FlipCard({ card }: { card: FlipCardContent }) {
           <View style={styles.artwork}>
             <Illustration artwork={card.artwork} width="100%" height="100%" style={StyleSheet.absoluteFill} />
           </View>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isCompact ? 'title' : 'display'}>
             {front.title}
           </Text>
           {front.body !== undefined && <Text>{front.body}</Text>}
@@ -68,11 +68,11 @@ export function FlipCard({ card }: { card: FlipCardContent }) {
           aria-hidden={!isFlipped}
           style={[styles.face, styles.back, { backgroundColor: colors.surfaceRaised }, backStyle]}
         >
-          <Kite size={56} />
+          {!isCompact && <Kite size={56} />}
           <Text role="heading" variant="label" weight="bold" color="link">
             {back.label}
           </Text>
-          <Text variant="title">{back.text}</Text>
+          <Text variant={isCompact ? 'heading' : 'title'}>{back.text}</Text>
         </Animated.View>
       </Pressable>
       <PressableScale label={flipLabel} onPress={flipCard} style={styles.flipButton}>

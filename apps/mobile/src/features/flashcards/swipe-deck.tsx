@@ -1,22 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '../../ui/haptics';
-import { KiteProgress } from '../../ui/kite-progress';
-import { Column } from '../../ui/layout';
+import type { ScreenNavigation } from '../../ui/screen-header';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { ProgressScreen, useIsWindowShort } from '../exercises/player/progress-screen';
 import { CARD_SHAPE, FlipCard, type FlipCardContent } from './flip-card';
+import { SwipeDeckControls } from './swipe-deck-controls';
 import { SwipeableCard } from './swipeable-card';
 
 interface SwipeDeckProps {
+  title: string;
+  navigation: ScreenNavigation;
   cards: FlipCardContent[];
   index: number;
   /** Receives cards.length after the last card. */
   onIndexChange: (index: number) => void;
 }
 
-/** Fills a Screen whose footer is SwipeDeckControls. */
-export function SwipeDeck({ cards, index, onIndexChange }: SwipeDeckProps) {
+/** A whole screen that shows one card at a time. */
+export function SwipeDeck({ title, navigation, cards, index, onIndexChange }: SwipeDeckProps) {
   const { colors } = useTheme();
+  const isWindowShort = useIsWindowShort();
   const card = cards[index];
   if (card === undefined) return null;
 
@@ -32,8 +36,14 @@ export function SwipeDeck({ cards, index, onIndexChange }: SwipeDeckProps) {
   }
 
   return (
-    <Column gap="lg" style={styles.deck}>
-      <KiteProgress step={index + 1} stepCount={cards.length} />
+    <ProgressScreen
+      title={title}
+      navigation={navigation}
+      progress={{ step: index + 1, stepCount: cards.length }}
+      isCompact={isWindowShort}
+      scrollResetKey={index}
+      footer={<SwipeDeckControls index={index} cardCount={cards.length} onIndexChange={onIndexChange} />}
+    >
       <View style={styles.stack}>
         {backingCards.map(({ rotate, backgroundColor }) => (
           <View
@@ -42,14 +52,13 @@ export function SwipeDeck({ cards, index, onIndexChange }: SwipeDeckProps) {
           />
         ))}
         <SwipeableCard key={card.id} canSwipeBack={index > 0} onSwipe={handleSwipe}>
-          <FlipCard card={card} />
+          <FlipCard card={card} isCompact={isWindowShort} />
         </SwipeableCard>
       </View>
-    </Column>
+    </ProgressScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  deck: { flexGrow: 1 },
   stack: { flexGrow: 1, margin: spacing.sm, transform: [{ rotate: '-1.5deg' }] },
 });

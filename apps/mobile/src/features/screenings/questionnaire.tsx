@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
-import { KiteProgress } from '../../ui/kite-progress';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { ProgressScreen } from '../exercises/player/progress-screen';
 import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { Question } from './question';
@@ -17,7 +16,7 @@ import { useQuestionnaire, type QuestionnaireOptions } from './use-questionnaire
 
 const RISK_CATEGORIES = ['suicidal_ideation'] as const;
 
-/** With limited height, the kite line replaces the title and the helpline is pinned, so that it is seen. */
+/** With limited height, the helpline is pinned, because it would otherwise be scrolled out of view. */
 export function Questionnaire(props: QuestionnaireOptions) {
   const { t } = useTranslation(['screenings', 'common']);
   const isHeightLimited = useIsHeightLimited();
@@ -26,13 +25,6 @@ export function Questionnaire(props: QuestionnaireOptions) {
     useQuestionnaire(props);
   useAnnouncement(hasRiskAnswer ? t('question.helpTitle') : null);
 
-  const progress = tool !== 'cssrs' && (
-    <KiteProgress
-      step={questionNumber}
-      stepCount={SCREENING_FORMATS[tool].itemCount}
-      style={isHeightLimited && styles.headerProgress}
-    />
-  );
   const footer = (
     <>
       {hasSaveFailed && <Notice kind="error" message={t('question.saveFailed')} />}
@@ -60,15 +52,15 @@ export function Questionnaire(props: QuestionnaireOptions) {
   );
 
   return (
-    <Screen
-      title={isHeightLimited ? undefined : t(`tools.${tool}.title`)}
-      headerLeading={isHeightLimited && progress}
+    <ProgressScreen
+      title={t(`tools.${tool}.title`)}
+      progress={tool === 'cssrs' ? undefined : { step: questionNumber, stepCount: SCREENING_FORMATS[tool].itemCount }}
+      isCompact={isHeightLimited}
       navigation="close"
       footer={footer}
       scrollResetKey={itemIndex}
       contentStyle={styles.content}
     >
-      {!isHeightLimited && progress}
       <Question
         key={itemIndex}
         tool={tool}
@@ -80,7 +72,7 @@ export function Questionnaire(props: QuestionnaireOptions) {
       {hasRiskAnswer && !isHeightLimited && (
         <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
       )}
-    </Screen>
+    </ProgressScreen>
   );
 }
 

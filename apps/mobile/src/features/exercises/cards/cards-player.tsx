@@ -1,9 +1,7 @@
 import type { CardsExercise } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../ui/screen';
 import { SwipeDeck } from '../../flashcards/swipe-deck';
-import { SwipeDeckControls } from '../../flashcards/swipe-deck-controls';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { IntroductionView } from '../player/introduction-view';
 import type { PlayerProps } from '../player/player-props';
@@ -31,14 +29,13 @@ function CardsSession({ exercise, onComplete }: PlayerProps<CardsExercise>) {
   }
 
   return (
-    <Screen
+    <SwipeDeck
       title={getText('title')}
       navigation="close"
-      scrollResetKey={cardIndex}
-      footer={<SwipeDeckControls index={cardIndex} cardCount={cards.length} onIndexChange={handleIndexChange} />}
-    >
-      <SwipeDeck cards={cards} index={cardIndex} onIndexChange={handleIndexChange} />
-    </Screen>
+      cards={cards}
+      index={cardIndex}
+      onIndexChange={handleIndexChange}
+    />
   );
 }
 

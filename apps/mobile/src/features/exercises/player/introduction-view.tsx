@@ -8,6 +8,7 @@ import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useTheme } from '../../../ui/theme';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { TintedHero } from '../tinted-hero';
 import { useExerciseText } from '../use-exercise-text';
@@ -23,6 +24,7 @@ interface IntroductionViewProps {
 
 export function IntroductionView({ exercise, onStart, startLabel, canStart = true, children }: IntroductionViewProps) {
   const { t } = useTranslation('exercises');
+  const { colorScheme } = useTheme();
   const getText = useExerciseText(exercise.id);
   const { category, minutes, caution, player } = exercise;
   const hasManyOptions = player === 'breathing' || player === 'timer';
@@ -30,12 +32,9 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
     <Screen
       title={getText('title')}
       navigation="close"
+      heroColorScheme={colorScheme}
       hero={
-        <TintedHero
-          tint={category}
-          artwork={getExerciseArtwork(exercise)}
-          size={hasManyOptions ? 'regular' : 'large'}
-        />
+        <TintedHero tint={category} artwork={getExerciseArtwork(exercise)} size={hasManyOptions ? 'small' : 'large'} />
       }
       footer={
         <Button
@@ -54,7 +53,7 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
         <PageHeading title={getText('title')} message={getText('introduction')} />
       </Column>
       {caution !== null && <Notice message={t(`cautions.${caution}`)} />}
-      <Column gap="md">{children}</Column>
+      <Column>{children}</Column>
     </Screen>
   );
 }

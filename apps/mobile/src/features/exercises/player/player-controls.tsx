@@ -8,6 +8,8 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 
 const PLAY_BUTTON_SIZE = 68;
+/** A taller caption would make Screen unpin the footer, and the pause button with it. */
+const CAPTION_MAX_SCALE = 1.3;
 
 interface PlayerControlsProps {
   isRunning: boolean;
@@ -17,9 +19,9 @@ interface PlayerControlsProps {
   caption: string;
 }
 
-export function PlayerCaption({ children }: { children: string }) {
+export function PlayerCaption({ children, maxScale }: { children: string; maxScale?: number }) {
   return (
-    <Text variant="caption" color="textSecondary" align="center">
+    <Text variant="caption" color="textSecondary" align="center" maxScale={maxScale}>
       {children}
     </Text>
   );
@@ -42,7 +44,7 @@ export function PlayerControls({ isRunning, onTogglePause, leading, trailing, ca
         />
         {trailing}
       </Row>
-      <PlayerCaption>{caption}</PlayerCaption>
+      <PlayerCaption maxScale={CAPTION_MAX_SCALE}>{caption}</PlayerCaption>
     </>
   );
 }

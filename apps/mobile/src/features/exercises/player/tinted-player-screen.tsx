@@ -2,10 +2,9 @@ import type { Exercise } from '@wellness/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../ui/illustration';
-import { KiteProgress } from '../../../ui/kite-progress';
-import { Screen } from '../../../ui/screen';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { useExerciseText } from '../use-exercise-text';
+import { ProgressScreen, useIsWindowShort } from './progress-screen';
 
 const MIN_ARTWORK_HEIGHT = 90;
 const MAX_ARTWORK_HEIGHT = 250;
@@ -31,8 +30,11 @@ export function TintedPlayerScreen({
 }: TintedPlayerScreenProps) {
   const getText = useExerciseText(exercise.id);
   const [freeHeight, setFreeHeight] = useState(0);
+  const isWindowShort = useIsWindowShort();
   return (
-    <Screen
+    <ProgressScreen
+      progress={progress}
+      isCompact={isWindowShort}
       title={getText('title')}
       navigation="close"
       onBack={onClose}
@@ -42,7 +44,6 @@ export function TintedPlayerScreen({
       footer={footer}
       contentStyle={hasArtwork && styles.content}
     >
-      {progress && <KiteProgress {...progress} />}
       {children}
       {hasArtwork && (
         <View onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)} style={styles.freeArea}>
@@ -55,7 +56,7 @@ export function TintedPlayerScreen({
           )}
         </View>
       )}
-    </Screen>
+    </ProgressScreen>
   );
 }
 
