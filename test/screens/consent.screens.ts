@@ -171,6 +171,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'consent-link',
     route: 'consent/[token]',
+    hasLanguageButton: true,
     states: {
       ...createLinkStates({ isInApp: true }),
       ...createRequestStates({ isSignedOut: true, path: `/consent/${UNKNOWN_LINK_TOKEN}` }, '**/v1/consent-links/*'),

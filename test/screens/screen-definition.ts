@@ -34,6 +34,8 @@ export interface ScreenDefinition {
   route: string | null;
   /** Every state is captured in light and dark. The first is also captured small, with large text and translated. */
   states: Record<string, ScreenState>;
+  /** For a screen that has its own language button, and does not follow the app's language. */
+  hasLanguageButton?: boolean;
 }
 
 /** Loads `screens` from each <feature>.screens.ts, or only from those of featureNames. */

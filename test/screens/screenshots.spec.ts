@@ -4,7 +4,7 @@ import { createAccount } from '../support/dev-api.ts';
 import { DEVICE_OPTIONS, openApp } from '../support/device.ts';
 import { createCaptureDevice, type CaptureDevice } from './capture-device.ts';
 import { loadScreenDefinitions, type ScreenDefinition, type ScreenState } from './screen-definition.ts';
-import type { VariantName } from './variants.ts';
+import { selectVariantLanguage, type VariantName } from './variants.ts';
 
 const THEME_VARIANTS: VariantName[] = ['light', 'dark'];
 /** Covers the longest transition, and a layout that measures text before it positions it. */
@@ -64,6 +64,7 @@ for (const screen of screens) {
       const anchor = state.anchorText === undefined ? null : await page.getByText(state.anchorText).elementHandle();
       for (const variant of variants) {
         await switchVariant(variant);
+        if (screen.hasLanguageButton) await selectVariantLanguage(page, variant);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.evaluate(() => document.fonts.ready);
         await anchor?.evaluate((element) => element.scrollIntoView());

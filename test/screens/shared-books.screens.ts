@@ -143,6 +143,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'join-link',
     route: 'join/[token]',
+    hasLanguageButton: true,
     states: {
       'signed-out': { isSignedOut: true, path: createJoinPath('path'), prepare: waitForText('Create a free account') },
       tamil: { isSignedOut: true, path: createJoinPath('path', 'ta'), prepare: waitForText('Sunday letters') },

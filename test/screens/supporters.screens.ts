@@ -82,6 +82,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'note-link',
     route: 'invite/[token]',
+    hasLanguageButton: true,
     states: {
       ...createLinkStates('path'),
       discard: {

@@ -1,4 +1,5 @@
 import type { CDPSession, Page } from '@playwright/test';
+import { NATIVE_NAME_BY_LANGUAGE } from '../../packages/domain/src/index.ts';
 import { DEVICE_OPTIONS } from '../support/device.ts';
 
 const LIGHT = {
@@ -19,6 +20,16 @@ const VARIANTS = {
 } as const;
 
 export type VariantName = keyof typeof VARIANTS;
+
+/** Selects the language of a translated variant with the screen's language button. */
+export async function selectVariantLanguage(page: Page, name: VariantName): Promise<void> {
+  const { language } = VARIANTS[name];
+  if (language === 'en') return;
+  await page.getByRole('button', { name: /^(Language|भाषा)$/ }).click();
+  const option = page.getByRole('radio', { name: NATIVE_NAME_BY_LANGUAGE[language] });
+  await option.click();
+  await option.waitFor({ state: 'hidden' });
+}
 
 export async function applyVariant(page: Page, devTools: CDPSession, name: VariantName): Promise<void> {
   const { colorScheme, viewport, insets, textScale, language } = VARIANTS[name];

@@ -28,7 +28,7 @@ function LinkContent({ token, query, ...languageChoice }: LinkContentProps) {
   return (
     <ConsentLinkFrame {...languageChoice}>
       {link === undefined ? (
-        <MissingListView query={query} errorTitle={t('consent:link.loadFailed')} />
+        <MissingListView isFullScreen query={query} errorTitle={t('consent:link.loadFailed')} />
       ) : (
         <ConsentLinkOutcome
           title={t(`linkErrors.${link.errorCode}.title`)}

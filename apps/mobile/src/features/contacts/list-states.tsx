@@ -24,17 +24,24 @@ export function NoContactsView() {
 interface MissingListViewProps {
   query: UseQueryResult;
   errorTitle: string;
+  /** For a screen that has no other content. */
+  isFullScreen?: boolean;
   onRetry?: () => void;
 }
 
 /** The loading, offline or error view of a query that has no data. */
-export function MissingListView({ query, errorTitle, onRetry = () => void query.refetch() }: MissingListViewProps) {
+export function MissingListView({
+  query,
+  errorTitle,
+  isFullScreen = false,
+  onRetry = () => void query.refetch(),
+}: MissingListViewProps) {
   const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
   if (!query.isError) return <SkeletonList rowCount={3} />;
   return (
     <StateView
-      isCompact
+      isCompact={!isFullScreen}
       kind={hasErrorCode(query.error, 'network_unavailable') ? 'offline' : 'error'}
       title={errorTitle}
       message={getErrorMessage(query.error)}

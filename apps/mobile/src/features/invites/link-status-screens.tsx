@@ -32,7 +32,7 @@ export function UnavailableLinkScreen({ query }: { query: UseQueryResult<InviteP
   }
   return (
     <Screen navigation="close">
-      <MissingListView query={query} errorTitle={t('invites:linkLoadFailed')} />
+      <MissingListView isFullScreen query={query} errorTitle={t('invites:linkLoadFailed')} />
     </Screen>
   );
 }

@@ -30,12 +30,14 @@ export function useMarkNotificationsRead() {
   });
 }
 
-/** For a screen that shows what the items of kind announce, however the user reached it. */
-export function useClearNotifications(kind: NotificationKind): void {
+/** For a screen that shows what the items of kind announce, however the user reached it. subjectId narrows them. */
+export function useClearNotifications(kind: NotificationKind, subjectId?: string): void {
   const { data: items } = useNotifications();
   const { mutate: markRead } = useMarkNotificationsRead();
   useEffect(() => {
-    const itemIds = items?.filter((item) => item.kind === kind).map(({ id }) => id) ?? [];
+    const itemIds = (items ?? [])
+      .filter((item) => item.kind === kind && (subjectId === undefined || item.subjectId === subjectId))
+      .map(({ id }) => id);
     if (itemIds.length > 0) markRead(itemIds);
-  }, [items, kind, markRead]);
+  }, [items, kind, subjectId, markRead]);
 }

@@ -1,6 +1,6 @@
 import type { SharedBook } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { createAccessibleName } from '../../ui/accessible-name';
 import { Column, Row } from '../../ui/layout';
 import { PressableScale } from '../../ui/pressable-scale';
@@ -10,6 +10,8 @@ import { layout, spacing } from '../../ui/tokens';
 import { BookCover } from './book-cover';
 import { openSharedBook } from './book-navigation';
 import { useBookSummary } from './use-book-summary';
+
+const LARGE_TEXT_COVER_WIDTH = 84;
 
 function BookTile({ book, width }: { book: SharedBook; width: number }) {
   const { t } = useTranslation('shared-books');
@@ -22,21 +24,23 @@ function BookTile({ book, width }: { book: SharedBook; width: number }) {
       label={createAccessibleName(book.title, summary, requestText)}
       haptic="soft"
       onPress={() => openSharedBook(book.id)}
-      style={{ width: isLargeText ? '100%' : width }}
+      style={[styles.tile, isLargeText ? styles.largeTextTile : { width }]}
     >
-      <Column gap="md">
-        <BookCover cover={book.cover} title={isLargeText ? undefined : book.title} width={width} />
-        <Column gap="xxs">
-          {isLargeText && <Text variant="heading">{book.title}</Text>}
-          <Text variant="bodySmall" color="textSecondary">
-            {summary}
+      {isLargeText ? (
+        <BookCover cover={book.cover} width={LARGE_TEXT_COVER_WIDTH} />
+      ) : (
+        <BookCover cover={book.cover} title={book.title} width={width} />
+      )}
+      <Column gap="xxs" style={styles.details}>
+        {isLargeText && <Text variant="heading">{book.title}</Text>}
+        <Text variant="bodySmall" color="textSecondary">
+          {summary}
+        </Text>
+        {requestText !== undefined && (
+          <Text variant="label" color="link">
+            {requestText}
           </Text>
-          {requestText !== undefined && (
-            <Text variant="label" color="link">
-              {requestText}
-            </Text>
-          )}
-        </Column>
+        )}
       </Column>
     </PressableScale>
   );
@@ -53,3 +57,9 @@ export function BookGrid({ books }: { books: SharedBook[] }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { gap: spacing.md },
+  largeTextTile: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  details: { flexShrink: 1 },
+});

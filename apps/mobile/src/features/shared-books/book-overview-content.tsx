@@ -61,7 +61,7 @@ function OwnWriting() {
 export function BookOverviewContent({ query }: { query: UseQueryResult<BookOverview> }) {
   const { t } = useTranslation('shared-books');
   const { role } = useAccount();
-  if (query.data === undefined) return <MissingListView query={query} errorTitle={t('loadFailed')} />;
+  if (query.data === undefined) return <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} />;
   const { books, requestedBooks, blockedPeople } = query.data;
   return (
     <>

@@ -7,6 +7,7 @@ import { PageHeading } from '../../ui/headings';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { BookCover } from './book-cover';
 
 export type JoinPreview = Extract<InvitePreview<BookDetails>, { errorCode: null }>;
@@ -24,10 +25,11 @@ export function JoinInvitation({
   ...screenProps
 }: JoinInvitationProps) {
   const { t } = useTranslation('invite-message');
+  const coverWidth = useIsNarrowWindow() ? 124 : 170;
   return (
     <Screen navigation="close" {...screenProps} contentStyle={styles.content}>
       <View style={styles.cover}>
-        <BookCover cover={cover} title={title} width={170} />
+        <BookCover cover={cover} title={title} width={coverWidth} />
       </View>
       <PageHeading align="center" title={t('join.title', { name: inviterName })} message={t('join.body', { title })} />
       <Notice icon={InfoIcon} message={noticeText} />

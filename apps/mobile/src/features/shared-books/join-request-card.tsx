@@ -1,9 +1,10 @@
 import type { JoinRequest } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Grid } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -25,9 +26,10 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
       />
       <Text variant="bodySmall">{t('request.caution')}</Text>
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
-      <Grid columnCount={2}>
+      <Row wrap>
         <Button
           size="small"
+          style={styles.button}
           label={t('request.approve')}
           loading={approval.isPending}
           disabled={refusal.isPending}
@@ -36,12 +38,15 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
         <Button
           size="small"
           variant="secondary"
+          style={styles.button}
           label={t('request.decline')}
           loading={refusal.isPending}
           disabled={approval.isPending}
           onPress={() => refusal.mutate(ids)}
         />
-      </Grid>
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -15,6 +15,7 @@ import { useRefreshHome } from '../home/use-refresh-home';
 import { DraftRecoveryCard } from '../journal-editor/draft-recovery-card';
 import { openNewEntry } from '../journal/journal-navigation';
 import { ClosedBook } from '../journal/shelf/closed-book';
+import { useClearNotifications } from '../notifications/use-notifications';
 import { BookCover } from './book-cover';
 import { BookMembers } from './book-members';
 import { BookSettings } from './book-settings';
@@ -30,6 +31,8 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
   const summary = useBookSummary(book);
   const addOnAction = useAddOnAction();
   const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  useClearNotifications('join_approval', book.id);
+  useClearNotifications('shared_entry', book.id);
   const openReader = () => router.push({ pathname: '/book', params: { bookId: book.id } });
 
   return (
@@ -93,7 +96,7 @@ export function SharedBookScreen() {
           action={{ label: t('book.seeBooks'), onPress: () => router.dismissTo('/shared-books') }}
         />
       ) : (
-        <MissingListView query={query} errorTitle={t('loadFailed')} />
+        <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} />
       )}
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { paperColors } from '../../ui/colors';
 import { playHaptic } from '../../ui/haptics';
-import { Column, Grid, Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -49,9 +49,10 @@ function NoteReview({ note }: { note: SupporterNote }) {
   const { mutate: keepNote, isPending, isSuccess: isKept, error } = useKeepNote(note.id);
   const [isDeleting, setIsDeleting] = useState(false);
   const { id, text, authorName: name, createdAt } = note;
-  const { isLargeText } = useTheme();
+  const { isLargeText, script } = useTheme();
   // On a page that scrolls, the buttons would be out of view.
-  const areButtonsPinned = useIsNarrowWindow() || isLargeText || text.length > SHORT_NOTE_MAX_LENGTH;
+  const areButtonsPinned =
+    useIsNarrowWindow() || isLargeText || script !== 'latin' || text.length > SHORT_NOTE_MAX_LENGTH;
   useAnnouncement(isKept ? t('review.keptTitle') : null);
 
   const buttons = (
@@ -63,7 +64,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
           <Button label={t('common:actions.done')} onPress={navigateBack} />
         </>
       ) : (
-        <Grid columnCount={2}>
+        <Row wrap>
           <Button
             icon={PushPinIcon}
             label={t('review.keep')}
@@ -78,7 +79,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
             onPress={() => setIsDeleting(true)}
             style={styles.button}
           />
-        </Grid>
+        </Row>
       )}
     </>
   );
@@ -130,7 +131,7 @@ export function NoteReviewScreen() {
   if (query.data) return <NoteReview key={noteId} note={query.data} />;
   return (
     <Screen title={t('review.title')}>
-      <MissingListView query={query} errorTitle={t('review.loadFailed')} />
+      <MissingListView isFullScreen query={query} errorTitle={t('review.loadFailed')} />
     </Screen>
   );
 }
@@ -139,12 +140,14 @@ const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
     marginTop: spacing.xl,
-    marginHorizontal: 44,
+    marginBottom: spacing.sm,
+    marginLeft: 44,
+    marginRight: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.lg,
     backgroundColor: paperColors.lined,
   },
   badgeText: { flexShrink: 1 },
-  button: { paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
 });

@@ -39,7 +39,7 @@ export function NotesScreen() {
         <>
           {query.data.length === 0 && (
             <StateView
-              isCompact
+              isCompact={invitesQuery.data?.invites.some(({ bookId }) => bookId === null)}
               kind="empty"
               artwork={artworks.mail}
               title={t('introduction.title')}
@@ -51,7 +51,7 @@ export function NotesScreen() {
           <IconLine icon={LockSimpleIcon}>{t('introduction.privacy')}</IconLine>
         </>
       ) : (
-        <MissingListView query={query} errorTitle={t('loadFailed')} />
+        <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} />
       )}
       {inviteId !== null && <InviteSheet id={inviteId} bookId={null} onClose={() => setInviteId(null)} />}
     </Screen>

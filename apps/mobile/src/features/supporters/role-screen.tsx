@@ -2,14 +2,13 @@ import type { SignUpProfile } from '@wellness/domain';
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { RadioGroup } from '../../ui/choice';
 import { PageHeading } from '../../ui/headings';
-import { Illustration } from '../../ui/illustration';
 import { Screen } from '../../ui/screen';
 import { useAuthFlow } from '../auth/auth-flow';
+import { StepIllustration } from '../auth/step-illustration';
 
 const SIGN_UP_ROLES = ['supporter', 'youth'] as const;
 
@@ -28,7 +27,7 @@ export function RoleScreen() {
 
   return (
     <Screen footer={<Button label={t('common:actions.continue')} disabled={role === null} onPress={submitRole} />}>
-      <Illustration artwork={artworks.emptyJournal} width={200} style={styles.artwork} />
+      <StepIllustration artwork={artworks.emptyJournal} />
       <PageHeading title={t('role.title')} message={t('role.message')} />
       <RadioGroup
         label={t('role.title')}
@@ -43,5 +42,3 @@ export function RoleScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ artwork: { alignSelf: 'center' } });
