@@ -20,7 +20,8 @@ describe('demo history', () => {
 
   it('gives each record the local date of its instant across a daylight saving change', () => {
     const timeZone = 'America/Los_Angeles';
-    const hasOtherDate = ({ createdAt, localDate }) => getLocalDate(new Date(createdAt), timeZone) !== localDate;
+    const hasOtherDate = ({ type, createdAt, localDate }) =>
+      type !== 'exam_date' && getLocalDate(new Date(createdAt), timeZone) !== localDate;
     expect(listHistoryRecords(NOW, timeZone).filter(hasOtherDate)).toEqual([]);
   });
 

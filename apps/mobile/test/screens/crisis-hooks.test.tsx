@@ -91,7 +91,11 @@ describe('useCrisisCheck', () => {
     ['2027-08-03', true],
     ['2027-08-02', false],
   ])('on 2027-08-10 with an exam on %s, passes isExamSeason=%s', async (date, isExamSeason) => {
-    getAccountServices().recordStore.saveRecord({ type: 'exam_date', data: { kind: 'exam', name: '', date } });
+    getAccountServices().recordStore.saveRecord({
+      type: 'exam_date',
+      localDate: date,
+      data: { kind: 'exam', name: '', date },
+    });
     await checkText('Long day');
     expect(detectCrisis).toHaveBeenLastCalledWith('Long day', { isExamSeason });
   });

@@ -41,7 +41,11 @@ describe('storage reads', () => {
     ports.api.setHandler('GET /v1/parent-notes', () => ({ isMuted: false, notes: [note] }));
     const userId = createSession().account.id;
     const storage = await openAccountStorage(ports, userId);
-    createRecordStore({ ...ports, storage, userId }).saveRecords(
+    const recordStore = createRecordStore({ ...ports, storage, userId });
+    for (const date of ['2026-11-20', '2027-03-01']) {
+      recordStore.saveRecord({ type: 'exam_date', localDate: date, data: { kind: 'exam', name: '', date } });
+    }
+    recordStore.saveRecords(
       listLocalDates({ from: '2026-10-11', to: '2027-01-08' }).flatMap((localDate) => [
         {
           type: 'check_in',

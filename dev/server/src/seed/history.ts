@@ -26,7 +26,7 @@ export function listHistoryRecords(now: Date, timeZone: string): NewUserRecord[]
       const minute = getSeededInteger(`${content.type}/${daysAgo}/${hour}`, 60);
       return {
         ...content,
-        localDate,
+        localDate: content.type === 'exam_date' ? content.data.date : localDate,
         createdAt: getInstantOfLocalTime(localDate, timeZone, hour, minute).toISOString(),
       };
     })

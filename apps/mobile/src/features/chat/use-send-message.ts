@@ -1,5 +1,6 @@
 import {
   findCurrentExamDate,
+  getNearExamDateRange,
   hasAdditionalRisk,
   type ChatMessage,
   type ChatStreamEvent,
@@ -32,7 +33,7 @@ export function useSendMessage(draftStore: DraftStore) {
   const queryClient = useQueryClient();
   const { reportMatch } = useCrisisCheck();
   const today = useToday();
-  const examDates = useRecords('exam_date').data?.map(({ data }) => data) ?? [];
+  const examDates = useRecords('exam_date', { range: getNearExamDateRange(today) }).data?.map(({ data }) => data) ?? [];
   const [pendingReply, setPendingReply] = useState<PendingReply | null>(null);
   const [error, setError] = useState<unknown>(null);
 

@@ -1,6 +1,7 @@
 import {
   detectCrisis,
   getLocalDate,
+  getNearExamDateRange,
   isExamSeason,
   type CrisisMatch,
   type CrisisReport,
@@ -24,9 +25,11 @@ interface ReportOptions {
   canShowBanner?: boolean;
 }
 
-function listExamDates(recordStore: RecordStore): LocalDate[] {
+function listNearExamDates(recordStore: RecordStore, today: LocalDate): LocalDate[] {
   try {
-    return recordStore.listRecords('exam_date').map((record) => record.data.date);
+    return recordStore
+      .listRecords('exam_date', { range: getNearExamDateRange(today) })
+      .map((record) => record.data.date);
   } catch {
     // An unreadable exam date must not prevent the check.
     return [];
@@ -68,7 +71,7 @@ export function useCrisisCheck() {
 
   function checkText({ text, ...options }: ReportOptions & { text: string }): CrisisMatch | null {
     const today = getLocalDate(clock.getCurrentTime(), clock.getTimeZone());
-    const examDates = listExamDates(accountServices.recordStore);
+    const examDates = listNearExamDates(accountServices.recordStore, today);
     const match = detectCrisis(text, { isExamSeason: isExamSeason({ countryCode, today, examDates }) });
     if (match !== null) reportMatch({ match, ...options });
     return match;

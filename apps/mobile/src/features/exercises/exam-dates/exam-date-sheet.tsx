@@ -51,13 +51,19 @@ export function ExamDateSheet({ record, isVisible, onClose }: ExamDateSheetProps
     setHasSubmitted(true);
     if (date === null || isNameTooLong) return;
     applyChange(() =>
-      recordStore.saveRecord({ type: 'exam_date', id: record?.id, data: { kind, name: name.trim(), date } }),
+      recordStore.saveRecord({
+        type: 'exam_date',
+        id: record?.id,
+        localDate: date,
+        data: { kind, name: name.trim(), date },
+      }),
     );
   }
 
   function deleteExamDate({ id, data }: LocalRecord<'exam_date'>) {
     recordStore.deleteForever(id);
-    const undoDeletion = () => runWrite(() => recordStore.saveRecord({ type: 'exam_date', id, data }));
+    const undoDeletion = () =>
+      runWrite(() => recordStore.saveRecord({ type: 'exam_date', id, localDate: data.date, data }));
     showToast({ message: t('examDates.deleted'), action: { label: t('examDates.undo'), onPress: undoDeletion } });
   }
 
