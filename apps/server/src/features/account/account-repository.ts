@@ -12,6 +12,11 @@ type UserQuery = SelectQueryBuilder<Database, 'users' | 'dataKeys', UserRow & Da
 type InternalField = 'emailHash' | 'pinHash' | 'dataConsentVersion' | 'dataConsentedAt';
 type GeneratedField = 'id' | 'country' | 'region' | 'createdAt' | 'deletedAt' | 'pinId' | 'pinResetAt';
 
+export interface DataOwner {
+  userId: string;
+  dataKey: DataKey;
+}
+
 export interface NewAccount extends Omit<Account, GeneratedField> {
   id?: string;
   dataConsentVersion: number;
@@ -66,7 +71,7 @@ export async function loadAccount(
   { contentCipher }: Context,
   executor: Executor,
   userId: string,
-): Promise<{ userId: string; account: Account; dataKey: DataKey }> {
+): Promise<DataOwner & { account: Account }> {
   const row = await selectUsersWithDataKey(executor).where('users.id', '=', userId).executeTakeFirstOrThrow();
   const dataKey = contentCipher.unwrapDataKey(row);
   return { userId, account: decryptAccount(row, dataKey), dataKey };
@@ -98,9 +103,14 @@ export async function createAccount(context: Context, transaction: Executor, new
   return decryptAccount(row, dataKey);
 }
 
+/** Serializes, on every replica, the transactions that check a limit or the state of one user before they write. */
+export async function lockUser(transaction: Executor, userId: string): Promise<void> {
+  await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
 export async function updateAccount(
   executor: Executor,
-  { userId, dataKey }: { userId: string; dataKey: DataKey },
+  { userId, dataKey }: DataOwner,
   { displayName, language, timeZone }: AccountChanges,
 ): Promise<Account> {
   const encryptedDisplayName = displayName === undefined ? undefined : dataKey.encryptText(userId, displayName);

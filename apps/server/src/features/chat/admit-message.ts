@@ -4,7 +4,7 @@ import type { Executor } from '../../database/database.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { ReplyRequest } from '../../ports/ai-model.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { lockUser } from '../contacts/contact-repository.ts';
+import { lockUser } from '../account/account-repository.ts';
 import { findCrisisWindow, recordCrisisEvent } from '../crisis/crisis-service.ts';
 import type { Assessment } from './assess-message.ts';
 import { countMessage, findQuota } from './daily-limit.ts';

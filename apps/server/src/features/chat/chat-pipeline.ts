@@ -10,7 +10,7 @@ import { AppError } from '../../app-error.ts';
 import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { lockUser } from '../contacts/contact-repository.ts';
+import { lockUser } from '../account/account-repository.ts';
 import { admitMessage, recordMessageRisk, type Admission } from './admit-message.ts';
 import { addClassification, assessMessage, type Assessment } from './assess-message.ts';
 import { composeReply } from './compose-reply.ts';

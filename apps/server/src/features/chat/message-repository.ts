@@ -1,7 +1,7 @@
 import type { ChatMessage, ChatReply } from '@wellness/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Executor } from '../../database/database.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 import type { ChatTables } from './chat-tables.ts';
 
 export type MessageRow = Selectable<ChatTables['chatMessages']>;

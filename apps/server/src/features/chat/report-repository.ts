@@ -1,7 +1,7 @@
 import type { ChatReply, ChatReportReason, Instant } from '@wellness/domain';
 import type { ContentCipher } from '../../database/content-cipher.ts';
 import type { Executor } from '../../database/database.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 
 type ReportedReply = Pick<ChatReply, 'text' | 'isAiGenerated'>;
 

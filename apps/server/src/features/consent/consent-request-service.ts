@@ -17,7 +17,7 @@ import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import { renderMail } from '../../mail/render-mail.ts';
 import type { ServerContext } from '../../server-context.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 import { withdrawContactOffer } from '../parents/contact-offer-service.ts';
 import { createLink } from '../links/link-tokens.ts';
 import {

@@ -1,8 +1,7 @@
 import { ADULT_AGE, DATA_CONSENT_VERSION, getAccountAge, type Account } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { findAccountById, setAccountState } from '../account/account-repository.ts';
-import { lockUser } from '../contacts/contact-repository.ts';
+import { findAccountById, lockUser, setAccountState } from '../account/account-repository.ts';
 import { deleteContactOffer } from '../parents/contact-offer-repository.ts';
 import { withdrawContactOffer } from '../parents/contact-offer-service.ts';
 import {

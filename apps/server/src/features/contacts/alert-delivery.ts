@@ -2,11 +2,11 @@ import type { Account, ContactList } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
 import type { SmsDeliveryStatus, SmsMessage } from '../../ports/sms-sender.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { loadAccount } from '../account/account-repository.ts';
+import { loadAccount, lockUser } from '../account/account-repository.ts';
 import { markCrisisEventNotified } from '../crisis/crisis-repository.ts';
 import type { AlertJob } from './alert-queue.ts';
 import { findAlertRow, updateAlerts, type AlertRow, type AlertState } from './alert-repository.ts';
-import { getContactList, lockUser } from './contact-repository.ts';
+import { getContactList } from './contact-repository.ts';
 
 const SETTINGS_CHANGED: AlertState = { status: 'cancelled', reason: 'settings_changed' };
 

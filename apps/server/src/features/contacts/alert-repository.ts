@@ -1,7 +1,7 @@
 import type { AlertCancellationReason, AlertList, ContactAlert } from '@wellness/domain';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database, Executor } from '../../database/database.ts';
-import type { DataOwner } from './contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 
 const HISTORY_MAX_COUNT = 100;
 

@@ -7,11 +7,11 @@ import type { Caller } from '../../http/route-access.ts';
 import { registerRawRoute, registerRoute } from '../../http/routes.ts';
 import { uuidSchema } from '../../http/schemas.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { lockUser } from '../account/account-repository.ts';
 import { listCrisisEvents } from '../crisis/crisis-repository.ts';
 import { getStatusCallbackUrl, recordDeliveryStatus } from './alert-delivery.ts';
 import { cancelUnrequestedAlerts, getAlertList } from './alert-repository.ts';
 import { scheduleManualAlert, sendAlertNow, type SchedulingScope } from './alert-scheduling.ts';
-import { lockUser } from './contact-repository.ts';
 
 export function registerAlertRoutes(app: FastifyInstance, context: ServerContext): void {
   const { database, clock, jobs, smsSender } = context;

@@ -12,6 +12,7 @@ import {
 import { AppError } from '../../app-error.ts';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 import { ALERT_QUEUE } from './alert-queue.ts';
 import {
   findAlertRow,
@@ -21,7 +22,7 @@ import {
   type AlertRow,
   type AlertState,
 } from './alert-repository.ts';
-import { getContactList, listContacts, type DataOwner } from './contact-repository.ts';
+import { getContactList, listContacts } from './contact-repository.ts';
 
 /** transaction must hold the lock of lockUser, so that concurrent requests cannot exceed a limit. */
 export interface SchedulingScope extends Pick<ServerContext, 'jobs'> {

@@ -1,13 +1,6 @@
 import type { ContactInput, ContactList, EmergencyContact } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
-import type { Caller } from '../../http/route-access.ts';
-
-export type DataOwner = Pick<Caller, 'userId' | 'dataKey'>;
-
-/** Serializes the transactions that check a limit on one user's contacts or alerts before they insert. */
-export async function lockUser(transaction: Executor, userId: string): Promise<void> {
-  await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
+import type { DataOwner } from '../account/account-repository.ts';
 
 export async function listContacts(executor: Executor, { userId, dataKey }: DataOwner): Promise<EmergencyContact[]> {
   const rows = await executor

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { CONTACT_MAX_COUNT, type ContactInput, type EmergencyContact } from '@wellness/domain';
 import { AppError } from '../../app-error.ts';
 import type { Executor } from '../../database/database.ts';
-import { deleteContact, listContacts, lockUser, upsertContact, type DataOwner } from './contact-repository.ts';
+import { lockUser, type DataOwner } from '../account/account-repository.ts';
+import { deleteContact, listContacts, upsertContact } from './contact-repository.ts';
 
 /** Adds or replaces contact, whose phoneNumber must be a result of requireMobileNumber. */
 export async function saveContact(transaction: Executor, owner: DataOwner, contact: EmergencyContact): Promise<void> {

@@ -1,6 +1,6 @@
 import { getCrisisWindowEnd, type CrisisEvent, type CrisisReport } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 
 /** Newest first. */
 export async function listCrisisEvents(

@@ -7,9 +7,10 @@ import {
 } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { lockUser, type DataOwner } from '../account/account-repository.ts';
 import { cancelUnrequestedAlerts } from '../contacts/alert-repository.ts';
 import { scheduleAutomaticAlerts } from '../contacts/alert-scheduling.ts';
-import { insertAlertPause, lockUser, type DataOwner } from '../contacts/contact-repository.ts';
+import { insertAlertPause } from '../contacts/contact-repository.ts';
 import { listCrisisEvents, upsertCrisisEvent } from './crisis-repository.ts';
 import { insertReferral } from './referral-repository.ts';
 

@@ -1,12 +1,11 @@
 import { isPastRestoreDeadline, type Account, type DeletionMode } from '@wellness/domain';
 import { AppError } from '../../app-error.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { loadAccount, setAccountState } from '../account/account-repository.ts';
+import { loadAccount, lockUser, setAccountState } from '../account/account-repository.ts';
 import { verifyPin, type PinAttempt } from '../app-lock/verify-pin.ts';
 import { endAllDeviceSessions } from '../auth/device-sessions.ts';
 import { determineConsentState, revokeConsentOfDeletedParent } from '../consent/consent-service.ts';
 import { updateAlerts } from '../contacts/alert-repository.ts';
-import { lockUser } from '../contacts/contact-repository.ts';
 import { purgeAccount } from './purge-account.ts';
 
 function markAccountDeleted(context: ServerContext, userId: string): Promise<void> {

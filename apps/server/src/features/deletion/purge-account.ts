@@ -2,10 +2,9 @@ import { DAY_MS, isPastRestoreDeadline, UNAPPROVED_ACCOUNT_RETENTION_DAY_COUNT, 
 import { sql } from 'kysely';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { findAccountById, hashEmail } from '../account/account-repository.ts';
+import { findAccountById, hashEmail, lockUser } from '../account/account-repository.ts';
 import { wasEverApproved } from '../consent/consent-repository.ts';
 import { revokeConsentOfDeletedParent } from '../consent/consent-service.ts';
-import { lockUser } from '../contacts/contact-repository.ts';
 import { transferOwnedBooks } from '../shared-books/book-transfer.ts';
 
 /** The links stay, because their decisions are what protects a child from the purge of unapproved accounts. */

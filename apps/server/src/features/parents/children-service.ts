@@ -2,10 +2,9 @@ import type { LinkedChild } from '@wellness/domain';
 import { AppError } from '../../app-error.ts';
 import type { Executor } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { loadAccount } from '../account/account-repository.ts';
+import { loadAccount, type DataOwner } from '../account/account-repository.ts';
 import { listCurrentLinks, type ConsentDecision, type ConsentLink } from '../consent/consent-repository.ts';
 import { lockCurrentLink, recordDecision } from '../consent/consent-service.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
 import { findOfferedPhoneNumber } from './contact-offer-repository.ts';
 import type { ParentChildIds } from './parents-tables.ts';
 

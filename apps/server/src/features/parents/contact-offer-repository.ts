@@ -1,5 +1,5 @@
 import type { Executor } from '../../database/database.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 import { deleteNotifications } from '../notifications/notification-repository.ts';
 import type { ParentChildIds } from './parents-tables.ts';
 

@@ -2,7 +2,7 @@ import { DAY_MS } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
 import type { RateLimit } from '../../database/rate-limiter.ts';
 import type { ServerContext } from '../../server-context.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 import { removeOfferedContact } from '../contacts/contact-service.ts';
 import { deleteContactOffer, findOfferedPhoneNumber, insertContactOffer } from './contact-offer-repository.ts';
 import type { ParentChildIds } from './parents-tables.ts';

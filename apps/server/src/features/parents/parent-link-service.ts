@@ -4,9 +4,9 @@ import type { Executor } from '../../database/database.ts';
 import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { loadAccount } from '../account/account-repository.ts';
+import { loadAccount, lockUser } from '../account/account-repository.ts';
 import { findCurrentLink } from '../consent/consent-repository.ts';
-import { deleteContact, listContacts, lockUser } from '../contacts/contact-repository.ts';
+import { deleteContact, listContacts } from '../contacts/contact-repository.ts';
 import { addOfferedContact } from '../contacts/contact-service.ts';
 import { detachContactFromParent, findOfferedPhoneNumber } from './contact-offer-repository.ts';
 

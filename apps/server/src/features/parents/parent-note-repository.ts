@@ -1,6 +1,6 @@
 import type { ParentNote, ParentNotePage } from '@wellness/domain';
 import type { Executor } from '../../database/database.ts';
-import type { DataOwner } from '../contacts/contact-repository.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 
 const PAGE_SIZE = 20;
 

@@ -1,8 +1,8 @@
 import { getRecordScopeId, type PushResponse, type PushResult, type SyncRecord } from '@wellness/domain';
 import { AppError } from '../../app-error.ts';
 import { runUserTransaction } from '../../database/user-transaction.ts';
-import type { Caller } from '../../http/route-access.ts';
 import type { ServerContext } from '../../server-context.ts';
+import type { DataOwner } from '../account/account-repository.ts';
 import { pushToBook, type BookPushDependencies } from './book-push.ts';
 import { mergeRecord } from './merge-record.ts';
 import { encryptRecord } from './record-encryption.ts';
@@ -11,9 +11,8 @@ import { insertNewRecords, startPush, type PushMetadata } from './record-write-r
 import { mergeIntoScope, SEQUENCES_PER_PUSHED_RECORD, type ScopePushOutcome } from './scope-push.ts';
 
 export type PushDependencies = BookPushDependencies & Pick<ServerContext, 'database' | 'pool' | 'clock'>;
-type Author = Pick<Caller, 'userId' | 'dataKey'>;
 
-interface ValidPush extends Author, PushMetadata {
+interface ValidPush extends DataOwner, PushMetadata {
   records: SyncRecord[];
 }
 
@@ -72,7 +71,7 @@ function mergePush(dependencies: PushDependencies, push: ValidPush): Promise<Sto
 /** Stores a batch in one transaction. An invalid element of input.records is rejected alone. */
 export async function pushRecords(
   dependencies: PushDependencies,
-  { userId, dataKey }: Author,
+  { userId, dataKey }: DataOwner,
   input: { records: unknown[]; byteCount: number },
 ): Promise<PushResponse> {
   const validations = input.records.map((record) => validateRecord(record, userId));
