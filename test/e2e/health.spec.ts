@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { strFromU8, unzipSync } from 'fflate';
 import { createAccount } from '../support/dev-api.ts';
 import { listPreviewEvents, openApp, openPath } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -9,10 +11,10 @@ import { setUpHealthSync, storeHealthSyncMode } from './support/health.ts';
 const MARKER_VALUES = { sleepMinutes: 647, stepCount: 98_761, heartRate: 1873, mindfulMinutes: 853 };
 /** Each marker as a number, as displayed, and as seconds or milliseconds, unless it is part of an id, token or time. */
 const MARKER_PATTERN = /(?<![\w.+-])(647|10h 47m|38820(000)?|98,?761|1,?873|853|51180(000)?)(?![\w+-])/;
-/** Shows that the inspected requests and storage do contain what the user wrote. */
+/** Shows that the inspected requests, storage and export do contain what the user wrote. */
 const CONTROL_TEXT = 'A long walk after class';
 
-test('health values appear in no request and in nothing stored', { tag: '@health' }, async ({ page }) => {
+test('health values appear in no request, stored item or exported file', { tag: '@health' }, async ({ page }) => {
   const requests = [];
   page.on('request', (request) => requests.push([request.url(), request.postData()].join(' ')));
   // The mindful minutes must fit between midnight and the current time.
@@ -34,11 +36,19 @@ test('health values appear in no request and in nothing stored', { tag: '@health
   await page.getByRole('tab', { name: 'You' }).click();
   await pressButtons(page, 'Trends');
   await page.getByRole('heading', { name: 'What came together' }).waitFor();
+  // A reload would empty the query cache, so the export is opened from inside the app.
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await pressButtons(page, 'Make my copy');
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButtons(page, 'Save or share')]);
 
+  const exportedFiles = Object.values(unzipSync(await readFile(await download.path()))).map((bytes) =>
+    strFromU8(bytes),
+  );
   const storedItems = await page.evaluate(() =>
     Object.entries(localStorage).flatMap(([key, value]) => (key.startsWith('preview/') ? [] : `${key} ${value}`)),
   );
-  for (const texts of [requests, storedItems]) {
+  for (const texts of [requests, storedItems, exportedFiles]) {
     expect(texts.join('\n')).toContain(CONTROL_TEXT);
     expect(texts.filter((text) => MARKER_PATTERN.test(text))).toEqual([]);
   }
