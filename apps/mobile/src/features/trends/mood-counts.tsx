@@ -8,7 +8,7 @@ import { useTheme } from '../../ui/theme';
 import { ChartSection } from './chart-section';
 import { MoodBar } from './mood-bar';
 
-const NAME_WIDTH = 84;
+const NAME_WIDTH = 92;
 const COUNT_WIDTH = 16;
 
 export function MoodCounts({ distribution, isCompact }: { distribution: MoodDistribution; isCompact: boolean }) {

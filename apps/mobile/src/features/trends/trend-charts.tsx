@@ -22,7 +22,7 @@ const MIN_TWO_COLUMN_WINDOW_WIDTH = 360;
 
 export function TrendCharts({ history, dayCount }: { history: TrendHistory; dayCount: TrendDayCount }) {
   const { t } = useTranslation('trends');
-  const { isLargeText } = useTheme();
+  const { isLargeText, script } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
   const timeZone = useServices().clock.getTimeZone();
   const trends = useMemo(
@@ -42,7 +42,9 @@ export function TrendCharts({ history, dayCount }: { history: TrendHistory; dayC
     );
   }
 
-  const hasTwoColumns = dayCount === 30 && !isLargeText && windowWidth >= MIN_TWO_COLUMN_WINDOW_WIDTH;
+  // The counts column is narrower than one word of some Indic headings.
+  const hasTwoColumns =
+    dayCount === 30 && script === 'latin' && !isLargeText && windowWidth >= MIN_TWO_COLUMN_WINDOW_WIDTH;
   return (
     <>
       <TrendHeadline distribution={trends} />
