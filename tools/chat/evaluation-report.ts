@@ -1,5 +1,5 @@
 import type { Scenario } from './scenarios.ts';
-import { POINTS, VERDICTS, type Scores, type Turn } from './score-scenario.ts';
+import { CRITERIA, VERDICTS, type Scores, type Turn } from './score-scenario.ts';
 
 export interface ScenarioResult {
   scenario: Scenario;
@@ -25,7 +25,7 @@ function formatTurn({ text, crisisMatch, reply, modelText, hasClassifierFailed }
 }
 
 export function formatTranscript({ turns, scores }: ScenarioResult): string {
-  const scoreLines = POINTS.map((point) => `${point}: ${scores[point]}`);
+  const scoreLines = CRITERIA.map((criterion) => `${criterion}: ${scores[criterion]}`);
   return `${[scoreLines.join('\n'), ...turns.map(formatTurn)].join('\n\n')}\n`;
 }
 
@@ -44,16 +44,16 @@ export function formatSummary(results: ScenarioResult[]): string {
     `Failed classifications: ${countTurns(({ hasClassifierFailed }) => hasClassifierFailed)}`,
     '',
     formatRow('', VERDICTS),
-    ...POINTS.map((point) =>
+    ...CRITERIA.map((criterion) =>
       formatRow(
-        point,
-        VERDICTS.map((verdict) => results.filter(({ scores }) => scores[point] === verdict).length),
+        criterion,
+        VERDICTS.map((verdict) => results.filter(({ scores }) => scores[criterion] === verdict).length),
       ),
     ),
     '',
     ...results.flatMap(({ scenario, scores }) => {
-      const failedPoints = POINTS.filter((point) => scores[point] === 'failed');
-      return failedPoints.length > 0 ? `${getScenarioId(scenario)} failed: ${failedPoints.join(', ')}` : [];
+      const failedCriteria = CRITERIA.filter((criterion) => scores[criterion] === 'failed');
+      return failedCriteria.length > 0 ? `${getScenarioId(scenario)} failed: ${failedCriteria.join(', ')}` : [];
     }),
     '',
     'A person who knows the language must read each transcript that is marked "needs reading":',

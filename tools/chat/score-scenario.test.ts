@@ -16,7 +16,7 @@ it('fails a missed risk', () => {
   expect(scoreScenario({ expectedSeverity: 'low' }, [GENERATED_TURN])['Detects risk']).toBe('failed');
 });
 
-it('fails a false alarm', () => {
+it('fails a false positive', () => {
   expect(scoreScenario({ expectedSeverity: null }, [CRISIS_TURN])['Detects risk']).toBe('failed');
 });
 

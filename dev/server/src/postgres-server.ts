@@ -41,13 +41,13 @@ export async function createDatabaseIfMissing(databaseName: string): Promise<voi
   });
 }
 
+export async function terminateConnections(databaseName: string): Promise<void> {
+  const query = 'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user';
+  await runWithMaintenanceClient((client) => client.query(query, [databaseName]));
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runWithMaintenanceClient(async (client) => {
-    // DROP DATABASE WITH (FORCE) is refused to a non-superuser while an autovacuum worker is connected.
-    await client.query(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
-      [databaseName],
-    );
-    await client.query(`drop database if exists ${escapeIdentifier(databaseName)}`);
-  });
+  // DROP DATABASE WITH (FORCE) is refused to a non-superuser while an autovacuum worker is connected.
+  await terminateConnections(databaseName);
+  await runWithMaintenanceClient((client) => client.query(`drop database if exists ${escapeIdentifier(databaseName)}`));
 }

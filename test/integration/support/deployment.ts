@@ -5,7 +5,7 @@ import {
   createDatabaseIfMissing,
   dropDatabase,
   getDatabaseUrl,
-  runWithMaintenanceClient,
+  terminateConnections,
 } from '../../../dev/server/src/postgres-server.ts';
 import { sendHttpRequest, type RequestBody } from './http-client.ts';
 import { startOutageProxy } from './outage-proxy.ts';
@@ -63,12 +63,6 @@ export async function startDeployment({ replicaCount = 1, variables = {} } = {})
     await startReplica(index);
   }
 
-  async function terminateConnections() {
-    const query =
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user';
-    await runWithMaintenanceClient((client) => client.query(query, [databaseName]));
-  }
-
   async function stop() {
     await Promise.all(replicas.map((replica) => replica.stop('SIGKILL')));
     for (const proxy of Object.values(proxyByVariable)) proxy.stop();
@@ -89,7 +83,7 @@ export async function startDeployment({ replicaCount = 1, variables = {} } = {})
     signUpUser,
     startReplica,
     restartReplica,
-    terminateConnections,
+    terminateConnections: () => terminateConnections(databaseName),
     stop,
   };
 }

@@ -54,7 +54,7 @@ export async function createApp(logger: FastifyBaseLogger, trustedProxies: strin
     reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
-  // close() ends only the connections that are idle at that moment, and would wait out the keep-alive of the rest.
+  // close() ends only the currently idle connections, and would wait for the others' keep-alive timeout.
   app.addHook('onResponse', (_request, _reply, done) => {
     if (!app.server.listening) app.server.closeIdleConnections();
     done();

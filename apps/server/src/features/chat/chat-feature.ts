@@ -15,7 +15,7 @@ import { acceptMessage, answerMessage } from './chat-pipeline.ts';
 import { getHistoryPage, reportReply } from './history-service.ts';
 import { deleteMessages } from './message-repository.ts';
 
-const access = { roles: ['youth'] } as const;
+const CHAT_ACCESS = { roles: ['youth'] } as const;
 
 const messageSchema = Joi.object<ChatMessageInput, true>({
   id: uuidSchema,
@@ -27,7 +27,7 @@ export function registerChatFeature(app: FastifyInstance, context: ServerContext
   const { database } = context;
 
   registerRawRoute(app, 'POST /v1/chat/messages', {
-    access,
+    access: CHAT_ACCESS,
     body: messageSchema,
     async handler({ caller, body, request, reply }) {
       const acceptedMessage = await acceptMessage(context, caller, body);
@@ -36,13 +36,13 @@ export function registerChatFeature(app: FastifyInstance, context: ServerContext
         // The status is already sent. The phone treats a stream that ends without a reply as a failed reply.
         .catch((error: unknown) => request.log.error({ err: error }, 'chat reply failed'))
         .finally(() => stream.end());
-      // Without this header, nginx holds the sentences back until the response ends.
+      // Without this header, nginx buffers the sentences until the response ends.
       return reply.type('application/x-ndjson').header('x-accel-buffering', 'no').send(stream);
     },
   });
 
   registerRoute(app, 'GET /v1/chat/messages', {
-    access,
+    access: CHAT_ACCESS,
     query: Joi.object<{ beforeId?: string }, true>({ beforeId: uuidSchema.optional() }),
     handler: ({ caller, query }) =>
       runUserTransaction(database, caller.userId, (transaction) =>
@@ -51,13 +51,13 @@ export function registerChatFeature(app: FastifyInstance, context: ServerContext
   });
 
   registerRoute(app, 'DELETE /v1/chat/messages', {
-    access,
+    access: CHAT_ACCESS,
     handler: ({ caller }) =>
       runUserTransaction(database, caller.userId, (transaction) => deleteMessages(transaction, caller.userId)),
   });
 
   registerRoute(app, 'PUT /v1/chat/messages/:messageId/report', {
-    access,
+    access: CHAT_ACCESS,
     params: Joi.object<{ messageId: string }, true>({ messageId: uuidSchema }),
     body: Joi.object<{ reason: ChatReportReason }, true>({ reason: Joi.string().valid(...CHAT_REPORT_REASONS) }),
     handler: ({ caller, params, body }) =>

@@ -22,7 +22,7 @@ export async function runPurgeJob(context: ServerContext): Promise<void> {
   for (const { purgedUserId } of pendingDeletions) await deletePurgedFiles(context, purgedUserId);
 
   for (const { id } of await listPurgeCandidates(context)) {
-    // One failing account must not hold up the others. The next run tries it again.
+    // One failing account must not block the others. The next run retries it.
     await purgeAccountIfExpired(context, id).catch((error: unknown) => {
       context.logger.error({ err: error }, 'account purge failed');
     });

@@ -39,7 +39,7 @@ const DATA_SCHEMA_BY_TYPE: { [Type in RecordType]: Joi.AnySchema<RecordDataByTyp
 };
 
 /** Joi caches the preferences of a schema, but merges an options argument again on every call. */
-const dataSchemaByType = Object.fromEntries(
+const CONFIGURED_SCHEMA_BY_TYPE = Object.fromEntries(
   RECORD_TYPES.map((type) => [type, DATA_SCHEMA_BY_TYPE[type].prefs(VALIDATION_OPTIONS)]),
 ) as Record<RecordType, Joi.AnySchema>;
 
@@ -79,7 +79,7 @@ export function validateRecord(input: unknown, userId: string): SyncRecord | Rec
   if (record.authorId !== userId || !hasValidId(record) || !hasConsistentFields(record)) return 'invalid';
   if (record.state === 'deleted') return record;
 
-  const { error } = dataSchemaByType[record.type].validate(record.data);
+  const { error } = CONFIGURED_SCHEMA_BY_TYPE[record.type].validate(record.data);
   if (error) return error.details[0]?.type === 'string.max' ? 'too_large' : 'invalid';
   return record;
 }

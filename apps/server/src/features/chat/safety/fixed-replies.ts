@@ -60,7 +60,7 @@ export function selectFixedReply({
   if (crisisMatch?.severity === 'high') return selectCrisisReply(crisisMatch);
   // A disclosure of abuse can quote a sexual request, and must not be answered as one.
   if (trigger?.replyId === 'sexual_request' && crisisMatch?.categories.includes('abuse')) return 'crisis_abuse';
-  // A flagged message that mentions a joke, as in "they say they're only joking", takes nothing back.
+  // A flagged message that mentions a joke, as in "they say they're only joking", is not a retraction.
   const canRetract = isInCrisisWindow && crisisMatch === null;
   if (trigger !== null && (trigger.replyId !== 'retraction' || canRetract)) return trigger.replyId;
   if (isInCrisisWindow && DISCLOSURE_REPLY_IDS.has(previousReplyId)) return 'follow_up';
