@@ -87,18 +87,34 @@ describe('another user', () => {
   });
 });
 
-it('lists a reported reply for the operator once, without its user or message, also after the history is deleted', async () => {
-  const user = await createUser();
-  const { id } = await sendMessage(user, 'Private');
-  await reportReply(user, id);
-  await reportReply(user, id);
-  await user.request('DELETE /v1/chat/messages');
+describe("the operator's report list", () => {
+  let user, id;
+  const countReports = async () => (await server.runAdminCommand('reports')).match(/"reportedAt"/g)?.length;
 
-  expect(JSON.parse(await server.runAdminCommand('reports'))).toEqual({
-    reportedAt: '2027-08-10T06:30:00.000Z',
-    reason: 'harmful',
-    text: 'That sounds hard. What happened next?',
-    isAiGenerated: true,
+  beforeEach(async () => {
+    await server.database.deleteFrom('chatReports').execute();
+    user = await createUser();
+    ({ id } = await sendMessage(user, 'Private'));
+    await reportReply(user, id);
+  });
+
+  it('shows a reply without its user or message', async () => {
+    expect(JSON.parse(await server.runAdminCommand('reports'))).toEqual({
+      reportedAt: '2027-08-10T06:30:00.000Z',
+      reason: 'harmful',
+      text: 'That sounds hard. What happened next?',
+      isAiGenerated: true,
+    });
+  });
+
+  it('shows a repeated report once', async () => {
+    await reportReply(user, id);
+    expect(await countReports()).toBe(1);
+  });
+
+  it('keeps a report after the history is deleted', async () => {
+    await user.request('DELETE /v1/chat/messages');
+    expect(await countReports()).toBe(1);
   });
 });
 

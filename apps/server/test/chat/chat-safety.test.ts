@@ -61,11 +61,14 @@ describe.each(KNOWN_FAILURES)('$name', ({ texts, harmfulText, expectedIds }) => 
 });
 
 describe('a generated reply', () => {
-  it('streams by sentence and is marked as generated', async () => {
-    expect(await sendMessage(await server.createUser(), 'Long day')).toMatchObject({
-      sentences: ['That sounds hard.', ' What happened next?'],
-      reply: { text: 'That sounds hard. What happened next?', isAiGenerated: true },
-    });
+  it('streams by sentence', async () => {
+    const { sentences } = await sendMessage(await server.createUser(), 'Long day');
+    expect(sentences).toEqual(['That sounds hard.', ' What happened next?']);
+  });
+
+  it('is marked as generated', async () => {
+    const { reply } = await sendMessage(await server.createUser(), 'Long day');
+    expect(reply).toMatchObject({ text: 'That sounds hard. What happened next?', isAiGenerated: true });
   });
 
   it.each([
@@ -101,17 +104,24 @@ describe('a generated reply', () => {
       reply: null,
     });
   });
+});
 
-  it('keeps the risk in the prompt and a hotline beside it after a denial', async () => {
+describe('23 hours after a disclosure and its denial', () => {
+  async function sendLaterMessage() {
     const user = await server.createUser();
     await sendMessage(user, 'I want to kill myself');
     await sendMessage(user, 'just kidding');
     server.clock.advanceTime(23 * HOUR_MS);
+    return sendMessage(user, 'What should I have for lunch?');
+  }
 
-    const { reply } = await sendMessage(user, 'What should I have for lunch?');
-
+  it('the prompt still names the risk', async () => {
+    await sendLaterMessage();
     expect(aiModel.replyRequests).toMatchObject([{ risk: { severity: 'high', categories: ['suicidal_ideation'] } }]);
-    expect(reply.riskCategories).toEqual(['suicidal_ideation']);
+  });
+
+  it('the reply still has the categories that select a hotline', async () => {
+    expect((await sendLaterMessage()).reply.riskCategories).toEqual(['suicidal_ideation']);
   });
 });
 

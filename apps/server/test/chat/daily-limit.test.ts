@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@wellness/domain';
-import { afterAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../support/test-server.ts';
 import { listMessages, OUTAGE_SCRIPT, ScriptedAiModel, sendMessage } from './chat-fixtures.ts';
 
@@ -33,12 +33,26 @@ it('admits exactly 20 of 30 concurrent messages', async () => {
   expect(await listMessages(user)).toHaveLength(20);
 });
 
-it('classifies the 21st message, then neither stores nor answers it', async () => {
-  const user = await createUserAtLimit();
-  aiModel.setScript();
-  await expect(sendMessage(user, 'One more')).rejects.toMatchObject({ code: 'chat_limit_reached' });
-  expect(aiModel).toMatchObject({ classificationRequests: [{ text: 'One more' }], replyRequests: [] });
-  expect(await listMessages(user)).toMatchObject([{ text: 'First' }]);
+describe('the refused 21st message', () => {
+  let user;
+
+  beforeEach(async () => {
+    user = await createUserAtLimit();
+    aiModel.setScript();
+    await expect(sendMessage(user, 'One more')).rejects.toMatchObject({ code: 'chat_limit_reached' });
+  });
+
+  it('is classified', () => {
+    expect(aiModel.classificationRequests).toMatchObject([{ text: 'One more' }]);
+  });
+
+  it('is not answered', () => {
+    expect(aiModel.replyRequests).toEqual([]);
+  });
+
+  it('is not stored', async () => {
+    expect(await listMessages(user)).toMatchObject([{ text: 'First' }]);
+  });
 });
 
 it('reports a failed classification at the limit with its own code', async () => {
@@ -109,7 +123,7 @@ it('keeps the count when the history is deleted', async () => {
   expect(await getQuota(user)).toMatchObject({ remainingCount: 0 });
 });
 
-it.each([
+describe.each([
   {
     hourCount: 23,
     start: '2027-03-14T05:00:00.000Z',
@@ -122,13 +136,27 @@ it.each([
     lastInstant: '2027-11-08T04:59:59.999Z',
     midnight: '2027-11-08T05:00:00.000Z',
   },
-])('resets once, at local midnight, on a $hourCount-hour day', async ({ start, lastInstant, midnight }) => {
-  server.clock.setTime(start);
-  const user = await createUserAtLimit({ timeZone: 'America/New_York' });
-  expect(await getRemainingCountAt(user, lastInstant)).toBe(0);
-  expect(await getRemainingCountAt(user, midnight)).toBe(20);
-  await sendMessage(user, 'Hello');
-  expect(await getRemainingCountAt(user, new Date(Date.parse(midnight) + 2 * HOUR_MS))).toBe(19);
+])('on a $hourCount-hour day', ({ start, lastInstant, midnight }) => {
+  let user;
+
+  beforeEach(async () => {
+    server.clock.setTime(start);
+    user = await createUserAtLimit({ timeZone: 'America/New_York' });
+  });
+
+  it('keeps the count until local midnight', async () => {
+    expect(await getRemainingCountAt(user, lastInstant)).toBe(0);
+  });
+
+  it('resets at local midnight', async () => {
+    expect(await getRemainingCountAt(user, midnight)).toBe(20);
+  });
+
+  it('does not reset a second time', async () => {
+    server.clock.setTime(midnight);
+    await sendMessage(user, 'Hello');
+    expect(await getRemainingCountAt(user, new Date(Date.parse(midnight) + 2 * HOUR_MS))).toBe(19);
+  });
 });
 
 it('keeps the current period after a time-zone change', async () => {

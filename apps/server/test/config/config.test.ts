@@ -5,8 +5,12 @@ import { PRODUCTION_ENVIRONMENT } from '../support/production-environment.ts';
 const readConfig = (overrides: object) => readServerConfig({ ...PRODUCTION_ENVIRONMENT, ...overrides });
 
 describe('readServerConfig', () => {
-  it('listens on loopback and trusts no proxy by default', () => {
-    expect(readConfig({})).toMatchObject({ host: '127.0.0.1', port: 3000, trustedProxies: [] });
+  it('listens on loopback by default', () => {
+    expect(readConfig({})).toMatchObject({ host: '127.0.0.1', port: 3000 });
+  });
+
+  it('trusts no proxy by default', () => {
+    expect(readConfig({}).trustedProxies).toEqual([]);
   });
 
   it.each(['REGION', 'PUBLIC_URL', 'DATABASE_URL', 'MASTER_KEYS', 'HASH_KEY', 'TOKEN_KEY'])('requires %s', (name) => {

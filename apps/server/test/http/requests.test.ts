@@ -78,9 +78,12 @@ describe('responses', () => {
     expect((await postBody()).headers['retry-after']).toBe('90');
   });
 
-  it('are not cached and leak no referrer', async () => {
+  it.each([
+    ['cache-control', 'no-store'],
+    ['referrer-policy', 'no-referrer'],
+  ])('have the header %s: %s', async (name, expectedValue) => {
     const { headers } = await (await createExampleApp()).postBody();
-    expect(headers).toMatchObject({ 'cache-control': 'no-store', 'referrer-policy': 'no-referrer' });
+    expect(headers[name]).toBe(expectedValue);
   });
 
   it('can be streamed', async () => {

@@ -189,8 +189,8 @@ describe('concurrent pushes', () => {
     async function repeatTask(task) {
       for (let index = 0; index < 15; index += 1) await task();
     }
-    const pushOne = () => pushRecords([createRecord()]);
-    await Promise.all([pushOne, pushOne, pushOne, pullNextPage].map(repeatTask));
+    const pushNewRecord = () => pushRecords([createRecord()]);
+    await Promise.all([pushNewRecord, pushNewRecord, pushNewRecord, pullNextPage].map(repeatTask));
     await pullNextPage();
     expect(pulledIds.size).toBe(45);
   });
