@@ -35,5 +35,3 @@ export async function startServerProcess(environment: Record<string, string>, en
 
   return { url, metricsUrl: /"metricsUrl":"([^"]+)/.exec(startupOutput)?.[1] ?? '', stop };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
