@@ -3,7 +3,7 @@ import { pressButtons } from '../e2e/support/exercises.ts';
 import { openPath } from '../support/device.ts';
 import { corruptRecord } from '../support/journal.ts';
 import { saveRecords } from '../support/records.ts';
-import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import type { ScreenDefinition } from './screen-definition.ts';
 import { waitForText } from './state-helpers.ts';
 
 async function restartWithUnreadableRecord(page: Page, type: string, data: unknown): Promise<void> {

@@ -10,7 +10,6 @@ import { StateView } from '../../ui/state-view';
 import { DECK_APPEARANCE } from './deck-appearance';
 import type { FlipCardContent } from './flip-card';
 import { SwipeDeck } from './swipe-deck';
-import { SwipeDeckControls } from './swipe-deck-controls';
 import { useSavedFlashcards } from './use-saved-flashcards';
 
 export function FlashcardPlayer({ title, cards }: { title: string; cards: Flashcard[] }) {

@@ -29,18 +29,16 @@ function ResultDetails({ record }: { record: ResultRecord }) {
   const hasCallButton =
     result === null || getBandGuidance(result.tool, result.band.name, hasRiskAnswer).kind === 'support';
 
-  const footer = (
-    <>
-      {tool === 'phq9' && hasRiskAnswer && (
-        <Button label={t('result.offerSafetyCheck')} onPress={() => router.push('/screenings/cssrs')} />
-      )}
+  const footer =
+    tool === 'phq9' && hasRiskAnswer ? (
+      <Button label={t('result.offerSafetyCheck')} onPress={() => router.push('/screenings/cssrs')} />
+    ) : (
       <Button
         variant={hasCallButton ? 'secondary' : 'primary'}
         label={t('common:actions.done')}
         onPress={navigateBack}
       />
-    </>
-  );
+    );
 
   return (
     <Screen title={t('result.title')} navigation="close" footer={footer}>
