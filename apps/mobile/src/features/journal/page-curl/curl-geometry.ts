@@ -23,7 +23,7 @@ interface Drag {
 type Point = [x: number, y: number];
 type CurlUniforms = Record<'size' | 'origin' | 'normal', Point> & { radius: number };
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
@@ -36,14 +36,14 @@ export function getDragDirection({ translationX }: Drag): TurnDirection {
 /** From 0 to 1. Going forward the finger holds the free edge; going back it holds the fold, which moves half as far. */
 export function getTurnProgress({ translationX }: Drag, direction: TurnDirection, { width }: PageSize): number {
   'worklet';
-  return clamp(direction === 1 ? -translationX / (2 * width) : translationX / width, 0, 1);
+  return clampValue(direction === 1 ? -translationX / (2 * width) : translationX / width, 0, 1);
 }
 
 /** From -1, which lifts the top corner first, to 1, which lifts the bottom corner first. */
 export function getCurlTilt({ y, translationY }: Drag, { height }: PageSize): number {
   'worklet';
   const startY = y - translationY;
-  return clamp((2 * (startY - translationY)) / height - 1, -1, 1);
+  return clampValue((2 * (startY - translationY)) / height - 1, -1, 1);
 }
 
 /** A flick decides by its direction, and a slow release by its distance. */
@@ -60,7 +60,7 @@ export function getCurlUniforms(curl: number, tilt: number, { width, height }: P
   const angle = tilt * MAX_TILT_RADIANS * (1 - curl) ** 2;
   const normal: Point = [Math.cos(angle), Math.sin(angle)];
   const cornerTravel = (2 * width * curl) / normal[0];
-  const radius = clamp((2 * width * Math.min(curl, 1 - curl)) / Math.PI, MIN_CURL_RADIUS, MAX_CURL_RADIUS);
+  const radius = clampValue((2 * width * Math.min(curl, 1 - curl)) / Math.PI, MIN_CURL_RADIUS, MAX_CURL_RADIUS);
   const axisDistance = (cornerTravel + Math.PI * radius) / 2;
   const cornerY = angle > 0 ? height : 0;
   return {
