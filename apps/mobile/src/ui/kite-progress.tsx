@@ -10,6 +10,8 @@ import { motion } from './tokens';
 
 const KITE_SIZE = 34;
 const HORIZONTAL_INSET = 12;
+/** Where steps are closer than this, some markers are omitted so that none overlap. */
+const MIN_MARKER_SPACING = 14;
 const WAVE_AMPLITUDE = 3.5;
 const WAVELENGTH = 130;
 const SAMPLE_COUNT = 48;
@@ -49,7 +51,10 @@ export function KiteProgress({ step, stepCount, label, style }: KiteProgressProp
     return { transform: [{ translateX: x - KITE_SIZE / 2 }, { translateY: y - KITE_SIZE / 2 }, { rotate: '70deg' }] };
   });
 
+  const markerStride = Math.ceil((MIN_MARKER_SPACING * intervalCount) / (width - 2 * HORIZONTAL_INSET));
+
   function renderStepMarker(index: number) {
+    if (index % markerStride !== 0) return null;
     const { x, y } = getLinePoint(index / intervalCount, width);
     if (index >= step - 1) return <Circle key={index} cx={x} cy={y} r={3} fill={colors.borderStrong} />;
     return (

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '../../ui/haptics';
+import { ProgressScreen, useIsWindowShort } from '../../ui/progress-screen';
 import type { ScreenNavigation } from '../../ui/screen-header';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { ProgressScreen, useIsWindowShort } from '../exercises/player/progress-screen';
 import { CARD_SHAPE, FlipCard, type FlipCardContent } from './flip-card';
 import { SwipeDeckControls } from './swipe-deck-controls';
 import { SwipeableCard } from './swipeable-card';

@@ -1,5 +1,5 @@
 import { useLanguage } from '../../data/values/use-locale';
-import { useIsWindowShort } from '../exercises/player/progress-screen';
+import { useIsWindowShort } from '../../ui/progress-screen';
 
 const FULL_LAYOUT_MIN_HEIGHT = 820;
 

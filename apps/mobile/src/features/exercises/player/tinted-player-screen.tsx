@@ -2,9 +2,9 @@ import type { Exercise } from '@wellness/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../ui/illustration';
+import { ProgressScreen, useIsWindowShort } from '../../../ui/progress-screen';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { useExerciseText } from '../use-exercise-text';
-import { ProgressScreen, useIsWindowShort } from './progress-screen';
 
 const MIN_ARTWORK_HEIGHT = 90;
 const MAX_ARTWORK_HEIGHT = 250;

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { KiteProgress } from '../../../ui/kite-progress';
-import { Screen } from '../../../ui/screen';
-import { useTheme } from '../../../ui/theme';
+import { KiteProgress } from './kite-progress';
+import { Screen } from './screen';
+import { useTheme } from './theme';
 
 const DEFAULT_MIN_HEIGHT = 700;
 
