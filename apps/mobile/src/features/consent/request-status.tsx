@@ -4,9 +4,9 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/button-row';
+import { Column } from '../../ui/layout';
 import { Scene } from '../../ui/scene';
 import { Text } from '../../ui/text';
 import { shapes } from '../../ui/tokens';
@@ -34,11 +34,10 @@ function RequestActions({ request }: { request: ConsentRequest }) {
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
   return (
     <>
-      <Row wrap>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
-          style={styles.action}
           icon={PaperPlaneTiltIcon}
           label={t('resend')}
           onPress={() => setIsPreviewVisible(true)}
@@ -46,12 +45,11 @@ function RequestActions({ request }: { request: ConsentRequest }) {
         <Button
           variant="secondary"
           size="small"
-          style={styles.action}
           icon={PencilSimpleIcon}
           label={t('readdress')}
           onPress={openRequestForm}
         />
-      </Row>
+      </ButtonRow>
       <RequestPreviewSheet request={request} isVisible={isPreviewVisible} onClose={() => setIsPreviewVisible(false)} />
     </>
   );
@@ -80,7 +78,3 @@ export function RequestStatus({ status, request }: { status: PendingStatus; requ
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -43,7 +43,7 @@ function GuideStep({ step, index }: { step: (typeof ALERT_GUIDE_STEPS)[number]; 
 export function AlertGuideScreen() {
   const { t } = useTranslation(['parents', 'consent-message']);
   return (
-    <Screen title={t('guide.title')}>
+    <Screen>
       <StepIllustration artwork={screeningArtworks.twoCups} />
       <PageHeading title={t('consent-message:guide.title')} message={t('consent-message:guide.introduction')} />
       {ALERT_GUIDE_STEPS.map((step, index) => (

@@ -60,7 +60,7 @@ export function ChildPanel({ child }: { child: LinkedChild }) {
 }
 
 const styles = StyleSheet.create({
-  childCard: { gap: spacing.xs, paddingBottom: spacing.xs },
+  childCard: { paddingBottom: spacing.xs },
   privacyCard: { padding: spacing.md },
   text: { flex: 1 },
 });

@@ -17,5 +17,6 @@ export function NoteInput({ maxGraphemeCount, ...inputProps }: TextInputProps & 
 
 const styles = StyleSheet.create({
   note: { marginVertical: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-1deg' }] },
-  input: { minHeight: 3 * HANDWRITING_LINE_HEIGHT },
+  // Slanted glyphs extend past the end of a line.
+  input: { minHeight: 3 * HANDWRITING_LINE_HEIGHT, paddingRight: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import type { JoinRequest } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -26,10 +25,9 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
       />
       <Text variant="bodySmall">{t('request.caution')}</Text>
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
-      <Row wrap>
+      <ButtonRow>
         <Button
           size="small"
-          style={styles.button}
           label={t('request.approve')}
           loading={approval.isPending}
           disabled={refusal.isPending}
@@ -38,15 +36,12 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
         <Button
           size="small"
           variant="secondary"
-          style={styles.button}
           label={t('request.decline')}
           loading={refusal.isPending}
           disabled={approval.isPending}
           onPress={() => refusal.mutate(ids)}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -10,6 +10,7 @@ import { useErrorMessage } from '../../data/api/use-error-message';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { paperColors } from '../../ui/colors';
 import { playHaptic } from '../../ui/haptics';
 import { Column, Row } from '../../ui/layout';
@@ -64,22 +65,20 @@ function NoteReview({ note }: { note: SupporterNote }) {
           <Button label={t('common:actions.done')} onPress={navigateBack} />
         </>
       ) : (
-        <Row wrap>
+        <ButtonRow>
           <Button
             icon={PushPinIcon}
             label={t('review.keep')}
             loading={isPending}
             onPress={() => keepNote(undefined, { onSuccess: () => playHaptic('soft') })}
-            style={styles.button}
           />
           <Button
             variant="secondary"
             label={t('review.remove')}
             disabled={isPending}
             onPress={() => setIsDeleting(true)}
-            style={styles.button}
           />
-        </Row>
+        </ButtonRow>
       )}
     </>
   );
@@ -149,5 +148,4 @@ const styles = StyleSheet.create({
     backgroundColor: paperColors.lined,
   },
   badgeText: { flexShrink: 1 },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
 });
