@@ -1,3 +1,4 @@
+import hindiReplies from '../../packages/domain/locales/hi/fixed-replies.json' with { type: 'json' };
 import { callApi, createAccount, createSecondSession } from '../support/dev-api.ts';
 import { openApp, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -42,7 +43,7 @@ test(
     await expect(page.getByRole('button', { name: /Tele-MANAS.*14416/ })).toBeVisible();
     requestRelease.resolve();
     await page.getByRole('button', { name: 'Close' }).click();
-    await expect(page.getByText('I’m an AI, and you deserve a person right now.')).toBeVisible();
+    await expect(page.getByText(hindiReplies.crisis)).toBeVisible();
     const [message] = await listStoredMessages(session);
     expect(await callApi(session, 'GET /v1/crisis-events')).toMatchObject({
       events: [{ id: message.id, severity: 'high' }],

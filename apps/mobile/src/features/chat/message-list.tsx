@@ -73,7 +73,7 @@ export function MessageList({ messages, history, pendingReply, onRetry }: Messag
             onReport={setReportedMessage}
           />
         )}
-        ListFooterComponent={isBannerVisible ? null : <HistoryStart history={history} />}
+        ListFooterComponent={isBannerVisible ? undefined : <HistoryStart history={history} />}
         ListFooterComponentStyle={styles.historyStart}
         onEndReached={loadOlderMessages}
         keyboardDismissMode="on-drag"
