@@ -11,14 +11,19 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, spacing } from './tokens';
 
+export function ListDivider() {
+  const { colors } = useTheme();
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}
+
 /** Draws a divider between its child elements. */
 export function List({ children }: { children: ReactNode }) {
-  const { colors } = useTheme();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View>
       {rows.map((row, index) => (
-        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: colors.border }}>
+        <View key={row.key}>
+          {index > 0 && <ListDivider />}
           {row}
         </View>
       ))}

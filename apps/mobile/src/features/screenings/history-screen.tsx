@@ -1,22 +1,25 @@
+import { FlashList } from '@shopify/flash-list';
 import { isScreeningTool, SCREENING_TOOLS, type ScreeningTool } from '@wellness/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRecords } from '../../data/records/use-records';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
-import { List } from '../../ui/list-row';
+import { ListDivider } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
+import { layout, spacing } from '../../ui/tokens';
 import { HistoryRow } from './history-row';
 import { INSTRUMENTS } from './instruments';
 import { ResultsErrorView } from './results-error-view';
 import { ScoreChart } from './score-chart';
 import { listScoresUntil, type ResultRecord } from './score-history';
 
-function ToolHistory({ tool, records }: { tool: ScreeningTool; records: ResultRecord[] }) {
+function ToolSummary({ tool, records }: { tool: ScreeningTool; records: ResultRecord[] }) {
   const { t } = useTranslation('screenings');
   const latestRecord = records.at(-1);
   if (latestRecord === undefined) {
@@ -33,14 +36,7 @@ function ToolHistory({ tool, records }: { tool: ScreeningTool; records: ResultRe
   return (
     <>
       <ScoreChart results={listScoresUntil(records, latestRecord)} />
-      <Column gap="xxs">
-        <SectionHeader title={t('chart.allResults')} detail={INSTRUMENTS[tool].name} />
-        <List>
-          {records.toReversed().map((record) => (
-            <HistoryRow key={record.id} record={record} />
-          ))}
-        </List>
-      </Column>
+      <SectionHeader title={t('chart.allResults')} detail={INSTRUMENTS[tool].name} />
     </>
   );
 }
@@ -64,15 +60,33 @@ export function HistoryScreen() {
   return (
     <Screen
       title={t('history.title')}
+      isScrollable={false}
+      isPadded={false}
       footer={<Button label={startLabel} onPress={() => router.push(`/screenings/${tool}`)} />}
     >
-      <ChipGroup
-        label={t('history.filter')}
-        options={SCREENING_TOOLS.map((value) => ({ value, label: t(`tools.${value}.name`) }))}
-        value={tool}
-        onChange={(value) => router.setParams({ tool: value })}
+      <FlashList
+        data={toolRecords.toReversed()}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={ListDivider}
+        renderItem={({ item }) => <HistoryRow record={item} />}
+        ListHeaderComponent={
+          <Column gap="xl">
+            {' '}
+            <ChipGroup
+              label={t('history.filter')}
+              options={SCREENING_TOOLS.map((value) => ({ value, label: t(`tools.${value}.name`) }))}
+              value={tool}
+              onChange={(value) => router.setParams({ tool: value })}
+            />
+            <ToolSummary tool={tool} records={toolRecords} />
+          </Column>
+        }
       />
-      <ToolHistory tool={tool} records={toolRecords} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.screenPadding, paddingVertical: spacing.sm },
+});

@@ -1,19 +1,27 @@
-import { countDaysBetween, countSessionMinutes, findExercise } from '@wellness/domain';
-import { useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import {
+  addDaysToLocalDate,
+  countSessionMinutes,
+  findExercise,
+  type ExerciseSession,
+  type LocalDate,
+} from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LocalRecord } from '../../../data/records/record-reader';
 import { useRecordKeys, useRecords } from '../../../data/records/use-records';
 import { useToday } from '../../../data/use-current-time';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { artworks } from '../../../ui/artworks';
-import { Button } from '../../../ui/button';
 import { Diamond } from '../../../ui/diamond';
 import { SectionHeader } from '../../../ui/headings';
 import { Illustration } from '../../../ui/illustration';
 import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
+import { layout, spacing } from '../../../ui/tokens';
 import { useDayLabel } from '../../mood/use-day-label';
 import { ArtworkBanner } from '../artwork-banner';
 import { getExerciseArtwork } from '../exercise-artwork';
@@ -21,7 +29,6 @@ import { openExercise } from '../open-exercise';
 import { useExerciseText } from '../use-exercise-text';
 
 const SESSION_TYPES = ['exercise_session'] as const;
-const DATE_COUNT_PER_PAGE = 14;
 const SUMMARY_DAY_COUNT = 7;
 
 function SessionRow({ record: { data, createdAt } }: { record: LocalRecord<'exercise_session'> }) {
@@ -48,77 +55,90 @@ function SessionRow({ record: { data, createdAt } }: { record: LocalRecord<'exer
   );
 }
 
-function HistoryContent() {
+function DaySection({ date }: { date: LocalDate }) {
   const { t } = useTranslation(['exercises', 'common']);
   const getDayLabel = useDayLabel();
-  const today = useToday();
-  const [dateCount, setDateCount] = useState(DATE_COUNT_PER_PAGE);
-  const keys = useRecordKeys(SESSION_TYPES);
-  const allDates = [...new Set(keys.data?.map(({ localDate }) => localDate))].reverse();
-  const dates = allDates.slice(0, dateCount);
-  const records = useRecords('exercise_session', { range: { from: dates.at(-1) ?? today, to: dates[0] ?? today } });
+  const { data: records, isError, retry } = useRecords('exercise_session', { range: { from: date, to: date } });
 
-  if (keys.isError || records.isError) {
-    const action = { label: t('common:actions.retry'), onPress: keys.isError ? keys.retry : records.retry };
-    return (
-      <StateView kind="error" title={t('history.errorTitle')} message={t('history.errorMessage')} action={action} />
-    );
-  }
-  if (dates.length === 0) {
-    return (
-      <StateView
-        kind="empty"
-        artwork={artworks.emptyTrends}
-        title={t('history.emptyTitle')}
-        message={t('history.emptyMessage')}
-        action={{ label: t('history.emptyAction'), onPress: () => openExercise('physiological-sigh') }}
-      />
-    );
-  }
-
-  const recentSessions = records.data
-    .filter(({ localDate }) => countDaysBetween(localDate, today) < SUMMARY_DAY_COUNT)
-    .map(({ data }) => data);
   return (
-    <>
-      {recentSessions.length > 0 && (
-        <ArtworkBanner
-          tint="grounding"
-          artwork={artworks.categoryGrounding}
-          caption={t('history.recent')}
-          title={t('history.sessionCount', { count: recentSessions.length })}
-          message={t('history.minuteCount', { count: Math.max(1, countSessionMinutes(recentSessions)) })}
+    <Column gap="xxs" style={styles.section}>
+      <SectionHeader variant="caption" title={getDayLabel(date)} />
+      {isError ? (
+        <Notice
+          kind="error"
+          message={t('history.errorMessage')}
+          action={{ label: t('common:actions.retry'), onPress: retry }}
         />
+      ) : (
+        <List>
+          {records.toReversed().map((record) => (
+            <SessionRow key={record.id} record={record} />
+          ))}
+        </List>
       )}
-      {dates.map((date) => (
-        <Column key={date} gap="xxs">
-          <SectionHeader variant="caption" title={getDayLabel(date)} />
-          <List>
-            {records.data
-              .filter(({ localDate }) => localDate === date)
-              .reverse()
-              .map((record) => (
-                <SessionRow key={record.id} record={record} />
-              ))}
-          </List>
-        </Column>
-      ))}
-      {allDates.length > dateCount && (
-        <Button
-          variant="secondary"
-          label={t('history.showMore')}
-          onPress={() => setDateCount(dateCount + DATE_COUNT_PER_PAGE)}
-        />
-      )}
-    </>
+    </Column>
+  );
+}
+
+function RecentSummary({ sessions }: { sessions: ExerciseSession[] }) {
+  const { t } = useTranslation('exercises');
+  if (sessions.length === 0) return null;
+  return (
+    <Column style={styles.section}>
+      <ArtworkBanner
+        tint="grounding"
+        artwork={artworks.categoryGrounding}
+        caption={t('history.recent')}
+        title={t('history.sessionCount', { count: sessions.length })}
+        message={t('history.minuteCount', { count: Math.max(1, countSessionMinutes(sessions)) })}
+      />
+    </Column>
   );
 }
 
 export function HistoryScreen() {
-  const { t } = useTranslation('exercises');
+  const { t } = useTranslation(['exercises', 'common']);
+  const today = useToday();
+  const keys = useRecordKeys(SESSION_TYPES);
+  const dates = [...new Set(keys.data?.map(({ localDate }) => localDate))].reverse();
+  const recentRange = { from: addDaysToLocalDate(today, 1 - SUMMARY_DAY_COUNT), to: today };
+  const recentRecords = useRecords('exercise_session', { range: recentRange });
+
+  if (keys.isError || recentRecords.isError) {
+    const action = { label: t('common:actions.retry'), onPress: keys.isError ? keys.retry : recentRecords.retry };
+    return (
+      <Screen title={t('history.title')}>
+        <StateView kind="error" title={t('history.errorTitle')} message={t('history.errorMessage')} action={action} />
+      </Screen>
+    );
+  }
+  if (dates.length === 0) {
+    return (
+      <Screen title={t('history.title')}>
+        <StateView
+          kind="empty"
+          artwork={artworks.emptyTrends}
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+          action={{ label: t('history.emptyAction'), onPress: () => openExercise('physiological-sigh') }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t('history.title')}>
-      <HistoryContent />
+    <Screen title={t('history.title')} isScrollable={false} isPadded={false}>
+      <FlashList
+        data={dates}
+        keyExtractor={(date) => date}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<RecentSummary sessions={recentRecords.data.map(({ data }) => data)} />}
+        renderItem={({ item }) => <DaySection date={item} />}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm },
+  section: { paddingBottom: spacing.xl },
+});
