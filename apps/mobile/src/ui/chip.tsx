@@ -1,5 +1,6 @@
 import type { Script } from '@wellness/domain';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { Icon } from './icon';
@@ -60,6 +61,21 @@ export function Chip({
   );
 }
 
+/** One row of chips that scrolls to the screen edges. */
+export function ChipScrollView({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 interface ChipGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   /** One row that scrolls to the screen edges. Otherwise the chips wrap. */
   isScrollable?: boolean;
@@ -73,11 +89,7 @@ export function ChipGroup<Value extends OptionValue>({
   isScrollable = false,
 }: ChipGroupProps<Value>) {
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.group, isScrollable ? styles.scrollContent : styles.wrap]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isScrollable && styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -90,17 +102,7 @@ export function ChipGroup<Value extends OptionValue>({
       ))}
     </View>
   );
-  if (!isScrollable) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-    >
-      {group}
-    </ScrollView>
-  );
+  return isScrollable ? <ChipScrollView>{group}</ChipScrollView> : group;
 }
 
 interface MultiChipGroupProps<Value extends OptionValue> {
@@ -157,5 +159,5 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', columnGap: spacing.sm, rowGap: spacing.xs },
   wrap: { flexWrap: 'wrap' },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -layout.screenPadding },
-  scrollContent: { paddingHorizontal: layout.screenPadding },
+  scrollContent: { columnGap: spacing.sm, paddingHorizontal: layout.screenPadding },
 });
