@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
-import { chooseImportFile, DAY_ONE_JSON, DAYLIO_CSV, importFile } from '../e2e/support/portability.ts';
+import { strToU8, zipSync } from 'fflate';
+import {
+  chooseImportBytes,
+  chooseImportFile,
+  DAY_ONE_JSON,
+  DAYLIO_CSV,
+  importFile,
+} from '../e2e/support/portability.ts';
 import { pressButton } from '../support/journal-editor.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { clickToShow, waitForText } from './state-helpers.ts';
@@ -18,6 +25,22 @@ function createArchiveState(expectedText: string, settings = {}): ScreenState {
     settings,
     prepare: ({ page }) => clickToShow(page, 'button', 'Make my copy', expectedText),
   };
+}
+
+/** Only the last entry has a photo, so a pending photo write blocks the import in its last batch. */
+async function startArchiveImport(page: Page): Promise<void> {
+  const entryCount = 250;
+  const entries = Array.from({ length: entryCount }, (_, index) => ({
+    creationDate: new Date(Date.UTC(2024, 0, index + 1)).toISOString(),
+    text: 'A quiet day',
+    photos: index === entryCount - 1 ? [{ md5: 'a' }] : [],
+  }));
+  await chooseImportBytes(
+    page,
+    zipSync({ 'Journal.json': strToU8(JSON.stringify({ entries })), 'photos/a.jpeg': new Uint8Array(1) }),
+  );
+  await page.getByRole('button', { name: /^Add \d+ entries/ }).click();
+  await page.getByRole('heading', { name: 'Bringing your pages in' }).waitFor();
 }
 
 async function fillSummary(page: Page): Promise<void> {
@@ -44,6 +67,11 @@ export const screens: ScreenDefinition[] = [
       'day-one': createFileState(DAY_ONE_JSON, 'Entry 3'),
       'windows-1252': createFileState('full_date,mood\n2026-11-03,così così', 'look right?', 'latin1'),
       refused: createFileState('date,amount\n2026-11-03,40', 'Nothing was added'),
+      progress: {
+        path: '/import',
+        settings: { importWriteResult: 'pending' },
+        prepare: ({ page }) => startArchiveImport(page),
+      },
       report: { path: '/import', prepare: ({ page }) => importFile(page, DAY_ONE_JSON) },
       undo: {
         path: '/import',

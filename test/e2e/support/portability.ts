@@ -21,12 +21,16 @@ export const DAY_ONE_JSON = JSON.stringify({
   ],
 });
 
-export async function chooseImportFile(page: Page, text: string, encoding?: BufferEncoding): Promise<void> {
+export async function chooseImportBytes(page: Page, bytes: Uint8Array): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     page.getByRole('button', { name: 'Choose a file' }).click(),
   ]);
-  await chooser.setFiles({ name: 'export', mimeType: 'text/plain', buffer: Buffer.from(text, encoding) });
+  await chooser.setFiles({ name: 'export', mimeType: 'text/plain', buffer: Buffer.from(bytes) });
+}
+
+export function chooseImportFile(page: Page, text: string, encoding?: BufferEncoding): Promise<void> {
+  return chooseImportBytes(page, Buffer.from(text, encoding));
 }
 
 export async function importFile(page: Page, text: string): Promise<void> {

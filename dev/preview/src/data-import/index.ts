@@ -1,4 +1,5 @@
 import type { DataImportPorts, PickedDocument } from '@wellness/mobile/src/ports/data-import-ports';
+import { readPreviewSetting } from '../preview-controls';
 
 function createPickedDocument(file: File): PickedDocument {
   return {
@@ -16,11 +17,17 @@ function pickDocument(): Promise<PickedDocument | null> {
   });
 }
 
+function writeTemporaryPhoto(_fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  const result = readPreviewSetting<'written' | 'pending'>('importWriteResult', 'written');
+  if (result === 'pending') return new Promise(() => undefined);
+  return Promise.resolve(URL.createObjectURL(new Blob([bytes])));
+}
+
 export function createPreviewDataImportPorts(): DataImportPorts {
   return {
     documentPicker: {
       pickDocument,
-      writeTemporaryPhoto: (_fileName, bytes) => Promise.resolve(URL.createObjectURL(new Blob([bytes]))),
+      writeTemporaryPhoto,
       deleteCopies: () => undefined,
     },
   };
