@@ -1,9 +1,9 @@
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useTheme } from './theme';
+import { ThemedRefreshControl } from './themed-refresh-control';
 
 const SCROLLED_THRESHOLD = 8;
 /** Space below the focused input for its error message or counter. */
@@ -31,7 +31,6 @@ export function ScreenScrollView({
   hero,
   children,
 }: ScreenScrollViewProps) {
-  const { colors } = useTheme();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -53,17 +52,7 @@ export function ScreenScrollView({
       keyboardShouldPersistTaps="handled"
       onScroll={handleScroll}
       contentContainerStyle={styles.content}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
-        )
-      }
+      refreshControl={onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
     >
       <ScrollOffsetContext value={scrollOffset}>{hero}</ScrollOffsetContext>
       {children}

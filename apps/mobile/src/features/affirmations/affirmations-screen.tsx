@@ -8,11 +8,13 @@ import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { shapes, spacing } from '../../ui/tokens';
+import { useRefreshHome } from '../home/use-refresh-home';
 import { AffirmationCard } from './affirmation-card';
 import { DailyAffirmation } from './daily-affirmation';
 import { CATEGORIES_PREFERENCE } from './use-daily-affirmation';
@@ -46,11 +48,10 @@ function CategoryPicker() {
   );
 }
 
-function SavedList() {
+function EmptySavedList({ isError, onRetry }: { isError: boolean; onRetry: () => void }) {
   const { t } = useTranslation(['affirmations', 'common']);
-  const { savedAffirmations, isError, retry } = useSavedAffirmations();
   if (isError) {
-    const action = { label: t('common:actions.retry'), onPress: retry };
+    const action = { label: t('common:actions.retry'), onPress: onRetry };
     return (
       <StateView
         isCompact
@@ -61,40 +62,59 @@ function SavedList() {
       />
     );
   }
-  if (savedAffirmations.length === 0) {
-    return (
-      <StateView
-        isCompact
-        kind="empty"
-        artwork={artworks.emptyTrends}
-        title={t('saved.emptyTitle')}
-        message={t('saved.emptyMessage')}
-      />
-    );
-  }
-  return savedAffirmations.map((affirmation) => <AffirmationCard key={affirmation.id} affirmation={affirmation} />);
+  return (
+    <StateView
+      isCompact
+      kind="empty"
+      artwork={artworks.emptyTrends}
+      title={t('saved.emptyTitle')}
+      message={t('saved.emptyMessage')}
+    />
+  );
 }
 
-export function AffirmationsScreen() {
+function AffirmationsHeader() {
   const { t } = useTranslation('affirmations');
   const { colorScheme } = useTheme();
   return (
-    <Screen title={t('title')}>
+    <Column gap="xl" style={styles.header}>
       <Scene name={colorScheme === 'dark' ? 'night' : 'morning'} hasContentEdge={false} style={styles.scene}>
         <View style={styles.sky}>
           <DailyAffirmation isLink={false} />
         </View>
       </Scene>
       <CategoryPicker />
-      <Column>
-        <SectionHeader title={t('saved.title')} />
-        <SavedList />
-      </Column>
+      <SectionHeader title={t('saved.title')} />
+    </Column>
+  );
+}
+
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
+export function AffirmationsScreen() {
+  const { t } = useTranslation('affirmations');
+  const { savedAffirmations, isError, retry } = useSavedAffirmations();
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  return (
+    <Screen title={t('title')} isScrollable={false} isPadded={false}>
+      <ScreenList
+        data={savedAffirmations}
+        renderItem={({ item }) => <AffirmationCard affirmation={item} />}
+        ItemSeparatorComponent={CardSeparator}
+        ListHeaderComponent={<AffirmationsHeader />}
+        ListEmptyComponent={<EmptySavedList isError={isError} onRetry={retry} />}
+        isRefreshing={isRefreshing}
+        onRefresh={() => refreshScreen()}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  separator: { height: spacing.sm },
   scene: { ...shapes.card, overflow: 'hidden' },
   sky: { padding: spacing.xl },
 });

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { MissingListView } from '../contacts/list-states';
+import { useRefreshHome } from '../home/use-refresh-home';
 import { DeviceCard } from './device-card';
 
 function useDevices() {
@@ -61,11 +62,12 @@ export function DevicesScreen() {
   const { t } = useTranslation('app-lock');
   const hasPin = useAccount().pinId !== null;
   const query = useDevices();
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
   const [selectedDevice, setSelectedDevice] = useState<SignedInDevice | null>(null);
   const closeSheet = () => setSelectedDevice(null);
 
   return (
-    <Screen title={t('devices.title')}>
+    <Screen title={t('devices.title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
       <PageHeading
         title={t('devices.heading')}
         message={t(query.data?.length === 1 ? 'devices.onlyDevice' : 'devices.message')}

@@ -1,47 +1,58 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { artworks } from '../../ui/artworks';
-import { List } from '../../ui/list-row';
+import { ListDivider } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
+import { spacing } from '../../ui/tokens';
+import { useRefreshHome } from '../home/use-refresh-home';
 import { AlertStatus } from './alert-status';
 import { MissingListView } from './list-states';
 import { useAlerts } from './use-alerts';
 
-function AlertHistory() {
+export function AlertHistoryScreen() {
   const { t } = useTranslation('contacts');
   const { alerts, serverTime, query } = useAlerts();
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
 
-  if (alerts === undefined) return <MissingListView query={query} errorTitle={t('history.loadFailed')} />;
+  if (alerts === undefined) {
+    return (
+      <Screen title={t('history.title')}>
+        <MissingListView isFullScreen query={query} errorTitle={t('history.loadFailed')} />
+      </Screen>
+    );
+  }
   if (alerts.length === 0) {
     return (
-      <StateView
-        kind="empty"
-        artwork={artworks.mail}
-        title={t('history.emptyTitle')}
-        message={t('history.emptyMessage')}
-      />
+      <Screen title={t('history.title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
+        <StateView
+          kind="empty"
+          artwork={artworks.mail}
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+        />
+      </Screen>
     );
   }
   return (
-    <>
-      {query.isError && <Notice icon={CloudSlashIcon} message={t('history.outdated')} />}
-      <List>
-        {alerts.map((alert) => (
-          <AlertStatus key={alert.id} alert={alert} serverTime={serverTime} />
-        ))}
-      </List>
-      <Notice message={t('history.explanation')} />
-    </>
-  );
-}
-
-export function AlertHistoryScreen() {
-  const { t } = useTranslation('contacts');
-  return (
-    <Screen title={t('history.title')}>
-      <AlertHistory />
+    <Screen title={t('history.title')} isScrollable={false} isPadded={false}>
+      <ScreenList
+        data={alerts}
+        renderItem={({ item }) => <AlertStatus alert={item} serverTime={serverTime} />}
+        ItemSeparatorComponent={ListDivider}
+        ListHeaderComponent={query.isError ? <Notice icon={CloudSlashIcon} message={t('history.outdated')} /> : null}
+        ListFooterComponent={<Notice message={t('history.explanation')} />}
+        ListFooterComponentStyle={styles.footer}
+        isRefreshing={isRefreshing}
+        onRefresh={() => refreshScreen()}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.xl },
+});

@@ -1,4 +1,4 @@
-import type { ParentNote, ParentNotePage } from '@wellness/domain';
+import type { ParentNote } from '@wellness/domain';
 import { router } from 'expo-router';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
@@ -6,20 +6,25 @@ import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { artworks } from '../../ui/artworks';
+import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
 import { Switch } from '../../ui/switch';
+import { spacing } from '../../ui/tokens';
 import { MissingListView } from '../contacts/list-states';
+import { useRefreshHome } from '../home/use-refresh-home';
 import { useClearNotifications } from '../notifications/use-notifications';
-import { ParentNoteList } from './parent-note-list';
-import { useDeleteParentNote, useMuteParentNotes, useParentNotes } from './use-parent-notes';
+import { ParentNoteItem } from './parent-note-item';
+import { useDeleteParentNote, useMuteParentNotes, useOlderParentNotes, useParentNotes } from './use-parent-notes';
 
 function MuteSection({ isMuted }: { isMuted: boolean }) {
   const { t } = useTranslation('parents');
@@ -41,16 +46,31 @@ function MuteSection({ isMuted }: { isMuted: boolean }) {
   );
 }
 
-function NotesSection({ page, onDelete }: { page: ParentNotePage; onDelete: (note: ParentNote) => void }) {
+function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
   const { t } = useTranslation('parents');
+  const getErrorMessage = useErrorMessage();
+  const query = useParentNotes();
+  const olderQuery = useOlderParentNotes(query.data?.nextCursor ?? null);
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
   const [isRevealed, setIsRevealed] = useState(false);
+  const pages = query.data ? [query.data, ...(olderQuery.data?.pages ?? [])] : [];
+  const notes = pages.flatMap((page) => page.notes);
+  const hasOlderNotes = typeof pages.at(-1)?.nextCursor === 'number';
+  const isEmpty = query.data !== undefined && notes.length === 0 && !hasOlderNotes;
+  const isHidden = query.data?.isMuted === true && !isRevealed;
 
-  if (page.notes.length === 0 && page.nextCursor === null) {
-    return (
-      <StateView kind="empty" artwork={artworks.mail} title={t('notes.emptyTitle')} message={t('notes.emptyMessage')} />
-    );
-  }
-  if (page.isMuted && !isRevealed) {
+  function renderEmptyState() {
+    if (isEmpty) {
+      return (
+        <StateView
+          kind="empty"
+          artwork={artworks.mail}
+          title={t('notes.emptyTitle')}
+          message={t('notes.emptyMessage')}
+        />
+      );
+    }
+    if (!isHidden) return null;
     return (
       <StateView
         kind="empty"
@@ -61,13 +81,51 @@ function NotesSection({ page, onDelete }: { page: ParentNotePage; onDelete: (not
       />
     );
   }
-  return <ParentNoteList page={page} onDelete={onDelete} />;
+
+  return (
+    <ScreenList
+      data={isHidden ? [] : notes}
+      renderItem={({ item, index }) => <ParentNoteItem note={item} index={index} onDelete={onDelete} />}
+      ListHeaderComponent={
+        query.data ? (
+          <MuteSection isMuted={query.data.isMuted} />
+        ) : (
+          <MissingListView query={query} errorTitle={t('notes.loadFailed')} />
+        )
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={
+        <Column gap="xl">
+          {hasOlderNotes && !isHidden && (
+            <>
+              {olderQuery.error && <Notice kind="error" message={getErrorMessage(olderQuery.error)} />}
+              <Button
+                variant="secondary"
+                label={t('notes.showOlder')}
+                loading={olderQuery.isFetching}
+                onPress={() => void olderQuery.fetchNextPage()}
+              />
+            </>
+          )}
+          <ListRow
+            icon={LifebuoyIcon}
+            tint="breathing"
+            title={t('notes.unsafe')}
+            description={t('notes.unsafeDescription')}
+            onPress={() => router.push('/help/hotlines')}
+          />
+        </Column>
+      }
+      isRefreshing={isRefreshing}
+      onRefresh={() => refreshScreen()}
+    />
+  );
 }
 
 export function ParentNotesScreen() {
   const { t } = useTranslation('parents');
   const getErrorMessage = useErrorMessage();
-  const query = useParentNotes();
   const deletion = useDeleteParentNote();
   // selectedNote outlives isSheetVisible, so the sheet keeps its text while it closes.
   const [selectedNote, setSelectedNote] = useState<ParentNote | null>(null);
@@ -82,22 +140,8 @@ export function ParentNotesScreen() {
   }
 
   return (
-    <Screen title={t('notes.title')}>
-      {query.data ? (
-        <>
-          <MuteSection isMuted={query.data.isMuted} />
-          <NotesSection page={query.data} onDelete={openDeleteSheet} />
-        </>
-      ) : (
-        <MissingListView query={query} errorTitle={t('notes.loadFailed')} />
-      )}
-      <ListRow
-        icon={LifebuoyIcon}
-        tint="breathing"
-        title={t('notes.unsafe')}
-        description={t('notes.unsafeDescription')}
-        onPress={() => router.push('/help/hotlines')}
-      />
+    <Screen title={t('notes.title')} isScrollable={false} isPadded={false}>
+      <NoteList onDelete={openDeleteSheet} />
       {selectedNote && (
         <ConfirmSheet
           isDestructive
@@ -116,3 +160,7 @@ export function ParentNotesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xl },
+});

@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { ParentNotePage } from '@wellness/domain';
 import { useCachedQuery } from '../../data/api/use-cached-query';
 import { useAccountServices } from '../../data/services-context';
 
 const PARENT_NOTES_QUERY_KEY = ['parent-notes'];
+const OLDER_NOTES_QUERY_KEY = ['older-parent-notes'];
 
 /** The newest page, which stays on the phone for use offline. */
 export function useParentNotes() {
@@ -14,12 +15,14 @@ export function useParentNotes() {
   });
 }
 
-/** Loads only when the caller calls refetch. */
-export function useOlderParentNotes(cursor: number) {
+/** The pages from firstCursor on, which is null when there are none. A page loads only on fetchNextPage. */
+export function useOlderParentNotes(firstCursor: number | null) {
   const { apiClient } = useAccountServices();
-  return useQuery({
-    queryKey: [...PARENT_NOTES_QUERY_KEY, cursor],
-    queryFn: () => apiClient.request('GET /v1/parent-notes', { query: { cursor } }),
+  return useInfiniteQuery({
+    queryKey: [...OLDER_NOTES_QUERY_KEY, firstCursor],
+    queryFn: ({ pageParam }) => apiClient.request('GET /v1/parent-notes', { query: { cursor: pageParam } }),
+    initialPageParam: firstCursor ?? undefined,
+    getNextPageParam: (page) => page.nextCursor,
     enabled: false,
   });
 }
@@ -27,9 +30,16 @@ export function useOlderParentNotes(cursor: number) {
 function useUpdatePages() {
   const queryClient = useQueryClient();
   return async (updatePage: (page: ParentNotePage) => ParentNotePage) => {
-    const filter = { queryKey: PARENT_NOTES_QUERY_KEY };
-    await queryClient.cancelQueries(filter);
-    queryClient.setQueriesData<ParentNotePage>(filter, (page) => page && updatePage(page));
+    await queryClient.cancelQueries({ queryKey: PARENT_NOTES_QUERY_KEY });
+    await queryClient.cancelQueries({ queryKey: OLDER_NOTES_QUERY_KEY });
+    queryClient.setQueriesData<ParentNotePage>(
+      { queryKey: PARENT_NOTES_QUERY_KEY },
+      (page) => page && updatePage(page),
+    );
+    queryClient.setQueriesData<InfiniteData<ParentNotePage>>(
+      { queryKey: OLDER_NOTES_QUERY_KEY },
+      (data) => data && { ...data, pages: data.pages.map(updatePage) },
+    );
   };
 }
 

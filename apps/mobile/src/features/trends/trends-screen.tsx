@@ -13,6 +13,7 @@ import { Segments } from '../../ui/segments';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { useIsFirstSyncPending } from '../home/use-is-first-sync-pending';
+import { useRefreshHome } from '../home/use-refresh-home';
 import { useEntitlements, useEntitlementStatus } from '../premium/use-entitlements';
 import { TrendCharts } from './trend-charts';
 import { readTrendHistory, TREND_RECORD_TYPES } from './trend-history';
@@ -84,8 +85,9 @@ function TrendsContent() {
 
 export function TrendsScreen() {
   const { t } = useTranslation('trends');
+  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
       <TrendsContent />
     </Screen>
   );
