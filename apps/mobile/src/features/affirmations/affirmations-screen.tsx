@@ -14,7 +14,7 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { shapes, spacing } from '../../ui/tokens';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AffirmationCard } from './affirmation-card';
 import { DailyAffirmation } from './daily-affirmation';
 import { CATEGORIES_PREFERENCE } from './use-daily-affirmation';
@@ -96,7 +96,7 @@ function CardSeparator() {
 export function AffirmationsScreen() {
   const { t } = useTranslation('affirmations');
   const { savedAffirmations, isError, retry } = useSavedAffirmations();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   return (
     <Screen title={t('title')} isScrollable={false} isPadded={false}>
       <ScreenList

@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { MissingListView } from '../contacts/list-states';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { DeviceCard } from './device-card';
 
 function useDevices() {
@@ -62,7 +62,7 @@ export function DevicesScreen() {
   const { t } = useTranslation('app-lock');
   const hasPin = useAccount().pinId !== null;
   const query = useDevices();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   const [selectedDevice, setSelectedDevice] = useState<SignedInDevice | null>(null);
   const closeSheet = () => setSelectedDevice(null);
 

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
 import { spacing } from '../../ui/tokens';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AlertStatus } from './alert-status';
 import { MissingListView } from './list-states';
 import { useAlerts } from './use-alerts';
@@ -16,7 +16,7 @@ import { useAlerts } from './use-alerts';
 export function AlertHistoryScreen() {
   const { t } = useTranslation('contacts');
   const { alerts, serverTime, query } = useAlerts();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
 
   if (alerts === undefined) {
     return (

@@ -14,7 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { ContactOfferCard } from '../parents/contact-offer-card';
 import { AlertMessageBubbles } from './alert-message-bubble';
 import { AlertsPausedCard } from './alerts-paused-card';
@@ -61,7 +61,7 @@ export function ContactsScreen() {
   const { t } = useTranslation('contacts');
   const { random } = useServices();
   const query = useContacts();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   // A dismissed form stays mounted, so reopening it shows what was typed.
   const [form, setForm] = useState(() => ({ contactId: random.generateId(), isVisible: false }));
   const editedContact = query.data?.contacts.find(({ id }) => id === form.contactId);

@@ -13,7 +13,7 @@ import { CheckInCard } from './check-in-card';
 import { HomeHero } from './home-hero';
 import { HomeSkeleton } from './home-skeleton';
 import { useIsFirstSyncPending } from './use-is-first-sync-pending';
-import { useRefreshHome } from './use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 
 function HomeSections() {
   return (
@@ -33,7 +33,7 @@ export function HomeScreen() {
   const { t } = useTranslation('common');
   const timeOfDay = getTimeOfDay(useCurrentTime(), useServices().clock.getTimeZone());
   const isFirstSyncPending = useIsFirstSyncPending();
-  const { mutate: refreshHome, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshHome, isPending: isRefreshing } = usePullToRefresh();
 
   return (
     <Screen

@@ -15,7 +15,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { MissingListView } from '../contacts/list-states';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { NotificationList } from '../notifications/notification-list';
 import { SharedBooksRow } from '../shared-books/shared-books-row';
 import { ChildPanel } from './child-panel';
@@ -55,7 +55,7 @@ export function ParentDashboardScreen() {
   const { t } = useTranslation(['parents', 'consent-message']);
   const { displayName } = useAccount();
   const query = useChildren();
-  const { mutate: refreshDashboard, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshDashboard, isPending: isRefreshing } = usePullToRefresh();
 
   return (
     <Screen

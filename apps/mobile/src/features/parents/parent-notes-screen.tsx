@@ -21,7 +21,7 @@ import { StateView } from '../../ui/state-view';
 import { Switch } from '../../ui/switch';
 import { spacing } from '../../ui/tokens';
 import { MissingListView } from '../contacts/list-states';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { useClearNotifications } from '../notifications/use-notifications';
 import { ParentNoteItem } from './parent-note-item';
 import { useDeleteParentNote, useMuteParentNotes, useOlderParentNotes, useParentNotes } from './use-parent-notes';
@@ -51,7 +51,7 @@ function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
   const getErrorMessage = useErrorMessage();
   const query = useParentNotes();
   const olderQuery = useOlderParentNotes(query.data?.nextCursor ?? null);
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   const [isRevealed, setIsRevealed] = useState(false);
   const pages = query.data ? [query.data, ...(olderQuery.data?.pages ?? [])] : [];
   const notes = pages.flatMap((page) => page.notes);

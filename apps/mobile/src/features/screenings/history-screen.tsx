@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { isScreeningTool, SCREENING_TOOLS, type ScreeningTool } from '@wellness/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRecords } from '../../data/records/use-records';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
@@ -11,8 +9,8 @@ import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { ListDivider } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
-import { layout, spacing } from '../../ui/tokens';
 import { HistoryRow } from './history-row';
 import { INSTRUMENTS } from './instruments';
 import { ResultsErrorView } from './results-error-view';
@@ -64,10 +62,8 @@ export function HistoryScreen() {
       isPadded={false}
       footer={<Button label={startLabel} onPress={() => router.push(`/screenings/${tool}`)} />}
     >
-      <FlashList
+      <ScreenList
         data={toolRecords.toReversed()}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.list}
         ItemSeparatorComponent={ListDivider}
         renderItem={({ item }) => <HistoryRow record={item} />}
         ListHeaderComponent={
@@ -86,7 +82,3 @@ export function HistoryScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: layout.screenPadding, paddingVertical: spacing.sm },
-});

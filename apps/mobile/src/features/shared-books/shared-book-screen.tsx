@@ -11,7 +11,7 @@ import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
 import { MissingListView } from '../contacts/list-states';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { DraftRecoveryCard } from '../journal-editor/draft-recovery-card';
 import { openNewEntry } from '../journal/journal-navigation';
 import { ClosedBook } from '../journal/shelf/closed-book';
@@ -30,7 +30,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
   const isOwner = useAccountServices().userId === book.ownerId;
   const summary = useBookSummary(book);
   const addOnAction = useAddOnAction();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   useClearNotifications('join_approval', book.id);
   useClearNotifications('shared_entry', book.id);
   const openReader = () => router.push({ pathname: '/book', params: { bookId: book.id } });

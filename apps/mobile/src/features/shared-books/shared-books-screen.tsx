@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { useClearNotifications } from '../notifications/use-notifications';
 import { useEntitlements } from '../premium/use-entitlements';
 import { BookFormSheet } from './book-form-sheet';
@@ -17,7 +17,7 @@ export function SharedBooksScreen() {
   const query = useBookOverview();
   const { hasSharedJournals, isLoading } = useEntitlements();
   const addOnAction = useAddOnAction();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   const [isCreating, setIsCreating] = useState(false);
   useClearNotifications('shared_entry');
 

@@ -9,7 +9,7 @@ import { IconLine } from '../../ui/icon-line';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { MissingListView } from '../contacts/list-states';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { InviteList } from '../invites/invite-list';
 import { InviteSheet } from '../invites/invite-sheet';
 import { useInvites } from '../invites/use-invites';
@@ -22,7 +22,7 @@ export function NotesScreen() {
   const { random } = useServices();
   const query = useWaitingNotes();
   const invitesQuery = useInvites();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   const [inviteId, setInviteId] = useState<string | null>(null);
   useClearNotifications('supporter_note');
 

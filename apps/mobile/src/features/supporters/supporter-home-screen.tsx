@@ -5,7 +5,7 @@ import { useAccount } from '../../data/services-context';
 import { PageHeading } from '../../ui/headings';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { NotificationList } from '../notifications/notification-list';
 import { BookOverviewContent } from '../shared-books/book-overview-content';
 import { useBookOverview } from '../shared-books/use-books';
@@ -14,7 +14,7 @@ export function SupporterHomeScreen() {
   const { t } = useTranslation('supporters');
   const { displayName } = useAccount();
   const query = useBookOverview();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   return (
     <Screen
       navigation="none"

@@ -13,7 +13,7 @@ import { Segments } from '../../ui/segments';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { useIsFirstSyncPending } from '../home/use-is-first-sync-pending';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { useEntitlements, useEntitlementStatus } from '../premium/use-entitlements';
 import { TrendCharts } from './trend-charts';
 import { readTrendHistory, TREND_RECORD_TYPES } from './trend-history';
@@ -85,7 +85,7 @@ function TrendsContent() {
 
 export function TrendsScreen() {
   const { t } = useTranslation('trends');
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   return (
     <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
       <TrendsContent />

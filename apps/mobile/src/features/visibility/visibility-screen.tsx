@@ -15,7 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { MissingListView } from '../contacts/list-states';
-import { useRefreshHome } from '../home/use-refresh-home';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AudienceCard, EmptyAudienceRow } from './audience-card';
 import { useAudienceGroups } from './use-audience-groups';
 
@@ -42,7 +42,7 @@ function AudienceList() {
 export function VisibilityScreen() {
   const { t } = useTranslation('visibility');
   const { isLargeText } = useTheme();
-  const { mutate: refreshScreen, isPending: isRefreshing } = useRefreshHome();
+  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
   return (
     <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
       <Card color="successContainer">

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   addDaysToLocalDate,
   countSessionMinutes,
@@ -20,8 +19,9 @@ import { Column } from '../../../ui/layout';
 import { List, ListRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
+import { ScreenList } from '../../../ui/screen-list';
 import { StateView } from '../../../ui/state-view';
-import { layout, spacing } from '../../../ui/tokens';
+import { spacing } from '../../../ui/tokens';
 import { useDayLabel } from '../../mood/use-day-label';
 import { ArtworkBanner } from '../artwork-banner';
 import { getExerciseArtwork } from '../exercise-artwork';
@@ -127,18 +127,15 @@ export function HistoryScreen() {
   }
   return (
     <Screen title={t('history.title')} isScrollable={false} isPadded={false}>
-      <FlashList
-        data={dates}
-        keyExtractor={(date) => date}
-        contentContainerStyle={styles.list}
+      <ScreenList
+        data={dates.map((date) => ({ id: date }))}
         ListHeaderComponent={<RecentSummary sessions={recentRecords.data.map(({ data }) => data)} />}
-        renderItem={({ item }) => <DaySection date={item} />}
+        renderItem={({ item }) => <DaySection date={item.id} />}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm },
   section: { paddingBottom: spacing.xl },
 });

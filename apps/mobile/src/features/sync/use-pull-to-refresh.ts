@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../data/services-context';
 import { showToast } from '../../ui/toast';
 
-export function useRefreshHome() {
+export function usePullToRefresh() {
   const { t } = useTranslation('home');
   const { syncEngine } = useAccountServices();
   const queryClient = useQueryClient();
