@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createAccount } from '../support/dev-api.ts';
-import { openApp } from '../support/device.ts';
+import { openApp, openPath } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { backdateAccount, enterPin, setPin } from './support/app-lock.ts';
 import { signIn } from './support/auth.ts';
@@ -18,6 +18,7 @@ test('sign-in within 30 days of a deletion offers a restore, with the PIN at eac
   await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
 
   await backdateAccount(session, 29);
+  await openPath(page, '/');
   await signIn(page, session.account.email);
   await enterPin(page);
   await page.getByRole('button', { name: 'Restore my account' }).click();
@@ -34,6 +35,7 @@ test('sign-in 30 days after a deletion finds no account', TAGS, async ({ page })
   await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
 
   await backdateAccount(session, 30);
+  await openPath(page, '/');
   await signIn(page, session.account.email);
   await expect(page.getByText('No account here yet')).toBeVisible();
 });
