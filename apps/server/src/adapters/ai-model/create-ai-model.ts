@@ -2,10 +2,10 @@ import { SECOND_MS } from '@wellness/domain';
 import Joi from 'joi';
 import { OpenAI } from 'openai';
 import { httpsUrlSchema, readVariables, type Environment } from '../../config/environment.ts';
-import { AiModelError, type AiModel, type Conversation } from '../../ports/ai-model.ts';
+import { AiModelError, type AiModel, type Conversation, type ReplyRequest } from '../../ports/ai-model.ts';
 import { CLASSIFICATION_RESPONSE_FORMAT, parseClassification } from './classification-format.ts';
 import { buildAffirmationMessages, buildClassificationMessages, buildReplyMessages } from './prompt-messages.ts';
-import { streamCompletion, type CompletionRequest } from './stream-completion.ts';
+import { fetchCompletion, streamCompletion } from './completions.ts';
 
 /** A reply waits for the classification, so a stalled classifier must fail sooner. */
 const DEFAULT_TIMEOUTS = { generationMs: 15 * SECOND_MS, classificationMs: 5 * SECOND_MS };
@@ -21,24 +21,8 @@ interface AiModelVariables {
   AI_MODEL_API_KEY: string;
 }
 
-/** A server reports an overflow before any text, so the second attempt repeats nothing. */
-async function* retryWithoutHistory<Request extends Conversation>(
-  request: Request,
-  streamText: (request: Request) => AsyncIterable<string>,
-): AsyncGenerator<string> {
-  try {
-    yield* streamText(request);
-  } catch (error) {
-    const isOverflow = error instanceof AiModelError && error.code === 'context_overflow';
-    if (!isOverflow || request.history.length === 0) throw error;
-    yield* streamText({ ...request, history: [] });
-  }
-}
-
-async function joinFragments(fragments: AsyncIterable<string>): Promise<string> {
-  let text = '';
-  for await (const fragment of fragments) text += fragment;
-  return text.trim();
+function canRetryWithoutHistory(error: unknown, { history }: Conversation): boolean {
+  return error instanceof AiModelError && error.code === 'context_overflow' && history.length > 0;
 }
 
 export function createAiModel(environment: Environment, timeouts: typeof DEFAULT_TIMEOUTS = DEFAULT_TIMEOUTS): AiModel {
@@ -57,29 +41,35 @@ export function createAiModel(environment: Environment, timeouts: typeof DEFAULT
     logLevel: 'off',
   });
 
-  function streamText(request: Omit<CompletionRequest, 'model'>, timeoutMs: number): AsyncIterable<string> {
-    return streamCompletion(client, { ...request, model: variables.AI_MODEL_NAME }, timeoutMs);
+  const model = variables.AI_MODEL_NAME;
+
+  async function* generateReply(request: ReplyRequest): AsyncGenerator<string> {
+    const messages = buildReplyMessages(request);
+    try {
+      yield* streamCompletion(client, { ...REPLY_SETTINGS, model, messages }, timeouts.generationMs);
+    } catch (error) {
+      if (!canRetryWithoutHistory(error, request)) throw error;
+      // A server reports an overflow before any text, so the second attempt repeats nothing.
+      yield* generateReply({ ...request, history: [] });
+    }
   }
 
+  const classifyCrisis: AiModel['classifyCrisis'] = async (conversation) => {
+    const request = { ...CLASSIFICATION_SETTINGS, model, messages: buildClassificationMessages(conversation) };
+    try {
+      return parseClassification(await fetchCompletion(client, request, timeouts.classificationMs));
+    } catch (error) {
+      if (!canRetryWithoutHistory(error, conversation)) throw error;
+      return classifyCrisis({ ...conversation, history: [] });
+    }
+  };
+
   return {
-    generateReply: (request) =>
-      retryWithoutHistory(request, (attempt) =>
-        streamText({ ...REPLY_SETTINGS, messages: buildReplyMessages(attempt) }, timeouts.generationMs),
-      ),
-
-    async classifyCrisis(conversation) {
-      const fragments = retryWithoutHistory(conversation, (attempt) =>
-        streamText(
-          { ...CLASSIFICATION_SETTINGS, messages: buildClassificationMessages(attempt) },
-          timeouts.classificationMs,
-        ),
-      );
-      return parseClassification(await joinFragments(fragments));
-    },
-
+    generateReply,
+    classifyCrisis,
     generateAffirmation({ language, category }) {
       const messages = buildAffirmationMessages(language, category);
-      return joinFragments(streamText({ ...AFFIRMATION_SETTINGS, messages }, timeouts.generationMs));
+      return fetchCompletion(client, { ...AFFIRMATION_SETTINGS, model, messages }, timeouts.generationMs);
     },
   };
 }

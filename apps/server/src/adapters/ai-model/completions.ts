@@ -34,3 +34,16 @@ export async function* streamCompletion(
     throw signal.aborted ? new AiModelError('timeout') : convertError(error);
   }
 }
+
+/** Returns a whole completion. It costs less than a stream, and leaves the connection open for the next request. */
+export async function fetchCompletion(client: OpenAI, request: CompletionRequest, timeoutMs: number): Promise<string> {
+  const signal = AbortSignal.timeout(timeoutMs);
+  try {
+    const [choice] = (await client.chat.completions.create({ ...request, stream: false }, { signal })).choices;
+    if (choice?.message.refusal || choice?.finish_reason === 'content_filter') throw new AiModelError('refused');
+    if (choice?.finish_reason !== 'stop') throw new AiModelError('truncated');
+    return (choice.message.content ?? '').trim();
+  } catch (error) {
+    throw signal.aborted ? new AiModelError('timeout') : convertError(error);
+  }
+}
