@@ -122,13 +122,11 @@ export function createSummarySample(text, { toolCount, planItemCount, message })
       range: { from: '2026-10-05', to: '2026-11-03' },
       moods: [...MOODS, ...MOODS.slice(3, 7), ...Array(5).fill('anxious')],
     },
-    screenings: tools
-      .slice(0, toolCount)
-      .map(([tool, instrumentName, score, band]) => ({
-        tool,
-        instrumentName,
-        results: dates.map((localDate) => ({ localDate, data: { score, band } })),
-      })),
+    screenings: tools.slice(0, toolCount).map(([tool, instrumentName, score, band]) => ({
+      tool,
+      instrumentName,
+      results: dates.map((localDate) => ({ localDate, data: { score, band } })),
+    })),
     safetyPlan: Object.fromEntries(SAFETY_PLAN_SECTIONS.map((name) => [name, Array(planItemCount).fill({ text })])),
   };
 }

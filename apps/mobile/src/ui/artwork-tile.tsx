@@ -24,7 +24,12 @@ export function ArtworkTile({ caption, title, summary, artwork, color, isWide = 
   const { isLargeText } = useTheme();
   const isRow = isWide && !isLargeText;
   return (
-    <PressableCard label={createAccessibleName(caption, title, summary)} color={color} onPress={onPress} style={[styles.tile, isRow ? styles.row : styles.column]}>
+    <PressableCard
+      label={createAccessibleName(caption, title, summary)}
+      color={color}
+      onPress={onPress}
+      style={[styles.tile, isRow ? styles.row : styles.column]}
+    >
       <Column gap="xxs" style={isRow && styles.fill}>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}
         <Text variant="heading">{title}</Text>
