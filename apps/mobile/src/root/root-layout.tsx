@@ -9,6 +9,7 @@ import { useDeviceValue } from '../data/values/use-stored-value';
 import { AppLockProvider } from '../features/app-lock/app-lock-provider';
 import { BackgroundCover } from '../features/app-lock/background-cover';
 import { UnlockedToastHost } from '../features/app-lock/unlocked-toast-host';
+import { AppFrame } from '../ui/app-frame';
 import { useAppFonts } from '../ui/fonts';
 import { HelpButton } from '../ui/help-button';
 import { ThemeProvider } from '../ui/theme';
@@ -41,13 +42,15 @@ export function RootLayout() {
       textScale={textScale}
     >
       <SafeAreaProvider>
-        <AppLockProvider>
-          <RootNavigator />
-          {sessionState.status === 'signed_in' && <AccountEffects key={sessionState.account.id} />}
-          <UnlockedToastHost />
-          {sessionState.status === 'signed_in' && <BackgroundCover />}
-          <HelpButton />
-        </AppLockProvider>
+        <AppFrame>
+          <AppLockProvider>
+            <RootNavigator />
+            {sessionState.status === 'signed_in' && <AccountEffects key={sessionState.account.id} />}
+            <UnlockedToastHost />
+            {sessionState.status === 'signed_in' && <BackgroundCover />}
+            <HelpButton />
+          </AppLockProvider>
+        </AppFrame>
       </SafeAreaProvider>
     </ThemeProvider>
   );

@@ -5,6 +5,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppFrame, MAX_FRAME_WIDTH } from './app-frame';
 import { HelpButton } from './help-button';
 import { useTheme } from './theme';
 import { layout, radii, shadows, spacing } from './tokens';
@@ -45,7 +46,9 @@ export function SheetPanel({ title, onClose, children }: { title: string; onClos
             </Animated.View>
           </KeyboardAvoidingView>
         </Animated.View>
-        <HelpButton />
+        <AppFrame isOverlay>
+          <HelpButton />
+        </AppFrame>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: layout.maxContentWidth + 2 * layout.screenPadding,
+    maxWidth: MAX_FRAME_WIDTH,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSessionState } from '../../data/services-context';
+import { MAX_FRAME_WIDTH } from '../../ui/app-frame';
 import { Button } from '../../ui/button';
 import { HeaderRow } from '../../ui/header-row';
 import { PageHeading } from '../../ui/headings';
@@ -67,7 +68,8 @@ function SessionEndedNotice() {
 
 export function WelcomeScreen() {
   const { t } = useTranslation('common');
-  const { width, height } = useWindowDimensions();
+  const { width: windowWidth, height } = useWindowDimensions();
+  const width = Math.min(windowWidth, MAX_FRAME_WIDTH);
   const insets = useSafeAreaInsets();
   const sessionState = useSessionState();
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
