@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { MAX_FRAME_WIDTH } from './app-frame';
 import { useTheme } from './theme';
 import { layout, spacing, type SpacingName } from './tokens';
 
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   contentColumn: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: layout.maxContentWidth + 2 * layout.screenPadding,
+    maxWidth: MAX_FRAME_WIDTH,
     paddingHorizontal: layout.screenPadding,
   },
 });
