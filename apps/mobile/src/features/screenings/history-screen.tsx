@@ -68,7 +68,6 @@ export function HistoryScreen() {
         renderItem={({ item }) => <HistoryRow record={item} />}
         ListHeaderComponent={
           <Column gap="xl">
-            {' '}
             <ChipGroup
               label={t('history.filter')}
               options={SCREENING_TOOLS.map((value) => ({ value, label: t(`tools.${value}.name`) }))}
