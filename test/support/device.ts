@@ -19,12 +19,16 @@ interface AppOptions {
   settings?: Record<string, unknown>;
 }
 
+/** Playwright starts intercepting file choosers asynchronously, so a listener added just before a click can miss one. */
+const keepFileChooserIntercepted = () => undefined;
+
 /** Installs the app on page's device and opens it. page.reload() then acts as a restart of the process. */
 export async function openApp(page: Page, { session, path = '/', settings = {} }: AppOptions = {}): Promise<void> {
   const { previewUrl, apiUrlByRegion } = getTestUrls();
   const items = Object.entries({ ...settings, apiUrlByRegion }).map(([name, value]) => [`preview/${name}`, value]);
   if (session !== undefined) items.push(['secret/session', session], ['storage/device/storageFormatVersion', 1]);
 
+  page.off('filechooser', keepFileChooserIntercepted).on('filechooser', keepFileChooserIntercepted);
   const initScript = await page.addInitScript(
     ({ origin, initialItems }) => {
       if (location.origin !== origin || window !== top) return;
