@@ -41,7 +41,7 @@ test(
     await page.goBack();
 
     await page.getByRole('button', { name: 'Ask a parent or guardian' }).click();
-    await page.getByRole('textbox', { name: 'Parent’s e-mail' }).fill(parentEmail);
+    await page.getByRole('textbox', { name: 'Parent’s email' }).fill(parentEmail);
     await page.getByRole('button', { name: 'See the message' }).click();
     await expect(page.getByText('Meera is asking for your permission')).toBeVisible();
     await page.getByRole('button', { name: 'Send it' }).click();

@@ -12,7 +12,7 @@ function createSignedOutState(path: string, prepare: (page: Page) => Promise<unk
 async function openEmailStep(page: Page) {
   await submitProfile(page, { age: 19 });
   await submitDataConsent(page);
-  await page.getByRole('textbox', { name: 'Your e-mail' }).waitFor();
+  await page.getByRole('textbox', { name: 'Your email' }).waitFor();
 }
 
 async function openCodeStep(page: Page) {
@@ -21,7 +21,7 @@ async function openCodeStep(page: Page) {
 }
 
 async function submitEmail(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Your e-mail' }).fill(text);
+  await page.getByRole('textbox', { name: 'Your email' }).fill(text);
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await page.getByRole('alert').waitFor();
 }

@@ -11,14 +11,16 @@ import {
   revokeConsent,
 } from '../e2e/support/families.ts';
 import { TAMIL_CHILD_NAME, TAMIL_CONSENT_TEXT } from '../e2e/support/tamil-text.ts';
-import { callApi, generateEmail } from '../support/dev-api.ts';
+import { callApi, createAccount, generateEmail } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import {
   clickToShow,
-  createMailState,
+  createMailScreen,
   createRequestStates,
   seedBeforePath,
+  selectLanguageWithButton,
+  selectPageLanguage,
   UNKNOWN_LINK_TOKEN,
   waitForText,
 } from './state-helpers.ts';
@@ -32,14 +34,21 @@ function createPendingState(seedData: (child: DeviceSession) => Promise<unknown>
 }
 
 async function submitParentEmail(page: Page, email: string, expectedText: string) {
-  await page.getByRole('textbox', { name: 'Parent’s e-mail' }).fill(email);
+  await page.getByRole('textbox', { name: 'Parent’s email' }).fill(email);
   await clickToShow(page, 'button', 'See the message', expectedText);
 }
 
-async function sendRequestMail(child: DeviceSession, language: Language) {
+async function sendRequestMail(language: Language) {
   const parentEmail = generateEmail();
-  await requestConsent(child, parentEmail, language);
+  await requestConsent(await createAccount(account), parentEmail, language);
   return parentEmail;
+}
+
+async function sendCodeMail(language: Language) {
+  const session = await createAccount();
+  const { email } = session.account;
+  await callApi(session, 'POST /v1/auth/code', { email, language });
+  return email;
 }
 
 function createLinkStates({ isInApp }: { isInApp: boolean }): Record<string, ScreenState> {
@@ -162,8 +171,8 @@ export const screens: ScreenDefinition[] = [
         account,
         path: seedBeforePath('/parent-approval', requestFromAnita),
         async prepare({ page }) {
-          await page.getByRole('button', { name: 'Change e-mail' }).click();
-          await page.getByRole('textbox', { name: 'Parent’s e-mail' }).fill('suresh@example.test');
+          await page.getByRole('button', { name: 'Change email' }).click();
+          await page.getByRole('textbox', { name: 'Parent’s email' }).fill('suresh@example.test');
         },
       },
     },
@@ -171,30 +180,13 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'consent-link',
     route: 'consent/[token]',
-    hasLanguageButton: true,
+    showVariant: selectLanguageWithButton,
     states: {
       ...createLinkStates({ isInApp: true }),
       ...createRequestStates({ isSignedOut: true, path: `/consent/${UNKNOWN_LINK_TOKEN}` }, '**/v1/consent-links/*'),
     },
   },
-  { name: 'consent-page', route: null, states: createLinkStates({ isInApp: false }) },
-  {
-    name: 'consent-mail',
-    route: null,
-    states: {
-      request: createMailState((child) => sendRequestMail(child, 'en'), account),
-      tamil: createMailState((child) => sendRequestMail(child, 'ta'), TAMIL_CHILD),
-    },
-  },
-  {
-    name: 'sign-in-mail',
-    route: null,
-    states: {
-      code: createMailState(async (session) => {
-        const { email } = session.account;
-        await callApi(session, 'POST /v1/auth/code', { email, language: 'en' });
-        return email;
-      }),
-    },
-  },
+  { name: 'consent-page', route: null, showVariant: selectPageLanguage, states: createLinkStates({ isInApp: false }) },
+  createMailScreen('consent-mail', sendRequestMail),
+  createMailScreen('sign-in-mail', sendCodeMail),
 ];

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import type { Language } from '../../packages/domain/src/index.ts';
 import { setPin } from '../e2e/support/app-lock.ts';
 import {
   createFamily,
@@ -15,7 +15,14 @@ import { callApi, callInbox, createAccount, type AccountOptions } from '../suppo
 import { setAirplaneMode } from '../support/device.ts';
 import { getTestUrls } from '../support/test-urls.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createMailState, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+import {
+  clickToShow,
+  createMailScreen,
+  createRequestStates,
+  seedBeforePath,
+  selectPageLanguage,
+  waitForText,
+} from './state-helpers.ts';
 
 const PARENT: AccountOptions = { role: 'parent', displayName: 'Anita' };
 const TAMIL_PARENT: AccountOptions = { role: 'parent', displayName: TAMIL_PARENT_NAME, language: 'ta' };
@@ -63,7 +70,8 @@ function createTamilPageState(prepare: Prepare): ScreenState {
   };
 }
 
-async function sendPageMail(parent: DeviceSession) {
+async function sendPageMail(language: Language) {
+  const parent = await createAccount({ ...PARENT, language });
   await requestParentPageLink(parent);
   return parent.account.email;
 }
@@ -179,6 +187,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'parent-page',
     route: null,
+    showVariant: selectPageLanguage,
     states: {
       writing: createPageState(({ page }) => typeNote(page), addSibling),
       sent: createPageState(({ page }) => submitNote(page, 'Sent.')),
@@ -214,21 +223,14 @@ export const screens: ScreenDefinition[] = [
       },
       expired: createPageState(waitForText('This link has expired'), ({ parent }) => expireLinks(parent)),
       renewed: createPageState(
-        ({ page }) => clickToShow(page, 'button', 'E-mail me a new link', 'Check your inbox'),
+        ({ page }) => clickToShow(page, 'button', 'Email me a new link', 'Check your inbox'),
         ({ parent }) => expireLinks(parent),
       ),
       'request-link': {
         path: async () => `${getTestUrls().apiUrlByRegion.in}/parent`,
-        prepare: ({ page }) => clickToShow(page, 'button', 'E-mail me a new link', 'Please check it'),
+        prepare: ({ page }) => clickToShow(page, 'button', 'Email me a new link', 'Please check it'),
       },
     },
   },
-  {
-    name: 'parent-mail',
-    route: null,
-    states: {
-      link: createMailState(sendPageMail, PARENT),
-      tamil: createMailState(sendPageMail, TAMIL_PARENT),
-    },
-  },
+  createMailScreen('parent-mail', sendPageMail),
 ];

@@ -31,7 +31,7 @@ export async function submitDataConsent(page: Page): Promise<void> {
 /** Starts on a screen with an e-mail field. Returns the code from the message that arrives over SMTP. */
 export async function requestCode(page: Page, email: string): Promise<string> {
   const messageCount = (await listMessages(email)).length;
-  await page.getByRole('textbox', { name: 'Your e-mail' }).fill(email);
+  await page.getByRole('textbox', { name: 'Your email' }).fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
   const { text } = await waitForMessage(email, messageCount + 1);
   const code = /\b\d{6}\b/.exec(text)?.[0];

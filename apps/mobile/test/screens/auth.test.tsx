@@ -19,7 +19,7 @@ function renderSignedOutApp(path, createSignInResponse = () => NO_ACCOUNT) {
 }
 
 async function submitEmailAndCode() {
-  await typeText('Your e-mail', ' Meera@Example.test ');
+  await typeText('Your email', ' Meera@Example.test ');
   await pressControl('button', 'Send me a code');
   await typeText('6-digit code', '482 913');
 }
