@@ -1,9 +1,10 @@
 import type { LocalDate } from '@wellness/domain';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { Fragment, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { Fragment, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../i18n/use-formatters';
 import { announceMessage } from './announce';
 import { CalendarDay } from './calendar-day';
 import { getMonthStart, listCalendarWeeks } from './calendar-grid';
@@ -27,19 +28,6 @@ export interface MonthCalendarProps {
   renderDay?: (localDate: LocalDate, dayProps: ComponentProps<typeof CalendarDay>) => ReactNode;
 }
 
-function createDateFormatters(locale: string) {
-  function createFormatter(options: Intl.DateTimeFormatOptions) {
-    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    return (localDate: LocalDate) => format.format(new Date(localDate));
-  }
-  return {
-    formatMonth: createFormatter({ month: 'long', year: 'numeric' }),
-    formatWeekday: createFormatter({ weekday: 'narrow' }),
-    formatDay: createFormatter({ day: 'numeric' }),
-    formatFullDate: createFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
-  };
-}
-
 export function MonthCalendar({
   value,
   onChange,
@@ -52,29 +40,27 @@ export function MonthCalendar({
   onMonthChange,
   renderDay = (_localDate, dayProps) => <CalendarDay {...dayProps} />,
 }: MonthCalendarProps) {
-  const { t, i18n } = useTranslation('ui');
-  const { formatMonth, formatWeekday, formatDay, formatFullDate } = useMemo(
-    () => createDateFormatters(i18n.language),
-    [i18n.language],
-  );
+  const { t } = useTranslation('ui');
+  const { formatLocalDate } = useFormatters();
   const [uncontrolledMonth, setUncontrolledMonth] = useState(getMonthStart(value ?? today));
   const monthStart = month ?? uncontrolledMonth;
+  const monthTitle = formatLocalDate(monthStart, 'monthYear');
   const weeks = listCalendarWeeks(monthStart, useFirstWeekday());
 
   function changeMonth(monthOffset: number) {
     const newMonthStart = getMonthStart(monthStart, monthOffset);
     setUncontrolledMonth(newMonthStart);
-    announceMessage(formatMonth(newMonthStart));
+    announceMessage(formatLocalDate(newMonthStart, 'monthYear'));
     onMonthChange?.(newMonthStart);
   }
 
   function renderCell(localDate: LocalDate) {
     if (getMonthStart(localDate) !== monthStart) return <View key={localDate} style={styles.fill} />;
     const isMarked = markedDates?.has(localDate) ?? false;
-    const label = formatFullDate(localDate);
+    const label = formatLocalDate(localDate, 'weekdayDayMonthYear');
     const day = renderDay(localDate, {
       label: isMarked && markedLabel ? t('field.labelWithValue', { label, value: markedLabel }) : label,
-      dayText: formatDay(localDate),
+      dayText: formatLocalDate(localDate, 'day'),
       isSelected: localDate === value,
       isToday: localDate === today,
       isMarked,
@@ -94,7 +80,7 @@ export function MonthCalendar({
           onPress={() => changeMonth(-1)}
         />
         <Text role="heading" variant="heading" align="center" maxScale={1.4} style={styles.fill}>
-          {formatMonth(monthStart)}
+          {monthTitle}
         </Text>
         <IconButton
           icon={CaretRightIcon}
@@ -103,7 +89,7 @@ export function MonthCalendar({
           onPress={() => changeMonth(1)}
         />
       </Row>
-      <Column gap="xxs" role="radiogroup" aria-label={formatMonth(monthStart)} style={styles.grid}>
+      <Column gap="xxs" role="radiogroup" aria-label={monthTitle} style={styles.grid}>
         <View aria-hidden style={styles.week}>
           {weeks[0]?.map((localDate) => (
             <Text
@@ -114,7 +100,7 @@ export function MonthCalendar({
               maxScale={1.3}
               style={styles.fill}
             >
-              {formatWeekday(localDate)}
+              {formatLocalDate(localDate, 'narrowWeekday')}
             </Text>
           ))}
         </View>

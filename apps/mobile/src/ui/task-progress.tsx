@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFormatters } from '../i18n/use-formatters';
 import type { Artwork } from './illustration';
 import { KiteProgress } from './kite-progress';
 import { StateView } from './state-view';
@@ -15,7 +15,7 @@ interface TaskProgressProps {
 }
 
 export function TaskProgress({ percent, ...stateProps }: TaskProgressProps) {
-  const percentText = (percent / 100).toLocaleString(useTranslation().i18n.language, { style: 'percent' });
+  const percentText = useFormatters().formatNumber(percent / 100, { style: 'percent' });
   return (
     <StateView kind="empty" {...stateProps}>
       <KiteProgress

@@ -1,5 +1,5 @@
-import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
+import { useFormatters, useIs24HourClock } from '../i18n/use-formatters';
 import { OptionGrid } from './option-grid';
 import { Segments } from './segments';
 import { Text } from './text';
@@ -20,30 +20,23 @@ export interface TimePickerProps {
 
 /** The content of a Sheet. */
 export function TimePicker({ value: { hour, minute }, onChange }: TimePickerProps) {
-  const { t, i18n } = useTranslation('ui');
-  const is24HourClock = useCalendars()[0].uses24hourClock ?? false;
+  const { t } = useTranslation('ui');
+  const { formatClockTime } = useFormatters();
+  const is24HourClock = useIs24HourClock();
   const periodStartHour = is24HourClock || hour < NOON_HOUR ? 0 : NOON_HOUR;
-  const timeFormat = new Intl.DateTimeFormat(i18n.language, {
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: is24HourClock ? 'h23' : 'h12',
-    timeZone: 'UTC',
-  });
-  const hourFormat = new Intl.NumberFormat(i18n.language);
-  const minuteFormat = new Intl.NumberFormat(i18n.language, { minimumIntegerDigits: 2 });
   const hourOptions = Array.from({ length: is24HourClock ? 24 : 12 }, (_, index) => ({
     value: periodStartHour + index,
-    label: hourFormat.format(index === 0 && !is24HourClock ? 12 : index),
+    label: String(index === 0 && !is24HourClock ? 12 : index),
   }));
   const minuteOptions = Array.from({ length: 60 / MINUTE_STEP }, (_, index) => ({
     value: index * MINUTE_STEP,
-    label: minuteFormat.format(index * MINUTE_STEP),
+    label: String(index * MINUTE_STEP).padStart(2, '0'),
   }));
 
   return (
     <>
       <Text variant="displayLarge" align="center" aria-live="polite">
-        {timeFormat.format(Date.UTC(2000, 0, 1, hour, minute))}
+        {formatClockTime(hour, minute)}
       </Text>
       {!is24HourClock && (
         <Segments<number>

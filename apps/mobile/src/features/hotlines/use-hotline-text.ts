@@ -8,7 +8,7 @@ const MIN_DAY_COUNT_FOR_RANGE = 3;
 
 export function useHotlineText() {
   const { t } = useTranslation('hotlines');
-  const { formatLocalDate, formatTime } = useFormatters();
+  const { formatLocalDate, formatClockTime } = useFormatters();
 
   function formatWeekdays(weekdays: number[]): string {
     const names = weekdays.map((weekday) =>
@@ -20,13 +20,13 @@ export function useHotlineText() {
       : names.join(', ');
   }
 
-  function formatClockTime(time: string): string {
-    const [hour, minute] = time.split(':').map(Number);
-    return formatTime(new Date(2024, 0, 7, hour, minute));
+  function formatOpeningTime(time: string): string {
+    const [hour = 0, minute = 0] = time.split(':').map(Number);
+    return formatClockTime(hour, minute);
   }
 
   function formatPeriod({ weekdays, from, to }: HotlineOpeningPeriod): string {
-    const times = { from: formatClockTime(from), to: formatClockTime(to) };
+    const times = { from: formatOpeningTime(from), to: formatOpeningTime(to) };
     return weekdays ? t('hours.onDays', { days: formatWeekdays(weekdays), ...times }) : t('hours.daily', times);
   }
 

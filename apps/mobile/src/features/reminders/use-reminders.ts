@@ -8,7 +8,7 @@ export type RemindersState = ReturnType<typeof useReminders>;
 
 export function useReminders() {
   const { localNotifications } = useServices();
-  const { formatTime } = useFormatters();
+  const { formatClockTime } = useFormatters();
   const { accountValues } = useAccountServices();
   const { reminders, permission, isError, rescheduleReminders } = useReminderSchedule();
 
@@ -28,8 +28,7 @@ export function useReminders() {
   return {
     reminders: reminders.map((reminder) => ({
       ...reminder,
-      // formatTime ignores the date.
-      timeText: formatTime(new Date(2024, 0, 1, reminder.hour, reminder.minute)),
+      timeText: formatClockTime(reminder.hour, reminder.minute),
     })),
     isBlocked: permission === 'denied' || (permission === 'undetermined' && hasEnabledReminder),
     hasScheduleFailed: isError,

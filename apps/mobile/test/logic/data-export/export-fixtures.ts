@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { exportArchive } from '../../../src/features/data-export/archive/export-archive';
 import { DOCUMENT_NAMESPACES } from '../../../src/features/data-export/documents/render-document';
 import { createI18n, loadLanguage } from '../../../src/i18n/create-i18n';
-import { createFormatters } from '../../../src/i18n/use-formatters';
+import { createFormatters } from '../../../src/i18n/formatters';
 import { MemoryExportDirectory } from '../../fakes/memory-export-directory';
 
 export const TASK_CONTROL = { signal: new AbortController().signal, reportProgress: () => undefined };

@@ -7,7 +7,7 @@ import {
   type Script,
 } from '@wellness/domain';
 import type { TFunction } from 'i18next';
-import type { Formatters } from '../../../i18n/use-formatters';
+import type { Formatters } from '../../../i18n/formatters';
 import { PDF_PAGE, PDF_PAGE_CSS_WIDTH } from '../../../ports/data-export-ports';
 import { colorsByScheme, moodColors, paperColors } from '../../../ui/colors';
 import { getHandwritingStyle, listScripts, splitScriptRuns } from '../../../ui/handwriting';
