@@ -29,7 +29,7 @@ export function Chip({
   script,
   role = isSelected === undefined ? 'button' : 'checkbox',
 }: ChipProps) {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const ChipIcon = isSelected ? CheckIcon : icon;
   const foregroundColor = isSelected ? colors.onPrimary : colors.textPrimary;
 
@@ -52,7 +52,7 @@ export function Chip({
           isSelected && { backgroundColor: colors.primary },
         ]}
       >
-        {ChipIcon && <ChipIcon size={16} weight="bold" color={foregroundColor} />}
+        {ChipIcon && <ChipIcon size={16 * iconScale} weight="bold" color={foregroundColor} />}
         <Text variant="label" script={script} color={foregroundColor} style={styles.label}>
           {label}
         </Text>

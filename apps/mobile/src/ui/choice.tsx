@@ -10,15 +10,13 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, shapes, spacing } from './tokens';
 
-export function ChoiceMark({ isSelected }: { isSelected: boolean }) {
+export function ChoiceMark({ isSelected, isOnPrimary = false }: { isSelected: boolean; isOnPrimary?: boolean }) {
   const { colors } = useTheme();
+  const isInverted = isOnPrimary && colors.accent === colors.primary;
   return (
-    <SelectionDiamond size={32} isSelected={isSelected}>
+    <SelectionDiamond size={32} isSelected={isSelected} color={isInverted ? 'onAccent' : 'accent'}>
       {isSelected ? (
-        // The outline separates the mark from a selected row where accent equals primary.
-        <Diamond size={32} borderColor={colors.accent === colors.primary ? 'onAccent' : undefined}>
-          <CheckIcon size={16} weight="bold" color={colors.onAccent} />
-        </Diamond>
+        <CheckIcon size={16} weight="bold" color={isInverted ? colors.accent : colors.onAccent} />
       ) : (
         <Diamond size={24} borderColor="borderStrong" />
       )}
@@ -57,7 +55,7 @@ export function RadioGroup<Value extends OptionValue>({
               { backgroundColor: isSelected ? colors.primary : colors.surface },
             ]}
           >
-            <ChoiceMark isSelected={isSelected} />
+            <ChoiceMark isSelected={isSelected} isOnPrimary />
             <View style={styles.text}>
               <Text variant="bodyStrong" script={option.script} color={isSelected ? 'onPrimary' : 'textPrimary'}>
                 {option.label}

@@ -10,6 +10,8 @@ const lightColors = {
   textPrimary: '#1C2B2D',
   textSecondary: '#535D5A',
   border: '#E3D4B8',
+  /** Equals border over background, and stays visible over any other surface. */
+  divider: '#9B773440',
   borderStrong: '#827B69',
   primary: '#14474A',
   primaryPressed: '#0C3234',
@@ -54,6 +56,7 @@ const darkColors: Colors = {
   textPrimary: '#F8EEDC',
   textSecondary: '#AFBDBE',
   border: '#2B424E',
+  divider: '#7FB1C640',
   borderStrong: '#7A9099',
   primary: '#F8BE4A',
   primaryPressed: '#DDA22E',

@@ -20,12 +20,13 @@ interface FieldButtonProps {
 /** A form field that opens a picker. */
 export function FieldButton({ label, valueText, onPress, icon: FieldIcon = CaretDownIcon, error }: FieldButtonProps) {
   const { t } = useTranslation('ui');
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const hasValue = valueText !== undefined;
   return (
     <Column gap="xs">
       <PressableScale
         label={hasValue ? t('field.labelWithValue', { label, value: valueText }) : label}
+        accessibilityHint={error ?? undefined}
         onPress={onPress}
       >
         <FieldFrame hasError={Boolean(error)} style={styles.frame}>
@@ -35,7 +36,7 @@ export function FieldButton({ label, valueText, onPress, icon: FieldIcon = Caret
             </Text>
             {hasValue && <Text>{valueText}</Text>}
           </View>
-          <FieldIcon size={18} weight="bold" color={colors.textPrimary} />
+          <FieldIcon size={18 * iconScale} weight="bold" color={colors.textPrimary} />
         </FieldFrame>
       </PressableScale>
       {error ? <FieldError message={error} /> : null}

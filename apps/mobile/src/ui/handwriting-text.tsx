@@ -11,6 +11,8 @@ interface HandwritingTextProps extends Omit<TextProps, 'children'> {
   font?: HandwritingFont;
   color?: Color;
   scale?: number;
+  /** Upper limit of the font scale, for text inside a shape of fixed size. */
+  maxScale?: number;
 }
 
 export function HandwritingText({
@@ -18,10 +20,12 @@ export function HandwritingText({
   font = 'quick',
   color = paperColors.text,
   scale = 1,
+  maxScale = Infinity,
   style,
   ...textProps
 }: HandwritingTextProps) {
-  const { colors, textScale } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const multiplier = scale * Math.min(fontScale, maxScale);
   const areAllFontsLoaded = useAreAllFontsLoaded();
   const [firstRun, ...otherRuns] = useMemo(() => splitScriptRuns(children), [children]);
 
@@ -29,16 +33,17 @@ export function HandwritingText({
     <Text
       // Native text keeps a fallback font until it is remounted.
       key={String(areAllFontsLoaded)}
+      allowFontScaling={false}
       {...textProps}
       style={[
-        getHandwritingStyle(firstRun?.script ?? 'latin', font, scale * textScale),
+        getHandwritingStyle(firstRun?.script ?? 'latin', font, multiplier),
         { color: resolveColor(color, colors) },
         style,
       ]}
     >
       {firstRun?.text}
       {otherRuns.map((run, index) => (
-        <Text key={index} style={getHandwritingStyle(run.script, font, scale * textScale)}>
+        <Text key={index} style={getHandwritingStyle(run.script, font, multiplier)}>
           {run.text}
         </Text>
       ))}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colorsByScheme } from './colors';
 import { useOverlayStore } from './overlay-store';
@@ -10,7 +10,10 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, radii, spacing } from './tokens';
 
-const LABEL_MAX_SCALE = 1.2;
+/** Above this scale, the label is taller than the pill. */
+const LABEL_MAX_SCALE = 1.5;
+/** The window width that each unit of label scale needs, to leave room for the rest of the header row. */
+const WINDOW_WIDTH_PER_SCALE = 270;
 const BORDER_ALPHA_HEX = '55';
 
 export function openHelp(): void {
@@ -21,7 +24,8 @@ export function openHelp(): void {
 export function HelpButton({ onPress = openHelp }: { onPress?: () => void }) {
   const { t } = useTranslation('ui');
   const insets = useSafeAreaInsets();
-  const { colorScheme } = useTheme();
+  const { colorScheme, isLargeText } = useTheme();
+  const labelMaxScale = Math.min(useWindowDimensions().width / WINDOW_WIDTH_PER_SCALE, LABEL_MAX_SCALE);
   const screenColorScheme = useOverlayStore((state) => state.screenColorScheme);
   const colors = colorsByScheme[screenColorScheme ?? colorScheme];
 
@@ -37,12 +41,12 @@ export function HelpButton({ onPress = openHelp }: { onPress?: () => void }) {
       <View
         style={[styles.pill, { backgroundColor: colors.helpContainer, borderColor: colors.help + BORDER_ALPHA_HEX }]}
       >
-        <LifebuoyIcon size={20} weight="bold" color={colors.help} />
+        <LifebuoyIcon size={isLargeText ? 24 : 20} weight="bold" color={colors.help} />
         <Text
           variant="label"
           weight="bold"
           color={colors.help}
-          maxScale={LABEL_MAX_SCALE}
+          maxScale={labelMaxScale}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.label}

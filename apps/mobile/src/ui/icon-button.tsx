@@ -42,6 +42,8 @@ export function IconButton({
   return (
     <PressableScale
       {...pressableProps}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={pressableProps.label}
       disabled={disabled}
       haptic={variant === 'primary' ? 'light' : undefined}
       style={[{ width: size, height: size }, style]}

@@ -7,11 +7,11 @@ import { useTheme } from './theme';
 import { getTypeStyle } from './typography';
 
 export function IconLine({ icon: LineIcon, children }: { icon: Icon; children: ReactNode }) {
-  const { colors, script, fontScale } = useTheme();
+  const { colors, script, fontScale, iconScale } = useTheme();
   return (
     <Row align="flex-start">
       <View style={[styles.icon, { height: getTypeStyle('bodySmall', script, fontScale).lineHeight }]}>
-        <LineIcon size={19} weight="bold" color={colors.link} />
+        <LineIcon size={19 * iconScale} weight="bold" color={colors.link} />
       </View>
       <Text variant="bodySmall" style={styles.text}>
         {children}

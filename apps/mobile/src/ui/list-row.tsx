@@ -11,9 +11,12 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, spacing } from './tokens';
 
+/** A value that would leave the title less than this width, at font scale 1, moves below the text. */
+const MIN_TEXT_WIDTH = 132;
+
 export function ListDivider() {
   const { colors } = useTheme();
-  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+  return <View style={{ height: 1, backgroundColor: colors.divider }} />;
 }
 
 /** Draws a divider between its child elements. */
@@ -57,37 +60,33 @@ export function ListRow({
   onPress,
   disabled = false,
 }: ListRowProps) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, fontScale, iconScale, isLargeText } = useTheme();
   const chevron = trailing === undefined && onPress && !disabled && (
-    <CaretRightIcon size={18} color={colors.textSecondary} />
+    <CaretRightIcon size={18 * iconScale} color={colors.textSecondary} />
   );
-  const isChevronBesideValue = value !== undefined && description !== undefined;
   const content = (
     <>
       {icon && !isLargeText && <IconDiamond icon={icon} tint={tint} />}
       {avatarName !== undefined && <Avatar name={avatarName} size={44} />}
       {leading}
-      <View style={styles.text}>
-        <View style={styles.titleRow}>
-          <View style={styles.titleLine}>
-            <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'textPrimary'}>
-              {title}
+      <View style={styles.textAndValue}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'textPrimary'}>
+            {title}
+          </Text>
+          {description !== undefined && (
+            <Text variant="bodySmall" color="textSecondary">
+              {description}
             </Text>
-            {value !== undefined && (
-              <Text variant="bodySmall" color="textSecondary">
-                {value}
-              </Text>
-            )}
-          </View>
-          {isChevronBesideValue && chevron}
+          )}
         </View>
-        {description !== undefined && (
+        {value !== undefined && (
           <Text variant="bodySmall" color="textSecondary">
-            {description}
+            {value}
           </Text>
         )}
       </View>
-      {trailing ?? (!isChevronBesideValue && chevron)}
+      {trailing ?? chevron}
     </>
   );
 
@@ -95,7 +94,7 @@ export function ListRow({
   return (
     <PressableScale
       // An explicit label would have to include the avatar's initial, which is visible text.
-      label={avatarName === undefined ? createAccessibleName(title, value, description) : null}
+      label={avatarName === undefined ? createAccessibleName(title, description, value) : null}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
@@ -113,14 +112,6 @@ const styles = StyleSheet.create({
     minHeight: layout.listRowMinHeight,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  titleLine: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  textAndValue: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

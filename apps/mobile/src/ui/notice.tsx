@@ -27,7 +27,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, kind = 'info', title, icon, action, isAnnounced = kind === 'error' }: NoticeProps) {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const appearance = APPEARANCE_BY_KIND[kind];
   const NoticeIcon = icon ?? appearance.icon;
   const liveRole = kind === 'error' ? 'alert' : 'status';
@@ -35,7 +35,7 @@ export function Notice({ message, kind = 'info', title, icon, action, isAnnounce
 
   return (
     <Card role={isAnnounced ? liveRole : undefined} color={appearance.background} style={styles.notice}>
-      <NoticeIcon size={22} weight="bold" color={colors[appearance.iconColor]} />
+      <NoticeIcon size={22 * iconScale} weight="bold" color={colors[appearance.iconColor]} />
       <View style={styles.content}>
         {title !== undefined && <Text variant="label">{title}</Text>}
         <Text variant="bodySmall">{message}</Text>

@@ -1,32 +1,47 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { createContext, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { SCROLLED_THRESHOLD, ScrollEdge } from './scroll-edge';
 import { ThemedRefreshControl } from './themed-refresh-control';
 import { layout, spacing } from './tokens';
 
-interface ScreenListProps<Item> extends FlashListProps<Item> {
+/** The safe area inset directly below the content of a Screen: 0 above a footer or the tab bar. */
+export const ContentBottomInsetContext = createContext(0);
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'style'> {
   isRefreshing?: boolean;
   onRefresh?: () => void;
 }
 
-/** A virtualized list that fills a Screen whose isScrollable and isPadded are false. */
+/** A virtualized list that fills a Screen whose isScrollable and isPadded are false. It scrolls behind the home bar. */
 export function ScreenList<Item extends { id: string }>({
   isRefreshing = false,
   onRefresh,
+  contentContainerStyle,
   ...listProps
 }: ScreenListProps<Item>) {
+  const bottomInset = use(ContentBottomInsetContext);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <FlashList
-      tabIndex={0}
-      keyExtractor={({ id }) => id}
-      // By default, FlashList inserts a new first item above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      refreshControl={onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
-      {...listProps}
-    />
+    <>
+      <ScrollEdge isScrolled={isScrolled} />
+      <FlashList
+        tabIndex={0}
+        keyExtractor={({ id }) => id}
+        // By default, FlashList inserts a new first item above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+        {...listProps}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_THRESHOLD)}
+        style={{ marginBottom: -bottomInset }}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }, contentContainerStyle]}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm },
 });

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { SCROLLED_THRESHOLD } from './scroll-edge';
 import { ThemedRefreshControl } from './themed-refresh-control';
 
-const SCROLLED_THRESHOLD = 8;
 /** Space below the focused input for its error message or counter. */
 const INPUT_CLEARANCE = 48;
 

@@ -10,8 +10,10 @@ import { ContentColumn } from './layout';
 import { navigateBack } from './navigate-back';
 import { useOverlayStore } from './overlay-store';
 import { ScreenHeader, useTitleLayout, type ScreenNavigation } from './screen-header';
+import { ContentBottomInsetContext } from './screen-list';
 import { ScreenScrollView } from './screen-scroll-view';
 import { useIsScreenVisible } from './screen-visibility';
+import { ScrollEdge } from './scroll-edge';
 import { Text } from './text';
 import { ThemeOverride, useTheme } from './theme';
 import { getFooterFadeStyle, motion, radii, spacing } from './tokens';
@@ -96,6 +98,7 @@ function ThemedScreen({
   const backgroundStyle = { backgroundColor: resolveColor(backgroundColor, colors) };
   // The tab bar includes the bottom inset.
   const bottomPadding = tabBarHeight === undefined ? insets.bottom : 0;
+  const contentBottomInset = footer ? 0 : bottomPadding;
   const bottomOffset = tabBarHeight ?? insets.bottom;
   const isFooterInline =
     isScrollable && isLargeText && measuredFooterHeight > windowHeight * MAX_PINNED_FOOTER_FRACTION;
@@ -120,11 +123,11 @@ function ThemedScreen({
         style={[
           isScrollable ? styles.scrollContent : styles.fill,
           isPadded ? styles.padded : styles.unpadded,
-          !footer && { marginBottom: bottomPadding },
+          { marginBottom: contentBottomInset },
           contentStyle,
         ]}
       >
-        {children}
+        <ContentBottomInsetContext value={contentBottomInset}>{children}</ContentBottomInsetContext>
       </ContentColumn>
     </>
   );
@@ -182,6 +185,7 @@ function ThemedScreen({
             trailing={headerTrailing}
           />
         </ThemeOverride>
+        <ScrollEdge isScrolled={isScrollable && isScrolled} />
       </View>
       {isScrollable ? (
         <>
@@ -212,8 +216,8 @@ function ThemedScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  header: { paddingBottom: spacing.xs, pointerEvents: 'box-none' },
-  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  header: { gap: spacing.xs, zIndex: 1, pointerEvents: 'box-none' },
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0 },
   title: { paddingVertical: spacing.xs },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
   padded: { paddingTop: spacing.sm, gap: spacing.xl },

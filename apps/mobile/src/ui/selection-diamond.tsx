@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import type { Color } from './colors';
 import { Diamond } from './diamond';
 import { motion } from './tokens';
 
 interface SelectionDiamondProps {
   size: number;
   isSelected: boolean;
+  color?: Color;
   children: ReactNode;
 }
 
-/** An accent diamond that scales and rotates into position behind children while isSelected is true. */
-export function SelectionDiamond({ size, isSelected, children }: SelectionDiamondProps) {
+/** A diamond that scales and rotates into position behind children while isSelected is true. */
+export function SelectionDiamond({ size, isSelected, color = 'accent', children }: SelectionDiamondProps) {
   const progress = useDerivedValue<number>(() => withSpring(isSelected ? 1 : 0, motion.spring.selection));
   const diamondStyle = useAnimatedStyle(() => ({
     transform: [
@@ -21,7 +23,7 @@ export function SelectionDiamond({ size, isSelected, children }: SelectionDiamon
   }));
   return (
     <View style={{ width: size, height: size }}>
-      <Animated.View style={diamondStyle}>{isSelected && <Diamond size={size} color="accent" />}</Animated.View>
+      <Animated.View style={diamondStyle}>{isSelected && <Diamond size={size} color={color} />}</Animated.View>
       <View style={[StyleSheet.absoluteFill, styles.content]}>{children}</View>
     </View>
   );

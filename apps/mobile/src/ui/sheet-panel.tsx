@@ -31,11 +31,7 @@ export function SheetPanel({ title, onClose, children }: { title: string; onClos
             />
             <Animated.View
               onAccessibilityEscape={dismissSheet}
-              style={[
-                styles.panel,
-                { backgroundColor: colors.surfaceRaised, paddingBottom: insets.bottom },
-                slideStyle,
-              ]}
+              style={[styles.panel, { backgroundColor: colors.surfaceRaised }, slideStyle]}
             >
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false} style={styles.handleArea}>

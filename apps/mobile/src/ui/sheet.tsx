@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PageHeading } from './headings';
 import { ContentColumn } from './layout';
 import { useIsScreenVisible } from './screen-visibility';
@@ -30,11 +31,13 @@ interface SheetProps extends BaseSheetProps {
 export function Sheet({ isVisible, onClose, title, message, header, footer, hasSystemView, children }: SheetProps) {
   const { colors, isLargeText } = useTheme();
   const isScreenVisible = useIsScreenVisible();
+  const bottomInsetStyle = { paddingBottom: useSafeAreaInsets().bottom };
   if (!isVisible) return null;
   // On iOS, unmounting a modal under a system view dismisses only that view. The empty modal then blocks every touch.
   if (!isScreenVisible) return hasSystemView ? <SheetPanel title="" onClose={onClose} /> : null;
 
   // With large text, a pinned footer would leave no room for the content.
+  const isFooterPinned = Boolean(footer) && !isLargeText;
   const footerBar = Boolean(footer) && <ContentColumn style={styles.footer}>{footer}</ContentColumn>;
 
   return (
@@ -44,15 +47,16 @@ export function Sheet({ isVisible, onClose, title, message, header, footer, hasS
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={styles.scrollView}
+        contentContainerStyle={!isFooterPinned && bottomInsetStyle}
       >
         <ContentColumn style={styles.content}>
           {header}
           <PageHeading variant={header ? 'display' : 'title'} title={title} message={message} />
           {children}
         </ContentColumn>
-        {isLargeText && footerBar}
+        {!isFooterPinned && footerBar}
       </ScrollView>
-      {!isLargeText && footerBar && <View style={getFooterFadeStyle(colors.surfaceRaised)}>{footerBar}</View>}
+      {isFooterPinned && <View style={[getFooterFadeStyle(colors.surfaceRaised), bottomInsetStyle]}>{footerBar}</View>}
     </SheetPanel>
   );
 }

@@ -36,7 +36,7 @@ export function TextField({
   ref,
   ...inputProps
 }: TextFieldProps) {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const inputRef = useRef<TextInputRef>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle<TextInputRef | null, TextInputRef | null>(ref, () => inputRef.current, []);
@@ -49,7 +49,7 @@ export function TextField({
     <Column gap="xs">
       <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
         <FieldFrame isFocused={isFocused} hasError={Boolean(error)} style={styles.frame}>
-          {FieldIcon && <FieldIcon size={20} color={colors.textSecondary} />}
+          {FieldIcon && <FieldIcon size={20 * iconScale} color={colors.textSecondary} />}
           <View style={[styles.content, multiline && styles.multilineContent]}>
             {!isLabelHidden && (
               <Text
@@ -85,7 +85,7 @@ export function TextField({
             />
             {maxGraphemeCount !== undefined && multiline && <GraphemeCounter text={value} limit={maxGraphemeCount} />}
           </View>
-          {error ? <WarningCircleIcon size={22} weight="fill" color={colors.error} /> : null}
+          {error ? <WarningCircleIcon size={22 * iconScale} weight="fill" color={colors.error} /> : null}
         </FieldFrame>
       </Pressable>
       {maxGraphemeCount !== undefined && !multiline && <GraphemeCounter text={value} limit={maxGraphemeCount} />}

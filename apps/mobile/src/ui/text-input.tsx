@@ -4,7 +4,7 @@ import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as Native
 import { paperColors, resolveColor, type Color } from './colors';
 import { detectPrimaryScript, getHandwritingStyle } from './handwriting';
 import { useTheme } from './theme';
-import { getMaxFontSizeMultiplier, getTypeStyle } from './typography';
+import { getTypeStyle } from './typography';
 
 const SELECTION_ALPHA_HEX = '99';
 
@@ -30,11 +30,11 @@ export function TextInput({
   style,
   ...inputProps
 }: TextInputProps) {
-  const { colors, colorScheme, script, textScale } = useTheme();
+  const { colors, colorScheme, script, fontScale } = useTheme();
   const textScript = detectPrimaryScript(value || (placeholder ?? ''));
   const { lineHeight, ...fontStyle } = handwritingFont
-    ? getHandwritingStyle(textScript, handwritingFont, textScale)
-    : getTypeStyle('body', textScript === 'latin' ? script : textScript, textScale);
+    ? getHandwritingStyle(textScript, handwritingFont, fontScale)
+    : getTypeStyle('body', textScript === 'latin' ? script : textScript, fontScale);
   const defaultColor = handwritingFont && colorScheme === 'light' ? paperColors.text : 'textPrimary';
 
   return (
@@ -47,7 +47,7 @@ export function TextInput({
       cursorColor={colors.caret}
       selectionColor={colors.caret + SELECTION_ALPHA_HEX}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={getMaxFontSizeMultiplier(textScale)}
+      allowFontScaling={false}
       {...inputProps}
       style={[
         styles.input,

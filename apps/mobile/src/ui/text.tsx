@@ -5,15 +5,7 @@ import { resolveColor, type Color } from './colors';
 import { useAreAllFontsLoaded } from './fonts';
 import { listScripts, splitScriptRuns } from './handwriting';
 import { useTheme } from './theme';
-import {
-  FONT_FAMILIES,
-  getMaxFontSizeMultiplier,
-  getTypeStyle,
-  TEXT_VARIANTS,
-  type FontWeight,
-  type TextVariant,
-  type TypeStyle,
-} from './typography';
+import { FONT_FAMILIES, getTypeStyle, type FontWeight, type TextVariant, type TypeStyle } from './typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -43,7 +35,7 @@ export function Text({
   weight,
   align,
   script,
-  maxScale = TEXT_VARIANTS[variant].maxScale,
+  maxScale,
   style,
   children,
   ...textProps
@@ -52,7 +44,7 @@ export function Text({
   const textScript = script ?? theme.script;
 
   function getScriptStyle(runScript: Script): TypeStyle {
-    const typeStyle = getTypeStyle(variant, runScript, Math.min(theme.textScale, maxScale));
+    const typeStyle = getTypeStyle(variant, runScript, theme.fontScale, maxScale);
     return weight ? { ...typeStyle, fontFamily: FONT_FAMILIES[runScript][weight] } : typeStyle;
   }
 
@@ -65,7 +57,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontSizeMultiplier(theme.textScale, maxScale)}
+      allowFontScaling={false}
       // React Native maps aria-live on View, but not on Text.
       accessibilityLiveRegion={textProps['aria-live'] === 'off' ? 'none' : textProps['aria-live']}
       {...textProps}

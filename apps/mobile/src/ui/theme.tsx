@@ -5,15 +5,20 @@ import { colorsByScheme, type Colors, type ColorScheme } from './colors';
 import { ReduceMotionProvider } from './reduce-motion';
 
 const LARGE_TEXT_THRESHOLD = 1.3;
+const MAX_FONT_SCALE = 2;
 
 interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
   script: Script;
-  /** The app's own text size setting. */
-  textScale: number;
-  /** textScale multiplied by the system font scale. */
+  /**
+   * The system font scale multiplied by the app's own setting. Text components apply it themselves and set
+   * allowFontScaling to false: Android scales a line height separately from its font size, which crowds Indic scripts
+   * and moves handwriting off its ruled lines.
+   */
   fontScale: number;
+  /** Multiplies the size of an icon beside text. */
+  iconScale: number;
   /** True when fontScale is above 130%. Grids and side-by-side layouts then become one column. */
   isLargeText: boolean;
 }
@@ -23,22 +28,23 @@ const ThemeContext = createContext<Theme | null>(null);
 interface ThemeProviderProps {
   colorScheme: ColorScheme;
   script: Script;
+  /** The app's own text size setting. */
   textScale?: number;
   children: ReactNode;
 }
 
 export function ThemeProvider({ colorScheme, script, textScale = 1, children }: ThemeProviderProps) {
-  const fontScale = useWindowDimensions().fontScale * textScale;
+  const fontScale = Math.min(useWindowDimensions().fontScale * textScale, MAX_FONT_SCALE);
   const theme = useMemo(
     () => ({
       colorScheme,
       colors: colorsByScheme[colorScheme],
       script,
-      textScale,
       fontScale,
+      iconScale: Math.sqrt(fontScale),
       isLargeText: fontScale > LARGE_TEXT_THRESHOLD,
     }),
-    [colorScheme, script, textScale, fontScale],
+    [colorScheme, script, fontScale],
   );
   return (
     <ThemeContext value={theme}>
@@ -53,18 +59,22 @@ export function useTheme(): Theme {
   return theme;
 }
 
-/** Forces colorScheme on a subtree. An undefined colorScheme keeps the inherited one. */
-export function ThemeOverride({
-  colorScheme,
-  children,
-}: {
-  colorScheme: ColorScheme | undefined;
+interface ThemeOverrideProps {
+  colorScheme?: ColorScheme;
+  script?: Script;
   children: ReactNode;
-}) {
+}
+
+/** Forces colorScheme or script on a subtree. An undefined value keeps the inherited one. */
+export function ThemeOverride({ colorScheme, script, children }: ThemeOverrideProps) {
   const parentTheme = useTheme();
   const theme = useMemo(
-    () => (colorScheme ? { ...parentTheme, colorScheme, colors: colorsByScheme[colorScheme] } : parentTheme),
-    [parentTheme, colorScheme],
+    () => ({
+      ...parentTheme,
+      ...(colorScheme && { colorScheme, colors: colorsByScheme[colorScheme] }),
+      ...(script && { script }),
+    }),
+    [parentTheme, colorScheme, script],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -9,24 +9,23 @@ export interface TypeStyle {
   lineHeight: number;
 }
 
-const MAX_FONT_SCALE = 2;
+const BODY_FONT_SIZE = 16;
 
-/** Large variants have a lower maxScale, as in the non-linear font scaling of iOS and Android. */
-export const TEXT_VARIANTS = {
-  numeral: { fontRole: 'display', maxScale: 1.2 },
-  displayLarge: { fontRole: 'display', maxScale: 1.4 },
-  display: { fontRole: 'display', maxScale: 1.5 },
-  title: { fontRole: 'display', maxScale: 1.7 },
-  heading: { fontRole: 'display', maxScale: 1.9 },
-  body: { fontRole: 'regular', maxScale: MAX_FONT_SCALE },
-  bodyStrong: { fontRole: 'semibold', maxScale: MAX_FONT_SCALE },
-  button: { fontRole: 'bold', maxScale: MAX_FONT_SCALE },
-  label: { fontRole: 'semibold', maxScale: MAX_FONT_SCALE },
-  bodySmall: { fontRole: 'regular', maxScale: MAX_FONT_SCALE },
-  caption: { fontRole: 'medium', maxScale: MAX_FONT_SCALE },
-} satisfies Record<string, { fontRole: FontRole; maxScale: number }>;
+const FONT_ROLE_BY_VARIANT = {
+  numeral: 'display',
+  displayLarge: 'display',
+  display: 'display',
+  title: 'display',
+  heading: 'display',
+  body: 'regular',
+  bodyStrong: 'semibold',
+  button: 'bold',
+  label: 'semibold',
+  bodySmall: 'regular',
+  caption: 'medium',
+} satisfies Record<string, FontRole>;
 
-export type TextVariant = keyof typeof TEXT_VARIANTS;
+export type TextVariant = keyof typeof FONT_ROLE_BY_VARIANT;
 type TypeScale = Record<TextVariant, [fontSize: number, lineHeight: number]>;
 
 const LATIN_SCALE: TypeScale = {
@@ -99,19 +98,17 @@ export const FONT_FAMILIES: Record<Script, Record<FontRole, string>> = {
   bengali: createFontFamilies('NotoSansBengali'),
 };
 
-/** textScale is the app's own setting. React Native applies the system font scale to the result. */
-export function getTypeStyle(variant: TextVariant, script: Script, textScale: number): TypeStyle {
-  const { fontRole, maxScale } = TEXT_VARIANTS[variant];
+/**
+ * Text up to body size is multiplied by fontScale. Larger text gains as many points as body text, as in iOS Dynamic
+ * Type, so the sizes keep their order. maxScale limits the resulting multiplier.
+ */
+export function getTypeStyle(variant: TextVariant, script: Script, fontScale: number, maxScale = Infinity): TypeStyle {
   const [fontSize, lineHeight] = SCALE_BY_SCRIPT[script][variant];
-  const scale = Math.min(textScale, maxScale);
+  const addedSize = Math.min(fontSize, BODY_FONT_SIZE) * (fontScale - 1);
+  const multiplier = Math.min((fontSize + addedSize) / fontSize, maxScale);
   return {
-    fontFamily: FONT_FAMILIES[variant === 'numeral' ? 'latin' : script][fontRole],
-    fontSize: Math.round(fontSize * scale),
-    lineHeight: Math.round(lineHeight * scale),
+    fontFamily: FONT_FAMILIES[variant === 'numeral' ? 'latin' : script][FONT_ROLE_BY_VARIANT[variant]],
+    fontSize: Math.round(fontSize * multiplier),
+    lineHeight: Math.round(lineHeight * multiplier),
   };
-}
-
-/** Returns the largest system font scale whose product with textScale is at most maxScale. */
-export function getMaxFontSizeMultiplier(textScale: number, maxScale = MAX_FONT_SCALE): number {
-  return Math.max(1, maxScale / textScale);
 }

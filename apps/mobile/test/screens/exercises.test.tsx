@@ -252,7 +252,7 @@ describe('an exam date', () => {
     const app = await renderApp('/exam-dates', {
       prepare: ({ getAccountServices }) => getAccountServices().recordStore.saveRecord({ type: 'exam_date', data }),
     });
-    await pressButtons(/^Physics, In 3 days/);
+    await pressButtons(/^Physics, .*In 3 days/);
     return app;
   }
 

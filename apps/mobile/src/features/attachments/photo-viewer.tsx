@@ -60,7 +60,7 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
             {hasSeveralPhotos && (
               <IconButton icon={CaretLeftIcon} label={t('photo.previous')} onPress={() => showAdjacentPhoto(-1)} />
             )}
-            <HandwritingText font={font} color="textPrimary" maxFontSizeMultiplier={1.4} style={styles.caption}>
+            <HandwritingText font={font} color="textPrimary" maxScale={1.4} style={styles.caption}>
               {photo.caption}
             </HandwritingText>
             {hasSeveralPhotos && (

@@ -36,7 +36,7 @@ interface HealthTileProps {
 
 function HealthTile({ metric, value, formatValue }: HealthTileProps) {
   const { t } = useTranslation('health');
-  const { colors, textScale } = useTheme();
+  const { colors, fontScale } = useTheme();
   const MetricIcon = HEALTH_ICONS[metric];
   const name = t(`tiles.${metric}`);
   const { text, description } =
@@ -51,7 +51,7 @@ function HealthTile({ metric, value, formatValue }: HealthTileProps) {
           {name}
         </Text>
       </Row>
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: VALUE_FONT_SIZE * textScale }}>
+      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: VALUE_FONT_SIZE * fontScale }}>
         {text}
       </Text>
     </Card>

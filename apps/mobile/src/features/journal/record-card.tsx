@@ -5,6 +5,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Card, PressableCard } from '../../ui/card';
 import { moodColors, type Color, type ColorScheme } from '../../ui/colors';
+import { getHandwritingStyle } from '../../ui/handwriting';
 import { HandwritingText } from '../../ui/handwriting-text';
 import { Column, Row } from '../../ui/layout';
 import { MoodCharacter } from '../../ui/mood-character';
@@ -16,6 +17,8 @@ import { getRecordEntry, getWrittenText, type JournalRecord } from './journal-re
 import { RecordBadges } from './record-badges';
 import { useJournalRecord } from './use-journal-records';
 import { useRecordTitle } from './use-record-title';
+
+const EXCERPT_SCALE = 0.9;
 
 interface RecordCardProps {
   recordId: string;
@@ -56,11 +59,15 @@ function RecordSummary({
   renderActions,
 }: Omit<RecordCardProps, 'recordId'> & { record: JournalRecord }) {
   const { formatLocalDate, formatTime } = useFormatters();
-  const { colors, colorScheme, isLargeText } = useTheme();
+  const { colors, colorScheme, fontScale, isLargeText } = useTheme();
   const title = useRecordTitle()(record);
   const excerpt = useMemo(() => createSearchExcerpt(getWrittenText(record), terms ?? []), [record, terms]);
   const entry = getRecordEntry(record);
   const time = formatTime(record.createdAt);
+  const ellipsisStyle = {
+    ...getHandwritingStyle('latin', entry.font, EXCERPT_SCALE * fontScale),
+    color: colors.textPrimary,
+  };
   const cardProps = { color: getCardColor(record, colorScheme), style: styles.card };
 
   const content = (
@@ -81,12 +88,12 @@ function RecordSummary({
           </Text>
         )}
         {excerpt.length > 0 && (
-          <NativeText numberOfLines={isLargeText ? 4 : 2} style={{ color: colors.textPrimary }}>
+          <NativeText allowFontScaling={false} numberOfLines={isLargeText ? 4 : 2} style={ellipsisStyle}>
             {excerpt.map(({ text, isMatch }, index) => (
               <HandwritingText
                 key={index}
                 font={entry.font}
-                scale={0.9}
+                scale={EXCERPT_SCALE}
                 color={isMatch ? 'onAccent' : 'textPrimary'}
                 style={isMatch && { backgroundColor: colors.accent }}
               >

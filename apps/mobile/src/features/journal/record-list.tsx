@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RecordKey } from '../../data/records/record-key';
 import { useFormatters } from '../../i18n/use-formatters';
 import { getMonthStart } from '../../ui/calendar-grid';
 import { SectionHeader } from '../../ui/headings';
+import { ScreenList } from '../../ui/screen-list';
 import { layout, spacing } from '../../ui/tokens';
 import { RecordCard } from './record-card';
 
@@ -35,15 +35,11 @@ export function RecordList({ keys, header, emptyView, ...cardProps }: RecordList
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <ScreenList
         data={keys}
-        keyExtractor={({ id }) => id}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyView}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
     </View>
@@ -52,7 +48,7 @@ export function RecordList({ keys, header, emptyView, ...cardProps }: RecordList
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -layout.screenPadding },
-  content: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.md },
+  content: { paddingTop: 0 },
   row: { paddingBottom: spacing.sm },
   month: { paddingVertical: spacing.sm },
 });

@@ -17,7 +17,7 @@ interface RuledTextProps {
 
 /** Is a whole number of lines high, with every baseline just above a rule. */
 export const RuledText = memo(function RuledText({ block, font }: RuledTextProps) {
-  const { textScale, fontScale } = useTheme();
+  const { fontScale } = useTheme();
   const script = splitScriptRuns(getTextBlockText(block))[0]?.script ?? 'latin';
   const markerStyle = {
     top: getBaselineShift(font) * fontScale,
@@ -34,9 +34,10 @@ export const RuledText = memo(function RuledText({ block, font }: RuledTextProps
       )}
       <Text
         testID="ruled-text"
+        allowFontScaling={false}
         style={[
           styles.text,
-          getHandwritingStyle(script, font, textScale),
+          getHandwritingStyle(script, font, fontScale),
           { top: getBaselineShift(script === 'latin' ? font : script) * fontScale },
         ]}
       >

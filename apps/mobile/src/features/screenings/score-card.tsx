@@ -21,12 +21,12 @@ interface ScoreCardProps {
 export function ScoreCard({ result, explanation }: ScoreCardProps) {
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
-  const { script, textScale } = useTheme();
+  const { script, fontScale } = useTheme();
   const { tool, localDate, score, band } = result;
   const isProminent = explanation !== undefined;
   const bandName = t(`bands.${band.name}`);
   // iOS takes a line's height from its first character, and some languages put the larger score last.
-  const scoreLineHeight = getTypeStyle('display', script, textScale).lineHeight;
+  const scoreLineHeight = getTypeStyle('display', script, fontScale).lineHeight;
 
   return (
     <Card color={isProminent ? 'breathing' : 'surface'} style={styles.card}>
