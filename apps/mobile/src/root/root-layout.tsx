@@ -10,6 +10,7 @@ import { AppLockProvider } from '../features/app-lock/app-lock-provider';
 import { BackgroundCover } from '../features/app-lock/background-cover';
 import { UnlockedToastHost } from '../features/app-lock/unlocked-toast-host';
 import { AppFrame } from '../ui/app-frame';
+import { useAppliedThemeStore } from '../ui/applied-theme-store';
 import { useAppFonts } from '../ui/fonts';
 import { HelpButton } from '../ui/help-button';
 import { ThemeProvider } from '../ui/theme';
@@ -27,20 +28,21 @@ export function RootLayout() {
   const [themeSetting] = useDeviceValue(THEME_SETTING);
   const [textScale] = useDeviceValue(TEXT_SCALE_SETTING);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = themeSetting === 'system' ? systemColorScheme : themeSetting;
   const isReady = areFontsLoaded && language !== null && sessionState.status !== 'loading';
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  useEffect(() => {
+    if (isReady) useAppliedThemeStore.setState({ colorScheme, textScale });
+  }, [isReady, colorScheme, textScale]);
+
   if (!isReady) return null;
 
   return (
-    <ThemeProvider
-      colorScheme={themeSetting === 'system' ? systemColorScheme : themeSetting}
-      script={script}
-      textScale={textScale}
-    >
+    <ThemeProvider colorScheme={colorScheme} script={script} textScale={textScale}>
       <SafeAreaProvider>
         <AppFrame>
           <AppLockProvider>

@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useServices } from '../../data/services-context';
 import { loadLanguage } from '../../i18n/create-i18n';
+import { useAppliedThemeStore } from '../../ui/applied-theme-store';
 import { useAppFonts } from '../../ui/fonts';
 import { ThemeProvider } from '../../ui/theme';
 import { CrashScreen } from './crash-screen';
@@ -26,11 +27,12 @@ function useLanguageWithoutStorage(): Language {
   return isLanguage(language) ? language : 'en';
 }
 
-/** Replaces the root layout. Storage may be what failed, so the theme follows the system and not the stored setting. */
+/** Replaces the root layout. Storage may be what failed, so it keeps the theme that was last applied, if any. */
 export function RootErrorBoundary({ retry }: ErrorBoundaryProps) {
   const script = SCRIPT_BY_LANGUAGE[useLanguageWithoutStorage()];
   const areFontsLoaded = useAppFonts(script);
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appliedTheme = useAppliedThemeStore();
 
   useEffect(() => {
     SplashScreen.hide();
@@ -38,7 +40,7 @@ export function RootErrorBoundary({ retry }: ErrorBoundaryProps) {
 
   if (!areFontsLoaded) return null;
   return (
-    <ThemeProvider colorScheme={colorScheme} script={script}>
+    <ThemeProvider colorScheme={systemColorScheme} {...appliedTheme} script={script}>
       <SafeAreaProvider>
         <CrashScreen onRetry={() => void retry()} />
       </SafeAreaProvider>
