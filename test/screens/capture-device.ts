@@ -1,21 +1,56 @@
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, CDPSession, Page } from '@playwright/test';
 import { createDevice } from '../support/device.ts';
 import { collectUncaughtErrors } from '../support/fixtures.ts';
-import { applyVariant, type VariantName } from './variants.ts';
+
+/** Covers the longest transition, and a layout that measures text before it positions it. */
+const LAYOUT_DELAY_MS = 500;
+const MIN_HIDDEN_HEIGHT = 40;
+const MAX_FULL_LENGTH_HEIGHT = 3400;
 
 export interface CaptureDevice {
   page: Page;
+  devTools: CDPSession;
   uncaughtErrors: string[];
-  /** Switches without a reload, so the screen keeps its state. */
-  switchVariant: (name: VariantName) => Promise<void>;
 }
 
 export async function createCaptureDevice(browser: Browser): Promise<CaptureDevice> {
   const page = await createDevice(browser);
-  const devTools = await page.context().newCDPSession(page);
-  return {
-    page,
-    uncaughtErrors: collectUncaughtErrors(page),
-    switchVariant: (name) => applyVariant(page, devTools, name),
-  };
+  return { page, devTools: await page.context().newCDPSession(page), uncaughtErrors: collectUncaughtErrors(page) };
+}
+
+/** Runs in the page. After a theme change, Chromium draws an ellipsis in its previous color until its text reflows. */
+function reflowTruncatedText(): void {
+  for (const element of document.querySelectorAll('[dir]')) {
+    if (getComputedStyle(element).textOverflow === 'ellipsis') element.replaceChildren(...element.childNodes);
+  }
+}
+
+export async function waitForLayout(page: Page): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(reflowTruncatedText);
+}
+
+/** Runs in the page. Returns how far the content at the centre of the screen, or of its sheet, can scroll. */
+function getHiddenHeight(): number {
+  const hiddenHeights = [0.5, 0.8]
+    .map((fraction) => document.elementFromPoint(innerWidth / 2, innerHeight * fraction))
+    .map((topElement) => {
+      for (let element = topElement; element !== null; element = element.parentElement) {
+        const isScrollable = getComputedStyle(element).overflowY === 'auto' || element === document.scrollingElement;
+        if (isScrollable) return element.scrollHeight - element.clientHeight;
+      }
+      return 0;
+    });
+  return Math.max(...hiddenHeights);
+}
+
+/** Lengthens the viewport until nothing scrolls, and captures it. Does nothing when the content already fits. */
+export async function captureFullLength(page: Page, path: string): Promise<void> {
+  const hiddenHeight = await page.evaluate(getHiddenHeight);
+  const viewport = page.viewportSize();
+  if (viewport === null || hiddenHeight < MIN_HIDDEN_HEIGHT) return;
+  await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + hiddenHeight, MAX_FULL_LENGTH_HEIGHT) });
+  await waitForLayout(page);
+  await page.screenshot({ path });
 }

@@ -10,6 +10,7 @@ import {
 import { setAirplaneMode } from '../support/device.ts';
 import { getTestUrls } from '../support/test-urls.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { selectPageLanguage } from './state-helpers.ts';
 
 const waitForHeading: ScreenState['prepare'] = ({ page }) =>
   page.getByRole('heading', { name: CRISIS_HEADING }).waitFor();
@@ -133,6 +134,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'help-page',
     route: null,
+    showVariant: selectPageLanguage,
     states: { default: { path: async () => `${getTestUrls().apiUrlByRegion.in}/help`, prepare: waitForHeading } },
   },
 ];

@@ -1,7 +1,7 @@
 import { setPin, waitForCode } from '../e2e/support/app-lock.ts';
 import { getTestUrls } from '../support/test-urls.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, waitForText } from './state-helpers.ts';
+import { clickToShow, selectPageLanguage, waitForText } from './state-helpers.ts';
 
 const getDeletionPageUrl: ScreenState['path'] = ({ session }) =>
   setPin(session).then(() => `${getTestUrls().apiUrlByRegion.in}/delete-account`);
@@ -39,6 +39,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'deletion-page',
     route: null,
+    showVariant: selectPageLanguage,
     states: {
       default: { path: getDeletionPageUrl, prepare: waitForText('Send me a code') },
       confirmation: {

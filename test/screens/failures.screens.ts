@@ -1,5 +1,19 @@
+import type { Page } from '@playwright/test';
 import { corruptStoredValue } from '../e2e/support/crisis.ts';
-import type { ScreenDefinition } from './screen-definition.ts';
+import { setDeviceValues } from '../support/device.ts';
+import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+
+const CRASH_STATE: ScreenState = { path: '/', prepare: ({ page }) => page.getByRole('tablist').waitFor() };
+
+/** Restarts the app with the variant's settings, then makes the root layout throw. */
+async function crashApp(page: Page) {
+  await setDeviceValues(page, { theme: 'system' });
+  await page.reload();
+  await page.getByRole('tablist').waitFor();
+  await setDeviceValues(page, { theme: 'unknown' });
+  await page.getByRole('tablist').waitFor({ state: 'detached' });
+  await page.getByRole('heading').first().waitFor();
+}
 
 export const screens: ScreenDefinition[] = [
   {
@@ -37,21 +51,16 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'crash',
     route: null,
-    states: {
-      default: {
-        path: '/',
-        async prepare({ page }) {
-          await corruptStoredValue(page, 'storage/device/theme');
-          await page.getByText('That got stuck').waitFor();
-        },
-      },
-      help: {
-        path: '/',
-        async prepare({ page }) {
-          await corruptStoredValue(page, 'storage/device/theme');
-          await page.getByRole('button', { name: 'Get help now' }).click();
-        },
-      },
+    states: { default: CRASH_STATE },
+    showVariant: ({ page }) => crashApp(page),
+  },
+  {
+    name: 'crash-help',
+    route: null,
+    states: { default: CRASH_STATE },
+    async showVariant({ page }) {
+      await crashApp(page);
+      await page.getByRole('button').last().click();
     },
   },
 ];

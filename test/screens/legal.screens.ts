@@ -1,6 +1,6 @@
 import { getTestUrls } from '../support/test-urls.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
-import { clickToShow, waitForText } from './state-helpers.ts';
+import { clickToShow, selectPageLanguage, waitForText } from './state-helpers.ts';
 
 const getPageUrl = (name: string) => () => Promise.resolve(`${getTestUrls().apiUrlByRegion.in}/legal/${name}`);
 
@@ -20,6 +20,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'legal-page',
     route: null,
+    showVariant: selectPageLanguage,
     states: {
       'crisis-protocol': { path: getPageUrl('crisis-protocol'), prepare: waitForText('The short version') },
       licenses: {

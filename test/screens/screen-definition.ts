@@ -1,11 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import type { DeviceSession, Language } from '../../packages/domain/src/index.ts';
 import type { AccountOptions } from '../support/dev-api.ts';
 
 const FILE_SUFFIX = '.screens.ts';
 
-interface StateContext {
+export interface StateContext {
   page: Page;
   /** The account that was created for this state. A signed-out state has one too, for preparing links. */
   session: DeviceSession;
@@ -30,12 +30,14 @@ export interface ScreenState {
 
 export interface ScreenDefinition {
   name: string;
-  /** The file in apps/mobile/src/app, without its extension. Null for a server page or an e-mail. */
+  /** The file in apps/mobile/src/app, without its extension. Null for a web page, an e-mail or the crash screen. */
   route: string | null;
   /** Every state is captured in light and dark. The first is also captured small, with large text and translated. */
   states: Record<string, ScreenState>;
-  /** For a screen that has its own language button, and does not follow the app's language. */
-  hasLanguageButton?: boolean;
+  /** Runs for each variant, for a screen that does not follow a change of the app's settings. */
+  showVariant?: (context: StateContext, language: Language) => Promise<unknown>;
+  /** Matches the audits' findings that are intended on this screen. A comment gives the reason. */
+  allowedFaults?: RegExp;
 }
 
 /** Loads `screens` from each <feature>.screens.ts, or only from those of featureNames. */

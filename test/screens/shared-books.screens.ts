@@ -12,7 +12,15 @@ import {
 import { callApi, createAccount } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createRequestStates, seedBeforePath, UNKNOWN_LINK_TOKEN, waitForText } from './state-helpers.ts';
+import {
+  clickToShow,
+  createRequestStates,
+  seedBeforePath,
+  selectLanguageWithButton,
+  selectPageLanguage,
+  UNKNOWN_LINK_TOKEN,
+  waitForText,
+} from './state-helpers.ts';
 
 async function createFamilyBook(owner: DeviceSession) {
   const member = await createAccount({ displayName: 'Appa', role: 'supporter', age: 52 });
@@ -143,7 +151,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'join-link',
     route: 'join/[token]',
-    hasLanguageButton: true,
+    showVariant: selectLanguageWithButton,
     states: {
       'signed-out': { isSignedOut: true, path: createJoinPath('path'), prepare: waitForText('Create a free account') },
       tamil: { isSignedOut: true, path: createJoinPath('path', 'ta'), prepare: waitForText('Sunday letters') },
@@ -163,6 +171,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'join-page',
     route: null,
+    showVariant: selectPageLanguage,
     states: {
       open: { path: createJoinPath('url'), prepare: waitForText('How to join') },
       tamil: { path: createJoinPath('url', 'ta'), prepare: waitForText('Sunday letters') },

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
-import type { DeviceSession } from '../../packages/domain/src/index.ts';
+import { NATIVE_NAME_BY_LANGUAGE, type DeviceSession, type Language } from '../../packages/domain/src/index.ts';
 import { waitForMessage } from '../support/dev-api.ts';
-import type { ScreenState } from './screen-definition.ts';
+import type { ScreenDefinition, ScreenState, StateContext } from './screen-definition.ts';
 
 /** Well-formed, so the app requests its preview. */
 export const UNKNOWN_LINK_TOKEN = `in-${'0'.repeat(40)}`;
+
+const LANGUAGE_BUTTON_PATTERN = /^(Language|भाषा|மொழி|భాష|ಭಾಷೆ|ভাষা)$/;
 
 /** Returns a path that first prepares the server's data for the state's account. */
 export function seedBeforePath(
@@ -50,14 +52,33 @@ export function createRequestStates(
   };
 }
 
+/** Uses the screen's own language button, in the states that show it. */
+export async function selectLanguageWithButton({ page }: StateContext, language: Language): Promise<void> {
+  const button = page.getByRole('button', { name: LANGUAGE_BUTTON_PATTERN });
+  if (language === 'en' || !(await button.isVisible()) || (await page.getByRole('dialog').isVisible())) return;
+  await button.click();
+  const option = page.getByRole('radio', { name: NATIVE_NAME_BY_LANGUAGE[language] });
+  await option.click();
+  await option.waitFor({ state: 'hidden' });
+}
+
+/** Follows a web page's own link to language. The response to a form has no such link, and stays as it is. */
+export async function selectPageLanguage({ page }: StateContext, language: Language): Promise<void> {
+  const menuButton = page.locator('.language-menu summary');
+  if (language === 'en' || !(await menuButton.isVisible())) return;
+  await menuButton.click();
+  await page.getByRole('link', { name: NATIVE_NAME_BY_LANGUAGE[language] }).click();
+  await page.locator(`html[lang=${language}]`).waitFor();
+}
+
 /** Shows the HTML part of the message that sendMail causes. sendMail resolves to its recipient. */
-export function createMailState(
-  sendMail: (session: DeviceSession) => Promise<string>,
-  account?: ScreenState['account'],
-): ScreenState {
+export function createMailScreen(name: string, sendMail: (language: Language) => Promise<string>): ScreenDefinition {
   return {
-    account,
-    path: 'about:blank',
-    prepare: async ({ page, session }) => page.setContent((await waitForMessage(await sendMail(session))).html),
+    name,
+    route: null,
+    states: { default: { path: 'about:blank', prepare: ({ page }) => page.waitForLoadState() } },
+    showVariant: async ({ page }, language) => page.setContent((await waitForMessage(await sendMail(language))).html),
+    // An e-mail loads no font, so that opening it makes no request.
+    allowedFaults: /^fallback font/,
   };
 }

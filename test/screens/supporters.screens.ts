@@ -3,7 +3,15 @@ import { createInvite, createWaitingNote, NOTE_TEXT } from '../e2e/support/shari
 import { TAMIL_CHILD_NAME, TAMIL_NOTE_TEXT } from '../e2e/support/tamil-text.ts';
 import { callApi } from '../support/dev-api.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createRequestStates, seedBeforePath, UNKNOWN_LINK_TOKEN, waitForText } from './state-helpers.ts';
+import {
+  clickToShow,
+  createRequestStates,
+  seedBeforePath,
+  selectLanguageWithButton,
+  selectPageLanguage,
+  UNKNOWN_LINK_TOKEN,
+  waitForText,
+} from './state-helpers.ts';
 
 const notesPath = seedBeforePath('/notes', async (session) => {
   await createWaitingNote(session);
@@ -82,7 +90,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'note-link',
     route: 'invite/[token]',
-    hasLanguageButton: true,
+    showVariant: selectLanguageWithButton,
     states: {
       ...createLinkStates('path'),
       discard: {
@@ -96,5 +104,5 @@ export const screens: ScreenDefinition[] = [
       ...createRequestStates({ isSignedOut: true, path: `/invite/${UNKNOWN_LINK_TOKEN}` }, '**/v1/note-links/*'),
     },
   },
-  { name: 'note-page', route: null, states: createLinkStates('url') },
+  { name: 'note-page', route: null, showVariant: selectPageLanguage, states: createLinkStates('url') },
 ];

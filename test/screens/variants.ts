@@ -1,6 +1,7 @@
 import type { CDPSession, Page } from '@playwright/test';
-import { NATIVE_NAME_BY_LANGUAGE } from '../../packages/domain/src/index.ts';
-import { DEVICE_OPTIONS } from '../support/device.ts';
+import { DEVICE_OPTIONS, setDeviceValues } from '../support/device.ts';
+
+const DEFAULT_FONT_SIZE = 16;
 
 const LIGHT = {
   colorScheme: 'light',
@@ -9,39 +10,32 @@ const LIGHT = {
   textScale: 1,
   language: 'en',
 } as const;
+const SMALL = { ...LIGHT, viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } } as const;
 
-const VARIANTS = {
+/** In capture order. A state is prepared in English, so the English variants come first. */
+export const VARIANTS = {
   light: LIGHT,
   dark: { ...LIGHT, colorScheme: 'dark' },
-  small: { ...LIGHT, viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  small: SMALL,
   'large-text': { ...LIGHT, textScale: 2 },
   hi: { ...LIGHT, language: 'hi' },
   ta: { ...LIGHT, language: 'ta' },
+  // Tamil has the longest words.
+  'ta-small': { ...SMALL, language: 'ta' },
+  te: { ...LIGHT, language: 'te' },
+  kn: { ...LIGHT, language: 'kn' },
+  bn: { ...LIGHT, language: 'bn' },
+  mr: { ...LIGHT, language: 'mr' },
 } as const;
 
 export type VariantName = keyof typeof VARIANTS;
-
-/** Selects the language of a translated variant with the screen's language button. */
-export async function selectVariantLanguage(page: Page, name: VariantName): Promise<void> {
-  const { language } = VARIANTS[name];
-  if (language === 'en') return;
-  await page.getByRole('button', { name: /^(Language|भाषा)$/ }).click();
-  const option = page.getByRole('radio', { name: NATIVE_NAME_BY_LANGUAGE[language] });
-  await option.click();
-  await option.waitFor({ state: 'hidden' });
-}
 
 export async function applyVariant(page: Page, devTools: CDPSession, name: VariantName): Promise<void> {
   const { colorScheme, viewport, insets, textScale, language } = VARIANTS[name];
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.evaluate(
-    (settings) => {
-      for (const [key, value] of Object.entries(settings)) {
-        window.previewServices?.deviceValues.setValue({ key }, value);
-      }
-    },
-    { textScale, language },
-  );
+  // Web pages and e-mails follow the browser's font size, and the app follows its own setting.
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_SIZE * textScale } });
+  await setDeviceValues(page, { textScale, language });
 }

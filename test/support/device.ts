@@ -61,6 +61,13 @@ export async function setPreviewSetting(page: Page, name: string, value: unknown
   await page.evaluate(([key, json]) => localStorage.setItem(key, json), [`preview/${name}`, JSON.stringify(value)]);
 }
 
+/** Changes settings of the running app, such as `{ theme: 'dark' }`. Does nothing on a web page. */
+export async function setDeviceValues(page: Page, values: Record<string, unknown>): Promise<void> {
+  await page.evaluate((entries) => {
+    for (const [key, value] of entries) window.previewServices?.deviceValues.setValue({ key }, value);
+  }, Object.entries(values));
+}
+
 /** Returns the detail of each recordPreviewEvent call with this name since the app started. */
 export function listPreviewEvents(page: Page, name: string): Promise<unknown[]> {
   return page.evaluate(
