@@ -2,7 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { DeviceSession } from '../../packages/domain/src/index.ts';
 import { createAccount } from '../support/dev-api.ts';
 import { DEVICE_OPTIONS, openApp } from '../support/device.ts';
-import { listSeriousViolations } from './audits/accessibility.ts';
+import { listSeriousViolations, listSmallTargets } from './audits/accessibility.ts';
 import { listFallbackFonts } from './audits/fonts.ts';
 import { listTextFaults } from './audits/text.ts';
 import { captureFullLength, createCaptureDevice, waitForLayout, type CaptureDevice } from './capture-device.ts';
@@ -47,6 +47,7 @@ async function listFaults({ page, devTools }: CaptureDevice, variant: VariantNam
   return [
     ...(await listTextFaults(page, VARIANTS[variant].language)),
     ...(await listFallbackFonts(devTools)),
+    ...(await listSmallTargets(page)),
     ...(variant === 'light' ? await listSeriousViolations(page) : []),
   ];
 }
