@@ -45,6 +45,14 @@ describe('pages', () => {
   ])('answer the asset %s with status %i', async (fileName, statusCode) => {
     expect((await app.inject(`/assets/${fileName}`)).statusCode).toBe(statusCode);
   });
+
+  it.each(['fonts.css', 'page.css', 'forms.css', 'components.css'])('serve every file that %s names', async (name) => {
+    const { body } = await app.inject(`/assets/${name}`);
+    const responses = await Promise.all(
+      [...body.matchAll(/url\('(.+?)'\)/g)].map(([, fileName]) => app.inject(`/assets/${fileName}`)),
+    );
+    expect(new Set(responses.map(({ statusCode }) => statusCode))).toEqual(new Set([200]));
+  });
 });
 
 describe('renderMail', () => {

@@ -1,26 +1,28 @@
-:is(h1, h2):not(:lang(en)) {
-  font-family: var(--font-body);
-  font-weight: 700;
-  line-height: 1.5;
-}
-
-h1:not(:lang(en)) {
-  font-size: 1.5rem;
-}
-
 summary {
-  padding: 9px 0;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 10px 0;
   font-weight: 700;
   cursor: pointer;
 }
 
-.actions {
-  margin-top: 24px;
+summary::-webkit-details-marker {
+  display: none;
 }
 
-.button.destructive {
-  background: var(--error-container);
-  color: var(--error);
+summary::after {
+  content: '';
+  flex: none;
+  width: 1em;
+  aspect-ratio: 1;
+  margin-left: auto;
+  background: currentColor;
+  mask: url('icon-caret.svg');
+}
+
+[open] > summary::after {
+  transform: rotate(180deg);
 }
 
 .text-link {
@@ -32,18 +34,12 @@ summary {
   margin-bottom: -10px;
 }
 
-.field-hint {
-  margin: 4px 0 0;
-  color: var(--text-secondary);
-  font-size: 0.9375rem;
-}
-
 h2:has(+ .field-hint) {
   margin-bottom: 0;
 }
 
 .small-print {
-  font-size: 0.9375rem;
+  font-size: var(--font-size-small);
 }
 
 .small-print p {
@@ -51,7 +47,7 @@ h2:has(+ .field-hint) {
 }
 
 .language-menu {
-  margin-top: -12px;
+  font-size: var(--font-size-small);
 }
 
 .language-menu + main > h1:first-child {
@@ -59,10 +55,8 @@ h2:has(+ .field-hint) {
 }
 
 .language-menu summary {
-  display: flex;
-  align-items: center;
-  gap: 8px;
   width: fit-content;
+  padding: 7px 0;
   color: var(--link);
 }
 
@@ -83,7 +77,7 @@ h2:has(+ .field-hint) {
   border-radius: 22px;
   background: none;
   color: inherit;
-  font: 700 0.9375rem/1.5 var(--font-body);
+  font: 700 var(--font-size-small) / 1.6 var(--font-body);
   text-decoration: none;
   cursor: pointer;
 }
@@ -127,7 +121,7 @@ h2:has(+ .field-hint) {
 .icon-list small {
   display: block;
   color: var(--text-secondary);
-  font-size: 0.9375rem;
+  font-size: var(--font-size-small);
 }
 
 .reassurance {
@@ -138,7 +132,7 @@ h2:has(+ .field-hint) {
   padding: 12px 16px 12px 8px;
   border-radius: var(--radius-card);
   background: var(--success-container);
-  font-size: 0.9375rem;
+  font-size: var(--font-size-small);
 }
 
 .reassurance img {
@@ -184,7 +178,7 @@ h2:has(+ .field-hint) {
   border: 0;
   border-radius: 0;
   background: none;
-  font: 500 1.125rem/32px var(--font-handwriting);
+  font: 500 calc(1rem + 2px) / 1.75 var(--font-handwriting);
   outline: 0;
   resize: none;
   field-sizing: content;
@@ -217,6 +211,37 @@ h2:has(+ .field-hint) {
 .credits dd {
   margin: 0 0 12px;
   color: var(--text-secondary);
-  font-size: 0.9375rem;
+  font-size: var(--font-size-small);
   white-space: pre-line;
+}
+
+/* The width is in em, so this matches a phone whose browser has a large font size. */
+@media (max-width: 18em) {
+  .brand span {
+    display: none;
+  }
+
+  .hero img {
+    height: 110px;
+  }
+
+  .hero.message {
+    margin-top: 0;
+  }
+
+  .card,
+  .banner {
+    padding: 16px;
+  }
+
+  .icon-list li,
+  .reassurance {
+    flex-direction: column;
+    align-items: start;
+    gap: 4px;
+  }
+
+  .reassurance {
+    padding: 16px;
+  }
 }

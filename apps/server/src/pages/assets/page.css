@@ -2,26 +2,32 @@
   box-sizing: border-box;
 }
 
+html {
+  /* Keeps a link's target and a focused field below the sticky header. */
+  scroll-padding-top: 80px;
+}
+
 body {
   max-width: 34rem;
   margin: 0 auto;
-  padding: 20px 20px 48px;
+  padding: 0 20px 48px;
   background: var(--background);
   color: var(--text-primary);
-  font: 1.0625rem/1.55 var(--font-body);
+  font: var(--font-size-body) / var(--line-height-body) var(--font-body);
   font-variant-numeric: lining-nums;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1,
 h2 {
   margin: 24px 0 8px;
-  font: 400 1.875rem/1.3 var(--font-display);
+  font: var(--font-weight-heading) var(--font-size-h1) / var(--line-height-heading) var(--font-display);
   font-variant-numeric: lining-nums;
 }
 
 h2 {
-  font-size: 1.3125rem;
+  font-size: var(--font-size-h2);
 }
 
 a {
@@ -35,13 +41,19 @@ a {
 }
 
 .brand {
+  position: sticky;
+  top: 0;
+  z-index: 1;
   display: flex;
   align-items: center;
   gap: 10px;
-  margin-bottom: 24px;
-  font-family: var(--font-display);
-  font-size: min(1.0625rem, 4.4vw);
-  line-height: 1.15;
+  margin: 0 -20px;
+  padding: 12px 20px;
+  background: var(--background);
+  font:
+    min(17px, 4.4vw) / 1.15 'Young Serif',
+    Georgia,
+    serif;
 }
 
 .brand img {
@@ -49,16 +61,27 @@ a {
 }
 
 .help-link {
+  display: flex;
   flex: none;
-  max-width: 50%;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
   margin-left: auto;
-  padding: 11px 16px;
+  padding: 0 14px 0 10px;
   border: 1px solid color-mix(in srgb, var(--help) 33%, transparent);
   border-radius: 22px;
   background: var(--help-container);
   color: var(--help);
-  font: 700 0.875rem/1.43 var(--font-body);
+  font: 700 min(0.875rem, 6vw) var(--font-body);
   text-decoration: none;
+}
+
+.help-link::before {
+  content: '';
+  width: calc(1em + 6px);
+  aspect-ratio: 1;
+  background: currentColor;
+  mask: url('icon-help.svg');
 }
 
 .hero {
@@ -74,7 +97,13 @@ a {
 }
 
 .hero img {
-  height: 160px;
+  display: block;
+  height: min(160px, 20vh);
+  margin: 0 auto -8px;
+}
+
+.hero p {
+  margin-top: 0;
 }
 
 .hero p,
@@ -126,92 +155,11 @@ a {
 .list li::before {
   content: '';
   position: absolute;
-  top: 19px;
+  top: calc(0.75em + 6px);
   left: 4px;
   width: 13px;
   height: 13px;
   border-radius: 4px;
   background: var(--accent);
   transform: rotate(45deg);
-}
-
-label {
-  display: block;
-  margin: 16px 0 6px;
-  font-weight: 700;
-}
-
-input,
-textarea,
-select {
-  width: 100%;
-  min-height: 52px;
-  padding: 12px 16px;
-  border: 1.5px solid var(--border-strong);
-  border-radius: 16px 16px 16px 6px;
-  background: var(--surface-raised);
-  color: inherit;
-  font: inherit;
-}
-
-[aria-invalid='true'] {
-  border-color: var(--error);
-}
-
-.field-error {
-  margin: 6px 0 0;
-  color: var(--error);
-}
-
-.checkbox {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  min-height: 44px;
-  font-weight: 400;
-}
-
-.checkbox input {
-  flex: none;
-  width: 24px;
-  min-height: 24px;
-  margin: 0;
-  accent-color: var(--primary);
-}
-
-.button {
-  display: block;
-  width: 100%;
-  margin-top: 12px;
-  padding: 14px 24px;
-  border: 1.5px solid transparent;
-  border-radius: var(--radius-button);
-  background: var(--primary);
-  color: var(--on-primary);
-  font: inherit;
-  font-weight: 700;
-  text-align: center;
-  text-decoration: none;
-  cursor: pointer;
-}
-
-.button:hover,
-.button:active {
-  background: var(--primary-pressed);
-}
-
-.button.secondary {
-  border-color: var(--border-strong);
-  background: none;
-  color: inherit;
-}
-
-.button.secondary:hover,
-.button.secondary:active {
-  background: var(--surface);
-}
-
-.button.emergency {
-  background: var(--help-container);
-  color: var(--help);
 }

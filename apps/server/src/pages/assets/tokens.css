@@ -1,34 +1,21 @@
-@font-face {
-  font-family: 'Young Serif';
-  font-display: swap;
-  src: url('young-serif-latin-400-normal.woff2');
-}
-@font-face {
-  font-family: Figtree;
-  font-weight: 400;
-  font-display: swap;
-  src: url('figtree-latin-400-normal.woff2');
-}
-@font-face {
-  font-family: Figtree;
-  font-weight: 700;
-  font-display: swap;
-  src: url('figtree-latin-700-normal.woff2');
-}
-@font-face {
-  font-family: Caveat;
-  font-weight: 500;
-  font-display: swap;
-  /* Caveat is small for its font size, and the fallback for other scripts is not. */
-  size-adjust: 140%;
-  src: url('caveat-latin-500-normal.woff2');
-}
-
 :root {
   color-scheme: light dark;
-  --font-display: 'Young Serif', Georgia, serif;
-  --font-body: Figtree, system-ui, sans-serif;
-  --font-handwriting: Caveat, system-ui, sans-serif;
+  /* The face of the page's script comes first, because Indic scripts share joiners and punctuation. */
+  --font-script: 'Noto Sans Devanagari';
+  --font-indic:
+    var(--font-script), 'Noto Sans Devanagari', 'Noto Sans Tamil', 'Noto Sans Telugu', 'Noto Sans Kannada',
+    'Noto Sans Bengali';
+  --font-display: 'Young Serif', Eczar, var(--font-indic), Georgia, serif;
+  --font-body: Figtree, var(--font-indic), system-ui, sans-serif;
+  --font-handwriting: Caveat, Kalam, Kavivanar, 'Akaya Telivigala', 'Akaya Kanadaka', Atma, var(--font-body);
+  /* Larger text gains as many pixels as body text does from the browser's font size, as in the app. */
+  --font-size-h1: calc(1rem + 12px);
+  --font-size-h2: calc(1rem + 5px);
+  --font-size-body: calc(1rem + 1px);
+  --font-size-small: calc(1rem - 1px);
+  --font-weight-heading: 400;
+  --line-height-heading: 1.25;
+  --line-height-body: 1.5;
   --radius-card: 24px 24px 24px 6px;
   --radius-button: 28px 28px 28px 6px;
   --background: #fbf3e4;
@@ -50,6 +37,38 @@
   --success-container: #d5eada;
   --error: #a62b24;
   --error-container: #fcdfd7;
+}
+
+:root:not(:lang(en)) {
+  --font-size-h1: calc(1rem + 9px);
+  --font-size-h2: calc(1rem + 3px);
+  --font-size-body: 1rem;
+  --font-size-small: calc(1rem - 2px);
+  --line-height-heading: 1.45;
+  --line-height-body: 1.6;
+}
+
+:root:is(:lang(ta), :lang(te), :lang(kn), :lang(bn)) {
+  --font-display: var(--font-body);
+  --font-weight-heading: 700;
+}
+
+:root:lang(ta) {
+  --font-script: 'Noto Sans Tamil';
+  --font-size-h1: calc(1rem + 6px);
+  --font-size-h2: calc(1rem + 2px);
+}
+
+:root:lang(te) {
+  --font-script: 'Noto Sans Telugu';
+}
+
+:root:lang(kn) {
+  --font-script: 'Noto Sans Kannada';
+}
+
+:root:lang(bn) {
+  --font-script: 'Noto Sans Bengali';
 }
 
 @media (prefers-color-scheme: dark) {
