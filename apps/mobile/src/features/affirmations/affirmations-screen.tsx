@@ -96,7 +96,7 @@ function CardSeparator() {
 export function AffirmationsScreen() {
   const { t } = useTranslation('affirmations');
   const { savedAffirmations, isError, retry } = useSavedAffirmations();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   return (
     <Screen title={t('title')} isScrollable={false} isPadded={false}>
       <ScreenList
@@ -105,8 +105,7 @@ export function AffirmationsScreen() {
         ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={<AffirmationsHeader />}
         ListEmptyComponent={<EmptySavedList isError={isError} onRetry={retry} />}
-        isRefreshing={isRefreshing}
-        onRefresh={() => refreshScreen()}
+        {...refreshProps}
       />
     </Screen>
   );

@@ -62,12 +62,12 @@ export function DevicesScreen() {
   const { t } = useTranslation('app-lock');
   const hasPin = useAccount().pinId !== null;
   const query = useDevices();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   const [selectedDevice, setSelectedDevice] = useState<SignedInDevice | null>(null);
   const closeSheet = () => setSelectedDevice(null);
 
   return (
-    <Screen title={t('devices.title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
+    <Screen title={t('devices.title')} {...refreshProps}>
       <PageHeading
         title={t('devices.heading')}
         message={t(query.data?.length === 1 ? 'devices.onlyDevice' : 'devices.message')}

@@ -16,7 +16,7 @@ import { useAlerts } from './use-alerts';
 export function AlertHistoryScreen() {
   const { t } = useTranslation('contacts');
   const { alerts, serverTime, query } = useAlerts();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
 
   if (alerts === undefined) {
     return (
@@ -27,7 +27,7 @@ export function AlertHistoryScreen() {
   }
   if (alerts.length === 0) {
     return (
-      <Screen title={t('history.title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
+      <Screen title={t('history.title')} {...refreshProps}>
         <StateView
           kind="empty"
           artwork={artworks.mail}
@@ -46,8 +46,7 @@ export function AlertHistoryScreen() {
         ListHeaderComponent={query.isError ? <Notice icon={CloudSlashIcon} message={t('history.outdated')} /> : null}
         ListFooterComponent={<Notice message={t('history.explanation')} />}
         ListFooterComponentStyle={styles.footer}
-        isRefreshing={isRefreshing}
-        onRefresh={() => refreshScreen()}
+        {...refreshProps}
       />
     </Screen>
   );

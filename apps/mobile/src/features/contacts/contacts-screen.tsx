@@ -61,7 +61,7 @@ export function ContactsScreen() {
   const { t } = useTranslation('contacts');
   const { random } = useServices();
   const query = useContacts();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   // A dismissed form stays mounted, so reopening it shows what was typed.
   const [form, setForm] = useState(() => ({ contactId: random.generateId(), isVisible: false }));
   const editedContact = query.data?.contacts.find(({ id }) => id === form.contactId);
@@ -74,8 +74,7 @@ export function ContactsScreen() {
   return (
     <Screen
       title={t('title')}
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshScreen()}
+      {...refreshProps}
       footer={
         canAdd && (
           <Button

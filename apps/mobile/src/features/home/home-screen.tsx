@@ -33,7 +33,7 @@ export function HomeScreen() {
   const { t } = useTranslation('common');
   const timeOfDay = getTimeOfDay(useCurrentTime(), useServices().clock.getTimeZone());
   const isFirstSyncPending = useIsFirstSyncPending();
-  const { mutate: refreshHome, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
 
   return (
     <Screen
@@ -41,8 +41,7 @@ export function HomeScreen() {
       navigation="none"
       hero={<HomeHero timeOfDay={timeOfDay} />}
       heroColorScheme={timeOfDay === 'night' ? 'dark' : 'light'}
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshHome()}
+      {...refreshProps}
     >
       {isFirstSyncPending ? <HomeSkeleton /> : <HomeSections />}
     </Screen>

@@ -6,6 +6,7 @@ import { getMonthStart } from '../../ui/calendar-grid';
 import { SectionHeader } from '../../ui/headings';
 import { ScreenList } from '../../ui/screen-list';
 import { layout, spacing } from '../../ui/tokens';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { RecordCard } from './record-card';
 
 interface RecordListProps extends Omit<ComponentProps<typeof RecordCard>, 'recordId'> {
@@ -16,6 +17,7 @@ interface RecordListProps extends Omit<ComponentProps<typeof RecordCard>, 'recor
 
 /** A virtualized list with a heading for each month. It extends into the padding of its screen. */
 export function RecordList({ keys, header, emptyView, ...cardProps }: RecordListProps) {
+  const refreshProps = usePullToRefresh();
   const { formatLocalDate } = useFormatters();
 
   function renderRow({ item: key, index }: { item: RecordKey; index: number }) {
@@ -36,6 +38,7 @@ export function RecordList({ keys, header, emptyView, ...cardProps }: RecordList
   return (
     <View style={styles.list}>
       <ScreenList
+        {...refreshProps}
         data={keys}
         renderItem={renderRow}
         ListHeaderComponent={header}

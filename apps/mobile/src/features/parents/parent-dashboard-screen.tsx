@@ -55,7 +55,7 @@ export function ParentDashboardScreen() {
   const { t } = useTranslation(['parents', 'consent-message']);
   const { displayName } = useAccount();
   const query = useChildren();
-  const { mutate: refreshDashboard, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
 
   return (
     <Screen
@@ -64,8 +64,7 @@ export function ParentDashboardScreen() {
       headerLeading={
         <IconButton icon={GearSixIcon} label={t('dashboard.settings')} onPress={() => router.push('/settings')} />
       }
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshDashboard()}
+      {...refreshProps}
     >
       <PageHeading title={t('consent-message:dashboard.greeting', { name: displayName })} />
       {query.isRefetchError && <Notice icon={CloudSlashIcon} message={t('dashboard.outdated')} />}

@@ -51,7 +51,7 @@ function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
   const getErrorMessage = useErrorMessage();
   const query = useParentNotes();
   const olderQuery = useOlderParentNotes(query.data?.nextCursor ?? null);
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   const [isRevealed, setIsRevealed] = useState(false);
   const pages = query.data ? [query.data, ...(olderQuery.data?.pages ?? [])] : [];
   const notes = pages.flatMap((page) => page.notes);
@@ -117,8 +117,7 @@ function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
           />
         </Column>
       }
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshScreen()}
+      {...refreshProps}
     />
   );
 }

@@ -11,6 +11,7 @@ import { ListDivider } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { HistoryRow } from './history-row';
 import { INSTRUMENTS } from './instruments';
 import { ResultsErrorView } from './results-error-view';
@@ -41,6 +42,7 @@ function ToolSummary({ tool, records }: { tool: ScreeningTool; records: ResultRe
 
 export function HistoryScreen() {
   const { t } = useTranslation('screenings');
+  const refreshProps = usePullToRefresh();
   const params = useLocalSearchParams();
   const { data: records, isError, retry } = useRecords('screening_result');
   if (isError) {
@@ -63,6 +65,7 @@ export function HistoryScreen() {
       footer={<Button label={startLabel} onPress={() => router.push(`/screenings/${tool}`)} />}
     >
       <ScreenList
+        {...refreshProps}
         data={toolRecords.toReversed()}
         ItemSeparatorComponent={ListDivider}
         renderItem={({ item }) => <HistoryRow record={item} />}

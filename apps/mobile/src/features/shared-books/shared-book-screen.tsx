@@ -30,7 +30,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
   const isOwner = useAccountServices().userId === book.ownerId;
   const summary = useBookSummary(book);
   const addOnAction = useAddOnAction();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   useClearNotifications('join_approval', book.id);
   useClearNotifications('shared_entry', book.id);
   const openReader = () => router.push({ pathname: '/book', params: { bookId: book.id } });
@@ -38,8 +38,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
   return (
     <Screen
       title={t(`book.types.${book.type}`)}
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshScreen()}
+      {...refreshProps}
       footer={
         <Grid columnCount={book.isWritable ? 2 : 1}>
           <Button

@@ -17,7 +17,7 @@ export function SharedBooksScreen() {
   const query = useBookOverview();
   const { hasSharedJournals, isLoading } = useEntitlements();
   const addOnAction = useAddOnAction();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   const [isCreating, setIsCreating] = useState(false);
   useClearNotifications('shared_entry');
 
@@ -36,7 +36,7 @@ export function SharedBooksScreen() {
   }
 
   return (
-    <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()} footer={renderFooter()}>
+    <Screen title={t('title')} {...refreshProps} footer={renderFooter()}>
       <BookOverviewContent query={query} />
       {isCreating && <BookFormSheet onClose={() => setIsCreating(false)} />}
     </Screen>

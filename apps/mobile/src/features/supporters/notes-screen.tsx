@@ -22,15 +22,14 @@ export function NotesScreen() {
   const { random } = useServices();
   const query = useWaitingNotes();
   const invitesQuery = useInvites();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   const [inviteId, setInviteId] = useState<string | null>(null);
   useClearNotifications('supporter_note');
 
   return (
     <Screen
       title={t('title')}
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshScreen()}
+      {...refreshProps}
       footer={
         query.data && <Button icon={PlusIcon} label={t('invite')} onPress={() => setInviteId(random.generateId())} />
       }

@@ -14,15 +14,14 @@ export function SupporterHomeScreen() {
   const { t } = useTranslation('supporters');
   const { displayName } = useAccount();
   const query = useBookOverview();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   return (
     <Screen
       navigation="none"
       headerLeading={
         <IconButton icon={GearSixIcon} label={t('home.settings')} onPress={() => router.push('/settings')} />
       }
-      isRefreshing={isRefreshing}
-      onRefresh={() => refreshScreen()}
+      {...refreshProps}
     >
       <PageHeading title={t('home.greeting', { name: displayName })} message={t('home.message')} />
       <NotificationList />

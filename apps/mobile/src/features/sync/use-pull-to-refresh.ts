@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../data/services-context';
 import { showToast } from '../../ui/toast';
 
+/** Returns the refresh props of Screen and ScreenList. */
 export function usePullToRefresh() {
   const { t } = useTranslation('home');
   const { syncEngine } = useAccountServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  const { mutate, isPending } = useMutation({
     mutationFn: () => Promise.all([syncEngine.syncNow(), queryClient.refetchQueries({ type: 'active' })]),
     onSuccess() {
       // Neither call rejects; the sync engine's activity holds the outcome.
@@ -15,4 +16,5 @@ export function usePullToRefresh() {
         showToast({ kind: 'offline', message: t('refreshFailed') });
     },
   });
+  return { isRefreshing: isPending, onRefresh: () => mutate() };
 }

@@ -85,9 +85,9 @@ function TrendsContent() {
 
 export function TrendsScreen() {
   const { t } = useTranslation('trends');
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   return (
-    <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
+    <Screen title={t('title')} {...refreshProps}>
       <TrendsContent />
     </Screen>
   );

@@ -42,9 +42,9 @@ function AudienceList() {
 export function VisibilityScreen() {
   const { t } = useTranslation('visibility');
   const { isLargeText } = useTheme();
-  const { mutate: refreshScreen, isPending: isRefreshing } = usePullToRefresh();
+  const refreshProps = usePullToRefresh();
   return (
-    <Screen title={t('title')} isRefreshing={isRefreshing} onRefresh={() => refreshScreen()}>
+    <Screen title={t('title')} {...refreshProps}>
       <Card color="successContainer">
         <Row gap="md">
           {!isLargeText && <Illustration artwork={artworks.emptyPermission} width={100} />}

@@ -1,15 +1,18 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { LocalRecord } from '../../../data/records/record-reader';
 import { useRecords } from '../../../data/records/use-records';
 import { useToday } from '../../../data/use-current-time';
 import { Button } from '../../../ui/button';
 import { SectionHeader } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
-import { List } from '../../../ui/list-row';
+import { ListDivider } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
+import { ScreenList } from '../../../ui/screen-list';
 import { StateView } from '../../../ui/state-view';
+import { spacing } from '../../../ui/tokens';
+import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
 import { ArtworkBanner } from '../artwork-banner';
 import { CALENDAR_ARTWORK } from '../exercise-artwork';
 import { ExamDateRow } from './exam-date-row';
@@ -19,6 +22,7 @@ export function ExamDatesScreen() {
   const { t } = useTranslation(['exercises', 'common']);
   const today = useToday();
   const { data, isError, retry } = useRecords('exam_date');
+  const refreshProps = usePullToRefresh();
   const [isAdding, setIsAdding] = useState(false);
   const [editedRecord, setEditedRecord] = useState<LocalRecord<'exam_date'> | null>(null);
 
@@ -36,34 +40,50 @@ export function ExamDatesScreen() {
   }
 
   const records = [...data].sort((first, second) => first.data.date.localeCompare(second.data.date));
-  const sections = [
-    { title: t('examDates.upcoming'), records: records.filter((record) => record.data.date >= today) },
-    { title: t('examDates.past'), records: records.filter((record) => record.data.date < today).reverse() },
-  ].filter((section) => section.records.length > 0);
+  const upcomingRecords = records.filter((record) => record.data.date >= today);
+  const pastRecords = records.filter((record) => record.data.date < today).reverse();
+  const isEmpty = records.length === 0;
   const introduction = { title: t('examDates.heading'), message: t('examDates.message'), artwork: CALENDAR_ARTWORK };
+
+  function renderRow({ item: record, index }: { item: LocalRecord<'exam_date'>; index: number }) {
+    const startsSection = index === 0 || index === upcomingRecords.length;
+    return (
+      <>
+        {startsSection ? (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={t(index < upcomingRecords.length ? 'examDates.upcoming' : 'examDates.past')} />
+          </View>
+        ) : (
+          <ListDivider />
+        )}
+        <ExamDateRow examDate={record.data} onPress={() => setEditedRecord(record)} />
+      </>
+    );
+  }
 
   return (
     <Screen
       title={t('examDates.title')}
+      isScrollable={isEmpty}
+      isPadded={isEmpty}
       footer={<Button label={t('examDates.add')} icon={PlusIcon} onPress={() => setIsAdding(true)} />}
     >
-      {records.length === 0 ? (
+      {isEmpty ? (
         <StateView kind="empty" {...introduction} />
       ) : (
-        <ArtworkBanner tint="study" {...introduction} />
+        <ScreenList
+          {...refreshProps}
+          data={[...upcomingRecords, ...pastRecords]}
+          renderItem={renderRow}
+          ListHeaderComponent={<ArtworkBanner tint="study" {...introduction} />}
+        />
       )}
-      {sections.map((section) => (
-        <Column key={section.title} gap="xs">
-          <SectionHeader title={section.title} />
-          <List>
-            {section.records.map((record) => (
-              <ExamDateRow key={record.id} examDate={record.data} onPress={() => setEditedRecord(record)} />
-            ))}
-          </List>
-        </Column>
-      ))}
       <ExamDateSheet record={null} isVisible={isAdding} onClose={() => setIsAdding(false)} />
       {editedRecord && <ExamDateSheet record={editedRecord} isVisible onClose={() => setEditedRecord(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
+});

@@ -22,6 +22,7 @@ import { Screen } from '../../../ui/screen';
 import { ScreenList } from '../../../ui/screen-list';
 import { StateView } from '../../../ui/state-view';
 import { spacing } from '../../../ui/tokens';
+import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
 import { useDayLabel } from '../../mood/use-day-label';
 import { ArtworkBanner } from '../artwork-banner';
 import { getExerciseArtwork } from '../exercise-artwork';
@@ -99,6 +100,7 @@ function RecentSummary({ sessions }: { sessions: ExerciseSession[] }) {
 export function HistoryScreen() {
   const { t } = useTranslation(['exercises', 'common']);
   const today = useToday();
+  const refreshProps = usePullToRefresh();
   const keys = useRecordKeys(SESSION_TYPES);
   const dates = [...new Set(keys.data?.map(({ localDate }) => localDate))].reverse();
   const recentRange = { from: addDaysToLocalDate(today, 1 - SUMMARY_DAY_COUNT), to: today };
@@ -128,6 +130,7 @@ export function HistoryScreen() {
   return (
     <Screen title={t('history.title')} isScrollable={false} isPadded={false}>
       <ScreenList
+        {...refreshProps}
         data={dates.map((date) => ({ id: date }))}
         ListHeaderComponent={<RecentSummary sessions={recentRecords.data.map(({ data }) => data)} />}
         renderItem={({ item }) => <DaySection date={item.id} />}

@@ -12,6 +12,7 @@ import { SectionHeader } from '../../../ui/headings';
 import { Column, Grid } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
 import { openBookAtRecord } from '../journal-navigation';
 import { JOURNAL_RECORD_TYPES } from '../journal-records';
 import { ReadErrorView } from '../read-error-view';
@@ -21,10 +22,11 @@ import { JournalCalendar } from './journal-calendar';
 
 export function CalendarScreen() {
   const { t } = useTranslation('journal');
+  const refreshProps = usePullToRefresh();
   const book = useBook(null);
   const [selectedDate, setSelectedDate] = useState(useToday());
   return (
-    <Screen title={t('calendar.title')}>
+    <Screen title={t('calendar.title')} {...refreshProps}>
       {book.isError ? (
         <ReadErrorView onRetry={book.retry} />
       ) : (

@@ -12,6 +12,7 @@ import { MovedWritingNotice } from '../../shared-books/moved-writing-notice';
 import { SharedBooksRow } from '../../shared-books/shared-books-row';
 import { useBookOverview } from '../../shared-books/use-books';
 import { NotesRow } from '../../supporters/notes-row';
+import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
 import { EmptyBookView } from '../empty-book-view';
 import { ReadErrorView } from '../read-error-view';
 import { useBook, useNewestKeys } from '../use-journal-records';
@@ -21,9 +22,10 @@ import { WriteButtons } from './write-buttons';
 
 export function ShelfScreen() {
   const { t } = useTranslation('journal');
+  const refreshProps = usePullToRefresh();
   const book = useBook(null);
   return (
-    <Screen title={t('title')} navigation="none">
+    <Screen title={t('title')} navigation="none" {...refreshProps}>
       {book.isError ? <ReadErrorView onRetry={book.retry} /> : <ShelfContent pageCount={book.data.pages.length} />}
     </Screen>
   );
