@@ -1,3 +1,4 @@
+import './core/accessibility-info';
 import { AppRoot } from '@wellness/mobile/src/root/app-root';
 import { createServices } from '@wellness/mobile/src/root/create-services';
 import { readApiUrls } from '@wellness/mobile/src/root/read-api-urls';

@@ -75,6 +75,7 @@ export function CodeField({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          accessibilityHint={error ?? undefined}
           autoFocus={autoFocus}
           inputMode="numeric"
           autoComplete={isSecret ? 'off' : 'one-time-code'}

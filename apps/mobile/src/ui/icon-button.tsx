@@ -5,6 +5,9 @@ import { PressableScale } from './pressable-scale';
 import { useTheme } from './theme';
 import { layout, radii } from './tokens';
 
+/** The default scale would shrink a 44-point button by only one point. */
+const PRESSED_SCALE = 0.88;
+
 type IconButtonVariant = 'tonal' | 'plain' | 'surface' | 'primary' | 'accent' | 'inverse';
 
 const COLORS_BY_VARIANT: Record<IconButtonVariant, { foreground: ColorName; background?: ColorName }> = {
@@ -45,6 +48,7 @@ export function IconButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={pressableProps.label}
       disabled={disabled}
+      pressedScale={PRESSED_SCALE}
       haptic={variant === 'primary' ? 'light' : undefined}
       style={[{ width: size, height: size }, style]}
     >

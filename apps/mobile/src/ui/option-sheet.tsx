@@ -42,6 +42,7 @@ export function OptionSheet<Value extends OptionValue>({
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}
+          enterKeyHint="search"
         />
       )}
       {matchingOptions.length > 0 ? (

@@ -5,8 +5,9 @@ interface OverlayState {
   helpButtonWidth: number;
   /** The color scheme that the focused screen forces, if any. */
   screenColorScheme: ColorScheme | undefined;
-  /** The height of the focused screen's footer plus its tab bar or bottom inset. */
-  bottomBarHeight: number;
+  /** The height of the focused screen's tab bar or bottom inset. */
+  bottomOffset: number;
+  footerHeight: number;
   isAppLocked: boolean;
 }
 
@@ -14,6 +15,7 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({
   helpButtonWidth: 0,
   screenColorScheme: undefined,
-  bottomBarHeight: 0,
+  bottomOffset: 0,
+  footerHeight: 0,
   isAppLocked: false,
 }));

@@ -13,6 +13,7 @@ interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children' 
   label: string | null;
   onPress: () => void;
   haptic?: Haptic;
+  pressedScale?: number;
   /** The press animation overrides transform and opacity; set those on a child. */
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -21,6 +22,7 @@ interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children' 
 export function PressableScale({
   label,
   haptic,
+  pressedScale = motion.pressScale,
   onPress,
   onPressIn,
   onPressOut,
@@ -32,7 +34,7 @@ export function PressableScale({
   const pressStyle = useAnimatedStyle(() =>
     isReduceMotionEnabled
       ? { opacity: interpolate(pressProgress.get(), [0, 1], [1, REDUCE_MOTION_PRESSED_OPACITY]) }
-      : { transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, motion.pressScale]) }] },
+      : { transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, pressedScale]) }] },
   );
 
   return (

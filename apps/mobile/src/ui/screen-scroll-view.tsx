@@ -5,9 +5,7 @@ import { useAnimatedScrollHandler, useSharedValue, type SharedValue } from 'reac
 import { scheduleOnRN } from 'react-native-worklets';
 import { SCROLLED_THRESHOLD } from './scroll-edge';
 import { ThemedRefreshControl } from './themed-refresh-control';
-
-/** Space below the focused input for its error message or counter. */
-const INPUT_CLEARANCE = 48;
+import { layout } from './tokens';
 
 /** The vertical scroll offset for the hero of a Screen; null anywhere else. */
 export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
@@ -48,8 +46,9 @@ export function ScreenScrollView({
     <KeyboardAwareScrollView
       ref={scrollViewRef}
       tabIndex={0}
-      bottomOffset={footerHeight + INPUT_CLEARANCE}
+      bottomOffset={footerHeight + layout.inputClearance}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       onScroll={handleScroll}
       contentContainerStyle={styles.content}
       refreshControl={onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use } from 'react';
 
-/** True while the app lock covers the screens. */
+/** True for content that the app lock, another screen or another journal page covers. */
 export const ContentHiddenContext = createContext(false);
 
 export function useIsScreenVisible(): boolean {

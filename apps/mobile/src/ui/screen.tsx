@@ -1,19 +1,29 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { use, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { use, useEffect, useState, type ReactNode, type Ref } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type HostInstance,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { resolveColor, type Color, type ColorScheme } from './colors';
+import { HeadingRefContext, useHeadingFocus } from './heading-focus';
 import { ContentColumn } from './layout';
 import { navigateBack } from './navigate-back';
 import { useOverlayStore } from './overlay-store';
 import { ScreenHeader, useTitleLayout, type ScreenNavigation } from './screen-header';
 import { ContentBottomInsetContext } from './screen-list';
 import { ScreenScrollView } from './screen-scroll-view';
-import { useIsScreenVisible } from './screen-visibility';
+import { ContentHiddenContext, useIsScreenVisible } from './screen-visibility';
 import { ScrollEdge } from './scroll-edge';
+import { SwipeBackArea } from './swipe-back';
 import { Text } from './text';
 import { ThemeOverride, useTheme } from './theme';
 import { getFooterFadeStyle, motion, radii, spacing } from './tokens';
@@ -25,7 +35,7 @@ const MAX_PINNED_FOOTER_FRACTION = 0.2;
 interface ScreenProps {
   title?: string;
   navigation?: ScreenNavigation;
-  /** Replaces the action of the navigation button and of Android's back button. */
+  /** Replaces the action of the navigation button, Android's back button and iOS's edge swipe. */
   onBack?: () => void;
   /** Header row content before and after title. */
   headerLeading?: ReactNode;
@@ -56,15 +66,25 @@ interface ScreenProps {
 }
 
 export function Screen(props: ScreenProps) {
-  return (
+  const isVisible = useIsScreenVisible();
+  const { titleRef, headingRef } = useHeadingFocus(isVisible);
+  useHardwareBack(props.onBack);
+
+  const screen = (
     <ThemeOverride colorScheme={props.colorScheme}>
-      <ThemedScreen {...props} />
+      <ContentHiddenContext value={!isVisible}>
+        <HeadingRefContext value={headingRef}>
+          <ScreenLayout {...props} titleRef={titleRef} />
+        </HeadingRefContext>
+      </ContentHiddenContext>
     </ThemeOverride>
   );
+  return Platform.OS === 'ios' ? <SwipeBackArea onBack={props.onBack}>{screen}</SwipeBackArea> : screen;
 }
 
-function ThemedScreen({
+function ScreenLayout({
   title,
+  titleRef,
   navigation = 'back',
   onBack,
   headerLeading,
@@ -83,7 +103,7 @@ function ThemedScreen({
   isRefreshing = false,
   contentStyle,
   children,
-}: ScreenProps) {
+}: ScreenProps & { titleRef: Ref<HostInstance> }) {
   const { colors, colorScheme, isLargeText } = useTheme();
   const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
@@ -105,16 +125,15 @@ function ThemedScreen({
   const footerHeight = footer && !isFooterInline ? measuredFooterHeight : 0;
   const hasFooterFade = isScrollable && !isFooterInline && !backdrop && !hasFooterPanel;
 
-  useHardwareBack(onBack);
   useEffect(() => {
-    if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomBarHeight: bottomOffset + footerHeight });
+    if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomOffset, footerHeight });
   }, [isVisible, screenColorScheme, bottomOffset, footerHeight]);
 
   const body = (
     <>
       {titleLayout.isOverflowing && !hasHero && (
         <ContentColumn style={styles.title}>
-          <Text role="heading" variant={navigation === 'none' ? 'display' : 'title'}>
+          <Text ref={titleRef} role="heading" variant={navigation === 'none' ? 'display' : 'title'}>
             {title}
           </Text>
         </ContentColumn>
@@ -151,7 +170,7 @@ function ThemedScreen({
   );
 
   return (
-    <View style={[styles.screen, backgroundStyle]}>
+    <View collapsable={false} onAccessibilityEscape={onBack} style={[styles.screen, backgroundStyle]}>
       {isVisible && (
         <StatusBar style={(isHeaderOverHero ? heroColorScheme : colorScheme) === 'dark' ? 'light' : 'dark'} />
       )}

@@ -5,7 +5,7 @@ import { HouseSimpleIcon } from 'phosphor-react-native/src/icons/HouseSimple';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Icon } from './icon';
 import { PressableScale } from './pressable-scale';
 import { SelectionDiamond } from './selection-diamond';
@@ -15,6 +15,10 @@ import { layout, spacing } from './tokens';
 
 /** The five labels and their gaps at font scale 1, in the widest language. Labels scale until they fill the bar. */
 const LABEL_ROW_WIDTH = 235;
+
+// iOS has no trait for the tab and tablist roles. VoiceOver reads a button inside a tabbar as "tab, 1 of 5".
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const ICON_BY_ROUTE_NAME: Record<string, Icon> = {
   index: HouseSimpleIcon,
@@ -46,7 +50,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View collapsable={false} accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const TabIcon = ICON_BY_ROUTE_NAME[route.name];
           if (!TabIcon) return null;
@@ -55,7 +59,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
           return (
             <PressableScale
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               label={label}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

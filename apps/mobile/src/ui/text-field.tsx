@@ -1,10 +1,12 @@
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { use, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View, type HostInstance } from 'react-native';
 import { FieldError, FieldFrame } from './field-frame';
 import { GraphemeCounter } from './grapheme-counter';
 import type { Icon } from './icon';
 import { Column } from './layout';
+import { SetFocusedFieldContext } from './sheet-scroll-view';
 import { Text } from './text';
 import { TextInput, type TextInputProps, type TextInputRef } from './text-input';
 import { useTheme } from './theme';
@@ -36,8 +38,11 @@ export function TextField({
   ref,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useTranslation('ui');
   const { colors, iconScale } = useTheme();
   const inputRef = useRef<TextInputRef>(null);
+  const frameRef = useRef<HostInstance>(null);
+  const setFocusedField = use(SetFocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle<TextInputRef | null, TextInputRef | null>(ref, () => inputRef.current, []);
 
@@ -47,7 +52,7 @@ export function TextField({
 
   return (
     <Column gap="xs">
-      <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+      <Pressable ref={frameRef} accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
         <FieldFrame isFocused={isFocused} hasError={Boolean(error)} style={styles.frame}>
           {FieldIcon && <FieldIcon size={20 * iconScale} color={colors.textSecondary} />}
           <View style={[styles.content, multiline && styles.multilineContent]}>
@@ -62,6 +67,9 @@ export function TextField({
               </Text>
             )}
             <TextInput
+              enterKeyHint={multiline ? undefined : 'done'}
+              // The number pads of iOS have no return key.
+              inputAccessoryViewButtonLabel={t('done')}
               {...inputProps}
               ref={inputRef}
               label={label}
@@ -71,10 +79,12 @@ export function TextField({
               placeholder={isLabelExpanded ? undefined : placeholder}
               onFocus={(event) => {
                 setIsFocused(true);
+                setFocusedField?.(frameRef.current);
                 onFocus?.(event);
               }}
               onBlur={(event) => {
                 setIsFocused(false);
+                setFocusedField?.(null);
                 onBlur?.(event);
               }}
               style={[

@@ -48,6 +48,8 @@ export function TextInput({
       selectionColor={colors.caret + SELECTION_ALPHA_HEX}
       keyboardAppearance={colorScheme}
       allowFontScaling={false}
+      // Otherwise Android passes the text to the autofill service.
+      autoComplete="off"
       {...inputProps}
       style={[
         styles.input,

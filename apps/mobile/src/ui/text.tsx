@@ -1,9 +1,18 @@
 import type { Script } from '@wellness/domain';
-import { Children, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Children, use, type ReactNode, type Ref } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type HostInstance,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { ChangeAnnouncer } from './announce';
 import { resolveColor, type Color } from './colors';
 import { useAreAllFontsLoaded } from './fonts';
 import { listScripts, splitScriptRuns } from './handwriting';
+import { HeadingRefContext } from './heading-focus';
+import { ContentHiddenContext } from './screen-visibility';
 import { useTheme } from './theme';
 import { FONT_FAMILIES, getTypeStyle, type FontWeight, type TextVariant, type TypeStyle } from './typography';
 
@@ -16,6 +25,7 @@ interface TextProps extends NativeTextProps {
   script?: Script;
   /** Upper limit of the font scale, for text inside a shape of fixed size. */
   maxScale?: number;
+  ref?: Ref<HostInstance>;
 }
 
 function ScriptRuns({ text, getStyle }: { text: string; getStyle: (script: Script) => TypeStyle }) {
@@ -42,6 +52,8 @@ export function Text({
 }: TextProps) {
   const theme = useTheme();
   const textScript = script ?? theme.script;
+  const headingRef = textProps.role === 'heading' && !use(ContentHiddenContext) ? use(HeadingRefContext) : undefined;
+  const liveRegion = textProps['aria-live'];
 
   function getScriptStyle(runScript: Script): TypeStyle {
     const typeStyle = getTypeStyle(variant, runScript, theme.fontScale, maxScale);
@@ -57,9 +69,10 @@ export function Text({
 
   return (
     <NativeText
+      ref={headingRef}
       allowFontScaling={false}
       // React Native maps aria-live on View, but not on Text.
-      accessibilityLiveRegion={textProps['aria-live'] === 'off' ? 'none' : textProps['aria-live']}
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}
       style={[
         styles.text,
@@ -69,6 +82,9 @@ export function Text({
       ]}
     >
       {Children.map(children, renderChild)}
+      {liveRegion && Platform.OS === 'ios' && typeof children === 'string' && (
+        <ChangeAnnouncer message={liveRegion === 'off' ? null : children} />
+      )}
     </NativeText>
   );
 }

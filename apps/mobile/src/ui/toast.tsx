@@ -4,12 +4,14 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { announceMessage } from './announce';
 import { ContentColumn } from './layout';
 import { useOverlayStore } from './overlay-store';
 import { PressableScale } from './pressable-scale';
 import { useReduceMotion } from './reduce-motion';
+import { isScreenReaderEnabled } from './screen-reader';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, motion, radii, shadows, spacing } from './tokens';
@@ -30,7 +32,9 @@ interface ToastOptions {
 }
 
 export function showToast(options: ToastOptions): void {
-  Toast.show({ type: 'message', props: options });
+  const { toastVisible, toastVisibleWithScreenReader } = motion.durationMs;
+  const visibilityTime = options.action && isScreenReaderEnabled() ? toastVisibleWithScreenReader : toastVisible;
+  Toast.show({ type: 'message', props: options, visibilityTime });
   announceMessage(options.message);
 }
 
@@ -40,7 +44,8 @@ export function hideToast(): void {
 
 function ToastMessage({ message, kind = 'success', action, isExiting }: ToastOptions & { isExiting: boolean }) {
   const { colors } = useTheme();
-  const bottomBarHeight = useOverlayStore((state) => state.bottomBarHeight);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const marginBottom = useOverlayStore((state) => state.footerHeight + Math.max(state.bottomOffset, keyboardHeight));
   const KindIcon = ICON_BY_KIND[kind];
 
   function handleActionPress() {
@@ -49,7 +54,7 @@ function ToastMessage({ message, kind = 'success', action, isExiting }: ToastOpt
   }
 
   return (
-    <ContentColumn aria-hidden={isExiting} style={{ marginBottom: bottomBarHeight }}>
+    <ContentColumn aria-hidden={isExiting} style={{ marginBottom }}>
       <View
         role="status"
         style={[styles.toast, { backgroundColor: colors.inverseSurface, borderColor: colors.background }]}
@@ -97,7 +102,8 @@ export function ToastHost() {
       type="message"
       position="bottom"
       bottomOffset={spacing.md}
-      visibilityTime={motion.durationMs.toastVisible}
+      // The library avoids the keyboard only on iOS. ToastMessage does it on both platforms.
+      avoidKeyboard={false}
       animationConfig={isReduceMotionEnabled ? REDUCE_MOTION_ANIMATION_CONFIG : ANIMATION_CONFIG}
     />
   );

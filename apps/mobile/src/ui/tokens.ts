@@ -7,11 +7,13 @@ export const layout = {
   tabBarHeight: 60,
   buttonHeight: 56,
   inputHeight: 56,
+  /** Space below the focused input for its error message or counter. */
+  inputClearance: 48,
   chipHeight: 40,
   listRowMinHeight: 56,
   minTouchTarget: 44,
   sceneHeight: 300,
-  helpButton: { topFromSafeArea: 4, right: 16, height: 36, hitSlop: 4 },
+  helpButton: { right: 16, height: 36 },
   maxContentWidth: 520,
 } as const;
 
@@ -44,6 +46,7 @@ export const motion = {
     sceneCrossfade: 1200,
     skeletonPulse: 1400,
     toastVisible: 4000,
+    toastVisibleWithScreenReader: 20_000,
     reducedMotionFade: 160,
   },
   easing: { standard: [0.2, 0, 0, 1], exit: [0.4, 0, 1, 1], sineInOut: [0.37, 0, 0.63, 1] },

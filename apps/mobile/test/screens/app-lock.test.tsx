@@ -93,10 +93,10 @@ describe('a locked app', () => {
 
   it('neither shows nor announces a toast', async () => {
     await renderLockedApp('/settings');
-    const announcementSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const announcementSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
     await act(() => showToast({ message: 'Page saved' }));
     expect(listTexts()).toEqual(LOCK_SCREEN_TEXTS);
-    expect(announcementSpy).not.toHaveBeenCalledWith('Page saved');
+    expect(announcementSpy).not.toHaveBeenCalledWith('Page saved', expect.anything());
   });
 
   it('hides the crisis banner', async () => {

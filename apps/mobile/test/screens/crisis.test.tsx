@@ -58,10 +58,11 @@ describe('crisis screen', () => {
   });
 
   it('is announced to screen readers', async () => {
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
     await renderApp('/help', { account: null });
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
       expect.stringContaining('through this alone'),
+      { queue: true },
     );
   });
 

@@ -91,7 +91,9 @@ describe('breathing', () => {
     const app = await startExercise('box-breathing');
     await pressButtons('Turn voice off');
     await advanceTime(app, 8000);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Breathe out');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('Breathe out', {
+      queue: true,
+    });
   });
 
   it.each([

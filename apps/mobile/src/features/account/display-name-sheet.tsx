@@ -13,7 +13,8 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['account', 'common']);
   const getErrorMessage = useErrorMessage();
   const { sessionManager } = useServices();
-  const [text, setText] = useState(useAccount().displayName);
+  const account = useAccount();
+  const [text, setText] = useState(account.displayName);
   const [shouldShowError, setShouldShowError] = useState(false);
   const {
     mutate: saveName,
@@ -35,6 +36,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
   return (
     <ConfirmSheet
       isVisible
+      hasUnsavedText={text !== account.displayName}
       onClose={onClose}
       title={t('name.sheetTitle')}
       message={t('name.visibility')}

@@ -1,7 +1,9 @@
 import type { HandwritingFont, PhotoAttachment } from '@wellness/domain';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,7 +20,7 @@ import { ThemeOverride } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import type { AttachmentOwner } from './attachment-files';
 import { PhotoImage } from './photo-image';
-import { ZoomableView } from './zoomable-view';
+import { ZoomableView, type ZoomHandle } from './zoomable-view';
 
 interface PhotoViewerProps {
   owner: AttachmentOwner;
@@ -32,6 +34,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose }: PhotoViewerProps) {
   const { t } = useTranslation('attachments');
   const insets = useSafeAreaInsets();
+  const zoomRef = useRef<ZoomHandle>(null);
   // A native modal would cover the crisis screen and the app lock.
   const isScreenVisible = useIsScreenVisible();
   const photo = photos[index];
@@ -52,7 +55,7 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
             </Text>
           </HeaderRow>
           <View accessible role="img" aria-label={photo.caption || title} style={styles.fill}>
-            <ZoomableView key={photo.id} onSwipe={showAdjacentPhoto}>
+            <ZoomableView key={photo.id} ref={zoomRef} onSwipe={showAdjacentPhoto}>
               <PhotoImage owner={owner} photo={photo} contentFit="contain" />
             </ZoomableView>
           </View>
@@ -63,6 +66,11 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
             <HandwritingText font={font} color="textPrimary" maxScale={1.4} style={styles.caption}>
               {photo.caption}
             </HandwritingText>
+            <IconButton
+              icon={MagnifyingGlassPlusIcon}
+              label={t('photo.zoom')}
+              onPress={() => zoomRef.current?.toggleZoom()}
+            />
             {hasSeveralPhotos && (
               <IconButton icon={CaretRightIcon} label={t('photo.next')} onPress={() => showAdjacentPhoto(1)} />
             )}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useAnnouncement } from '../../ui/announce';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -26,6 +27,7 @@ export function VoiceClipPlayer({ owner, clip }: { owner: AttachmentOwner; clip:
   const { colors } = useTheme();
   const playback = useVoicePlayback(owner, clip);
   const { isPlaying, isLoading, positionMs, failure } = playback;
+  useAnnouncement(failure && t(`failures.${failure}`));
   const [trackWidth, setTrackWidth] = useState(1);
   const peakLevel = Math.max(1, ...clip.waveform);
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -14,7 +14,12 @@ const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 60;
 
+export interface ZoomHandle {
+  toggleZoom: () => void;
+}
+
 interface ZoomableViewProps {
+  ref: Ref<ZoomHandle>;
   /** Called for a horizontal swipe while not zoomed: 1 for the next item, -1 for the previous. */
   onSwipe: (step: number) => void;
   children: ReactNode;
@@ -27,11 +32,18 @@ function clampOffset(offset: number, length: number, scale: number): number {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-export function ZoomableView({ onSwipe, children }: ZoomableViewProps) {
+export function ZoomableView({ ref, onSwipe, children }: ZoomableViewProps) {
   const size = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+
+  function toggleZoom(): void {
+    'worklet';
+    scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+  }
+
+  useImperativeHandle(ref, () => ({ toggleZoom }));
 
   const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange }) => {
@@ -40,9 +52,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps) {
   });
   const doubleTapGesture = useTapGesture({
     numberOfTaps: 2,
-    onActivate: () => {
-      scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
-    },
+    onActivate: toggleZoom,
   });
   const panGesture = usePanGesture({
     maxPointers: 1,

@@ -30,7 +30,7 @@ export function BirthDateFields({ form, onChange, shouldShowErrors }: ProfileFie
 
   function handleYearChange(birthYearText: string) {
     onChange({ birthYearText });
-    // The number pad of iOS has no key that closes it.
+    // The keyboard covers the fields below, and none of them is typed.
     if (findBirthYearError({ ...form, birthYearText }, today) === null) Keyboard.dismiss();
   }
 
@@ -51,7 +51,6 @@ export function BirthDateFields({ form, onChange, shouldShowErrors }: ProfileFie
           error={yearError && t(`profile.errors.${yearError}`)}
           onChangeText={handleYearChange}
           inputMode="numeric"
-          autoComplete="off"
         />
       </Grid>
     </Column>

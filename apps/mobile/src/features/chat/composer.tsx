@@ -41,7 +41,14 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   return (
     <>
       {(isListening || (!isOnline && hasText)) && (
-        <Text aria-live="polite" variant="caption" color="textSecondary" numberOfLines={3} style={styles.hint}>
+        <Text
+          // The microphone would pick up an announcement.
+          aria-live={isListening ? 'off' : 'polite'}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={3}
+          style={styles.hint}
+        >
           {isListening ? partialText || t('composer.listening') : t('composer.offlineHint')}
         </Text>
       )}

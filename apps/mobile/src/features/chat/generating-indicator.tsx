@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useAnnouncement } from '../../ui/announce';
 import { Diamond } from '../../ui/diamond';
 import { Row } from '../../ui/layout';
 import { useReduceMotion } from '../../ui/reduce-motion';
@@ -17,8 +18,9 @@ const PULSE_ANIMATION = {
 export function GeneratingIndicator() {
   const { t } = useTranslation('chat');
   const isReduceMotionEnabled = useReduceMotion();
+  useAnnouncement(t('message.generating'));
   return (
-    <Row role="status" aria-live="polite">
+    <Row role="status">
       <Row aria-hidden gap="xs">
         {STATIC_OPACITIES.map((opacity, index) => (
           <Animated.View

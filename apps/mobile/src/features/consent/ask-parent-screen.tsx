@@ -56,7 +56,7 @@ export function AskParentScreen() {
         onChangeText={handleEmailChange}
         onSubmitEditing={handleSubmit}
         inputMode="email"
-        autoComplete="off"
+        enterKeyHint="go"
         autoCapitalize="none"
         autoCorrect={false}
       />

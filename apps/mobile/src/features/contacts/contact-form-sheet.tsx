@@ -1,5 +1,5 @@
 import { CONTACT_NAME_MAX_GRAPHEME_COUNT, countGraphemes, type EmergencyContact } from '@wellness/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../data/api/api-error';
 import { useErrorMessage } from '../../data/api/use-error-message';
@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import type { TextInputRef } from '../../ui/text-input';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
 import { RemoveContactButton } from './remove-contact-button';
 import { useSaveContact } from './use-contacts';
@@ -38,6 +39,7 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
   const [phoneNumber, setPhoneNumber] = useState(contact?.phoneNumber ?? '');
   const [language, setLanguage] = useState(contact?.language ?? account.language);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const phoneNumberRef = useRef<TextInputRef>(null);
   const { mutate: saveContact, isPending, error } = useSaveContact();
   const nameError = findNameError(name.trim());
   const isNumberError = hasErrorCode(error, 'phone_number_invalid', 'phone_number_not_mobile', 'contact_duplicate');
@@ -69,8 +71,12 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
         error={isSubmitted && nameError ? t(`form.${nameError}`) : null}
         autoCapitalize="words"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => phoneNumberRef.current?.focus()}
       />
       <TextField
+        ref={phoneNumberRef}
         label={t('form.phoneNumber')}
         value={phoneNumber}
         onChangeText={setPhoneNumber}

@@ -2,8 +2,8 @@ import type { CrisisMatch } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { announcePublicMessage } from '../../ui/announce';
 import { Button } from '../../ui/button';
+import { queueAnnouncement } from '../../ui/screen-reader';
 import { spacing } from '../../ui/tokens';
 import { EmergencyCard } from '../hotlines/emergency-card';
 import { useCallOptions, useHotlines } from '../hotlines/use-hotlines';
@@ -21,7 +21,7 @@ export function CallSection({ match }: { match: CrisisMatch | null }) {
 
   function showNextOption(): void {
     setSkippedCount(skippedCount + 1);
-    announcePublicMessage(`${nextOption.name}\n${nextOption.phoneNumber}`);
+    queueAnnouncement(`${nextOption.name}\n${nextOption.phoneNumber}`);
   }
 
   return (

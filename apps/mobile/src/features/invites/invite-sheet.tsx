@@ -55,6 +55,7 @@ export function InviteSheet({ id, bookId, onClose }: Pick<Invite, 'id' | 'bookId
   return (
     <Sheet
       isVisible
+      hasUnsavedText={name !== ''}
       onClose={onClose}
       title={t(`form.${kind}.title`)}
       message={t(`form.${kind}.message`)}
@@ -70,6 +71,7 @@ export function InviteSheet({ id, bookId, onClose }: Pick<Invite, 'id' | 'bookId
         value={name}
         onChangeText={setName}
         autoCapitalize="words"
+        autoCorrect={false}
         hint={t(`form.${kind}.nameHint`)}
         error={shouldShowError && nameError ? t(`form.nameErrors.${nameError}`) : undefined}
       />

@@ -76,7 +76,6 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
           onChangeText={changeCaption}
           maxGraphemeCount={PHOTO_CAPTION_MAX_GRAPHEME_COUNT}
           handwritingFont={font}
-          returnKeyType="done"
           onSubmitEditing={tools.closeSheet}
         />
       )}

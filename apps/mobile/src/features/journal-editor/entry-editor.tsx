@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import type { EditorCommandState, RichTextHandle } from '../../ports/journal-edi
 import { paperColors } from '../../ui/colors';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { useSwipeBackDisabled } from '../../ui/swipe-back';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { DrawingScreen } from '../attachments/drawing-screen';
@@ -36,6 +36,8 @@ export function EntryEditor({ session, initialTool }: { session: EditorSession; 
   const textRef = useRef<RichTextHandle>(null);
   const tools = useEditorTools(session, textRef, initialTool);
   useEditorExit(session, tools);
+  // A stroke from the left edge would otherwise close the editor.
+  useSwipeBackDisabled(tools.drawing.initialStrokes !== null);
 
   const { entry } = draft;
   const { drawing } = tools;
@@ -44,8 +46,6 @@ export function EntryEditor({ session, initialTool }: { session: EditorSession; 
 
   return (
     <>
-      {/* On iOS a stroke from the left edge would otherwise start the back gesture. */}
-      <Stack.Screen options={{ gestureEnabled: drawing.initialStrokes === null }} />
       {drawing.initialStrokes ? (
         <DrawingScreen
           initialStrokes={drawing.initialStrokes}

@@ -11,8 +11,8 @@ import { CheckInEditor } from './check-in-editor';
 import { defineCheckInDraft } from './check-in-form';
 import { CheckInReadError } from './check-in-read-error';
 
-/** The fade leaves the character in position for SavedMoodOverlay. A swipe would skip the note's crisis check. */
-const SCREEN_OPTIONS = { animation: 'fade', animationDuration: motion.durationMs.fast, gestureEnabled: false } as const;
+/** The fade leaves the character in position for SavedMoodOverlay. */
+const SCREEN_OPTIONS = { animation: 'fade', animationDuration: motion.durationMs.fast } as const;
 
 export function CheckInScreen() {
   const { t } = useTranslation(['mood', 'common']);

@@ -62,9 +62,7 @@ export function SchoolCodeSheet({ isVisible, onClose }: { isVisible: boolean; on
         error={error ? getErrorMessage(error) : undefined}
         maxLength={TYPED_CODE_MAX_LENGTH}
         autoCapitalize="characters"
-        autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
         onSubmitEditing={submitCode}
       />
       <Notice kind="success" icon={EyeSlashIcon} message={t('schoolCode.privacy')} />

@@ -3,7 +3,6 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { KiteProgress } from '../../ui/kite-progress';
@@ -28,7 +27,6 @@ function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) 
   const { t } = useTranslation(['safety-plan', 'common']);
   const form = useItemForm(section);
   const question = t(`sections.${section}.question`);
-  useAnnouncement(question);
 
   function handleNext(): void {
     if (form.submitDraft()) onNext();

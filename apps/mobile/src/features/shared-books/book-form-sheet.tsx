@@ -46,6 +46,7 @@ export function BookFormSheet({ book, onClose }: { book?: SharedBook; onClose: (
   return (
     <ConfirmSheet
       isVisible
+      hasUnsavedText={title !== initialDetails.title}
       onClose={onClose}
       title={t(book ? 'form.editTitle' : 'start')}
       confirmLabel={book ? t('common:actions.save') : t('form.create')}

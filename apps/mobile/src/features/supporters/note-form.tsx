@@ -4,7 +4,6 @@ import {
   NOTE_MAX_GRAPHEME_COUNT,
   SUPPORTER_NOTE_OPENINGS,
 } from '@wellness/domain';
-import { Stack } from 'expo-router';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +66,6 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
         </>
       }
     >
-      <Stack.Screen options={{ gestureEnabled: !hasText }} />
       <Column>
         <Text role="heading" variant="display">
           {t('note.title', { name })}

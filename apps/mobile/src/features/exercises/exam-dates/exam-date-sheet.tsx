@@ -84,6 +84,8 @@ export function ExamDateSheet({ record, isVisible, onClose }: ExamDateSheetProps
   return (
     <Sheet
       isVisible={isVisible}
+      // The sheet for a new date stays mounted, so it keeps its text.
+      hasUnsavedText={record !== null && name !== record.data.name}
       onClose={onClose}
       title={t(record ? 'examDates.edit' : 'examDates.add')}
       footer={
