@@ -24,9 +24,13 @@ export function createI18n(): I18n {
   return i18n;
 }
 
+export function isLanguageLoaded(i18n: I18n, language: Language): boolean {
+  return i18n.hasResourceBundle(language, 'common');
+}
+
 /** Never rejects: after a failed read, as on a full disk, the app opens in English and the next call reads again. */
 export async function loadLanguage(i18n: I18n, language: Language, loadTranslations: TranslationLoader): Promise<void> {
-  if (language === 'en' || i18n.hasResourceBundle(language, 'common')) return;
+  if (language === 'en' || isLanguageLoaded(i18n, language)) return;
   const resources = await loadTranslations(language).catch(() => ({}));
   for (const [namespace, messages] of Object.entries(resources)) i18n.addResourceBundle(language, namespace, messages);
 }

@@ -2,13 +2,13 @@ import type { Language } from '@wellness/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../data/services-context';
-import { loadLanguage } from './create-i18n';
+import { isLanguageLoaded, loadLanguage } from './create-i18n';
 
 /** Loads the resources of language. Until they arrive it returns the previous language, which starts as English. */
 export function useLoadedLanguage(language: Language): Language {
   const { i18n } = useTranslation();
   const { loadTranslations } = useServices();
-  const [loadedLanguage, setLoadedLanguage] = useState<Language>('en');
+  const [loadedLanguage, setLoadedLanguage] = useState<Language>(isLanguageLoaded(i18n, language) ? language : 'en');
 
   useEffect(() => {
     let isCurrent = true;

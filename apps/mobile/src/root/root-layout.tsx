@@ -12,9 +12,9 @@ import { UnlockedToastHost } from '../features/app-lock/unlocked-toast-host';
 import { AppFrame } from '../ui/app-frame';
 import { useAppliedThemeStore } from '../ui/applied-theme-store';
 import { useAppFonts } from '../ui/fonts';
-import { HelpButton } from '../ui/help-button';
 import { ThemeProvider } from '../ui/theme';
 import { AccountEffects } from './account-effects';
+import { RootHelpButton } from './root-help-button';
 import { RootNavigator } from './root-navigator';
 import { useAppliedLanguage } from './use-applied-language';
 
@@ -50,7 +50,7 @@ export function RootLayout() {
             {sessionState.status === 'signed_in' && <AccountEffects key={sessionState.account.id} />}
             <UnlockedToastHost />
             {sessionState.status === 'signed_in' && <BackgroundCover />}
-            <HelpButton />
+            <RootHelpButton />
           </AppLockProvider>
         </AppFrame>
       </SafeAreaProvider>

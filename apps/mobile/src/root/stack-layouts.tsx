@@ -1,10 +1,24 @@
 import { Stack } from 'expo-router';
+import { useState } from 'react';
 import { useOptionalAccount } from '../data/services-context';
 import { AppLockGate, DeferredScreen } from '../features/app-lock/app-lock-gate';
+import { ScreenLanguage } from '../i18n/screen-language';
+import { useOverlayStore } from '../ui/overlay-store';
 import { useStackOptions } from './use-stack-options';
 
 export function PublicLayout() {
   return <Stack screenOptions={useStackOptions()} />;
+}
+
+/** Keeps the language of the screen that opened it, so a visitor on a link screen can read the helplines. */
+export function HelpLayout() {
+  const [language] = useState(useOverlayStore((state) => state.screenLanguage));
+  if (language === undefined) return <PublicLayout />;
+  return (
+    <ScreenLanguage language={language}>
+      <PublicLayout />
+    </ScreenLanguage>
+  );
 }
 
 /** The layout of every route group that needs an account. */

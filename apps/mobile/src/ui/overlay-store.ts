@@ -1,3 +1,4 @@
+import type { Language } from '@wellness/domain';
 import { create } from 'zustand';
 import type { ColorScheme } from './colors';
 
@@ -5,6 +6,8 @@ interface OverlayState {
   helpButtonWidth: number;
   /** The color scheme that the focused screen forces, if any. */
   screenColorScheme: ColorScheme | undefined;
+  /** The language that the focused screen forces, if any. */
+  screenLanguage: Language | undefined;
   /** The height of the focused screen's tab bar or bottom inset. */
   bottomOffset: number;
   footerHeight: number;
@@ -15,6 +18,7 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({
   helpButtonWidth: 0,
   screenColorScheme: undefined,
+  screenLanguage: undefined,
   bottomOffset: 0,
   footerHeight: 0,
   isAppLocked: false,

@@ -1,1 +1,1 @@
-export { PublicLayout as default } from '../../root/stack-layouts';
+export { HelpLayout as default } from '../../root/stack-layouts';
