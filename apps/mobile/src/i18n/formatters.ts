@@ -1,6 +1,5 @@
 import { convertDigitsToAscii, type Instant, type LocalDate } from '@wellness/domain';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { NO_BREAK_SPACE } from '../ui/line-breaks';
 
 const DATE_STYLES = {
   weekdayDayMonthYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -42,6 +41,12 @@ function formatWithOptions(date: Date, locale: string, options: Intl.DateTimeFor
   return convertDigitsToAscii(format.format(date));
 }
 
+/** Keeps the day's number with the word after it, or else with the word before it. */
+function joinDayNumber(dateText: string): string {
+  const pattern = /\b\d{1,2} /.test(dateText) ? /\b\d{1,2} / : / \d{1,2}\b/;
+  return dateText.replace(pattern, (match) => match.replace(' ', NO_BREAK_SPACE));
+}
+
 /** Without hourCycle, times use the default clock of locale. */
 export function createFormatters(locale: string, hourCycle?: 'h12' | 'h23'): Formatters {
   function formatTimeInZone(date: Date, timeZone?: string): string {
@@ -51,9 +56,9 @@ export function createFormatters(locale: string, hourCycle?: 'h12' | 'h23'): For
 
   return {
     formatLocalDate: (localDate, style) =>
-      formatWithOptions(new Date(localDate), locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+      joinDayNumber(formatWithOptions(new Date(localDate), locale, { ...DATE_STYLES[style], timeZone: 'UTC' })),
     formatClockTime: (hour, minute) => formatTimeInZone(new Date(Date.UTC(2000, 0, 1, hour, minute)), 'UTC'),
-    formatDate: (time, style) => formatWithOptions(new Date(time), locale, DATE_STYLES[style]),
+    formatDate: (time, style) => joinDayNumber(formatWithOptions(new Date(time), locale, DATE_STYLES[style])),
     formatTime: (time) => formatTimeInZone(new Date(time)),
     formatNumber: (value, options) => convertDigitsToAscii(value.toLocaleString(locale, options)),
   };

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Column, Row } from './layout';
+import { joinLastWords } from './line-breaks';
 import { Text } from './text';
 
 interface PageHeadingProps {
@@ -14,11 +15,11 @@ export function PageHeading({ title, message, align, variant = 'display' }: Page
   return (
     <Column>
       <Text role="heading" variant={variant} align={align}>
-        {title}
+        {joinLastWords(title)}
       </Text>
       {message !== undefined && (
         <Text color="textSecondary" align={align}>
-          {message}
+          {joinLastWords(message)}
         </Text>
       )}
     </Column>

@@ -10,8 +10,15 @@ describe('createFormatters', () => {
     expect(createFormatters('en-IN', 'h23').formatClockTime(21, 30)).toBe('21:30');
   });
 
+  it.each([
+    ['en-IN', '9\u00A0January 2027'],
+    ['en-US', 'January\u00A09, 2027'],
+  ])('joins the day and the month with a no-break space in %s', (locale, expected) => {
+    expect(createFormatters(locale).formatLocalDate('2027-01-09', 'dayMonthYear')).toBe(expected);
+  });
+
   it('writes a Marathi date with ASCII digits', () => {
-    expect(createFormatters('mr-IN').formatLocalDate('2027-01-09', 'dayMonth')).toBe('9 जानेवारी');
+    expect(createFormatters('mr-IN').formatLocalDate('2027-01-09', 'dayMonth')).toBe('9\u00A0जानेवारी');
   });
 
   it('groups a Bengali number in lakhs, with ASCII digits', () => {
