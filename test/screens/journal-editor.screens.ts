@@ -176,6 +176,15 @@ export const screens: ScreenDefinition[] = [
         await pressAndWait(page, ['Voice clip,'], 'Remove');
         await page.getByRole('slider').click();
       }),
+      discard: createState(async (page) => {
+        await startRecording(page);
+        await pressAndWait(page, ['Delete recording'], 'Delete this recording?');
+      }),
+      'disk-full': createState(async (page) => {
+        await setPreviewSetting(page, 'isDiskFull', true);
+        await startRecording(page);
+        await pressAndWait(page, ['Stop and keep'], 'isn’t saved yet');
+      }),
       denied: createState((page) => pressAndWait(page, ['Record a voice clip'], 'The microphone is off'), {
         settings: { isMicrophoneRefused: true },
       }),

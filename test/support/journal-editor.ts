@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPhoto } from './sample-photos.ts';
+import { installSampleVoice } from './sample-voice.ts';
 
 const KITE_STROKES = [
   {
@@ -68,6 +69,7 @@ export async function addDrawing(page: Page) {
 }
 
 export async function startRecording(page: Page, secondCount = 1) {
+  await installSampleVoice(page);
   await pressButton(page, 'Record a voice clip');
   await page
     .getByRole('timer')

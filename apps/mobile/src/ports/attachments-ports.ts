@@ -38,7 +38,7 @@ export interface PhotoPicker {
 }
 
 export interface VoiceRecordingStatus {
-  /** False while paused, whether by pause() or by the system. */
+  /** False while paused, whether by pause() or by the system, and after a recorder error. */
   isRecording: boolean;
   durationMs: number;
   /** From 0 to 1. */

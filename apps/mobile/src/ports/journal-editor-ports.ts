@@ -42,6 +42,8 @@ export interface RichTextEditorProps {
 }
 
 export interface DictationListener {
+  /** Called after any permission prompt, which takes the app out of the foreground. */
+  onStart(): void;
   /** The current guess at the unfinished phrase. */
   onPartialText(text: string): void;
   onFinalText(text: string): void;

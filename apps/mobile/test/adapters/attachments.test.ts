@@ -66,6 +66,7 @@ describe('nativeVoiceRecorder', () => {
       uri: 'clip.m4a',
       prepareToRecordAsync: jest.fn(),
       record: jest.fn(),
+      addListener: jest.fn(() => ({ remove: jest.fn() })),
       stop: async () => undefined,
       release: jest.fn(),
     };
@@ -84,6 +85,14 @@ describe('nativeVoiceRecorder', () => {
   ])('converts %i dB to the level %d', async (metering, expected) => {
     recorder.getStatus = () => ({ metering });
     expect((await nativeVoiceRecorder.startRecording()).getStatus().level).toBe(expected);
+  });
+
+  it('is not recording after the recorder reports an error', async () => {
+    recorder.getStatus = () => ({ isRecording: true });
+    const recording = await nativeVoiceRecorder.startRecording();
+    const [, emitStatus] = recorder.addListener.mock.lastCall;
+    emitStatus({ isFinished: true, hasError: true });
+    expect(recording.getStatus().isRecording).toBe(false);
   });
 
   it('deletes the unencrypted recording', async () => {

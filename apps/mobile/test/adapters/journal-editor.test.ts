@@ -5,7 +5,7 @@ import { nativeDictation } from '../../src/adapters/journal-editor/native-dictat
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'IN' }] }));
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
 
-const listener = { onPartialText: jest.fn(), onFinalText: jest.fn() };
+const listener = { onStart: jest.fn(), onPartialText: jest.fn(), onFinalText: jest.fn() };
 
 /** The recognizer emits events and then ends. */
 function runDictation(language, { events = [], ...overrides } = {}) {

@@ -31,9 +31,12 @@ class FakeDictation implements Dictation {
   /** The phrase that is heard, and is still unfinished when listening stops. */
   partialText = '';
   outcome: DictationOutcome = 'finished';
+  permissionPrompt = Promise.resolve();
 
   async runDictation(_language: string, listener: DictationListener, signal: AbortSignal) {
-    if (this.outcome !== 'finished') return this.outcome;
+    await this.permissionPrompt;
+    if (this.outcome !== 'finished' || signal.aborted) return this.outcome;
+    listener.onStart();
     listener.onPartialText(this.partialText);
     await new Promise((resolve) => signal.addEventListener('abort', resolve));
     return this.outcome;

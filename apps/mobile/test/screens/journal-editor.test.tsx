@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { defineDraftValue } from '../../src/features/journal-editor/entry-draft';
 import { createNewDraft } from '../../src/features/journal-editor/open-draft';
+import { mockAppState } from '../support/app-state';
 import { renderApp } from '../support/render-app';
 
 const CRISIS_TEXT = 'I want to kill myself';
@@ -82,6 +83,37 @@ describe('typed text', () => {
 });
 
 describe('capture', () => {
+  let setAppState;
+  beforeEach(() => {
+    setAppState = mockAppState();
+  });
+
+  it('starts dictation after a permission prompt that took the app out of the foreground', async () => {
+    const prompt = Promise.withResolvers();
+    await renderEditor(({ ports }) => (ports.dictation.permissionPrompt = prompt.promise));
+    await pressButton('Dictate');
+    for (const state of ['background', 'active']) await setAppState(state);
+    await act(prompt.resolve);
+    expect(await screen.findByText('Listening')).toBeOnTheScreen();
+  });
+
+  it.each(['inactive', 'background'])('keeps a recording when the app becomes %s', async (state) => {
+    await renderEditor();
+    await pressButton('Record a voice clip');
+    await screen.findByText('Recording');
+    await setAppState(state);
+    await setAppState('active');
+    expect(await screen.findByRole('button', { name: 'Voice clip, 0:01' })).toBeOnTheScreen();
+  });
+
+  it('asks before the back action loses a recording that did not fit on the disk', async () => {
+    await renderEditor(({ ports }) => (ports.privateFiles.isDiskFull = true));
+    for (const name of ['Record a voice clip', 'Stop and keep']) await pressButton(name);
+    await screen.findByText(/this recording isn’t saved yet/);
+    await act(() => router.back());
+    expect(await screen.findByText('Delete this recording?')).toBeOnTheScreen();
+  });
+
   it('keeps an unfinished dictated phrase when Done is pressed', async () => {
     const app = await renderEditor(({ ports }) => (ports.dictation.partialText = 'and then'));
     await pressButton('Dictate');

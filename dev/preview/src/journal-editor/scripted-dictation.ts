@@ -7,6 +7,7 @@ export const scriptedDictation: Dictation = {
     const text = readPreviewSetting<string | null>('dictationText', null);
     if (text === null) return 'unsupported';
     if (readPreviewSetting('isMicrophoneRefused', false)) return 'denied';
+    listener.onStart();
     listener.onPartialText(text);
     await new Promise((resolve) => signal.addEventListener('abort', resolve));
     listener.onFinalText(text);

@@ -36,8 +36,14 @@ export const nativeVoiceRecorder: VoiceRecorder = {
     // The constructor takes the platform's section of the options at the top level, as useAudioRecorder passes it.
     const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
     const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
+    // After an error, Android's recorder reports it in this event only, and its status stays at isRecording.
+    let hasFinished = false;
+    const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+      hasFinished = isFinished;
+    });
 
     async function releaseRecorder(): Promise<void> {
+      subscription.remove();
       recorder.release();
       // A failure here must not discard the recording.
       await Promise.allSettled([
@@ -61,7 +67,7 @@ export const nativeVoiceRecorder: VoiceRecorder = {
       getStatus() {
         const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
         const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
-        return { isRecording, durationMs: durationMillis, level };
+        return { isRecording: isRecording && !hasFinished, durationMs: durationMillis, level };
       },
       pause: () => recorder.pause(),
       resume: () => recorder.record(),

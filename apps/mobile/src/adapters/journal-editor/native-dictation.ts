@@ -57,6 +57,7 @@ function recognizeSpeech(locale: string, listener: DictationListener, signal: Ab
       addsPunctuation: true,
       iosTaskHint: 'dictation',
     });
+    listener.onStart();
   });
 }
 

@@ -9,6 +9,8 @@ import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import type { AttachmentFailure } from './attachment-failure';
 
+export const PLACEHOLDER_MIN_HEIGHT = 120;
+
 const ICON_BY_FAILURE = {
   offline: CloudSlashIcon,
   notUploaded: CloudArrowUpIcon,
@@ -36,7 +38,7 @@ export function AttachmentPlaceholder({ failure, isCompact = false }: Attachment
         <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />
       )}
       {failure !== null && !isCompact && (
-        <Text variant="caption" color="textSecondary" align="center" maxScale={1.15}>
+        <Text variant="caption" color="textSecondary" align="center">
           {t(`failures.${failure}`)}
         </Text>
       )}

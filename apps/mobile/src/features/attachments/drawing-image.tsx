@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { radii } from '../../ui/tokens';
 import { getAttachmentFailure } from './attachment-failure';
 import type { AttachmentOwner } from './attachment-files';
-import { AttachmentPlaceholder } from './attachment-placeholder';
+import { AttachmentPlaceholder, PLACEHOLDER_MIN_HEIGHT } from './attachment-placeholder';
 import { DRAWING_CROP_MARGIN, getStrokePath, STYLE_BY_TOOL } from './stroke-path';
 import { requireDrawing, useAttachmentContent } from './use-attachment-content';
 
@@ -60,5 +60,5 @@ export function DrawingImage({ owner, drawing, isCompact = false }: DrawingImage
 const styles = StyleSheet.create({
   thumbnail: { flex: 1 },
   drawing: { alignSelf: 'center', width: '100%' },
-  placeholder: { minHeight: 120, borderRadius: radii.sm, overflow: 'hidden' },
+  placeholder: { minHeight: PLACEHOLDER_MIN_HEIGHT, borderRadius: radii.sm, overflow: 'hidden' },
 });

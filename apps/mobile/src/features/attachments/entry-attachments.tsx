@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountServices } from '../../data/services-context';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import type { AttachmentOwner } from './attachment-files';
 import { DrawingImage } from './drawing-image';
@@ -26,6 +27,7 @@ function useUploadFailure({ attachments }: JournalEntry) {
 /** The photos, drawing and voice clip of a saved entry, as they lie on its page. */
 export function EntryAttachments({ record }: { record: AttachmentOwner & { data: JournalEntry } }) {
   const { t } = useTranslation('attachments');
+  const { isLargeText } = useTheme();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const uploadFailure = useUploadFailure(record.data);
   const { attachments, font } = record.data;
@@ -34,14 +36,15 @@ export function EntryAttachments({ record }: { record: AttachmentOwner & { data:
   const photos = attachments.filter((attachment) => attachment.kind === 'photo');
   const drawing = attachments.find((attachment) => attachment.kind === 'drawing');
   const clip = attachments.find((attachment) => attachment.kind === 'voice');
-  const isSinglePhoto = photos.length === 1 && !drawing;
+  const columnStyle = isLargeText ? styles.fullWidth : styles.halfWidth;
+  const photoStyle = photos.length === 1 && !drawing ? styles.singlePhoto : columnStyle;
 
   return (
     <Column gap="lg">
       {(photos.length > 0 || drawing) && (
         <View style={styles.pictures}>
           {photos.map((photo, index) => (
-            <View key={photo.id} style={isSinglePhoto ? styles.singlePhoto : styles.halfWidth}>
+            <View key={photo.id} style={photoStyle}>
               <PhotoPrint
                 owner={record}
                 photo={photo}
@@ -52,7 +55,7 @@ export function EntryAttachments({ record }: { record: AttachmentOwner & { data:
             </View>
           ))}
           {drawing && (
-            <View style={photos.length % 2 === 1 ? styles.halfWidth : styles.fullWidth}>
+            <View style={photos.length % 2 === 1 ? columnStyle : styles.fullWidth}>
               <DrawingImage owner={record} drawing={drawing} />
             </View>
           )}

@@ -8,6 +8,7 @@ import { Tape } from '../../ui/tape';
 import { shadows, spacing } from '../../ui/tokens';
 import { getAttachmentFailure } from './attachment-failure';
 import type { AttachmentOwner } from './attachment-files';
+import { PLACEHOLDER_MIN_HEIGHT } from './attachment-placeholder';
 import { PhotoImage } from './photo-image';
 import { encodePhotoUrl } from './photo-url';
 import { useAttachmentContent } from './use-attachment-content';
@@ -37,7 +38,7 @@ export function PhotoPrint({ owner, photo, number, font, onOpen }: PhotoPrintPro
   return (
     <PressableScale label={label} onPress={onOpen}>
       <View style={[styles.print, { transform: [{ rotate: `${rotation}deg` }] }]}>
-        <View style={{ aspectRatio }}>
+        <View style={error ? styles.failure : { aspectRatio }}>
           <PhotoImage owner={owner} photo={photo} />
         </View>
         <HandwritingText font={font} scale={0.75} numberOfLines={3} style={styles.caption}>
@@ -51,6 +52,7 @@ export function PhotoPrint({ owner, photo, number, font, onOpen }: PhotoPrintPro
 
 const styles = StyleSheet.create({
   print: { ...shadows.paper, padding: 7, paddingBottom: spacing.xs, backgroundColor: PRINT_COLOR },
+  failure: { minHeight: PLACEHOLDER_MIN_HEIGHT },
   caption: { minHeight: spacing.lg, marginTop: spacing.xxs, textAlign: 'center' },
   tape: { position: 'absolute', top: -11, alignSelf: 'center', transform: [{ rotate: '-3deg' }] },
 });

@@ -9,6 +9,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colorsByScheme } from '../../ui/colors';
+import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
 import { HandwritingText } from '../../ui/handwriting-text';
 import { HeaderRow } from '../../ui/header-row';
 import { HelpButton } from '../../ui/help-button';
@@ -59,13 +60,13 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
               <PhotoImage owner={owner} photo={photo} contentFit="contain" />
             </ZoomableView>
           </View>
-          <Row gap="md" style={styles.footer}>
+          <HandwritingText font={font} color="textPrimary" style={styles.caption}>
+            {photo.caption}
+          </HandwritingText>
+          <Row gap="xxxl" justify="center" style={styles.controls}>
             {hasSeveralPhotos && (
               <IconButton icon={CaretLeftIcon} label={t('photo.previous')} onPress={() => showAdjacentPhoto(-1)} />
             )}
-            <HandwritingText font={font} color="textPrimary" maxScale={1.4} style={styles.caption}>
-              {photo.caption}
-            </HandwritingText>
             <IconButton
               icon={MagnifyingGlassPlusIcon}
               label={t('photo.zoom')}
@@ -85,6 +86,6 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
 const styles = StyleSheet.create({
   viewer: { flex: 1, gap: spacing.sm, backgroundColor: colorsByScheme.dark.background },
   fill: { flex: 1 },
-  footer: { minHeight: 88, padding: spacing.lg },
-  caption: { flex: 1, textAlign: 'center' },
+  controls: { padding: spacing.md },
+  caption: { minHeight: HANDWRITING_LINE_HEIGHT, paddingHorizontal: spacing.xl, textAlign: 'center' },
 });

@@ -8,6 +8,11 @@ import { useTheme } from '../../ui/theme';
 import { layout, radii, shadows, spacing } from '../../ui/tokens';
 
 const TOOLBAR_HEIGHT = 52;
+const TOOLBAR_PADDING = spacing.xs;
+
+export function countFittingToolbarItems(availableWidth: number): number {
+  return Math.floor((availableWidth - 2 * TOOLBAR_PADDING) / layout.minTouchTarget);
+}
 
 interface ToolbarProps {
   /** The accessible name. */
@@ -26,6 +31,7 @@ export function Toolbar({ label, color, children }: ToolbarProps) {
         keyboardShouldPersistTaps="always"
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
+        style={styles.items}
       >
         {children}
       </ScrollView>
@@ -63,9 +69,10 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: '100%',
     height: TOOLBAR_HEIGHT,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: TOOLBAR_PADDING,
     borderRadius: radii.full,
   },
+  items: { borderRadius: radii.full },
   item: { width: layout.minTouchTarget, height: TOOLBAR_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.35 },
 });

@@ -47,15 +47,25 @@ export function attachDrawing(session: EditorSession): Promise<void> {
   });
 }
 
+async function storeVoiceClip(session: EditorSession, clip: RecordedClip): Promise<void> {
+  const { bytes, durationMs, waveform } = clip;
+  const file = await storeFile(session, bytes).catch(() => null);
+  // Unlike a photo, a recording cannot be picked again.
+  session.setUnstoredClip(file === null ? clip : null);
+  if (file !== null) addAttachment(session, { kind: 'voice', ...file, durationMs, waveform });
+}
+
 export function attachVoiceClip(session: EditorSession, pendingClip: Promise<RecordedClip>): Promise<void> {
   const settledClip = pendingClip.catch(() => null);
   return session.runTask('recordingFailed', async () => {
     const clip = await settledClip;
-    if (clip === null || clip.bytes.length === 0) return session.setProblem('recordingFailed');
-    const { bytes, durationMs, waveform } = clip;
-    const file = await storeFile(session, bytes).catch(() => null);
-    // Unlike a photo, a recording cannot be picked again.
-    if (file === null) session.setProblem('attachmentDiskFull', () => attachVoiceClip(session, pendingClip));
-    else addAttachment(session, { kind: 'voice', ...file, durationMs, waveform });
+    if (clip === null || clip.bytes.length === 0) session.setProblem('recordingFailed');
+    else await storeVoiceClip(session, clip);
   });
+}
+
+/** Does nothing unless a recording is waiting for disk space. */
+export async function retryUnstoredClip(session: EditorSession): Promise<void> {
+  const { unstoredClip } = session.store.getState();
+  if (unstoredClip !== null) await session.runTask('recordingFailed', () => storeVoiceClip(session, unstoredClip));
 }

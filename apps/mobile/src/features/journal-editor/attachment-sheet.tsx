@@ -4,8 +4,8 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { paperColors } from '../../ui/colors';
-import { Grid } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
@@ -53,14 +53,14 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
       title={t(`attachments.${kind}.title`)}
       message={kind === 'voice' ? t('attachments.voice.message') : undefined}
       footer={
-        <Grid columnCount={2}>
+        <ButtonRow>
           <Button variant="secondary" icon={TrashIcon} label={t('attachments.remove')} onPress={removeAttachment} />
           {kind === 'drawing' ? (
             <Button icon={ScribbleLoopIcon} label={t('attachments.edit')} onPress={() => void tools.startDrawing()} />
           ) : (
             <Button label={t('attachments.keep')} onPress={tools.closeSheet} />
           )}
-        </Grid>
+        </ButtonRow>
       }
     >
       {kind === 'photo' && !tools.isKeyboardVisible && (

@@ -16,11 +16,11 @@ export function DictationPanel({ partialText, onStop }: { partialText: string; o
   const { t } = useTranslation('journal-editor');
   return (
     <CapturePanel>
-      <Column align="center">
-        <Text role="status" aria-live="polite" variant="title" maxScale={1.3}>
+      <Column gap="md" align="center">
+        <Text role="status" aria-live="polite" variant="title">
           {t('dictation.listening')}
         </Text>
-        <HandwritingText color="textPrimary" numberOfLines={2} style={styles.partialText}>
+        <HandwritingText color="textPrimary" style={styles.partialText}>
           {partialText.split(' ').slice(-VISIBLE_WORD_COUNT).join(' ')}
         </HandwritingText>
         <IconButton
@@ -34,7 +34,7 @@ export function DictationPanel({ partialText, onStop }: { partialText: string; o
       </Column>
       <Row gap="xs" justify="center">
         <LockSimpleIcon size={14} weight="bold" color={colorsByScheme.dark.textSecondary} />
-        <Text variant="caption" color="textSecondary" maxScale={1.3} style={styles.privacyNote}>
+        <Text variant="caption" color="textSecondary" style={styles.privacyNote}>
           {t('dictation.privacy')}
         </Text>
       </Row>

@@ -42,7 +42,10 @@ export function EditorFooter({ session, tools, commandState, appColorScheme }: E
     return (
       <View style={[styles.footer, panelStyle]}>
         {voice.isRecording ? (
-          <VoiceRecorderPanel capture={voice.capture} />
+          <VoiceRecorderPanel
+            capture={voice.capture}
+            onDiscardRequest={() => tools.openSheet({ name: 'discardRecording' })}
+          />
         ) : (
           <DictationPanel partialText={dictation.partialText} onStop={() => void dictation.stopDictation()} />
         )}

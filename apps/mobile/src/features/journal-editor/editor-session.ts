@@ -2,6 +2,7 @@ import { getChangedSentences, type Attachment, type JournalEntry } from '@wellne
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deleteLocalFile, type AttachmentDependencies, type AttachmentOwner } from '../attachments/attachment-files';
 import { listIndexedFiles } from '../attachments/file-index';
+import type { RecordedClip } from '../attachments/voice-capture';
 import { getEntryText } from '../journal/journal-records';
 import { defineDraftValue, type EntryDraft } from './entry-draft';
 import { createDraftOfRecord } from './open-draft';
@@ -25,8 +26,8 @@ interface EditorState {
   /** How many attachments are being prepared. */
   taskCount: number;
   problem: EditorProblem | null;
-  /** Repeats the task that caused problem, where its input is still in memory. */
-  retryTask: (() => Promise<void>) | null;
+  /** A recording that did not fit on the disk. The page cannot be saved until it is stored or discarded. */
+  unstoredClip: RecordedClip | null;
   /** Set once. The session takes no edits afterwards. */
   outcome: EditorOutcome | null;
 }
@@ -39,7 +40,8 @@ export interface EditorSession {
   updateDraft: (change: Partial<EntryDraft>) => void;
   updateEntry: (change: Partial<JournalEntry>) => void;
   updateAttachments: (update: (attachments: Attachment[]) => Attachment[]) => void;
-  setProblem: (problem: EditorProblem | null, retryTask?: EditorState['retryTask']) => void;
+  setProblem: (problem: EditorProblem | null) => void;
+  setUnstoredClip: (clip: RecordedClip | null) => void;
   /** Runs tasks one at a time, ahead of a later saveEntry. A rejection is shown as failureProblem. */
   runTask: (failureProblem: EditorProblem, task: () => Promise<void>) => Promise<void>;
   /** Sets outcome. Otherwise the state says why it could not, and the draft is kept. */
@@ -62,7 +64,7 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     draftStatus: accountValues.getValue(draftValue) === null ? 'unchanged' : 'stored',
     taskCount: 0,
     problem: null,
-    retryTask: null,
+    unstoredClip: null,
     outcome: null,
   }));
   let taskQueue = Promise.resolve();
@@ -95,8 +97,8 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     updateDraft({ entry: { ...store.getState().draft.entry, ...change } });
   }
 
-  function setProblem(problem: EditorProblem | null, retryTask: EditorState['retryTask'] = null): void {
-    store.setState({ problem, retryTask });
+  function setProblem(problem: EditorProblem | null): void {
+    store.setState({ problem });
   }
 
   function closeSession(outcome: EditorOutcome): void {
@@ -115,6 +117,7 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     updateEntry,
     updateAttachments: (update) => updateEntry({ attachments: update(store.getState().draft.entry.attachments) }),
     setProblem,
+    setUnstoredClip: (unstoredClip) => store.setState({ unstoredClip }),
     discardDraft: () => closeSession('discarded'),
 
     runTask(failureProblem, task) {
@@ -128,13 +131,12 @@ export function createEditorSession(dependencies: AttachmentDependencies, initia
     },
 
     async saveEntry() {
-      const { problem: visibleProblem, retryTask } = store.getState();
-      await retryTask?.();
+      const visibleProblem = store.getState().problem;
       await taskQueue;
-      const { draft, outcome, problem } = store.getState();
+      const { draft, outcome, problem, unstoredClip } = store.getState();
       // Leaving now would hide that an attachment has just failed.
       const hasNewProblem = problem !== null && problem !== visibleProblem;
-      if (outcome !== null || hasNewProblem || countExcessGraphemes(draft.entry) > 0) return;
+      if (outcome !== null || hasNewProblem || unstoredClip !== null || countExcessGraphemes(draft.entry) > 0) return;
       if (hasOverlongCaption(draft.entry)) return setProblem('captionTooLong');
       try {
         closeSession(hasChanges(draft) ? saveDraftAsRecord(dependencies, draft) : 'unchanged');

@@ -7,6 +7,7 @@ import { useToday } from '../../data/use-current-time';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { DatePickerSheet } from '../../ui/date-picker-sheet';
 import { AttachmentSheet } from './attachment-sheet';
+import { DiscardRecordingSheet } from './discard-recording-sheet';
 import type { EditorSession } from './editor-session';
 import { MicrophoneProblemSheet } from './microphone-problem-sheet';
 import { moveDraftToDate } from './open-draft';
@@ -61,6 +62,8 @@ export function EditorSheets({ session, tools }: { session: EditorSession; tools
         />
       );
     }
+    case 'discardRecording':
+      return <DiscardRecordingSheet session={session} tools={tools} />;
     case 'microphoneDenied':
       return <MicrophoneProblemSheet problem="denied" onClose={closeSheet} />;
     case undefined:

@@ -14,15 +14,15 @@ import { TextUnderlineIcon } from 'phosphor-react-native/src/icons/TextUnderline
 import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import type { EditorCommand, EditorCommandState } from '../../ports/journal-editor-ports';
 import { artworkColors } from '../../ui/colors';
 import type { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ThemeOverride } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { Toolbar, ToolbarButton } from '../attachments/toolbar';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { countFittingToolbarItems, Toolbar, ToolbarButton } from '../attachments/toolbar';
 import type { EditorTools } from './use-editor-tools';
 
 const COMMANDS: { command: EditorCommand; icon: Icon }[] = [
@@ -36,6 +36,11 @@ const COMMANDS: { command: EditorCommand; icon: Icon }[] = [
   { command: 'redo', icon: ArrowUUpRightIcon },
 ];
 
+const TOOLBAR_MARGIN = spacing.md;
+/** The main toolbar always has its tools, and then as many of the first COMMANDS as fit. */
+const TOOL_COUNT = 6;
+const MAX_MAIN_COMMAND_COUNT = 2;
+
 interface EditorToolbarsProps {
   tools: EditorTools;
   /** Null when the text cannot be formatted. */
@@ -47,8 +52,8 @@ interface EditorToolbarsProps {
 export function EditorToolbars({ tools, commandState, areOptionsOpen, onToggleOptions }: EditorToolbarsProps) {
   const { t } = useTranslation('journal-editor');
   const [isExpanded, setIsExpanded] = useState(false);
-  // In a narrow window, eight buttons leave the main toolbar no margin.
-  const mainCommandCount = useIsNarrowWindow() ? 1 : 2;
+  const itemCount = countFittingToolbarItems(useWindowDimensions().width - 2 * TOOLBAR_MARGIN);
+  const mainCommandCount = clamp(itemCount - TOOL_COUNT, 0, MAX_MAIN_COMMAND_COUNT);
 
   const commandButtons =
     commandState &&
@@ -107,5 +112,5 @@ export function EditorToolbars({ tools, commandState, areOptionsOpen, onToggleOp
 }
 
 const styles = StyleSheet.create({
-  toolbars: { paddingBottom: spacing.md },
+  toolbars: { paddingHorizontal: TOOLBAR_MARGIN, paddingBottom: spacing.md },
 });

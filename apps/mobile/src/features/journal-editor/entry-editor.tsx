@@ -76,7 +76,7 @@ export function EntryEditor({ session, initialTool }: { session: EditorSession; 
           <ScrollView
             keyboardShouldPersistTaps="always"
             alwaysBounceVertical={false}
-            style={styles.cards}
+            style={[styles.cards, !isPlain && styles.limitedHeight]}
             contentContainerStyle={styles.cardsContent}
           >
             <EditorNotice session={session} />
@@ -102,5 +102,7 @@ export function EntryEditor({ session, initialTool }: { session: EditorSession; 
 
 const styles = StyleSheet.create({
   cards: { flexGrow: 0 },
-  cardsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  // With large text, a prompt would otherwise leave no room for writing.
+  limitedHeight: { maxHeight: '50%' },
+  cardsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -15,7 +15,7 @@ import type { EditorSession } from './editor-session';
 import { FontPicker, PaperPicker } from './page-style-pickers';
 import type { EditorTools } from './use-editor-tools';
 
-const MAX_WINDOW_FRACTION = 0.46;
+const MAX_WINDOW_FRACTION = 0.5;
 
 /** It belongs to the phone rather than the account, because the keyboard does. */
 export const IS_PLAIN_EDITOR_ENABLED = defineValue('isPlainEditorEnabled', false);

@@ -28,14 +28,8 @@ export function PagePrompt({ promptId, isCompact, onRemove }: PagePromptProps) {
   return (
     <Card color={TINT_BY_PROMPT_THEME[prompt.theme]} style={styles.card}>
       <View style={[styles.text, { paddingVertical: isCompact ? spacing.sm : spacing.md }]}>
-        {!isCompact && (
-          <Text variant="caption" maxScale={1.3}>
-            {t('prompt.number', { number: promptId })}
-          </Text>
-        )}
-        <Text variant={isCompact ? 'label' : 'heading'} maxScale={1.3}>
-          {getPromptText(prompt.id)}
-        </Text>
+        {!isCompact && <Text variant="caption">{t('prompt.number', { number: promptId })}</Text>}
+        <Text variant={isCompact ? 'label' : 'heading'}>{getPromptText(prompt.id)}</Text>
       </View>
       <IconButton icon={XIcon} iconWeight="regular" variant="plain" label={t('prompt.remove')} onPress={onRemove} />
     </Card>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../data/services-context';
 import { useLanguage } from '../../data/values/use-locale';
 import type { DictationOutcome } from '../../ports/journal-editor-ports';
@@ -32,7 +32,7 @@ export function useDictation({ onText }: { onText: (text: string) => void }) {
     }
 
     const outcome = await dictation
-      .runDictation(language, { onPartialText, onFinalText }, signal)
+      .runDictation(language, { onStart: () => setIsListening(true), onPartialText, onFinalText }, signal)
       .catch(() => 'failed' as const);
     // An interrupted recognizer never finishes its last phrase.
     onFinalText(unfinishedText);
@@ -46,7 +46,6 @@ export function useDictation({ onText }: { onText: (text: string) => void }) {
     if (activeRun.current !== null) return;
     const controller = new AbortController();
     activeRun.current = { controller, completion: runDictation(controller.signal) };
-    setIsListening(true);
   }
 
   /** Resolves after the last call to onText. */
@@ -56,6 +55,8 @@ export function useDictation({ onText }: { onText: (text: string) => void }) {
   }
 
   useStopWhenHidden(isListening, () => void stopDictation());
+  // The screen can close before listening has started.
+  useEffect(() => () => activeRun.current?.controller.abort(), []);
 
   return {
     /** Hide the dictation button while this is false. */

@@ -14,15 +14,16 @@ import type { EditorTools } from './use-editor-tools';
 export function useEditorExit(session: EditorSession, { drawing, voice, dictation, openSheet }: EditorTools): void {
   const { t } = useTranslation('journal-editor');
   const { checkText } = useCrisisCheck();
-  const { outcome, draftStatus, taskCount } = useStore(session.store);
+  const { outcome, draftStatus, taskCount, unstoredClip } = useStore(session.store);
   const isDrawing = drawing.initialStrokes !== null;
   const isCapturing = isDrawing || voice.isBusy || dictation.isListening || taskCount > 0;
 
   // The system's back action first ends whatever it would otherwise lose.
-  usePreventRemove(outcome === null && (isCapturing || draftStatus === 'failed'), () => {
+  usePreventRemove(outcome === null && (isCapturing || unstoredClip !== null || draftStatus === 'failed'), () => {
     if (isDrawing) void drawing.closeCanvas();
     else if (voice.isRecording) voice.capture.stopRecording('user');
     else if (dictation.isListening) void dictation.stopDictation();
+    else if (unstoredClip !== null) openSheet({ name: 'discardRecording' });
     else if (draftStatus === 'failed') openSheet({ name: 'discard' });
   });
 

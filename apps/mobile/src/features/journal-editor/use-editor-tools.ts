@@ -4,14 +4,15 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServices } from '../../data/services-context';
 import type { EditorCommand, RichTextHandle } from '../../ports/journal-editor-ports';
 import { useIsScreenVisible } from '../../ui/screen-visibility';
-import { attachPhotos } from './attach-media';
+import { attachPhotos, retryUnstoredClip } from './attach-media';
 import type { EditorSession } from './editor-session';
 import { useDictation } from './use-dictation';
 import { useDrawingTool } from './use-drawing-tool';
 import { useVoiceTool } from './use-voice-tool';
 
 type EditorSheet =
-  { name: 'date' | 'photoSource' | 'microphoneDenied' | 'discard' } | { name: 'attachment'; id: string };
+  | { name: 'date' | 'photoSource' | 'microphoneDenied' | 'discard' | 'discardRecording' }
+  | { name: 'attachment'; id: string };
 
 export type EditorTools = ReturnType<typeof useEditorTools>;
 
@@ -26,11 +27,15 @@ export function useEditorTools(
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   const drawing = useDrawingTool(session, initialTool === 'drawing');
-  const voice = useVoiceTool(session, () => setSheet({ name: 'microphoneDenied' }));
+  const voice = useVoiceTool(session, {
+    onDenied: () => setSheet({ name: 'microphoneDenied' }),
+    onStop: () => setSheet(null),
+  });
   const dictation = useDictation({ onText: (text) => textRef.current?.insertText(text) });
 
   const hideKeyboard = () => textRef.current?.blur();
   const listAttachments = () => session.store.getState().draft.entry.attachments;
+  const hasUnstoredClip = () => session.store.getState().unstoredClip !== null;
 
   function openSheet(nextSheet: EditorSheet): void {
     hideKeyboard();
@@ -83,6 +88,7 @@ export function useEditorTools(
       hideKeyboard();
       const clip = listAttachments().find(({ kind }) => kind === 'voice');
       if (clip) setSheet({ name: 'attachment', id: clip.id });
+      else if (hasUnstoredClip()) setSheet({ name: 'discardRecording' });
       else void voice.startRecording();
     },
 
@@ -96,7 +102,9 @@ export function useEditorTools(
       await dictation.stopDictation();
       await textRef.current?.waitForChanges();
       hideKeyboard();
+      await retryUnstoredClip(session);
       await session.saveEntry();
+      if (hasUnstoredClip()) setSheet({ name: 'discardRecording' });
     },
   };
 }

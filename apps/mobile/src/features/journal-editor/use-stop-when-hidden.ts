@@ -8,13 +8,14 @@ export function useStopWhenHidden(isActive: boolean, stop: () => void): void {
   const handleHidden = useEffectEvent(stop);
 
   useEffect(() => {
-    if (isActive && !isScreenVisible) handleHidden();
+    if (isActive && (!isScreenVisible || AppState.currentState === 'background')) handleHidden();
   }, [isActive, isScreenVisible]);
 
   useEffect(() => {
     if (!isActive) return undefined;
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') handleHidden();
+      // iOS reports 'inactive' in the app switcher, where the process can be ended with no time to save.
+      if (state !== 'active') handleHidden();
     });
     return () => {
       subscription.remove();

@@ -9,14 +9,21 @@ import { attachVoiceClip } from './attach-media';
 import type { EditorSession } from './editor-session';
 import { useStopWhenHidden } from './use-stop-when-hidden';
 
-export function useVoiceTool(session: EditorSession, onDenied: () => void) {
+interface VoiceToolListener {
+  onDenied: () => void;
+  /** Read on mount only. */
+  onStop: () => void;
+}
+
+export function useVoiceTool(session: EditorSession, { onDenied, onStop }: VoiceToolListener) {
   const { t } = useTranslation('journal-editor');
   const { voiceRecorder } = useServices();
   const microphoneDenial = useMicrophoneDenial();
   const [capture] = useState(() =>
     createVoiceCapture(voiceRecorder, (pendingClip, reason) => {
+      onStop();
       void attachVoiceClip(session, pendingClip).then(() => {
-        const isAttached = session.store.getState().problem === null;
+        const isAttached = session.store.getState().draft.entry.attachments.some(({ kind }) => kind === 'voice');
         if (isAttached && reason !== 'user') showToast({ kind: 'info', message: t(`voice.stopped.${reason}`) });
       });
     }),

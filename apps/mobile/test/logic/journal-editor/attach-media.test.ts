@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createVoiceCapture } from '../../../src/features/attachments/voice-capture';
-import { attachDrawing, attachVoiceClip } from '../../../src/features/journal-editor/attach-media';
+import { attachDrawing, attachVoiceClip, retryUnstoredClip } from '../../../src/features/journal-editor/attach-media';
 import { JPEG_BYTES } from '../../fakes/attachments-fakes';
 import { listEntryTexts } from '../records/record-fixtures';
 import { createPhone, listEntries, openEditor, restartPhone } from './editor-fixtures';
@@ -138,11 +138,27 @@ describe('a voice clip', () => {
     expect(await saveAndListDurations()).toEqual([]);
   });
 
-  it('is saved once a full disk has space again', async () => {
-    phone.privateFiles.isDiskFull = true;
-    capture.stopRecording('user');
-    await editor.saveEntry();
-    phone.privateFiles.isDiskFull = false;
-    expect(await saveAndListDurations()).toEqual([42_000]);
+  describe('on a full disk', () => {
+    beforeEach(async () => {
+      phone.privateFiles.isDiskFull = true;
+      capture.stopRecording('user');
+      await editor.saveEntry();
+    });
+
+    it('keeps the editor open through a second save', async () => {
+      await editor.saveEntry();
+      expect(editor.getState().outcome).toBe(null);
+    });
+
+    it('stays in memory while another attachment is added', async () => {
+      await editor.addPhotos('a.jpg');
+      expect(editor.getState().unstoredClip.durationMs).toBe(42_000);
+    });
+
+    it('is saved once there is space again', async () => {
+      phone.privateFiles.isDiskFull = false;
+      await retryUnstoredClip(editor);
+      expect(await saveAndListDurations()).toEqual([42_000]);
+    });
   });
 });
