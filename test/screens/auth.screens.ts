@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { enterCode, fillProfile, requestCode, signIn, submitDataConsent, submitProfile } from '../e2e/support/auth.ts';
-import { callApi, generateEmail } from '../support/dev-api.ts';
+import { callApi } from '../support/dev-api.ts';
+import { setAirplaneMode } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import { clickToShow } from './state-helpers.ts';
 
 const waitForHeading = (page: Page, name: string) => page.getByRole('heading', { name }).waitFor();
 
@@ -15,9 +17,9 @@ async function openEmailStep(page: Page) {
   await page.getByRole('textbox', { name: 'Your email' }).waitFor();
 }
 
-async function openCodeStep(page: Page) {
+async function openCodeStep(page: Page, email: string) {
   await openEmailStep(page);
-  return requestCode(page, generateEmail());
+  return requestCode(page, email);
 }
 
 async function submitEmail(page: Page, text: string) {
@@ -32,6 +34,7 @@ export const screens: ScreenDefinition[] = [
     route: '(signed-out)/welcome',
     states: {
       default: createSignedOutState('/', (page) => waitForHeading(page, 'Room for every kind of day.')),
+      language: createSignedOutState('/', (page) => clickToShow(page, 'button', 'English', 'Language')),
       'session-ended': {
         path: ({ session }) => callApi(session, 'POST /v1/auth/sign-out').then(() => '/'),
         prepare: ({ page }) => waitForHeading(page, 'You’ve been signed out'),
@@ -43,6 +46,7 @@ export const screens: ScreenDefinition[] = [
     route: '(signed-out)/sign-up',
     states: {
       filled: createSignedOutState('/sign-up', (page) => fillProfile(page, { age: 16 })),
+      empty: createSignedOutState('/sign-up', (page) => waitForHeading(page, 'First, a little about you')),
       invalid: createSignedOutState('/sign-up', async (page) => {
         await page.getByRole('radio', { name: 'United States' }).click();
         await page.getByRole('button', { name: 'Continue' }).click();
@@ -63,6 +67,10 @@ export const screens: ScreenDefinition[] = [
         await submitProfile(page, { age: 19 });
         await waitForHeading(page, 'What we keep');
       }),
+      agreed: createSignedOutState('/', async (page) => {
+        await submitProfile(page, { age: 19 });
+        await page.getByRole('checkbox').click();
+      }),
     },
   },
   {
@@ -77,11 +85,27 @@ export const screens: ScreenDefinition[] = [
     name: 'code',
     route: '(signed-out)/code',
     states: {
-      typing: createSignedOutState('/', (page) => openCodeStep(page).then(() => enterCode(page, '482'))),
+      typing: createSignedOutState('/', (page) =>
+        openCodeStep(page, 'meera@example.test').then(() => enterCode(page, '482')),
+      ),
       wrong: createSignedOutState('/', async (page) => {
-        await enterCode(page, (await openCodeStep(page)) === '482913' ? '482914' : '482913');
+        await enterCode(page, (await openCodeStep(page, 'meera.r@example.test')) === '482913' ? '482914' : '482913');
         await page.getByRole('alert').waitFor();
       }),
+      offline: createSignedOutState('/', async (page) => {
+        const code = await openCodeStep(page, 'meera.k@example.test');
+        await setAirplaneMode(page, true);
+        await enterCode(page, code);
+        await page.getByRole('alert').waitFor();
+      }),
+      resend: {
+        ...createSignedOutState('/', async (page) => {
+          await openCodeStep(page, 'meera.s@example.test');
+          await page.clock.setSystemTime(await page.evaluate(() => Date.now() + 60_000));
+          await page.getByRole('button', { name: 'Send a new code' }).waitFor();
+        }),
+        time: '18:10',
+      },
     },
   },
   {
@@ -100,7 +124,7 @@ export const screens: ScreenDefinition[] = [
     route: '(signed-out)/no-account',
     states: {
       default: createSignedOutState('/', async (page) => {
-        await signIn(page, generateEmail());
+        await signIn(page, 'meera.rao@example.test');
         await waitForHeading(page, 'No account here yet');
       }),
     },

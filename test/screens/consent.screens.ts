@@ -106,6 +106,13 @@ function createLinkStates({ isInApp }: { isInApp: boolean }): Record<string, Scr
     used: createState(waitForText('already answered'), (link) => answerRequest(link, 'approved')),
     revoked: createState(waitForText('no longer open'), (_link, child) => requestConsent(child)),
     invalid: createState(waitForText('don’t recognise this link'), (link) => (link.pathname = '/consent/in-123')),
+    ...(isInApp && {
+      'tamil-help': {
+        account: TAMIL_CHILD,
+        path: tamilPath,
+        prepare: ({ page }) => clickToShow(page, 'button', 'உடனே உதவி', 'Tele-MANAS'),
+      },
+    }),
     ...(!isInApp && {
       'other-region': createState(
         waitForText('another country'),
@@ -132,7 +139,7 @@ export const screens: ScreenDefinition[] = [
       },
       expired: createPendingState((child) => requestFromAnita(child).then(() => expireLinks(child)), 'No answer yet'),
       declined: createPendingState(
-        async (child) => answerRequest(await requestConsent(child), 'declined'),
+        async (child) => answerRequest(await requestConsent(child, 'suresh@example.test'), 'declined'),
         'It’s a no for now',
       ),
       revoked: createPendingState(

@@ -1,10 +1,20 @@
 import { setPin, waitForCode } from '../e2e/support/app-lock.ts';
 import { getTestUrls } from '../support/test-urls.ts';
-import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
+import type { ScreenDefinition, StateContext } from './screen-definition.ts';
 import { clickToShow, selectPageLanguage, waitForText } from './state-helpers.ts';
 
-const getDeletionPageUrl: ScreenState['path'] = ({ session }) =>
-  setPin(session).then(() => `${getTestUrls().apiUrlByRegion.in}/delete-account`);
+const getDeletionPageUrl = () => Promise.resolve(`${getTestUrls().apiUrlByRegion.in}/delete-account`);
+
+async function openCodeStep({ page, session }: StateContext) {
+  await page.getByRole('textbox').fill(session.account.email);
+  await clickToShow(page, 'button', 'Send me a code', 'Check your inbox');
+}
+
+async function openConfirmationStep({ page, session }: StateContext) {
+  await openCodeStep({ page, session });
+  await page.getByRole('textbox').fill(await waitForCode(session));
+  await clickToShow(page, 'button', 'Continue', 'This can’t be undone');
+}
 
 export const screens: ScreenDefinition[] = [
   {
@@ -12,6 +22,10 @@ export const screens: ScreenDefinition[] = [
     route: '(account)/delete-account',
     states: {
       default: { path: '/delete-account', prepare: waitForText('What else happens') },
+      confirmation: {
+        path: '/delete-account',
+        prepare: ({ page }) => clickToShow(page, 'button', 'Delete my account', 'Delete your account?'),
+      },
       offline: {
         account: { age: 15, state: 'pending_consent' },
         path: '/delete-account',
@@ -42,13 +56,13 @@ export const screens: ScreenDefinition[] = [
     showVariant: selectPageLanguage,
     states: {
       default: { path: getDeletionPageUrl, prepare: waitForText('Send me a code') },
-      confirmation: {
+      code: { path: getDeletionPageUrl, prepare: openCodeStep },
+      confirmation: { path: ({ session }) => setPin(session).then(getDeletionPageUrl), prepare: openConfirmationStep },
+      deleted: {
         path: getDeletionPageUrl,
-        async prepare({ page, session }) {
-          await page.getByRole('textbox').fill(session.account.email);
-          await clickToShow(page, 'button', 'Send me a code', 'Check your inbox');
-          await page.getByRole('textbox').fill(await waitForCode(session));
-          await clickToShow(page, 'button', 'Continue', 'This can’t be undone');
+        async prepare(context) {
+          await openConfirmationStep(context);
+          await clickToShow(context.page, 'button', 'Delete my account', 'Your account is deleted');
         },
       },
     },

@@ -10,6 +10,8 @@ export const screens: ScreenDefinition[] = [
     route: 'legal/[name]',
     states: {
       privacy: { isSignedOut: true, path: '/legal/privacy', prepare: waitForText('The short version') },
+      terms: { path: '/legal/terms', prepare: waitForText('The short version') },
+      'crisis-protocol': { path: '/legal/crisis-protocol', prepare: waitForText('The short version') },
       licenses: { path: '/legal/licenses', prepare: waitForText('Full licence texts') },
       credits: {
         path: '/legal/licenses',
@@ -23,6 +25,8 @@ export const screens: ScreenDefinition[] = [
     showVariant: selectPageLanguage,
     states: {
       'crisis-protocol': { path: getPageUrl('crisis-protocol'), prepare: waitForText('The short version') },
+      privacy: { path: getPageUrl('privacy'), prepare: waitForText('The short version') },
+      'language-menu': { path: getPageUrl('terms'), prepare: ({ page }) => page.getByAltText('Language').click() },
       licenses: {
         path: getPageUrl('licenses'),
         prepare: ({ page }) => page.getByText('Icons', { exact: true }).click(),

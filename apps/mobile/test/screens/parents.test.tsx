@@ -4,8 +4,6 @@ import { createErrorResponse } from '../fakes/fake-api';
 import { mockTranslations } from '../support/mock-translations';
 import { renderApp } from '../support/render-app';
 
-mockTranslations('consent-message', { request: { title: '{{name}} அனுமதி கேட்கிறார்' } });
-
 const TOKEN = `eu-${'a'.repeat(40)}`;
 const LINK_PATH = `/v1/consent-links/${TOKEN}`;
 const OPEN_LINK = { errorCode: null, language: 'en', region: 'eu', childName: 'Meera', isNameRequired: false };
@@ -33,8 +31,17 @@ describe('consent link', () => {
   });
 
   it('is shown in the language of the parent on an English phone', async () => {
+    mockTranslations('consent-message', { request: { title: '{{name}} அனுமதி கேட்கிறார்' } });
     await renderConsentLink({ ...OPEN_LINK, language: 'ta' });
     expect(await screen.findByText('Meera அனுமதி கேட்கிறார்')).toBeOnTheScreen();
+  });
+
+  it('opens help in the language of the parent', async () => {
+    mockTranslations('ui', { getHelpNow: 'உடனே உதவி', close: 'மூடு' });
+    const app = await renderConsentLink({ ...OPEN_LINK, language: 'ta' });
+    await pressControl('button', 'உடனே உதவி');
+    await waitFor(() => expect(app.getPathname()).toBe('/help'));
+    expect(await screen.findByRole('button', { name: 'மூடு' })).toBeOnTheScreen();
   });
 
   it('says so when it was revoked while the form was open', async () => {

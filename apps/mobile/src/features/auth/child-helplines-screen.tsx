@@ -23,13 +23,13 @@ export function ChildHelplinesScreen() {
   const countryChoice = useHotlineCountryChoice();
   return (
     <Screen navigation="close" onBack={() => router.dismissTo('/welcome')} backgroundColor="crisisBackground">
-      <Column gap="md" align="center">
+      <Column gap="xxs">
         <StepIllustration artwork={artworks.help} />
         <PageHeading title={t('childHelplines.title')} message={t('childHelplines.message')} align="center" />
-        <IconLine icon={LockKeyIcon}>{t('childHelplines.privacy')}</IconLine>
       </Column>
       <HotlineDirectory {...listHotlines({ countryCode: countryChoice.value, age: CHILD_AGE, now })} />
       <SelectField {...countryChoice} />
+      <IconLine icon={LockKeyIcon}>{t('childHelplines.privacy')}</IconLine>
     </Screen>
   );
 }

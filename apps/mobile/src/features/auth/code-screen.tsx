@@ -64,8 +64,8 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
         />
       }
     >
+      <StepIllustration artwork={artworks.mail} />
       <Column>
-        <StepIllustration artwork={artworks.mail} />
         <PageHeading title={t('code.title')} message={t('code.message')} align="center" />
         <Row wrap justify="center" style={styles.recipient}>
           <Text variant="bodyStrong" align="center" maxScale={EMAIL_MAX_SCALE}>

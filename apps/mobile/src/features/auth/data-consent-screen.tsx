@@ -3,6 +3,7 @@ import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { Checkbox } from '../../ui/choice';
 import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
@@ -13,8 +14,10 @@ import { DataStorageSummary } from './data-storage-summary';
 import { SignUpProgress } from './sign-up-progress';
 import { useCreateAccount } from './use-create-account';
 
+const LINKED_NOTICE_NAMES = ['privacy', 'terms'] as const;
+
 export function DataConsentScreen() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'legal-notices']);
   const getErrorMessage = useErrorMessage();
   const { profile, hasDataConsent, sentCode, signUpToken } = useAuthFlow();
   const { mutate: createAccount, isPending, error } = useCreateAccount();
@@ -51,12 +54,17 @@ export function DataConsentScreen() {
       <PageHeading title={t('dataConsent.title')} message={t('dataConsent.message')} />
       <Column gap="xxs">
         <DataStorageSummary region={region} />
-        <Button
-          variant="link"
-          size="small"
-          label={t('dataConsent.privacyNotice')}
-          onPress={() => router.push('/legal/privacy')}
-        />
+        <ButtonRow>
+          {LINKED_NOTICE_NAMES.map((name) => (
+            <Button
+              key={name}
+              variant="link"
+              size="small"
+              label={t(`legal-notices:${name}.title`)}
+              onPress={() => router.push(`/legal/${name}`)}
+            />
+          ))}
+        </ButtonRow>
       </Column>
     </Screen>
   );

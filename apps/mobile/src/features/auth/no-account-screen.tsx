@@ -2,15 +2,18 @@ import { Redirect, router } from 'expo-router';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCountryCode } from '../../data/values/use-locale';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
-import { Column } from '../../ui/layout';
+import { Illustration } from '../../ui/illustration';
 import { Screen } from '../../ui/screen';
-import { StateView } from '../../ui/state-view';
 import { useAuthFlow } from './auth-flow';
 import globeSource from './globe.svg';
 import { createProfileForm } from './profile-form';
+import { useHasArtworkSpace } from './step-illustration';
 import { useSignInCountry } from './use-sign-in-country';
 
 const GLOBE_ARTWORK = { source: globeSource, aspectRatio: 200 / 160 };
@@ -20,6 +23,7 @@ export function NoAccountScreen() {
   const { sentCode, profileForm } = useAuthFlow();
   const deviceCountryCode = useCountryCode();
   const country = useSignInCountry();
+  const hasArtworkSpace = useHasArtworkSpace();
   if (sentCode === null) return <Redirect href="/sign-in" />;
 
   function startSignUp() {
@@ -29,6 +33,7 @@ export function NoAccountScreen() {
 
   return (
     <Screen
+      contentStyle={styles.content}
       footer={
         <>
           <Button label={t('noAccount.create')} onPress={startSignUp} />
@@ -40,12 +45,16 @@ export function NoAccountScreen() {
         </>
       }
     >
-      <StateView kind="empty" artwork={GLOBE_ARTWORK} title={t('noAccount.title')} message={t('noAccount.message')}>
-        <Column align="center">
-          <IconLine icon={EnvelopeSimpleIcon}>{sentCode.email}</IconLine>
-          <IconLine icon={MapPinIcon}>{t(`places:markets.${country}`)}</IconLine>
-        </Column>
-      </StateView>
+      {hasArtworkSpace && <Illustration artwork={GLOBE_ARTWORK} width="100%" height={200} />}
+      <PageHeading title={t('noAccount.title')} message={t('noAccount.message')} align="center" />
+      <Card>
+        <IconLine icon={EnvelopeSimpleIcon}>{sentCode.email}</IconLine>
+        <IconLine icon={MapPinIcon}>{t(`places:markets.${country}`)}</IconLine>
+      </Card>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -5,18 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSessionState } from '../../data/services-context';
+import { useLanguage } from '../../data/values/use-locale';
 import { MAX_FRAME_WIDTH } from '../../ui/app-frame';
 import { Button } from '../../ui/button';
 import { HeaderRow } from '../../ui/header-row';
 import { PageHeading } from '../../ui/headings';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { OptionSheet } from '../../ui/option-sheet';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { layout, spacing } from '../../ui/tokens';
+import { LANGUAGE_OPTIONS } from '../account/language-options';
 import { useAuthFlow } from './auth-flow';
+import { LanguageChip } from './language-chip';
 import { useAuthFlowLifetime } from './use-auth-flow-lifetime';
 
 const ESTIMATED_CONTENT_HEIGHT = 294;
@@ -67,7 +71,9 @@ function SessionEndedNotice() {
 }
 
 export function WelcomeScreen() {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation(['common', 'auth']);
+  const [language, setLanguage] = useLanguage();
+  const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
   const { width: windowWidth, height } = useWindowDimensions();
   const width = Math.min(windowWidth, MAX_FRAME_WIDTH);
   const insets = useSafeAreaInsets();
@@ -88,6 +94,9 @@ export function WelcomeScreen() {
               {t('appName')}
             </Text>
           </HeaderRow>
+          <Row style={styles.language}>
+            <LanguageChip onPress={() => setIsLanguageSheetVisible(true)} />
+          </Row>
         </Scene>
       }
     >
@@ -98,6 +107,14 @@ export function WelcomeScreen() {
           <Introduction />
         )}
       </Column>
+      <OptionSheet
+        isVisible={isLanguageSheetVisible}
+        onClose={() => setIsLanguageSheetVisible(false)}
+        title={t('auth:profile.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={setLanguage}
+      />
     </Screen>
   );
 }
@@ -105,5 +122,6 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   screenContent: { paddingTop: 0, paddingBottom: 0 },
   content: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  language: { marginLeft: layout.screenPadding },
   appName: { maxWidth: 120, fontSize: 17, lineHeight: 18 },
 });

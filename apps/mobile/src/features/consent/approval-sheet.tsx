@@ -62,12 +62,12 @@ export function ApprovalSheet({ link, isSending, requestError, onApprove, ...she
           autoCorrect={false}
         />
       )}
-      <Checkbox label={t('approval.confirmation')} isChecked={isAdultConfirmed} onChange={setIsAdultConfirmed} />
       <Card>
         <Text variant="bodyStrong">{t(`approval.storage.title.${link.region}`)}</Text>
         <IconLine icon={CloudIcon}>{t('approval.storage.server', { name })}</IconLine>
         <IconLine icon={DeviceMobileIcon}>{t('approval.storage.phone')}</IconLine>
       </Card>
+      <Checkbox label={t('approval.confirmation')} isChecked={isAdultConfirmed} onChange={setIsAdultConfirmed} />
     </Sheet>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAccount } from '../../data/services-context';
-import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { PageHeading } from '../../ui/headings';
@@ -15,6 +14,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
 import { StepIllustration } from '../auth/step-illustration';
+import { screeningArtworks } from '../screenings/screening-artworks';
 import { ParentVisibilityLines } from './parent-visibility-lines';
 import { RequestPreviewSheet } from './request-preview-sheet';
 import { useConsentOverview } from './use-consent';
@@ -47,7 +47,7 @@ export function AskParentScreen() {
 
   return (
     <Screen footer={<Button label={t('form.preview')} onPress={handleSubmit} />}>
-      <StepIllustration artwork={artworks.mail} />
+      <StepIllustration artwork={screeningArtworks.twoCups} />
       <PageHeading title={t('form.title')} message={t('form.message')} align="center" />
       <TextField
         label={t('form.email')}

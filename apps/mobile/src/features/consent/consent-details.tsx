@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StepIllustration } from '../auth/step-illustration';
 
 const POINTS = [
@@ -16,6 +17,21 @@ const POINTS = [
   { key: 'hidden', icon: EyeSlashIcon, tint: 'breathing' },
   { key: 'withdraw', icon: ArrowCounterClockwiseIcon, tint: 'relaxation' },
 ] as const;
+
+export function ConsentDetailsSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column gap="md" align="center">
+        <Skeleton height={132} width={132} radius={40} />
+        <Skeleton height={28} width="75%" />
+        <Skeleton height={14} width="90%" />
+      </Column>
+      {POINTS.map(({ key }) => (
+        <Skeleton key={key} height={52} />
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 /** What a parent reads before deciding. */
 export function ConsentDetails({ childName: name }: { childName: string }) {

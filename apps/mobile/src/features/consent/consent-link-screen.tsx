@@ -2,11 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ConsentLinkPreview } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { LanguageOverride } from '../../i18n/language-override';
+import { ScreenLanguage } from '../../i18n/screen-language';
 import { artworks } from '../../ui/artworks';
 import { MissingListView } from '../contacts/list-states';
 import { useLinkLanguage, type LanguageChoice } from '../invites/use-link-language';
 import { ConsentAnswerForm } from './consent-answer-form';
+import { ConsentDetailsSkeleton } from './consent-details';
 import { ConsentLinkFrame } from './consent-link-frame';
 import { ConsentLinkOutcome } from './consent-link-outcome';
 import { useConsentLinkPreview } from './use-consent-link';
@@ -18,6 +19,13 @@ interface LinkContentProps extends LanguageChoice {
 
 function LinkContent({ token, query, ...languageChoice }: LinkContentProps) {
   const { t } = useTranslation(['consent-message', 'consent']);
+  if (query.isPending) {
+    return (
+      <ConsentLinkFrame {...languageChoice}>
+        <ConsentDetailsSkeleton />
+      </ConsentLinkFrame>
+    );
+  }
   const link = query.data;
   if (link?.errorCode === null) {
     return (
@@ -48,8 +56,8 @@ export function ConsentLinkScreen() {
   const query = useConsentLinkPreview(token);
   const languageChoice = useLinkLanguage(query.data?.language);
   return (
-    <LanguageOverride language={languageChoice.language}>
+    <ScreenLanguage language={languageChoice.language}>
       <LinkContent key={token} token={token} query={query} {...languageChoice} />
-    </LanguageOverride>
+    </ScreenLanguage>
   );
 }

@@ -14,7 +14,7 @@ import { SignOutSheet } from '../account/sign-out-sheet';
 import { SignUpProgress } from '../auth/sign-up-progress';
 import { MissingListView } from '../contacts/list-states';
 import { HotlineCard } from '../hotlines/hotline-card';
-import { RequestStatus } from './request-status';
+import { RequestStatus, RequestStatusSkeleton } from './request-status';
 import { useConsentOverview } from './use-consent';
 
 /** The start screen of an account in the state pending_consent. */
@@ -26,25 +26,30 @@ export function ParentApprovalScreen() {
   const { request = null, purgeAt = null } = query.data ?? {};
   const status = request?.status ?? 'none';
 
+  function renderStatus() {
+    // An approved status here was cached before consent was revoked.
+    if (query.data === undefined || status === 'approved') {
+      return query.isError ? <MissingListView query={query} errorTitle={t('loadFailed')} /> : <RequestStatusSkeleton />;
+    }
+    return (
+      <>
+        {query.isError && <Notice icon={CloudSlashIcon} message={t('outdated')} />}
+        <RequestStatus status={status} request={request} />
+      </>
+    );
+  }
+
   return (
     <Screen
       navigation="none"
       headerLeading={
         <>
           <IconButton icon={GearSixIcon} label={t('account:settings.title')} onPress={() => router.push('/settings')} />
-          {purgeAt !== null && <SignUpProgress stepName="code" />}
+          {purgeAt !== null && <SignUpProgress stepName="code" hasApprovalStep />}
         </>
       }
     >
-      {/* An approved status here was cached before consent was revoked. */}
-      {query.data === undefined || status === 'approved' ? (
-        <MissingListView query={query} errorTitle={t('loadFailed')} />
-      ) : (
-        <>
-          {query.isError && <Notice icon={CloudSlashIcon} message={t('outdated')} />}
-          <RequestStatus status={status} request={request} />
-        </>
-      )}
+      {renderStatus()}
       <HotlineCard title={t('help.title')} message={t('help.message')} />
       <DataSection />
       {purgeAt !== null && (

@@ -7,13 +7,11 @@ import { Trans, useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { Column } from '../../ui/layout';
-import { Scene } from '../../ui/scene';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
-import { shapes } from '../../ui/tokens';
+import { STEP_SCENE_HEIGHT, StepScene } from '../auth/step-illustration';
 import { ParentVisibilityLines } from './parent-visibility-lines';
 import { RequestPreviewSheet } from './request-preview-sheet';
-
-const SCENE_HEIGHT = 190;
 
 type PendingStatus = Exclude<ConsentRequest['status'], 'approved'> | 'none';
 
@@ -55,11 +53,23 @@ function RequestActions({ request }: { request: ConsentRequest }) {
   );
 }
 
+export function RequestStatusSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={STEP_SCENE_HEIGHT} />
+      <Skeleton height={28} width="55%" />
+      <Skeleton height={14} />
+      <Skeleton height={14} width="80%" />
+      <Skeleton height={44} />
+    </SkeletonGroup>
+  );
+}
+
 export function RequestStatus({ status, request }: { status: PendingStatus; request: ConsentRequest | null }) {
   const { t } = useTranslation('consent');
   return (
     <Column gap="lg">
-      <Scene name={SCENE_BY_STATUS[status]} height={SCENE_HEIGHT} hasContentEdge={false} style={shapes.card} />
+      <StepScene name={SCENE_BY_STATUS[status]} />
       <Column>
         <Text role="heading" aria-live="polite" variant="display">
           {t(`status.${status}.title`)}

@@ -43,7 +43,6 @@ export function DeleteAccountScreen() {
     >
       <PageHeading title={t('title')} message={t(role === 'youth' ? 'youthMessage' : 'adultMessage')} />
       <RadioGroup label={t('modeLabel')} options={modeOptions} value={mode} onChange={setMode} />
-      <DeletionEffects />
       <Button
         variant="secondary"
         size="small"
@@ -51,6 +50,7 @@ export function DeleteAccountScreen() {
         icon={ExportIcon}
         onPress={() => router.push('/export')}
       />
+      <DeletionEffects />
       {confirmationSheet}
     </Screen>
   );

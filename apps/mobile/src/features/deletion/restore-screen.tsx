@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { showToast } from '../../ui/toast';
 import { usePinConfirmation } from '../app-lock/use-pin-confirmation';
+import { useHasArtworkSpace } from '../auth/step-illustration';
 import { useAccountDeletion } from './use-account-deletion';
 
 export function RestoreScreen() {
@@ -21,6 +22,7 @@ export function RestoreScreen() {
   const { apiClient } = useAccountServices();
   const { deletedAt, role } = useAccount();
   const { confirmWithPin, pinSheet } = usePinConfirmation();
+  const hasArtworkSpace = useHasArtworkSpace();
   const erasure = useAccountDeletion('erase');
   const signOut = useMutation({ mutationFn: () => sessionManager.signOut() });
   const restoration = useMutation({
@@ -50,6 +52,7 @@ export function RestoreScreen() {
     >
       <StateView
         kind="empty"
+        isCompact={!hasArtworkSpace}
         artwork={artworks.emptyTrends}
         title={t(role === 'youth' ? 'restore.youthTitle' : 'restore.adultTitle')}
         message={t('restore.message', {

@@ -1,6 +1,6 @@
 import { isLanguage, LEGAL_PAGE_NAMES } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { LanguageOverride } from '../../i18n/language-override';
+import { ScreenLanguage } from '../../i18n/screen-language';
 import { NotFoundScreen } from '../failures/not-found-screen';
 import { LicensesView } from './licenses-view';
 import { NoticeView } from './notice-view';
@@ -11,5 +11,5 @@ export function LegalScreen() {
   if (name === undefined) return <NotFoundScreen />;
   const view = name === 'licenses' ? <LicensesView /> : <NoticeView name={name} />;
   // A consent link passes the parent's language, which can differ from the app's.
-  return isLanguage(params.language) ? <LanguageOverride language={params.language}>{view}</LanguageOverride> : view;
+  return isLanguage(params.language) ? <ScreenLanguage language={params.language}>{view}</ScreenLanguage> : view;
 }

@@ -5,11 +5,11 @@ import { artworks } from '../../ui/artworks';
 import { Card } from '../../ui/card';
 import { PageHeading, SectionHeader } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
-import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { lockArtworks } from '../app-lock/lock-artworks';
 import { StepIllustration } from '../auth/step-illustration';
+import { NumberedSection } from './numbered-section';
 
 const ARTWORK_BY_NOTICE = {
   privacy: lockArtworks.lockedJournal,
@@ -33,13 +33,12 @@ export function NoticeView({ name }: { name: LegalNoticeName }) {
           </IconLine>
         ))}
       </Card>
-      {Object.entries(notice.sections).map(([id, { title, body }]) => (
-        <Column key={id}>
-          <SectionHeader title={title} />
+      {Object.entries(notice.sections).map(([id, { title, body }], index) => (
+        <NumberedSection key={id} index={index} title={title}>
           {body.split('\n').map((paragraph) => (
             <Text key={paragraph}>{paragraph}</Text>
           ))}
-        </Column>
+        </NumberedSection>
       ))}
     </Screen>
   );

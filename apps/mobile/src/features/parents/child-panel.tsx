@@ -13,6 +13,7 @@ import { spacing } from '../../ui/tokens';
 import { ConsentSwitch } from './consent-switch';
 import { ContactOfferSwitch } from './contact-offer-switch';
 import { NoteComposer } from './note-composer';
+import type { NoteForm } from './use-note-form';
 
 function PrivacyCard({ name }: { name: string }) {
   const { t } = useTranslation('consent-message');
@@ -32,7 +33,7 @@ function PrivacyCard({ name }: { name: string }) {
   );
 }
 
-export function ChildPanel({ child }: { child: LinkedChild }) {
+export function ChildPanel({ child, noteForm }: { child: LinkedChild; noteForm: NoteForm }) {
   const { t } = useTranslation('consent-message');
   return (
     <>
@@ -53,7 +54,7 @@ export function ChildPanel({ child }: { child: LinkedChild }) {
           <ContactOfferSwitch child={child} />
         </List>
       </Card>
-      {child.hasConsent && <NoteComposer child={child} />}
+      {child.hasConsent && <NoteComposer form={noteForm} />}
       <PrivacyCard name={child.name} />
     </>
   );

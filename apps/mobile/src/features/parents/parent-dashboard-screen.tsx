@@ -1,89 +1,87 @@
 import type { LinkedChild } from '@wellness/domain';
-import { router } from 'expo-router';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
-import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../data/services-context';
 import { artworks } from '../../ui/artworks';
 import { ChipGroup } from '../../ui/chip';
-import { PageHeading } from '../../ui/headings';
-import { IconButton } from '../../ui/icon-button';
-import { List, ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { MissingListView } from '../contacts/list-states';
-import { usePullToRefresh } from '../sync/use-pull-to-refresh';
-import { NotificationList } from '../notifications/notification-list';
-import { SharedBooksRow } from '../shared-books/shared-books-row';
 import { ChildPanel } from './child-panel';
+import { DashboardFrame } from './dashboard-frame';
+import { SendNoteFooter } from './note-composer';
 import { useChildren } from './use-children';
+import { useNoteForm } from './use-note-form';
 
-function ChildSelector({ linkedChildren }: { linkedChildren: LinkedChild[] }) {
-  const { t } = useTranslation('consent-message');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const child = linkedChildren.find(({ id }) => id === selectedId) ?? linkedChildren[0];
+interface ChildDashboardProps {
+  child: LinkedChild;
+  childSelector: ReactNode;
+  isOutdated: boolean;
+}
 
-  if (child === undefined) {
-    return (
-      <StateView
-        kind="empty"
-        artwork={artworks.mail}
-        title={t('dashboard.emptyTitle')}
-        message={t('dashboard.emptyBody')}
-      />
-    );
-  }
+function ChildDashboard({ child, childSelector, isOutdated }: ChildDashboardProps) {
+  const noteForm = useNoteForm(child.id);
   return (
-    <>
-      {linkedChildren.length > 1 && (
-        <ChipGroup
-          label={t('dashboard.children')}
-          options={linkedChildren.map(({ id, name }) => ({ value: id, label: name }))}
-          value={child.id}
-          onChange={setSelectedId}
-        />
-      )}
-      <ChildPanel key={child.id} child={child} />
-    </>
+    <DashboardFrame
+      isOutdated={isOutdated}
+      footer={child.hasConsent && <SendNoteFooter form={noteForm} childName={child.name} />}
+    >
+      {childSelector}
+      <ChildPanel child={child} noteForm={noteForm} />
+    </DashboardFrame>
+  );
+}
+
+function ChildPanelSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={192} />
+      <Skeleton height={20} width="60%" />
+      <Skeleton height={144} radius={4} />
+    </SkeletonGroup>
   );
 }
 
 export function ParentDashboardScreen() {
-  const { t } = useTranslation(['parents', 'consent-message']);
-  const { displayName } = useAccount();
+  const { t } = useTranslation(['consent-message', 'parents']);
   const query = useChildren();
-  const refreshProps = usePullToRefresh();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  return (
-    <Screen
-      title={t('dashboard.title')}
-      navigation="none"
-      headerLeading={
-        <IconButton icon={GearSixIcon} label={t('dashboard.settings')} onPress={() => router.push('/settings')} />
-      }
-      {...refreshProps}
-    >
-      <PageHeading title={t('consent-message:dashboard.greeting', { name: displayName })} />
-      {query.isRefetchError && <Notice icon={CloudSlashIcon} message={t('dashboard.outdated')} />}
-      <NotificationList />
-      {query.data ? (
-        <ChildSelector linkedChildren={query.data.children} />
-      ) : (
-        <MissingListView query={query} errorTitle={t('dashboard.loadFailed')} />
-      )}
-      <List>
-        <ListRow
-          icon={HandHeartIcon}
-          tint="cbt"
-          title={t('consent-message:guide.title')}
-          description={t('consent-message:guide.summary')}
-          onPress={() => router.push('/alert-guide')}
+  if (query.data === undefined) {
+    return (
+      <DashboardFrame>
+        {query.isError ? (
+          <MissingListView isFullScreen query={query} errorTitle={t('parents:dashboard.loadFailed')} />
+        ) : (
+          <ChildPanelSkeleton />
+        )}
+      </DashboardFrame>
+    );
+  }
+
+  const linkedChildren = query.data.children;
+  const child = linkedChildren.find(({ id }) => id === selectedId) ?? linkedChildren[0];
+  if (child === undefined) {
+    return (
+      <DashboardFrame isOutdated={query.isRefetchError}>
+        <StateView
+          kind="empty"
+          artwork={artworks.mail}
+          title={t('dashboard.emptyTitle')}
+          message={t('dashboard.emptyBody')}
         />
-        <SharedBooksRow />
-      </List>
-    </Screen>
+      </DashboardFrame>
+    );
+  }
+
+  const childSelector = linkedChildren.length > 1 && (
+    <ChipGroup
+      label={t('dashboard.children')}
+      options={linkedChildren.map(({ id, name }) => ({ value: id, label: name }))}
+      value={child.id}
+      onChange={setSelectedId}
+    />
+  );
+  return (
+    <ChildDashboard key={child.id} child={child} childSelector={childSelector} isOutdated={query.isRefetchError} />
   );
 }

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
@@ -17,6 +18,7 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ScreenList } from '../../ui/screen-list';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { Switch } from '../../ui/switch';
 import { spacing } from '../../ui/tokens';
@@ -31,7 +33,7 @@ function MuteSection({ isMuted }: { isMuted: boolean }) {
   const getErrorMessage = useErrorMessage();
   const { mutate: setIsMuted, isPending, variables: requestedValue, error } = useMuteParentNotes();
   return (
-    <Column>
+    <Card style={styles.muteCard}>
       <Switch
         icon={BellSlashIcon}
         tint="relaxation"
@@ -42,14 +44,18 @@ function MuteSection({ isMuted }: { isMuted: boolean }) {
       />
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
       <IconLine icon={EyeSlashIcon}>{t('notes.privacy')}</IconLine>
-    </Column>
+    </Card>
   );
 }
 
-function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
+interface NoteListProps {
+  query: ReturnType<typeof useParentNotes>;
+  onDelete: (note: ParentNote) => void;
+}
+
+function NoteList({ query, onDelete }: NoteListProps) {
   const { t } = useTranslation('parents');
   const getErrorMessage = useErrorMessage();
-  const query = useParentNotes();
   const olderQuery = useOlderParentNotes(query.data?.nextCursor ?? null);
   const refreshProps = usePullToRefresh();
   const [isRevealed, setIsRevealed] = useState(false);
@@ -90,7 +96,11 @@ function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
         query.data ? (
           <MuteSection isMuted={query.data.isMuted} />
         ) : (
-          <MissingListView query={query} errorTitle={t('notes.loadFailed')} />
+          <SkeletonGroup>
+            <Skeleton height={100} />
+            <Skeleton height={104} radius={4} />
+            <Skeleton height={104} radius={4} />
+          </SkeletonGroup>
         )
       }
       ListHeaderComponentStyle={styles.header}
@@ -125,6 +135,7 @@ function NoteList({ onDelete }: { onDelete: (note: ParentNote) => void }) {
 export function ParentNotesScreen() {
   const { t } = useTranslation('parents');
   const getErrorMessage = useErrorMessage();
+  const query = useParentNotes();
   const deletion = useDeleteParentNote();
   // selectedNote outlives isSheetVisible, so the sheet keeps its text while it closes.
   const [selectedNote, setSelectedNote] = useState<ParentNote | null>(null);
@@ -138,9 +149,17 @@ export function ParentNotesScreen() {
     setIsSheetVisible(true);
   }
 
+  if (query.isLoadingError) {
+    return (
+      <Screen title={t('notes.title')}>
+        <MissingListView isFullScreen query={query} errorTitle={t('notes.loadFailed')} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen title={t('notes.title')} isScrollable={false} isPadded={false}>
-      <NoteList onDelete={openDeleteSheet} />
+      <NoteList query={query} onDelete={openDeleteSheet} />
       {selectedNote && (
         <ConfirmSheet
           isDestructive
@@ -161,5 +180,6 @@ export function ParentNotesScreen() {
 }
 
 const styles = StyleSheet.create({
+  muteCard: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
   header: { paddingBottom: spacing.xl },
 });

@@ -34,8 +34,43 @@ summary::after {
   margin-bottom: -10px;
 }
 
-h2:has(+ .field-hint) {
-  margin-bottom: 0;
+.person {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.person img {
+  width: 54px;
+}
+
+.person :is(h2, p) {
+  margin: 0;
+}
+
+.numbered-sections {
+  padding: 0;
+  list-style: none;
+}
+
+.numbered-sections h2 {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+}
+
+.numbered-sections h2::before {
+  content: counter(list-item);
+  flex: none;
+  width: 38px;
+  background: url('diamond.svg');
+  color: #1c2b2d;
+  font: 700 16px/38px var(--font-body);
+  text-align: center;
+}
+
+.numbered-sections p {
+  margin: 8px 0 0;
 }
 
 .small-print {
@@ -213,35 +248,4 @@ h2:has(+ .field-hint) {
   color: var(--text-secondary);
   font-size: var(--font-size-small);
   white-space: pre-line;
-}
-
-/* The width is in em, so this matches a phone whose browser has a large font size. */
-@media (max-width: 18em) {
-  .brand span {
-    display: none;
-  }
-
-  .hero img {
-    height: 110px;
-  }
-
-  .hero.message {
-    margin-top: 0;
-  }
-
-  .card,
-  .banner {
-    padding: 16px;
-  }
-
-  .icon-list li,
-  .reassurance {
-    flex-direction: column;
-    align-items: start;
-    gap: 4px;
-  }
-
-  .reassurance {
-    padding: 16px;
-  }
 }

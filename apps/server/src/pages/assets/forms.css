@@ -69,6 +69,10 @@ select {
   forced-color-adjust: none;
 }
 
+:is(input, select, .field-error, .field-hint) + .button {
+  margin-top: 20px;
+}
+
 .actions {
   margin-top: 24px;
 }

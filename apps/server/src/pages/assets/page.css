@@ -102,6 +102,10 @@ a {
   margin: 0 auto -8px;
 }
 
+.hero.message img {
+  height: min(220px, 25vh);
+}
+
 .hero p {
   margin-top: 0;
 }
@@ -127,9 +131,18 @@ a {
   margin-bottom: 0;
 }
 
+.card.success {
+  background: var(--success-container);
+}
+
+.card .list {
+  margin: 0 0 -8px;
+}
+
 .banner {
   background: var(--success-container);
   color: var(--success);
+  font-size: var(--font-size-small);
 }
 
 .banner.error {
@@ -149,7 +162,7 @@ a {
 }
 
 .list li + li {
-  border-top: 1px solid var(--border);
+  border-top: 1px solid color-mix(in srgb, var(--text-primary) 14%, transparent);
 }
 
 .list li::before {
