@@ -25,9 +25,15 @@ function reflowTruncatedText(): void {
   }
 }
 
+/** Runs in the page. */
+async function waitForAssets(): Promise<void> {
+  for (const image of document.images) image.loading = 'eager';
+  await Promise.allSettled([document.fonts.ready, ...[...document.images].map((image) => image.decode())]);
+}
+
 export async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(waitForAssets);
   await page.evaluate(reflowTruncatedText);
 }
 
