@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { AFFIRMATION_CATEGORIES, getLocalDate } from '../../packages/domain/src/index.ts';
 import {
   CHAT_API_PATTERN,
   getComposer,
@@ -6,6 +7,7 @@ import {
   seedNumberedMessages,
   sendChatMessage,
 } from '../e2e/support/chat.ts';
+import { DEVICE_OPTIONS } from '../support/device.ts';
 import { saveRecords } from '../support/records.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
@@ -15,7 +17,10 @@ const SHORT_MESSAGE = 'i think i’ll ask sir about it tomorrow';
 
 const createChatPath = (...texts: string[]) => seedBeforePath('/chat', (session) => seedChatMessages(session, texts));
 const conversationPath = createChatPath(FIRST_MESSAGE);
-const limitPath = seedBeforePath('/chat', (session) => seedNumberedMessages(session, 20));
+const limitPath = seedBeforePath('/chat', async (session) => {
+  await seedNumberedMessages(session, 17);
+  await seedChatMessages(session, ['i still don’t get the lens chapter', SHORT_MESSAGE, 'maybe after class']);
+});
 const { loading, error } = createRequestStates({ path: '/chat' }, CHAT_API_PATTERN);
 
 function createSendState(
@@ -45,6 +50,18 @@ function createEditedHistoryPath(text: string, searchText: string, replacement: 
     });
     return '/chat';
   };
+}
+
+function createGeneratedAffirmations() {
+  const date = getLocalDate(new Date(), DEVICE_OPTIONS.timezoneId);
+  const text = 'One small step is still a step.';
+  return AFFIRMATION_CATEGORIES.map((category) => ({
+    id: `${category}.${date}.en`,
+    date,
+    category,
+    text,
+    isAiGenerated: true,
+  }));
 }
 
 const openAboutSheet = (page: Page) => clickToShow(page, 'button', 'AI companion', 'About the companion');
@@ -91,9 +108,21 @@ export const screens: ScreenDefinition[] = [
           await page.getByRole('button', { name: 'Stop listening' }).waitFor();
         },
       },
+      'microphone-denied': {
+        settings: { isMicrophoneRefused: true },
+        path: conversationPath,
+        prepare: ({ page }) => clickToShow(page, 'button', 'Speak your message', 'Keep typing'),
+      },
+      'too-long': {
+        path: conversationPath,
+        prepare: ({ page }) => getComposer(page).fill(`${FIRST_MESSAGE}. `.repeat(26)),
+      },
       report: {
         path: conversationPath,
-        prepare: ({ page }) => clickToShow(page, 'button', 'Report this reply', 'Reporting shares'),
+        async prepare({ page }) {
+          await page.getByRole('button', { name: 'Report this reply' }).click();
+          await page.getByRole('radio', { name: 'It could hurt someone' }).click();
+        },
       },
       about: { path: conversationPath, prepare: ({ page }) => openAboutSheet(page) },
       'delete-history': {
@@ -139,6 +168,15 @@ export const screens: ScreenDefinition[] = [
         },
       },
       empty: { path: '/affirmations', prepare: waitForText('Keep the ones that help') },
+      generated: {
+        async path({ page }) {
+          await page.route('**/v1/affirmations?*', async (route) =>
+            route.fulfill({ response: await route.fetch(), json: { affirmations: createGeneratedAffirmations() } }),
+          );
+          return '/affirmations';
+        },
+        prepare: waitForText('Today’s affirmation, by AI'),
+      },
       home: {
         path: '/',
         time: '07:41',

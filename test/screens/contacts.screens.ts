@@ -60,8 +60,9 @@ export const screens: ScreenDefinition[] = [
         await page.getByRole('button', { name: 'Send alert to Amma' }).click();
         await page.getByText('Sent to Amma').waitFor();
       }),
-      offline: createOfflineState('/help/notify'),
+      'offline-cached': createOfflineState('/help/notify'),
       empty: { path: '/help/notify', prepare: ({ page }) => page.getByText('Nobody here yet').waitFor() },
+      ...createRequestStates({ path: '/help/notify' }, '**/v1/contacts'),
     },
   },
   {

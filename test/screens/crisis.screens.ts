@@ -9,6 +9,7 @@ import {
 } from '../e2e/support/crisis.ts';
 import { setAirplaneMode } from '../support/device.ts';
 import { getTestUrls } from '../support/test-urls.ts';
+import { expectCallButtonInView } from './call-button.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { selectPageLanguage } from './state-helpers.ts';
 
@@ -25,6 +26,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'help',
     route: 'help/index',
+    showVariant: expectCallButtonInView,
     states: {
       default: { path: '/help', prepare: waitForHeading },
       'signed-out': { path: '/help', isSignedOut: true, prepare: waitForHeading },
@@ -49,6 +51,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'help-alert',
     route: 'help/index',
+    showVariant: expectCallButtonInView,
     states: {
       countdown: {
         path: prepareCheckIn,
@@ -134,7 +137,8 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'help-page',
     route: null,
-    showVariant: selectPageLanguage,
+    showVariant: (context, language) =>
+      selectPageLanguage(context, language).then(() => expectCallButtonInView(context)),
     states: { default: { path: async () => `${getTestUrls().apiUrlByRegion.in}/help`, prepare: waitForHeading } },
   },
 ];

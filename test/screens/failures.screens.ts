@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { corruptStoredValue } from '../e2e/support/crisis.ts';
 import { setDeviceValues } from '../support/device.ts';
+import { expectCallButtonInView } from './call-button.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 
 const CRASH_STATE: ScreenState = { path: '/', prepare: ({ page }) => page.getByRole('tablist').waitFor() };
@@ -13,6 +14,12 @@ async function crashApp(page: Page) {
   await setDeviceValues(page, { theme: 'unknown' });
   await page.getByRole('tablist').waitFor({ state: 'detached' });
   await page.getByRole('heading').first().waitFor();
+}
+
+async function retryFailedStorage(page: Page) {
+  await corruptStoredValue(page, 'secret/storageKeys');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByText('That still didn’t open').waitFor();
 }
 
 export const screens: ScreenDefinition[] = [
@@ -29,6 +36,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'storage-failure',
     route: 'storage-failure',
+    showVariant: expectCallButtonInView,
     states: {
       default: {
         path: '/',
@@ -37,11 +45,11 @@ export const screens: ScreenDefinition[] = [
           await page.getByText('We couldn’t open your things').waitFor();
         },
       },
+      'retry-failed': { path: '/', prepare: ({ page }) => retryFailedStorage(page) },
       'sign-out': {
         path: '/',
         async prepare({ page }) {
-          await corruptStoredValue(page, 'secret/storageKeys');
-          await page.getByRole('button', { name: 'Try again' }).click();
+          await retryFailedStorage(page);
           await page.getByRole('button', { name: 'Start again from my backup' }).click();
           await page.getByRole('dialog').waitFor();
         },
@@ -52,15 +60,16 @@ export const screens: ScreenDefinition[] = [
     name: 'crash',
     route: null,
     states: { default: CRASH_STATE },
-    showVariant: ({ page }) => crashApp(page),
+    showVariant: (context) => crashApp(context.page).then(() => expectCallButtonInView(context)),
   },
   {
     name: 'crash-help',
     route: null,
     states: { default: CRASH_STATE },
-    async showVariant({ page }) {
-      await crashApp(page);
-      await page.getByRole('button').last().click();
+    async showVariant(context) {
+      await crashApp(context.page);
+      await context.page.getByRole('button').last().click();
+      await expectCallButtonInView(context);
     },
   },
 ];

@@ -89,6 +89,15 @@ export const screens: ScreenDefinition[] = [
         path: '/help/edit-safety-plan',
         prepare: ({ page }) => page.getByText('I can’t sleep').waitFor(),
       },
+      'invalid-number': {
+        path: '/help/edit-safety-plan?section=professionals',
+        async prepare({ page }) {
+          await page.getByRole('textbox', { name: 'Their name or place' }).fill('Ms Rao');
+          await page.getByRole('textbox', { name: 'Phone number' }).fill('9');
+          await clickToShow(page, 'button', 'Add to my plan', 'Please check the digits');
+        },
+      },
+      reasons: { path: '/help/edit-safety-plan?section=reasonsForLiving', prepare: ({ page }) => savePlan(page) },
     },
   },
 ];

@@ -1,11 +1,12 @@
 import { AFFIRMATION_CATEGORIES, type AffirmationCategory } from '@wellness/domain';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../data/records/use-preference';
-import { artworks } from '../../ui/artworks';
 import { MultiChipGroup } from '../../ui/chip';
 import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
 import { ScreenList } from '../../ui/screen-list';
@@ -62,15 +63,7 @@ function EmptySavedList({ isError, onRetry }: { isError: boolean; onRetry: () =>
       />
     );
   }
-  return (
-    <StateView
-      isCompact
-      kind="empty"
-      artwork={artworks.emptyTrends}
-      title={t('saved.emptyTitle')}
-      message={t('saved.emptyMessage')}
-    />
-  );
+  return <Notice icon={HeartIcon} title={t('saved.emptyTitle')} message={t('saved.emptyMessage')} />;
 }
 
 function AffirmationsHeader() {

@@ -4,24 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { createAccessibleName } from '../../ui/accessible-name';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
 import { SaveAffirmationButton } from './save-affirmation-button';
 import { useDailyAffirmation } from './use-daily-affirmation';
 
-/** Larger text would reach the rooftops of the scene. */
-const MAX_TEXT_SCALE = 1.5;
-
-/** For the sky of a Scene. Its width leaves the kite free. */
+/** For the sky of a Scene. It stays beside the kite, or above it with large text. */
 export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
   const { t } = useTranslation('affirmations');
   const affirmation = useDailyAffirmation();
-  const text = (
-    <Text variant="title" maxScale={MAX_TEXT_SCALE}>
-      {affirmation.text}
-    </Text>
-  );
+  const { isLargeText } = useTheme();
+  const text = <Text variant="title">{affirmation.text}</Text>;
   return (
-    <View style={styles.affirmation}>
+    <View style={isLargeText ? styles.aboveKite : styles.besideKite}>
       {isLink ? (
         <PressableScale
           label={createAccessibleName(affirmation.text, t('open'))}
@@ -35,7 +30,7 @@ export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
       )}
       <View style={styles.captionRow}>
         <SaveAffirmationButton affirmation={affirmation} style={styles.saveButton} />
-        <Text variant="caption" maxScale={MAX_TEXT_SCALE} style={styles.caption}>
+        <Text variant="caption" style={styles.caption}>
           {t(affirmation.isAiGenerated ? 'todayGenerated' : 'today')}
         </Text>
       </View>
@@ -44,7 +39,8 @@ export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  affirmation: { width: '78%' },
+  besideKite: { width: '78%' },
+  aboveKite: { marginBottom: 44 },
   link: { minHeight: layout.minTouchTarget, justifyContent: 'center' },
   captionRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
   saveButton: { marginLeft: -spacing.md, marginRight: -6 },

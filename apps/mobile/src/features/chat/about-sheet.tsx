@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Sheet } from '../../ui/sheet';
 import { showToast } from '../../ui/toast';
 import { CompanionMark } from './companion-mark';
@@ -20,6 +21,7 @@ export function AboutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['chat', 'common']);
   const getErrorMessage = useErrorMessage();
   const { mutate: deleteHistory, isPending, error } = useDeleteChatHistory();
+  const isWindowShort = useIsWindowShort();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function handleDeleted(): void {
@@ -55,7 +57,7 @@ export function AboutSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       isVisible
       onClose={onClose}
-      header={<CompanionMark size={64} />}
+      header={!isWindowShort && <CompanionMark size={64} />}
       title={t('about.title')}
       message={t('about.message')}
       footer={

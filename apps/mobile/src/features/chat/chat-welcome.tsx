@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { PressableCard } from '../../ui/card';
 import { PageHeading } from '../../ui/headings';
 import { Column, Grid } from '../../ui/layout';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { AiDisclosure } from './ai-disclosure';
@@ -22,12 +23,18 @@ const STARTERS = [
 export function ChatWelcome({ onSelectStarter }: { onSelectStarter: (text: string) => void }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
+  const isWindowShort = useIsWindowShort();
   return (
     <>
       <AiDisclosure />
       <Column gap="md" align="center" justify="center" style={styles.grow}>
-        <CompanionMark size={88} />
-        <PageHeading align="center" title={t('welcome.title')} message={t('welcome.message')} />
+        {!isWindowShort && <CompanionMark size={88} />}
+        <PageHeading
+          align="center"
+          variant={isWindowShort ? 'title' : 'display'}
+          title={t('welcome.title')}
+          message={isWindowShort ? undefined : t('welcome.message')}
+        />
       </Column>
       <Grid columnCount={2}>
         {STARTERS.map(({ name, tint, StarterIcon }) => (

@@ -8,13 +8,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { GraphemeCounter } from '../../ui/grapheme-counter';
 import { IconButton } from '../../ui/icon-button';
+import { IconLine } from '../../ui/icon-line';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
 import { MicrophoneProblemSheet } from '../journal-editor/microphone-problem-sheet';
 import { useDictation } from '../journal-editor/use-dictation';
-import type { DraftStore } from './draft-store';
+import { joinWords, type DraftStore } from './draft-store';
 
 const COUNTER_MIN_LENGTH = 0.9 * CHAT_MESSAGE_MAX_GRAPHEME_COUNT;
 const INPUT_MAX_HEIGHT = 140;
@@ -34,22 +35,22 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   const { draft, setText, appendText } = useStore(draftStore);
   const dictation = useDictation({ onText: appendText });
   const { isListening, partialText } = dictation;
-  const hasText = `${draft.text}${partialText}`.trim() !== '';
+  const text = partialText === '' ? draft.text : joinWords(draft.text, partialText);
+  const hasText = text.trim() !== '';
   const onlinePlaceholder = t(isNarrow ? 'composer.label' : 'composer.placeholder');
   const placeholder = isOnline ? onlinePlaceholder : t('composer.offlinePlaceholder');
 
   return (
     <>
-      {(isListening || (!isOnline && hasText)) && (
-        <Text
-          // The microphone would pick up an announcement.
-          aria-live={isListening ? 'off' : 'polite'}
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={3}
-          style={styles.hint}
-        >
-          {isListening ? partialText || t('composer.listening') : t('composer.offlineHint')}
+      {/* Not announced, because the microphone would pick up the announcement. */}
+      {isListening && (
+        <View style={styles.hint}>
+          <IconLine icon={MicrophoneIcon}>{t('composer.listening')}</IconLine>
+        </View>
+      )}
+      {!isOnline && hasText && (
+        <Text aria-live="polite" variant="caption" color="textSecondary" style={styles.hint}>
+          {t('composer.offlineHint')}
         </Text>
       )}
       {draft.text.length >= COUNTER_MIN_LENGTH && (
@@ -59,13 +60,15 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
         <View style={styles.inputArea}>
           {/* This invisible copy sets the height, so the input also shrinks when its text is cleared. */}
           <Text aria-hidden style={[styles.input, styles.measuredText]}>
-            {`${draft.text || placeholder} `}
+            {`${text || placeholder} `}
           </Text>
           <TextInput
             multiline
             label={t('composer.label')}
             placeholder={placeholder}
-            value={draft.text}
+            value={text}
+            // An edit would copy the unfinished phrase into the draft, which then receives it again.
+            readOnly={partialText !== ''}
             onChangeText={setText}
             style={[StyleSheet.absoluteFill, styles.input]}
           />

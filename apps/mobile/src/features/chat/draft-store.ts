@@ -22,6 +22,10 @@ interface DraftState {
 
 const STORED_DRAFT = defineValue<ChatDraft | null>(`${DRAFT_KEY_PREFIX}chat`, null);
 
+export function joinWords(text: string, addedText: string): string {
+  return `${text.trimEnd()} ${addedText}`.trimStart();
+}
+
 export function createDraftStore(accountValues: ValueStore, generateId: () => string) {
   const createDraft = (text: string): ChatDraft => ({ id: generateId(), text });
 
@@ -34,7 +38,7 @@ export function createDraftStore(accountValues: ValueStore, generateId: () => st
     draft: accountValues.getValue(STORED_DRAFT) ?? createDraft(''),
     outgoingDraft: null,
     setText: (text) => set({ draft: createDraft(text) }),
-    appendText: (text) => set(({ draft }) => ({ draft: createDraft(`${draft.text.trimEnd()} ${text}`.trimStart()) })),
+    appendText: (text) => set(({ draft }) => ({ draft: createDraft(joinWords(draft.text, text)) })),
     startSending: () => set(({ draft }) => ({ outgoingDraft: draft, draft: createDraft('') })),
     confirmSending: (id) => set((state) => (state.outgoingDraft?.id === id ? { outgoingDraft: null } : state)),
     restoreDraft: (unsentDraft) => set(({ draft }) => ({ outgoingDraft: null, draft: joinDrafts(unsentDraft, draft) })),

@@ -8,6 +8,7 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Sheet } from '../../ui/sheet';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { CompanionMark } from './companion-mark';
@@ -23,6 +24,7 @@ interface LimitSheetProps {
 export function LimitSheet({ resetsAt, canOfferPremium, onOpenJournal, onClose }: LimitSheetProps) {
   const { t } = useTranslation(['chat', 'common']);
   const { formatTime } = useFormatters();
+  const isWindowShort = useIsWindowShort();
   const nextMidnight = getChatLimitResetTime(useCurrentTime(), useServices().clock.getTimeZone());
   // After a time-zone change, the current period still ends at the old zone's midnight.
   const isResetAtMidnight = resetsAt === undefined || resetsAt === nextMidnight.toISOString();
@@ -41,7 +43,7 @@ export function LimitSheet({ resetsAt, canOfferPremium, onOpenJournal, onClose }
     <Sheet
       isVisible
       onClose={onClose}
-      header={<CompanionMark size={64} />}
+      header={!isWindowShort && <CompanionMark size={64} />}
       title={t('limit.title', { total: FREE_CHAT_MESSAGE_COUNT })}
       message={isResetAtMidnight ? t('limit.message') : t('limit.messageWithTime', { time: formatTime(resetsAt) })}
       footer={

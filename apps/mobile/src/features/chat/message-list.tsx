@@ -6,6 +6,7 @@ import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { SCROLLED_THRESHOLD, ScrollEdge } from '../../ui/scroll-edge';
 import { layout, spacing } from '../../ui/tokens';
 import { useCrisisStore } from '../crisis/crisis-store';
 import { AiDisclosure } from './ai-disclosure';
@@ -46,6 +47,8 @@ export function MessageList({ messages, history, pendingReply, onRetry }: Messag
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const isBannerVisible = useCrisisStore((state) => state.bannerMatch !== null);
   const [reportedMessage, setReportedMessage] = useState<ChatMessage | null>(null);
+  const [listHeight, setListHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const latestMessageId = messages[0]?.id;
 
   useEffect(() => {
@@ -58,6 +61,7 @@ export function MessageList({ messages, history, pendingReply, onRetry }: Messag
 
   return (
     <>
+      <ScrollEdge isScrolled={contentHeight - listHeight > SCROLLED_THRESHOLD} />
       <FlatList
         ref={listRef}
         inverted
@@ -75,6 +79,8 @@ export function MessageList({ messages, history, pendingReply, onRetry }: Messag
         )}
         ListFooterComponent={isBannerVisible ? undefined : <HistoryStart history={history} />}
         ListFooterComponentStyle={styles.historyStart}
+        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         onEndReached={loadOlderMessages}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -15,7 +15,7 @@ export function QuotaMeter({ remainingCount }: { remainingCount: number }) {
   const hasTicks = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_TICKS;
   return (
     <Row style={styles.meter}>
-      <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.label}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
         {t('composer.remaining', { count: remainingCount, total: FREE_CHAT_MESSAGE_COUNT })}
       </Text>
       {hasTicks && (

@@ -9,10 +9,11 @@ import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { motion, spacing } from '../../ui/tokens';
+import { useTheme } from '../../ui/theme';
+import { layout, motion, spacing } from '../../ui/tokens';
 import { ExerciseCard } from '../exercises/exercise-card';
+import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
-import { CallHotlineButton } from './call-hotline-button';
 import { GeneratingIndicator } from './generating-indicator';
 
 const FADE_IN = {
@@ -55,9 +56,9 @@ export function FailedReply({ isLatest, canRetry, onRetry }: FailedReplyProps) {
         label={t('common:actions.retry')}
         disabled={!canRetry}
         onPress={onRetry}
-        style={styles.retryButton}
+        style={styles.button}
       />
-      {isLatest && <CallHotlineButton />}
+      {isLatest && <HotlineCallButton size="small" style={styles.button} />}
     </>
   );
 }
@@ -72,6 +73,7 @@ interface CompletedReplyProps {
 export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedReplyProps) {
   const { t } = useTranslation('chat');
   const { text, exerciseId, riskCategories, isAiGenerated, fixedReplyId } = reply;
+  const actionSize = layout.minTouchTarget * Math.max(1, useTheme().iconScale);
   const hasHotline = isLatest && riskCategories.length > 0;
   return (
     <>
@@ -83,12 +85,18 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
         </Text>
       )}
       {hasHotline && (
-        <CallHotlineButton categories={riskCategories} isEmergency={fixedReplyId === 'crisis_emergency'} />
+        <HotlineCallButton
+          size="small"
+          categories={riskCategories}
+          isEmergency={fixedReplyId === 'crisis_emergency'}
+          style={styles.button}
+        />
       )}
       <View style={styles.actions}>
         <IconButton
           variant="plain"
           iconWeight="regular"
+          size={actionSize}
           icon={BookOpenIcon}
           label={t('message.save')}
           onPress={onSave}
@@ -96,6 +104,7 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
         <IconButton
           variant="plain"
           iconWeight="regular"
+          size={actionSize}
           icon={FlagIcon}
           label={t('message.report')}
           onPress={onReport}
@@ -106,6 +115,6 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
 }
 
 const styles = StyleSheet.create({
-  retryButton: { alignSelf: 'flex-start', maxWidth: '100%' },
+  button: { alignSelf: 'flex-start' },
   actions: { flexDirection: 'row', marginTop: -spacing.sm, marginLeft: -spacing.md, opacity: 0.65 },
 });

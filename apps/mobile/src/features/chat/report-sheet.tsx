@@ -1,14 +1,16 @@
 import { CHAT_REPORT_REASONS, type ChatMessage, type ChatReportReason } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { RadioGroup } from '../../ui/choice';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { CompanionMark } from './companion-mark';
 import { useReportReply } from './use-chat-history';
 
 export function ReportSheet({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
@@ -40,10 +42,14 @@ export function ReportSheet({ message, onClose }: { message: ChatMessage; onClos
         </>
       }
     >
-      <Card>
-        <Text variant="bodySmall">{message.reply?.text}</Text>
-      </Card>
+      <Row align="flex-start">
+        <CompanionMark size={32} />
+        <Text variant="bodySmall" style={styles.reply}>
+          {message.reply?.text}
+        </Text>
+      </Row>
       <RadioGroup
+        isCompact
         label={t('report.reasonLabel')}
         options={CHAT_REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
         value={reason}
@@ -52,3 +58,7 @@ export function ReportSheet({ message, onClose }: { message: ChatMessage; onClos
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  reply: { flex: 1, alignSelf: 'center' },
+});

@@ -3,10 +3,8 @@ import { router } from 'expo-router';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
+import { AlertCard } from './alert-card';
 import { AlertPrompt } from './alert-prompt';
 import { AlertStatusCard } from './alert-status-card';
 import { QueuedAlertCard } from './queued-alert-card';
@@ -15,13 +13,7 @@ import { useAlertPanelState } from './use-alert-panel-state';
 function ManualChoiceCard({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation('contacts');
   return (
-    <Card color="surfaceRaised">
-      <Column gap="xxs">
-        {isPaused && <Text variant="bodyStrong">{t('paused.title')}</Text>}
-        <Text variant="bodySmall" color="textSecondary">
-          {t('pending.pausedMessage')}
-        </Text>
-      </Column>
+    <AlertCard title={isPaused ? t('paused.title') : undefined} message={t('pending.pausedMessage')}>
       <Button
         size="small"
         variant="secondary"
@@ -29,7 +21,7 @@ function ManualChoiceCard({ isPaused }: { isPaused: boolean }) {
         label={t('pending.choose')}
         onPress={() => router.push('/help/notify')}
       />
-    </Card>
+    </AlertCard>
   );
 }
 

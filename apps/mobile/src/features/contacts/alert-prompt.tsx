@@ -5,10 +5,10 @@ import { useIsOnline } from '../../data/api/query-client';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column, Grid } from '../../ui/layout';
+import { Grid } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { AlertCard } from './alert-card';
 import { ComposeAlertButton } from './compose-alert-button';
 import { useFormatNames } from './use-alert-text';
 import { useCancelAlerts, useSendAlertsNow } from './use-alerts';
@@ -41,13 +41,7 @@ export function AlertPrompt({ alerts, contacts, serverTime }: AlertPromptProps) 
   }
 
   return (
-    <Card color="surfaceRaised">
-      <Column gap="xxs">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {dueAt ? formatCountdown(dueAt) : t('pending.confirmMessage')}
-        </Text>
-      </Column>
+    <AlertCard title={title} message={dueAt ? formatCountdown(dueAt) : t('pending.confirmMessage')}>
       <Grid columnCount={2}>
         <Button
           size="small"
@@ -67,11 +61,11 @@ export function AlertPrompt({ alerts, contacts, serverTime }: AlertPromptProps) 
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
       {(sendNow.isError || !isOnline) &&
         recipients.map((contact) => <ComposeAlertButton key={contact.id} variant="secondary" contact={contact} />)}
-    </Card>
+    </AlertCard>
   );
 }
 
 const styles = StyleSheet.create({
   // Both buttons take the height of the one whose label wraps.
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -70,5 +70,5 @@ export function ContactCard({ contact, onEdit }: { contact: EmergencyContact; on
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  card: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.xxs },
 });

@@ -1,4 +1,5 @@
 import { CONTACT_NAME_MAX_GRAPHEME_COUNT, countGraphemes, type EmergencyContact } from '@wellness/domain';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../data/api/api-error';
@@ -13,8 +14,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import type { TextInputRef } from '../../ui/text-input';
 import { LANGUAGE_OPTIONS } from '../account/language-options';
-import { RemoveContactButton } from './remove-contact-button';
-import { useSaveContact } from './use-contacts';
+import { useDeleteContact, useSaveContact } from './use-contacts';
 
 interface ContactFormSheetProps {
   contactId: string;
@@ -39,8 +39,10 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
   const [phoneNumber, setPhoneNumber] = useState(contact?.phoneNumber ?? '');
   const [language, setLanguage] = useState(contact?.language ?? account.language);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const phoneNumberRef = useRef<TextInputRef>(null);
   const { mutate: saveContact, isPending, error } = useSaveContact();
+  const removal = useDeleteContact();
   const nameError = findNameError(name.trim());
   const isNumberError = hasErrorCode(error, 'phone_number_invalid', 'phone_number_not_mobile', 'contact_duplicate');
 
@@ -49,6 +51,35 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
     if (nameError !== null) return;
     const autoNotify = contact?.autoNotify ?? false;
     saveContact({ id: contactId, name, phoneNumber, language, autoNotify }, { onSuccess: onComplete });
+  }
+
+  // Both steps render the same Sheet, because iOS cannot present a modal while another is closing.
+  if (isConfirmingRemoval) {
+    return (
+      <Sheet
+        isVisible={isVisible}
+        onClose={() => setIsConfirmingRemoval(false)}
+        title={t('remove.title', { name: contact?.name ?? name })}
+        message={t('remove.message')}
+        footer={
+          <>
+            {removal.error && <Notice kind="error" message={getErrorMessage(removal.error)} />}
+            <Button
+              variant="destructive"
+              icon={TrashIcon}
+              label={t('remove.confirm')}
+              loading={removal.isPending}
+              onPress={() => removal.mutate(contactId, { onSuccess: onComplete })}
+            />
+            <Button
+              variant="secondary"
+              label={t('common:actions.cancel')}
+              onPress={() => setIsConfirmingRemoval(false)}
+            />
+          </>
+        }
+      />
+    );
   }
 
   return (
@@ -60,7 +91,14 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
         <>
           {error && !isNumberError && <Notice kind="error" message={getErrorMessage(error)} />}
           <Button label={t('common:actions.save')} loading={isPending} onPress={handleSave} />
-          {contact && <RemoveContactButton contact={contact} onRemoved={onComplete} />}
+          {contact && (
+            <Button
+              variant="link"
+              icon={TrashIcon}
+              label={t('form.remove')}
+              onPress={() => setIsConfirmingRemoval(true)}
+            />
+          )}
         </>
       }
     >

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 
 const VISIBLE_DIGIT_COUNT = 4;
 
 /** The number is masked, because others may see the screen. */
 export function ContactIdentity({ contact, action }: { contact: EmergencyContact; action: ReactNode }) {
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.row}>
       <Avatar name={contact.name} />
       <View style={styles.text}>
         <Text role="heading" variant="heading">
@@ -26,5 +27,6 @@ export function ContactIdentity({ contact, action }: { contact: EmergencyContact
 }
 
 const styles = StyleSheet.create({
+  row: { marginBottom: spacing.xs },
   text: { flex: 1 },
 });

@@ -12,11 +12,12 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { usePullToRefresh } from '../sync/use-pull-to-refresh';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { ContactOfferCard } from '../parents/contact-offer-card';
-import { AlertMessageBubbles } from './alert-message-bubble';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
+import { AlertPreview } from './alert-preview';
 import { AlertsPausedCard } from './alerts-paused-card';
 import { ContactCard } from './contact-card';
 import { ContactFormSheet } from './contact-form-sheet';
@@ -39,13 +40,7 @@ function ContactListView({ contacts, areAlertsPaused, onEdit }: ContactList & { 
           <ContactCard key={contact.id} contact={contact} onEdit={() => onEdit(contact.id)} />
         ))}
       </Column>
-      <Column>
-        <Text variant="label">{t('preview.title')}</Text>
-        <AlertMessageBubbles recipients={hasContacts ? contacts : [account]} />
-        <Text variant="bodySmall" color="textSecondary">
-          {t('preview.note')}
-        </Text>
-      </Column>
+      <AlertPreview recipients={hasContacts ? contacts : [account]} />
       <ListRow
         icon={ClockCounterClockwiseIcon}
         tint="relaxation"
@@ -57,11 +52,21 @@ function ContactListView({ contacts, areAlertsPaused, onEdit }: ContactList & { 
   );
 }
 
+function ContactListSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={120} />
+      <Skeleton height={120} />
+    </SkeletonGroup>
+  );
+}
+
 export function ContactsScreen() {
   const { t } = useTranslation('contacts');
   const { random } = useServices();
   const query = useContacts();
   const refreshProps = usePullToRefresh();
+  const isWindowShort = useIsWindowShort();
   // A dismissed form stays mounted, so reopening it shows what was typed.
   const [form, setForm] = useState(() => ({ contactId: random.generateId(), isVisible: false }));
   const editedContact = query.data?.contacts.find(({ id }) => id === form.contactId);
@@ -73,7 +78,8 @@ export function ContactsScreen() {
 
   return (
     <Screen
-      title={t('title')}
+      // A title that moves below the header would stack on the page heading.
+      title={isWindowShort ? undefined : t('title')}
       {...refreshProps}
       footer={
         canAdd && (
@@ -85,11 +91,11 @@ export function ContactsScreen() {
         )
       }
     >
-      <PageHeading title={t('heading')} message={t('intro')} />
+      <PageHeading variant={isWindowShort ? 'title' : 'display'} title={t('heading')} message={t('intro')} />
       {query.data ? (
         <ContactListView {...query.data} onEdit={openForm} />
       ) : (
-        <MissingListView query={query} errorTitle={t('loadFailed')} />
+        <MissingListView query={query} errorTitle={t('loadFailed')} skeleton={<ContactListSkeleton />} />
       )}
       <ContactFormSheet
         key={form.contactId}

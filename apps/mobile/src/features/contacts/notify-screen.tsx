@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../data/api/query-client';
 import { useAccount } from '../../data/services-context';
@@ -10,7 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
 import { HotlineCard } from '../hotlines/hotline-card';
-import { AlertMessageBubbles } from './alert-message-bubble';
+import { AlertPreview } from './alert-preview';
 import { MissingListView, NoContactsView } from './list-states';
 import { NotifyContactCard } from './notify-contact-card';
 import { useAlerts } from './use-alerts';
@@ -28,9 +29,11 @@ function ContactChoice() {
     return (
       <Screen backgroundColor="crisisBackground">
         <PageHeading title={t('notify.title')} />
+        <HotlineCard color="surfaceRaised" title={t('notify.hotlineTitle')} link={null} />
         {isActive && !query.data ? <MissingListView query={query} errorTitle={t('loadFailed')} /> : <NoContactsView />}
-        {canUseServer && <Button label={t('add')} onPress={() => router.push('/contacts')} />}
-        <HotlineCard title={t('notify.hotlineTitle')} />
+        {canUseServer && query.data && (
+          <Button variant="secondary" icon={PlusIcon} label={t('add')} onPress={() => router.push('/contacts')} />
+        )}
       </Screen>
     );
   }
@@ -38,9 +41,6 @@ function ContactChoice() {
   return (
     <Screen backgroundColor="crisisBackground">
       <PageHeading title={t('notify.title')} message={t('notify.message')} />
-      <Column>
-        <AlertMessageBubbles recipients={contacts} />
-      </Column>
       <Column gap="md">
         {!canUseServer && <Notice icon={CloudSlashIcon} message={t('notify.phoneOnly')} />}
         {contacts.map((contact) => (
@@ -52,8 +52,9 @@ function ContactChoice() {
             canUseServer={canUseServer}
           />
         ))}
-        {canUseServer && <Button variant="link" label={t('notify.manage')} onPress={() => router.push('/contacts')} />}
       </Column>
+      <AlertPreview recipients={contacts} color="surfaceRaised" />
+      {canUseServer && <Button variant="link" label={t('notify.manage')} onPress={() => router.push('/contacts')} />}
     </Screen>
   );
 }

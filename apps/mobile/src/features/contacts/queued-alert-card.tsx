@@ -4,9 +4,7 @@ import { useIsOnline } from '../../data/api/query-client';
 import { useCurrentTime } from '../../data/use-current-time';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { AlertCard } from './alert-card';
 import { ComposeAlertButton } from './compose-alert-button';
 import { useFormatNames } from './use-alert-text';
 import { useCancelAlerts } from './use-alerts';
@@ -25,15 +23,9 @@ export function QueuedAlertCard({ recipients, queuedAt }: { recipients: Emergenc
   useAnnouncement(isConnecting ? null : title);
 
   return (
-    <Card color="surfaceRaised">
-      <Column gap="xxs">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {t(isConnecting ? 'pending.connecting' : 'pending.queued')}
-        </Text>
-      </Column>
+    <AlertCard title={title} message={t(isConnecting ? 'pending.connecting' : 'pending.queued')}>
       {!isConnecting && recipients.map((contact) => <ComposeAlertButton key={contact.id} contact={contact} />)}
       <Button size="small" variant="secondary" label={t('pending.cancel')} onPress={cancel.mutate} />
-    </Card>
+    </AlertCard>
   );
 }

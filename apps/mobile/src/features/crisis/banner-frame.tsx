@@ -1,12 +1,17 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useTheme } from '../../ui/theme';
 import { motion, shadows, shapes } from '../../ui/tokens';
 
 /** Lifts a card above the screen. The card scrolls when large text makes it taller than the available height. */
 export function BannerFrame({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
   return (
-    <Animated.View entering={FadeIn.duration(motion.durationMs.fast)} style={styles.frame}>
+    <Animated.View
+      entering={FadeIn.duration(motion.durationMs.fast)}
+      style={[styles.frame, { outlineColor: colors.divider }]}
+    >
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={shapes.card}>
         {children}
       </ScrollView>
@@ -15,5 +20,5 @@ export function BannerFrame({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  frame: { ...shapes.card, ...shadows.overlay, flexShrink: 1 },
+  frame: { ...shapes.card, ...shadows.book, outlineWidth: 1, outlineStyle: 'solid', flexShrink: 1 },
 });

@@ -16,34 +16,49 @@ const SHORT_NUMBER_MAX_LENGTH = 7;
 const ARTWORK_WIDTH = 112;
 const MIN_WINDOW_WIDTH_FOR_ARTWORK = 360;
 
+interface CallCardProps extends CallOption {
+  /** Omits details, and moves phoneNumber into the button. */
+  isCompact: boolean;
+}
+
 /** The whole card dials. */
-export function CallCard({ name, phoneNumber, details }: CallOption) {
+export function CallCard({ name, phoneNumber, details, isCompact }: CallCardProps) {
   const { t } = useTranslation(['hotlines', 'places']);
   const { colors, fontScale } = useTheme();
   const countryCode = useHotlineCountryCode();
   const { dialNumber, failedTarget } = useLauncher();
   const isShortNumber = phoneNumber.length <= SHORT_NUMBER_MAX_LENGTH;
-  const hasArtwork = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK && isShortNumber;
+  const isWindowWide = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK;
+  const hasArtwork = isWindowWide && isShortNumber && !isCompact;
 
   return (
     <>
-      <PressableCard color="call" label={null} onPress={() => dialNumber(phoneNumber)} style={styles.card}>
+      <PressableCard
+        color="call"
+        label={null}
+        onPress={() => dialNumber(phoneNumber)}
+        style={isCompact ? styles.compactCard : styles.card}
+      >
         {hasArtwork && <Illustration artwork={artworks.help} width={ARTWORK_WIDTH} style={styles.artwork} />}
         <View style={styles.description}>
           <Text variant="bodyStrong" color="onCall" style={hasArtwork && styles.nameBesideArtwork}>
             {t('nameAndCountry', { name, country: t(`places:countries.${countryCode}`) })}
           </Text>
-          <Text variant={isShortNumber ? 'numeral' : 'display'} script="latin" color="onCall" maxScale={1.2}>
-            {phoneNumber}
-          </Text>
-          <Text variant="bodySmall" color="onCall">
-            {details}
-          </Text>
+          {!isCompact && (
+            <>
+              <Text variant={isShortNumber ? 'numeral' : 'display'} script="latin" color="onCall" maxScale={1.2}>
+                {phoneNumber}
+              </Text>
+              <Text variant="bodySmall" color="onCall">
+                {details}
+              </Text>
+            </>
+          )}
         </View>
         <Row justify="center" style={[styles.action, { backgroundColor: colors.onCall }]}>
           <PhoneCallIcon size={26} weight="fill" color={colors.call} />
           <Text variant="heading" weight="bold" color="call" style={styles.actionLabel}>
-            {t('callNow')}
+            {isCompact ? t('emergency.call', { number: phoneNumber }) : t('callNow')}
           </Text>
         </Row>
       </PressableCard>
@@ -54,6 +69,7 @@ export function CallCard({ name, phoneNumber, details }: CallOption) {
 
 const styles = StyleSheet.create({
   card: { gap: 14, paddingTop: spacing.xl },
+  compactCard: { paddingTop: spacing.md },
   artwork: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   description: { paddingHorizontal: spacing.xs },
   nameBesideArtwork: { marginRight: ARTWORK_WIDTH / 2 },

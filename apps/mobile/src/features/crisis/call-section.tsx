@@ -1,5 +1,5 @@
 import type { CrisisMatch } from '@wellness/domain';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
@@ -9,7 +9,14 @@ import { EmergencyCard } from '../hotlines/emergency-card';
 import { useCallOptions, useHotlines } from '../hotlines/use-hotlines';
 import { CallCard } from './call-card';
 
-export function CallSection({ match }: { match: CrisisMatch | null }) {
+export interface CallSectionProps {
+  match: CrisisMatch | null;
+  isCompact: boolean;
+  /** Shown below the call card, so that their height never moves it. */
+  children: ReactNode;
+}
+
+export function CallSection({ match, isCompact, children }: CallSectionProps) {
   const { t } = useTranslation('crisis');
   const { emergencyNumber } = useHotlines();
   const options = useCallOptions(match?.categories);
@@ -24,18 +31,22 @@ export function CallSection({ match }: { match: CrisisMatch | null }) {
     queueAnnouncement(`${nextOption.name}\n${nextOption.phoneNumber}`);
   }
 
+  const nextOptionLink = options.length > 1 && (
+    <Button variant="link" label={t('noAnswer')} onPress={showNextOption} style={styles.link} />
+  );
+
   return (
     <>
       {isEmergencyFirst && emergencyCard}
-      <CallCard key={option.phoneNumber} {...option} />
-      {options.length > 1 && (
-        <Button variant="link" label={t('noAnswer')} onPress={showNextOption} style={styles.link} />
-      )}
+      <CallCard key={option.phoneNumber} {...option} isCompact={isCompact} />
+      {!isCompact && nextOptionLink}
+      {children}
+      {isCompact && nextOptionLink}
       {!isEmergencyFirst && emergencyCard}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { marginVertical: -spacing.sm },
+  link: { marginVertical: -spacing.xs },
 });

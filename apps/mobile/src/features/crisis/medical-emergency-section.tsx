@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { useEmergencyOption, usePrimaryHotline } from '../hotlines/use-hotlines';
 import { CallCard } from './call-card';
+import type { CallSectionProps } from './call-section';
 
 /** At high severity, 'substance' is an overdose and 'other' is any other medical emergency. */
 export function isMedicalEmergency(match: CrisisMatch | null): boolean {
@@ -10,14 +11,15 @@ export function isMedicalEmergency(match: CrisisMatch | null): boolean {
 }
 
 /** The emergency number is the main action, because a helpline is no substitute for an ambulance. */
-export function MedicalEmergencySection() {
+export function MedicalEmergencySection({ isCompact, children }: CallSectionProps) {
   const { t } = useTranslation('hotlines');
   const emergencyOption = useEmergencyOption();
   const hasOpenHotline = !usePrimaryHotline().isEmergency;
   return (
     <>
-      <CallCard {...emergencyOption} />
-      {hasOpenHotline && <HotlineCard title={t('heading')} link={null} />}
+      <CallCard {...emergencyOption} isCompact={isCompact} />
+      {children}
+      {hasOpenHotline && <HotlineCard color="surfaceRaised" title={t('heading')} link={null} />}
     </>
   );
 }

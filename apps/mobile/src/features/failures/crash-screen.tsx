@@ -10,34 +10,43 @@ import { PageHeading, SectionHeader } from '../../ui/headings';
 import { HelpButton } from '../../ui/help-button';
 import { IconButton } from '../../ui/icon-button';
 import { ContentColumn } from '../../ui/layout';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { CallCard } from '../crisis/call-card';
+import { useIsCallCardCompact } from '../crisis/use-is-call-card-compact';
 import { HotlineDirectory } from '../hotlines/hotline-directory';
-import { useHotlineCountryChoice, useHotlines } from '../hotlines/use-hotlines';
+import { useHotlineCountryChoice, useHotlines, usePrimaryHotline } from '../hotlines/use-hotlines';
 import { FailureView } from './failure-view';
 
 function InlineHelp() {
-  const { t } = useTranslation(['crisis', 'places']);
+  const { t } = useTranslation('crisis');
   const countryChoice = useHotlineCountryChoice();
   const hotlineList = useHotlines();
+  const primaryHotline = usePrimaryHotline();
+  const isCompact = useIsCallCardCompact(null);
+  const isWindowShort = useIsWindowShort();
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
-    <>
-      <PageHeading title={t('title')} message={t(`places:countries.${countryChoice.value}`)} />
-      <HotlineDirectory {...hotlineList} />
-      <SectionHeader title={t('changeCountry')} />
-      <ChipGroup {...countryChoice} />
-    </>
+    // A new key resets the scroll position when the country changes.
+    <ScrollView key={countryChoice.value} contentContainerStyle={{ paddingBottom: bottomInset }}>
+      <ContentColumn style={styles.content}>
+        <PageHeading variant={isWindowShort ? 'title' : 'display'} title={t('title')} />
+        {!primaryHotline.isEmergency && <CallCard {...primaryHotline} isCompact={isCompact} />}
+        <HotlineDirectory {...hotlineList} />
+        <SectionHeader title={t('changeCountry')} />
+        <ChipGroup {...countryChoice} />
+      </ContentColumn>
+    </ScrollView>
   );
 }
 
 /** The navigator is unmounted after a crash, so this screen uses neither Screen nor Sheet and shows help itself. */
 export function CrashScreen({ onRetry }: { onRetry: () => void }) {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation(['ui', 'crisis']);
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const { value: countryCode } = useHotlineCountryChoice();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
-  const showHelp = () => setIsHelpVisible(true);
 
   return (
     <View style={[styles.screen, { backgroundColor: isHelpVisible ? colors.crisisBackground : colors.background }]}>
@@ -45,13 +54,18 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
       <HeaderRow>
         {isHelpVisible && <IconButton icon={ArrowLeftIcon} label={t('back')} onPress={() => setIsHelpVisible(false)} />}
       </HeaderRow>
-      {/* A new key resets the scroll position when the content changes. */}
-      <ScrollView key={`${isHelpVisible}/${countryCode}`} contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <ContentColumn style={styles.content}>
-          {isHelpVisible ? <InlineHelp /> : <FailureView cause="crash" onRetry={onRetry} onOpenHotlines={showHelp} />}
-        </ContentColumn>
-      </ScrollView>
-      <HelpButton onPress={showHelp} />
+      {isHelpVisible ? (
+        <InlineHelp />
+      ) : (
+        <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+          <FailureView
+            title={t('crisis:failure.crashTitle')}
+            message={t('crisis:failure.crashMessage')}
+            onRetry={onRetry}
+          />
+        </View>
+      )}
+      <HelpButton onPress={() => setIsHelpVisible(true)} />
     </View>
   );
 }

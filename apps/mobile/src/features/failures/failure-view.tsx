@@ -1,33 +1,62 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '../../ui/button';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../ui/button';
+import { ContentColumn } from '../../ui/layout';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { StateView } from '../../ui/state-view';
+import { useTheme } from '../../ui/theme';
+import { getFooterFadeStyle, spacing } from '../../ui/tokens';
+import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { HotlineCard } from '../hotlines/hotline-card';
 
 interface FailureViewProps {
-  cause: 'crash' | 'storage';
+  title: string;
+  message: string;
   onRetry: () => void;
   isRetrying?: boolean;
   secondaryAction?: ButtonProps;
-  onOpenHotlines: () => void;
 }
 
-/** Reads no storage and needs no navigator. */
-export function FailureView({ cause, onRetry, isRetrying, secondaryAction, onOpenHotlines }: FailureViewProps) {
-  const { t } = useTranslation(['crisis', 'common', 'hotlines']);
+/** Fills its parent and pins a call button at every text size. Reads no storage and needs no navigator. */
+export function FailureView({ onRetry, isRetrying, ...stateProps }: FailureViewProps) {
+  const { t } = useTranslation(['crisis', 'common']);
+  const { colors } = useTheme();
+  const isWindowShort = useIsWindowShort();
+  const retryAction = {
+    label: t('common:actions.retry'),
+    icon: ArrowClockwiseIcon,
+    loading: isRetrying,
+    onPress: onRetry,
+  };
+
   return (
-    <StateView
-      kind="error"
-      title={t(`failure.${cause}Title`)}
-      message={t(`failure.${cause}Message`)}
-      action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, loading: isRetrying, onPress: onRetry }}
-      secondaryAction={secondaryAction}
-    >
-      <HotlineCard
-        title={t('failure.helpTitle')}
-        message={t('failure.helpMessage')}
-        link={{ label: t('hotlines:seeAll'), onPress: onOpenHotlines }}
-      />
-    </StateView>
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
+        <ContentColumn>
+          <StateView
+            kind="error"
+            isCompact={isWindowShort}
+            action={isWindowShort ? undefined : retryAction}
+            {...stateProps}
+          />
+        </ContentColumn>
+      </ScrollView>
+      <ContentColumn style={[styles.footer, getFooterFadeStyle(colors.background)]}>
+        {isWindowShort ? (
+          <>
+            <Button variant="secondary" {...retryAction} />
+            <HotlineCallButton />
+          </>
+        ) : (
+          <HotlineCard title={t('failure.helpTitle')} link={null} />
+        )}
+      </ContentColumn>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,25 +1,41 @@
 import type { CrisisCategory } from '@wellness/domain';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../ui/button';
+import { spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from './launch-failure-card';
-import { usePrimaryHotline } from './use-hotlines';
+import { useCallOptions } from './use-hotlines';
 import { useLauncher } from './use-launcher';
 
+interface HotlineCallButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
+  categories?: readonly CrisisCategory[];
+  /** Dials emergency services in place of a hotline. */
+  isEmergency?: boolean;
+}
+
 /** Dials the primary hotline for categories, and shows its number if no call starts. */
-export function HotlineCallButton({ categories }: { categories?: readonly CrisisCategory[] }) {
+export function HotlineCallButton({ categories, isEmergency = false, size, style }: HotlineCallButtonProps) {
   const { t } = useTranslation('hotlines');
-  const { name, phoneNumber } = usePrimaryHotline(categories);
+  const options = useCallOptions(categories);
+  const { name, phoneNumber } = options.find((option) => option.isEmergency === isEmergency) ?? options[0];
   const { dialNumber, failedTarget } = useLauncher();
   return (
     <>
       <Button
         variant="call"
+        size={size}
         icon={PhoneIcon}
         label={t('callHotline', { name, number: phoneNumber })}
         onPress={() => dialNumber(phoneNumber)}
+        style={[size !== 'small' && styles.regular, style]}
       />
       <LaunchFailureCard target={failedTarget} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The default padding wraps the label inside a card on a 320-point screen.
+  regular: { paddingHorizontal: spacing.sm },
+});

@@ -20,15 +20,24 @@ interface HotlineCardProps {
   /** Replaces the link to all helplines. Null removes it. */
   link?: ButtonProps | null;
   onDismiss?: () => void;
+  /** The default has too little contrast on crisisBackground. */
+  color?: 'successContainer' | 'surfaceRaised';
 }
 
-export function HotlineCard({ title, message, categories, link, onDismiss }: HotlineCardProps) {
+export function HotlineCard({
+  title,
+  message,
+  categories,
+  link,
+  onDismiss,
+  color = 'successContainer',
+}: HotlineCardProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
   const { isEmergency } = usePrimaryHotline(categories);
   const shownMessage = isEmergency ? t('noneOpen') : message;
 
   return (
-    <Card color="successContainer" style={styles.card}>
+    <Card color={color} style={styles.card}>
       <Column gap="xs">
         <Row align="flex-start">
           <Text role="heading" variant="heading" style={styles.title}>

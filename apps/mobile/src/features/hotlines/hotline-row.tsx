@@ -18,37 +18,37 @@ const ICON_BY_CHANNEL = { call: PhoneIcon, text: ChatTextIcon, chat: ChatCircleD
 /** The whole card calls, texts or opens the chat. */
 export function HotlineRow({ hotline }: { hotline: Hotline }) {
   const { t } = useTranslation('hotlines');
-  const { colors, isLargeText } = useTheme();
+  const { colors, iconScale, isLargeText } = useTheme();
   const { formatName, formatAddress, formatDetails } = useHotlineText();
   const { launchTarget, failedTarget } = useLauncher();
   const { channel, isOpen } = hotline;
   const ChannelIcon = ICON_BY_CHANNEL[channel];
   const actionColor = isOpen ? 'onCall' : 'textPrimary';
-  // A list of opening periods needs the full width of the card.
-  const hasOpeningPeriods = Array.isArray(hotline.openingHours);
-  const details = (
-    <Text variant="bodySmall" color="textSecondary">
-      {formatDetails(hotline)}
-    </Text>
+  const action = (
+    <Row justify="center" style={[styles.action, { backgroundColor: isOpen ? colors.call : colors.overlay }]}>
+      <ChannelIcon size={18 * iconScale} weight="fill" color={colors[actionColor]} />
+      <Text variant="label" weight="bold" color={actionColor}>
+        {t(`channels.${channel}`)}
+      </Text>
+    </Row>
   );
 
   return (
     <Column>
       <PressableCard color="surfaceRaised" label={null} onPress={() => launchTarget(getHotlineTarget(hotline))}>
-        <View style={[styles.summary, !isLargeText && styles.horizontalSummary]}>
-          <View style={!isLargeText && styles.description}>
-            <Text variant="heading">{formatName(hotline)}</Text>
-            <Text variant="bodyStrong">{formatAddress(hotline)}</Text>
-            {!hasOpeningPeriods && details}
-          </View>
-          <Row justify="center" style={[styles.action, { backgroundColor: isOpen ? colors.call : colors.overlay }]}>
-            <ChannelIcon size={18} weight="fill" color={colors[actionColor]} />
-            <Text variant="label" weight="bold" color={actionColor}>
-              {t(`channels.${channel}`)}
-            </Text>
+        <Column gap="xs">
+          <Row>
+            <View style={styles.description}>
+              <Text variant="heading">{formatName(hotline)}</Text>
+              <Text variant="bodyStrong">{formatAddress(hotline)}</Text>
+            </View>
+            {!isLargeText && action}
           </Row>
-        </View>
-        {hasOpeningPeriods && details}
+          <Text variant="bodySmall" color="textSecondary">
+            {formatDetails(hotline)}
+          </Text>
+        </Column>
+        {isLargeText && action}
       </PressableCard>
       <LaunchFailureCard target={failedTarget} />
     </Column>
@@ -56,8 +56,6 @@ export function HotlineRow({ hotline }: { hotline: Hotline }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
-  horizontalSummary: { flexDirection: 'row', alignItems: 'center' },
   description: { flex: 1 },
   action: { ...shapes.button, minHeight: layout.minTouchTarget, paddingHorizontal: spacing.lg },
 });

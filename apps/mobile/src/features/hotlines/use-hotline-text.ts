@@ -1,10 +1,16 @@
 import { addDaysToLocalDate, type Hotline, type HotlineOpeningPeriod } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { NO_BREAK_SPACE } from '../../ui/line-breaks';
 
 /** Any Sunday. Weekday names and clock times are formatted from dates that follow it. */
 const REFERENCE_SUNDAY = '2024-01-07';
 const MIN_DAY_COUNT_FOR_RANGE = 3;
+
+/** Prevents a line break after a number, and before a number that ends text. */
+function joinNumbersToWords(text: string): string {
+  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`).replace(/ (\d+)$/, `${NO_BREAK_SPACE}$1`);
+}
 
 export function useHotlineText() {
   const { t } = useTranslation('hotlines');
@@ -41,7 +47,7 @@ export function useHotlineText() {
 
   function formatAddress({ channel, phoneNumber, smsKeyword }: Hotline): string {
     if (phoneNumber === null) return t('addresses.webChat');
-    if (channel === 'chat') return t('addresses.whatsApp', { number: phoneNumber });
+    if (channel === 'chat') return t('addresses.whatsApp', { number: joinNumbersToWords(phoneNumber) });
     return smsKeyword ? t('addresses.textWithKeyword', { keyword: smsKeyword, number: phoneNumber }) : phoneNumber;
   }
 
@@ -55,8 +61,9 @@ export function useHotlineText() {
       languageCount && t('languageCount', { languageCount }),
       languages?.map((language) => t(`languages.${language}`)).join(', '),
     ]
-      .filter(Boolean)
-      .join(typeof openingHours === 'string' ? ' · ' : '\n');
+      .filter((detail) => typeof detail === 'string')
+      .map(joinNumbersToWords)
+      .join(typeof openingHours === 'string' ? `${NO_BREAK_SPACE}· ` : '\n');
   }
 
   return { formatName, formatAddress, formatDetails };

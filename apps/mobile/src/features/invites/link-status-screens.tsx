@@ -2,8 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { InvitePreview } from '@wellness/domain';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { MissingListView } from '../contacts/list-states';
 
@@ -14,6 +16,17 @@ export function LinkOutcomeScreen(stateProps: ComponentProps<typeof StateView>) 
     <Screen navigation="close">
       <StateView action={{ label: t('actions.done'), onPress: navigateBack }} {...stateProps} />
     </Screen>
+  );
+}
+
+function LinkSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton width={164} height={214} />
+      <Skeleton width="75%" height={28} />
+      <Skeleton width="90%" height={14} />
+      <Skeleton width="60%" height={14} />
+    </SkeletonGroup>
   );
 }
 
@@ -32,7 +45,16 @@ export function UnavailableLinkScreen({ query }: { query: UseQueryResult<InviteP
   }
   return (
     <Screen navigation="close">
-      <MissingListView isFullScreen query={query} errorTitle={t('invites:linkLoadFailed')} />
+      <MissingListView
+        isFullScreen
+        query={query}
+        errorTitle={t('invites:linkLoadFailed')}
+        skeleton={<LinkSkeleton />}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { KiteProgress } from '../../ui/kite-progress';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
 import { useCanEditSafetyPlan } from '../crisis/use-personal-help';
@@ -13,6 +14,7 @@ import { EditableItems } from './editable-items';
 import { ItemFields } from './item-fields';
 import { ItemSuggestions } from './item-suggestions';
 import { PlanReadError } from './plan-read-error';
+import { SectionBanner } from './section-banner';
 import { useItemForm } from './use-item-form';
 import { useSafetyPlan } from './use-safety-plan';
 
@@ -26,6 +28,7 @@ interface SectionEditorProps {
 function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) {
   const { t } = useTranslation(['safety-plan', 'common']);
   const form = useItemForm(section);
+  const isWindowShort = useIsWindowShort();
   const question = t(`sections.${section}.question`);
 
   function handleNext(): void {
@@ -44,7 +47,12 @@ function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) 
       }
       footer={<Button label={t(isLast ? 'common:actions.done' : 'common:actions.next')} onPress={handleNext} />}
     >
-      <PageHeading title={question} message={t(`sections.${section}.hint`)} />
+      {!isWindowShort && <SectionBanner section={section} />}
+      <PageHeading
+        variant={isWindowShort ? 'title' : 'display'}
+        title={question}
+        message={t(`sections.${section}.hint`)}
+      />
       <EditableItems section={section} form={form} />
       <ItemFields section={section} form={form} />
       <ItemSuggestions section={section} />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
-import { TINTS } from '../../ui/colors';
+import type { Color } from '../../ui/colors';
 import { Diamond } from '../../ui/diamond';
 import { HandwritingText } from '../../ui/handwriting-text';
 import { IconButton } from '../../ui/icon-button';
@@ -17,11 +17,13 @@ import { layout, spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from '../hotlines/launch-failure-card';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
 import { useLauncher } from '../hotlines/use-launcher';
+import { getSectionTint } from './section-appearance';
 
 interface PlanViewProps {
   plan: SafetyPlan;
   /** Undefined when plan is read-only. */
   onEdit?: (section: SafetyPlanSection) => void;
+  cardColor?: Color;
 }
 
 interface SectionTitleProps extends Pick<PlanViewProps, 'onEdit'> {
@@ -92,16 +94,16 @@ function ReasonsNote({ plan, onEdit }: PlanViewProps) {
   );
 }
 
-export function PlanView({ plan, onEdit }: PlanViewProps) {
+export function PlanView({ plan, onEdit, cardColor = 'surfaceRaised' }: PlanViewProps) {
   const { t } = useTranslation('safety-plan');
   const hotline = usePrimaryHotline();
   return (
     <Column gap="md">
       <ReasonsNote plan={plan} onEdit={onEdit} />
       {SAFETY_PLAN_STEPS.map((step, index) => (
-        <Card key={step} color="surfaceRaised" style={styles.card}>
+        <Card key={step} color={cardColor} style={styles.card}>
           <SectionTitle section={step} onEdit={onEdit}>
-            <Diamond size={36} color={TINTS[index % TINTS.length]}>
+            <Diamond size={36} color={getSectionTint(step)}>
               <Text variant="label" weight="bold" maxScale={1.3}>
                 {index + 1}
               </Text>

@@ -68,7 +68,7 @@ export function RevisionSheet({ revisionId, plan, onClose }: RevisionSheetProps)
         </>
       }
     >
-      <PlanView plan={plan} />
+      <PlanView plan={plan} cardColor="surface" />
     </Sheet>
   );
 }

@@ -17,10 +17,8 @@ import { RecordSyncLabel } from '../sync/record-sync-label';
 import { PlanReadError } from './plan-read-error';
 import { PlanRevisions } from './plan-revisions';
 import { PlanView } from './plan-view';
-import source from './stepping-stones.svg';
+import { STEPPING_STONES_ARTWORK } from './section-appearance';
 import { useSafetyPlan } from './use-safety-plan';
-
-const STEPPING_STONES_ARTWORK = { source, aspectRatio: 200 / 160 };
 
 function openEditor(section?: SafetyPlanSection): void {
   router.push({ pathname: '/help/edit-safety-plan', params: { section } });
@@ -40,7 +38,7 @@ function SafetyPlanContent() {
         footer={canEdit && <Button label={t('empty.action')} onPress={() => openEditor()} />}
       >
         <StateView kind="empty" artwork={STEPPING_STONES_ARTWORK} title={t('empty.title')} message={t('empty.message')}>
-          <HotlineCard title={t('hotlineTitle')} link={null} />
+          <HotlineCard color="surfaceRaised" title={t('hotlineTitle')} link={null} />
         </StateView>
         {canEdit && <PlanRevisions />}
       </Screen>

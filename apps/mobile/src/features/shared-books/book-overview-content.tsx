@@ -18,6 +18,7 @@ import { DraftRecoveryCard } from '../journal-editor/draft-recovery-card';
 import { useBook } from '../journal/use-journal-records';
 import { BookCover } from './book-cover';
 import { BookGrid } from './book-grid';
+import { BookGridSkeleton } from './book-skeletons';
 import { MovedWritingNotice } from './moved-writing-notice';
 import { BlockedPeopleList, RequestedBookList } from './overview-lists';
 import { RecentPages } from './recent-pages';
@@ -61,7 +62,9 @@ function OwnWriting() {
 export function BookOverviewContent({ query }: { query: UseQueryResult<BookOverview> }) {
   const { t } = useTranslation('shared-books');
   const { role } = useAccount();
-  if (query.data === undefined) return <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} />;
+  if (query.data === undefined) {
+    return <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} skeleton={<BookGridSkeleton />} />;
+  }
   const { books, requestedBooks, blockedPeople } = query.data;
   return (
     <>

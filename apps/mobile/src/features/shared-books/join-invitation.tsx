@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PageHeading } from '../../ui/headings';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { BookCover } from './book-cover';
 
 export type JoinPreview = Extract<InvitePreview<BookDetails>, { errorCode: null }>;
@@ -17,22 +17,30 @@ interface JoinInvitationProps {
   noticeText: string;
   headerLeading?: ReactNode;
   footer: ReactNode;
+  children?: ReactNode;
 }
 
 export function JoinInvitation({
   preview: { inviterName, title, cover },
   noticeText,
+  children,
   ...screenProps
 }: JoinInvitationProps) {
   const { t } = useTranslation('invite-message');
-  const coverWidth = useIsNarrowWindow() ? 124 : 170;
+  const isWindowShort = useIsWindowShort();
   return (
     <Screen navigation="close" {...screenProps} contentStyle={styles.content}>
       <View style={styles.cover}>
-        <BookCover cover={cover} title={title} width={coverWidth} />
+        {isWindowShort ? <BookCover cover={cover} width={84} /> : <BookCover cover={cover} title={title} width={164} />}
       </View>
-      <PageHeading align="center" title={t('join.title', { name: inviterName })} message={t('join.body', { title })} />
+      <PageHeading
+        align="center"
+        variant={isWindowShort ? 'title' : 'display'}
+        title={t('join.title', { name: inviterName })}
+        message={t('join.body', { title })}
+      />
       <Notice icon={InfoIcon} message={noticeText} />
+      {children}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { LanguageOverride } from '../../i18n/language-override';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useTheme } from '../../ui/theme';
 import { LanguageButton } from '../account/language-button';
 import { AppLockGate, DeferredScreen } from '../app-lock/app-lock-gate';
 import { useAuthFlow } from '../auth/auth-flow';
@@ -23,6 +24,7 @@ interface JoinProps {
 
 function SignedOutJoin({ token, preview, language, onLanguageChange }: JoinProps & LanguageChoice) {
   const { t } = useTranslation(['shared-books', 'invite-message']);
+  const { isLargeText } = useTheme();
   const [, setAppLanguage] = useLanguage();
 
   function startAuthFlow(path: '/sign-up' | '/sign-in') {
@@ -30,6 +32,9 @@ function SignedOutJoin({ token, preview, language, onLanguageChange }: JoinProps
     useAuthFlow.setState({ joinToken: token });
     router.replace(path, { withAnchor: true });
   }
+
+  // With large text, a footer of two buttons is too tall to stay pinned.
+  const signInLink = <Button variant="link" label={t('join.signIn')} onPress={() => startAuthFlow('/sign-in')} />;
 
   return (
     <JoinInvitation
@@ -41,10 +46,12 @@ function SignedOutJoin({ token, preview, language, onLanguageChange }: JoinProps
       footer={
         <>
           <Button label={t('join.createAccount')} onPress={() => startAuthFlow('/sign-up')} />
-          <Button variant="secondary" label={t('join.signIn')} onPress={() => startAuthFlow('/sign-in')} />
+          {!isLargeText && signInLink}
         </>
       }
-    />
+    >
+      {isLargeText && signInLink}
+    </JoinInvitation>
   );
 }
 

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAccount } from '../../data/services-context';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -98,17 +97,18 @@ export function MemberSheet({ bookId, userId, entryId, onClose }: MemberSheetPro
       onClose={onClose}
       title={t(`member.${step}.title`, { name })}
       message={t(`member.${step}.message`)}
-    >
-      {error && <Notice kind="error" message={getErrorMessage(error)} />}
-      <Column>
-        <Button
-          variant="destructive"
-          label={t(`member.${step}.action`, { name })}
-          loading={isPending}
-          onPress={() => confirmAction(step)}
-        />
-        <Button variant="secondary" label={t('common:actions.cancel')} onPress={onClose} />
-      </Column>
-    </Sheet>
+      footer={
+        <>
+          {error && <Notice kind="error" message={getErrorMessage(error)} />}
+          <Button
+            variant="destructive"
+            label={t(`member.${step}.action`, { name })}
+            loading={isPending}
+            onPress={() => confirmAction(step)}
+          />
+          <Button variant="secondary" label={t('common:actions.cancel')} onPress={onClose} />
+        </>
+      }
+    />
   );
 }

@@ -7,18 +7,20 @@ import { useAccountServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { Column, Grid } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
 import { MissingListView } from '../contacts/list-states';
-import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { DraftRecoveryCard } from '../journal-editor/draft-recovery-card';
 import { openNewEntry } from '../journal/journal-navigation';
 import { ClosedBook } from '../journal/shelf/closed-book';
 import { useClearNotifications } from '../notifications/use-notifications';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { BookCover } from './book-cover';
 import { BookMembers } from './book-members';
 import { BookSettings } from './book-settings';
+import { BookSkeleton } from './book-skeletons';
 import { JoinRequestCard } from './join-request-card';
 import { MovedWritingNotice } from './moved-writing-notice';
 import { useAddOnAction } from './use-add-on-action';
@@ -33,6 +35,8 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
   const refreshProps = usePullToRefresh();
   useClearNotifications('join_approval', book.id);
   useClearNotifications('shared_entry', book.id);
+  const coverWidth = useIsWindowShort() ? 124 : 164;
+  const buttonCount = book.isWritable ? 2 : 1;
   const openReader = () => router.push({ pathname: '/book', params: { bookId: book.id } });
 
   return (
@@ -40,7 +44,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
       title={t(`book.types.${book.type}`)}
       {...refreshProps}
       footer={
-        <Grid columnCount={book.isWritable ? 2 : 1}>
+        <Grid columnCount={buttonCount} largeTextColumnCount={buttonCount}>
           <Button
             variant={book.isWritable ? 'secondary' : 'primary'}
             icon={BookOpenIcon}
@@ -55,7 +59,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
     >
       <Column align="center" gap="md">
         <ClosedBook label={t('book.open', { title: book.title })} onOpen={openReader}>
-          <BookCover cover={book.cover} title={book.title} width={164} />
+          <BookCover cover={book.cover} title={book.title} width={coverWidth} />
         </ClosedBook>
         <Text variant="bodySmall" color="textSecondary">
           {summary}
@@ -95,7 +99,7 @@ export function SharedBookScreen() {
           action={{ label: t('book.seeBooks'), onPress: () => router.dismissTo('/shared-books') }}
         />
       ) : (
-        <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} />
+        <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} skeleton={<BookSkeleton />} />
       )}
     </Screen>
   );

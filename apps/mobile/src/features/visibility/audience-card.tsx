@@ -7,6 +7,7 @@ import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import type { Tint } from '../../ui/colors';
@@ -14,6 +15,7 @@ import { SectionHeader } from '../../ui/headings';
 import type { Icon } from '../../ui/icon';
 import { IconLine } from '../../ui/icon-line';
 import { List, ListRow } from '../../ui/list-row';
+import { spacing } from '../../ui/tokens';
 import type { AudienceGroup } from './use-audience-groups';
 
 const PRESENTATION_BY_GROUP: Record<AudienceGroup['name'], { icon: Icon; tint: Tint; href: Href }> = {
@@ -37,10 +39,11 @@ export function AudienceCard({ name, people }: AudienceGroup) {
       <IconLine icon={EyeIcon}>{t(`groups.${name}.visible`)}</IconLine>
       <IconLine icon={EyeSlashIcon}>{t(`groups.${name}.hidden`)}</IconLine>
       <Button
-        variant="link"
+        variant="secondary"
         size="small"
         label={t(`groups.${name}.action`)}
         onPress={() => router.push(PRESENTATION_BY_GROUP[name].href)}
+        style={styles.button}
       />
     </Card>
   );
@@ -51,3 +54,7 @@ export function EmptyAudienceRow({ name }: Pick<AudienceGroup, 'name'>) {
   const { icon, tint } = PRESENTATION_BY_GROUP[name];
   return <ListRow icon={icon} tint={tint} title={t(`groups.${name}.title`)} description={t(`groups.${name}.empty`)} />;
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.xs },
+});

@@ -28,12 +28,14 @@ function describeHotline(hotline: Hotline, t: TFunction, language: Language): Re
   const { name, topics, channel, phoneNumber, chatUrl, smsKeyword, minAge, maxAge, languages = [] } = hotline;
   const languageNames = new Intl.DisplayNames(language, { type: 'language' });
   const details = [
+    hotline.openingHours === 'always' && t('alwaysOpen'),
     minAge && t('minAge', { age: minAge }),
     maxAge && t('maxAge', { age: maxAge }),
     ...languages.map((code) => languageNames.of(code)),
   ];
   return {
     name: name ?? t(topics.includes('youth') ? 'names.youth' : 'names.crisis'),
+    phoneNumber: phoneNumber ?? '',
     details: details.filter(Boolean).join(' · '),
     actionLabel: t(`actions.${smsKeyword ? 'textWithKeyword' : channel}`, { number: phoneNumber, keyword: smsKeyword }),
     url: chatUrl ?? `${channel === 'call' ? 'tel' : 'sms'}:${getDialString(phoneNumber ?? '')}`,
@@ -56,6 +58,8 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
         age: null,
         now: context.clock.getCurrentTime(),
       });
+      const openHotlines = hotlines.filter(({ isOpen, isRelevant }) => isOpen && isRelevant);
+      const primaryHotline = openHotlines.find(({ channel }) => channel === 'call');
       const data = {
         t,
         language,
@@ -63,8 +67,9 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
         countryName: countryNames.of(countryCode),
         countries: COUNTRY_CODES.map((code) => ({ code, name: countryNames.of(code) })),
         emergencyNumber,
-        lines: hotlines
-          .filter(({ isOpen, isRelevant }) => isOpen && isRelevant)
+        primaryLine: primaryHotline && describeHotline(primaryHotline, t, language),
+        otherLines: openHotlines
+          .filter((hotline) => hotline !== primaryHotline)
           .map((hotline) => describeHotline(hotline, t, language)),
       };
       return { templatePath: 'features/hotlines/help', language, title: t('title'), data };

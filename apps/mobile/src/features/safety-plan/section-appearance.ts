@@ -1,0 +1,9 @@
+import { SAFETY_PLAN_SECTIONS, type SafetyPlanSection } from '@wellness/domain';
+import { TINTS, type Tint } from '../../ui/colors';
+import source from './stepping-stones.svg';
+
+export const STEPPING_STONES_ARTWORK = { source, aspectRatio: 200 / 160 };
+
+export function getSectionTint(section: SafetyPlanSection): Tint | undefined {
+  return TINTS[SAFETY_PLAN_SECTIONS.indexOf(section) % TINTS.length];
+}
