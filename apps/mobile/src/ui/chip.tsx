@@ -79,6 +79,7 @@ export function ChipScrollView({ children }: { children: ReactNode }) {
 interface ChipGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   /** One row that scrolls to the screen edges. Otherwise the chips wrap. */
   isScrollable?: boolean;
+  variant?: ChipProps['variant'];
 }
 
 export function ChipGroup<Value extends OptionValue>({
@@ -87,6 +88,7 @@ export function ChipGroup<Value extends OptionValue>({
   value,
   onChange,
   isScrollable = false,
+  variant,
 }: ChipGroupProps<Value>) {
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !isScrollable && styles.wrap]}>
@@ -94,6 +96,7 @@ export function ChipGroup<Value extends OptionValue>({
         <Chip
           key={option.value}
           role="radio"
+          variant={variant}
           label={option.label}
           script={option.script}
           isSelected={option.value === value}

@@ -26,6 +26,8 @@ export function ChoiceMark({ isSelected, isOnPrimary = false }: { isSelected: bo
 
 interface RadioGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   isCompact?: boolean;
+  /** The smallest rows and gaps, for a list that must fit without scrolling. */
+  isDense?: boolean;
 }
 
 export function RadioGroup<Value extends OptionValue>({
@@ -34,10 +36,11 @@ export function RadioGroup<Value extends OptionValue>({
   value,
   onChange,
   isCompact = false,
+  isDense = false,
 }: RadioGroupProps<Value>) {
   const { colors } = useTheme();
   return (
-    <Column role="radiogroup" aria-label={label}>
+    <Column role="radiogroup" aria-label={label} gap={isDense ? 'xs' : 'sm'}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -52,6 +55,7 @@ export function RadioGroup<Value extends OptionValue>({
               styles.row,
               styles.radio,
               isCompact && styles.compactRadio,
+              isDense && styles.denseRadio,
               { backgroundColor: isSelected ? colors.primary : colors.surface },
             ]}
           >
@@ -115,6 +119,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   radio: { ...shapes.card, minHeight: 64, paddingHorizontal: 14, paddingVertical: spacing.md },
   compactRadio: { minHeight: 48, paddingVertical: spacing.sm },
+  denseRadio: { minHeight: layout.minTouchTarget, paddingVertical: spacing.xs },
   checkbox: { minHeight: layout.minTouchTarget, paddingVertical: spacing.xs },
   box: {
     width: 26,

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Column, Row } from './layout';
-import { joinLastWords } from './line-breaks';
 import { Text } from './text';
 
 interface PageHeadingProps {
@@ -15,11 +14,11 @@ export function PageHeading({ title, message, align, variant = 'display' }: Page
   return (
     <Column>
       <Text role="heading" variant={variant} align={align}>
-        {joinLastWords(title)}
+        {title}
       </Text>
       {message !== undefined && (
         <Text color="textSecondary" align={align}>
-          {joinLastWords(message)}
+          {message}
         </Text>
       )}
     </Column>

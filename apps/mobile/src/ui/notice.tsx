@@ -9,6 +9,7 @@ import type { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
+import { getTypeStyle } from './typography';
 
 const APPEARANCE_BY_KIND = {
   info: { icon: InfoIcon, iconColor: 'link', background: 'surface' },
@@ -27,7 +28,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, kind = 'info', title, icon, action, isAnnounced = kind === 'error' }: NoticeProps) {
-  const { colors, iconScale } = useTheme();
+  const { colors, script, fontScale, iconScale } = useTheme();
   const appearance = APPEARANCE_BY_KIND[kind];
   const NoticeIcon = icon ?? appearance.icon;
   const liveRole = kind === 'error' ? 'alert' : 'status';
@@ -35,7 +36,9 @@ export function Notice({ message, kind = 'info', title, icon, action, isAnnounce
 
   return (
     <Card role={isAnnounced ? liveRole : undefined} color={appearance.background} style={styles.notice}>
-      <NoticeIcon size={22 * iconScale} weight="bold" color={colors[appearance.iconColor]} />
+      <View style={[styles.icon, { height: getTypeStyle('bodySmall', script, fontScale).lineHeight }]}>
+        <NoticeIcon size={22 * iconScale} weight="bold" color={colors[appearance.iconColor]} style={styles.glyph} />
+      </View>
       <View style={styles.content}>
         {title !== undefined && <Text variant="label">{title}</Text>}
         <Text variant="bodySmall">{message}</Text>
@@ -46,7 +49,9 @@ export function Notice({ message, kind = 'info', title, icon, action, isAnnounce
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
+  notice: { flexDirection: 'row', gap: spacing.md, paddingVertical: 14 },
+  icon: { justifyContent: 'center' },
+  glyph: { flexShrink: 0 },
   content: { flex: 1 },
   action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

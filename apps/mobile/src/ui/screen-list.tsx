@@ -1,12 +1,19 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SCROLLED_THRESHOLD, ScrollEdge } from './scroll-edge';
 import { ThemedRefreshControl } from './themed-refresh-control';
 import { layout, spacing } from './tokens';
 
-/** The safe area inset directly below the content of a Screen: 0 above a footer or the tab bar. */
-export const ContentBottomInsetContext = createContext(0);
+interface ListBottomEdge {
+  /** The safe area inset directly below the content of a Screen: 0 above a footer or the tab bar. */
+  inset: number;
+  /** The footer's background, into which the list fades. Undefined without a footer. */
+  fadeColor?: string;
+}
+
+export const ListBottomEdgeContext = createContext<ListBottomEdge>({ inset: 0 });
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'style'> {
   isRefreshing?: boolean;
@@ -14,20 +21,20 @@ interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 
 }
 
 /** A virtualized list that fills a Screen whose isScrollable and isPadded are false. It scrolls behind the home bar. */
-export function ScreenList<Item extends { id: string }>({
+export function ScreenList<Item extends { id: string | number }>({
   isRefreshing = false,
   onRefresh,
   contentContainerStyle,
   ...listProps
 }: ScreenListProps<Item>) {
-  const bottomInset = use(ContentBottomInsetContext);
+  const { inset: bottomInset, fadeColor } = use(ListBottomEdgeContext);
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <>
       <ScrollEdge isScrolled={isScrolled} />
       <FlashList
         tabIndex={0}
-        keyExtractor={({ id }) => id}
+        keyExtractor={({ id }) => String(id)}
         // By default, FlashList inserts a new first item above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -38,10 +45,12 @@ export function ScreenList<Item extends { id: string }>({
         style={{ marginBottom: -bottomInset }}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }, contentContainerStyle]}
       />
+      {fadeColor !== undefined && <LinearGradient colors={[`${fadeColor}00`, fadeColor]} style={styles.fade} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm },
+  fade: { height: spacing.lg, marginTop: -spacing.lg, pointerEvents: 'none' },
 });

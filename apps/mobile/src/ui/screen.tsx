@@ -19,8 +19,8 @@ import { ContentColumn } from './layout';
 import { navigateBack } from './navigate-back';
 import { useOverlayStore } from './overlay-store';
 import { ScreenHeader, useTitleLayout, type ScreenNavigation } from './screen-header';
-import { ContentBottomInsetContext } from './screen-list';
-import { ScreenScrollView } from './screen-scroll-view';
+import { ListBottomEdgeContext } from './screen-list';
+import { ScreenScrollView, type ScreenScrollHandle } from './screen-scroll-view';
 import { ContentHiddenContext, useIsScreenVisible } from './screen-visibility';
 import { ScrollEdge } from './scroll-edge';
 import { SwipeBackArea } from './swipe-back';
@@ -48,6 +48,9 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** The content scrolls to the top when this changes, for a screen that shows one step at a time. */
   scrollResetKey?: string | number;
+  scrollViewRef?: Ref<ScreenScrollHandle>;
+  /** Called on mount, and whenever the end of the content enters or leaves the viewport. */
+  onEndVisibleChange?: (isEndVisible: boolean) => void;
   /** False removes the padding and gap around children. */
   isPadded?: boolean;
   /** Full-width content that starts behind the status bar and scrolls with children. */
@@ -93,6 +96,8 @@ function ScreenLayout({
   hasFooterPanel = false,
   isScrollable = true,
   scrollResetKey,
+  scrollViewRef,
+  onEndVisibleChange,
   isPadded = true,
   hero,
   heroColorScheme = 'light',
@@ -123,6 +128,7 @@ function ScreenLayout({
   const isFooterInline =
     isScrollable && isLargeText && measuredFooterHeight > windowHeight * MAX_PINNED_FOOTER_FRACTION;
   const footerHeight = footer && !isFooterInline ? measuredFooterHeight : 0;
+  const listBottomEdge = { inset: contentBottomInset, fadeColor: footer ? backgroundStyle.backgroundColor : undefined };
   const hasFooterFade = isScrollable && !isFooterInline && !backdrop && !hasFooterPanel;
 
   useEffect(() => {
@@ -133,7 +139,7 @@ function ScreenLayout({
     <>
       {titleLayout.isOverflowing && !hasHero && (
         <ContentColumn style={styles.title}>
-          <Text ref={titleRef} role="heading" variant={navigation === 'none' ? 'display' : 'title'}>
+          <Text ref={titleRef} role="heading" variant={navigation === 'none' ? 'display' : 'heading'}>
             {title}
           </Text>
         </ContentColumn>
@@ -146,7 +152,7 @@ function ScreenLayout({
           contentStyle,
         ]}
       >
-        <ContentBottomInsetContext value={contentBottomInset}>{children}</ContentBottomInsetContext>
+        <ListBottomEdgeContext value={listBottomEdge}>{children}</ListBottomEdgeContext>
       </ContentColumn>
     </>
   );
@@ -209,6 +215,8 @@ function ScreenLayout({
       {isScrollable ? (
         <>
           <ScreenScrollView
+            ref={scrollViewRef}
+            onEndVisibleChange={onEndVisibleChange}
             resetKey={scrollResetKey}
             footerHeight={footerHeight}
             isRefreshing={isRefreshing}

@@ -1,3 +1,4 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppFrame, MAX_FRAME_WIDTH } from './app-frame';
 import { HelpButton } from './help-button';
+import { IconButton } from './icon-button';
 import { useTheme } from './theme';
 import { layout, radii, shadows, spacing } from './tokens';
 import { useSheetMotion } from './use-sheet-motion';
@@ -24,8 +26,10 @@ export function SheetPanel({ title, onClose, children }: { title: string; onClos
         <Animated.View style={[styles.fill, { backgroundColor: colors.scrim }, fadeStyle]}>
           <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
             <Pressable
-              role="button"
-              aria-label={t('dismiss')}
+              testID="scrim"
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
               onPress={dismissSheet}
               style={[styles.scrim, { minHeight: insets.top + layout.headerHeight + spacing.sm }]}
             />
@@ -38,6 +42,13 @@ export function SheetPanel({ title, onClose, children }: { title: string; onClos
                   <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
                 </View>
               </GestureDetector>
+              <IconButton
+                variant="plain"
+                icon={XIcon}
+                label={t('dismiss')}
+                onPress={dismissSheet}
+                style={styles.closeButton}
+              />
               {children}
             </Animated.View>
           </KeyboardAvoidingView>
@@ -62,6 +73,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handleArea: { height: 30, alignItems: 'center', paddingTop: 10 },
+  closeButton: { position: 'absolute', top: spacing.xs, right: spacing.sm, zIndex: 1 },
+  handleArea: { height: 40, alignItems: 'center', paddingTop: 10 },
   handle: { width: 36, height: 4, borderRadius: radii.full },
 });

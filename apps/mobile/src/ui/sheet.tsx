@@ -16,7 +16,7 @@ export interface BaseSheetProps {
   isVisible: boolean;
   onClose: () => void;
   title: string;
-  /** True when closing would lose typed text. The scrim, a drag and Android's back button then ask first. */
+  /** True when closing would lose typed text. A dismissal then asks first. */
   hasUnsavedText?: boolean;
 }
 

@@ -5,7 +5,6 @@ import { artworks } from './artworks';
 import { Button, type ButtonProps } from './button';
 import { Illustration, type Artwork } from './illustration';
 import { Column } from './layout';
-import { joinLastWords } from './line-breaks';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
@@ -56,11 +55,11 @@ export function StateView({
           style={styles.artwork}
         />
         <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
-          {joinLastWords(title)}
+          {title}
         </Text>
         {message !== undefined && (
           <Text color="textSecondary" align="center" style={!isLargeText && styles.message}>
-            {joinLastWords(message)}
+            {message}
           </Text>
         )}
       </Column>

@@ -52,7 +52,8 @@ export function Text({
 }: TextProps) {
   const theme = useTheme();
   const textScript = script ?? theme.script;
-  const headingRef = textProps.role === 'heading' && !use(ContentHiddenContext) ? use(HeadingRefContext) : undefined;
+  const isHeading = textProps.role === 'heading';
+  const headingRef = isHeading && !use(ContentHiddenContext) ? use(HeadingRefContext) : undefined;
   const liveRegion = textProps['aria-live'];
 
   function getScriptStyle(runScript: Script): TypeStyle {
@@ -71,6 +72,9 @@ export function Text({
     <NativeText
       ref={headingRef}
       allowFontScaling={false}
+      // Both strategies avoid a last line of one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isHeading || align === 'center' ? 'balanced' : 'highQuality'}
       // React Native maps aria-live on View, but not on Text.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}

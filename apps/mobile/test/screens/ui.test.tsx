@@ -35,6 +35,13 @@ describe('Sheet', () => {
   it('closes after a press on its scrim', async () => {
     await renderApp('/settings');
     await pressButton('Sign out');
+    await fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+    await waitFor(() => expect(screen.queryByText('Sign out of this phone?')).not.toBeOnTheScreen());
+  });
+
+  it('closes after a press on its close button', async () => {
+    await renderApp('/settings');
+    await pressButton('Sign out');
     await pressButton('Dismiss');
     await waitFor(() => expect(screen.queryByText('Sign out of this phone?')).not.toBeOnTheScreen());
   });
