@@ -1,9 +1,15 @@
+import type { Page } from '@playwright/test';
 import { setPin, waitForCode } from '../e2e/support/app-lock.ts';
 import { getTestUrls } from '../support/test-urls.ts';
 import type { ScreenDefinition, StateContext } from './screen-definition.ts';
 import { clickToShow, selectPageLanguage, waitForText } from './state-helpers.ts';
 
 const getDeletionPageUrl = () => Promise.resolve(`${getTestUrls().apiUrlByRegion.in}/delete-account`);
+
+async function confirmDeletion(page: Page) {
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete my account' }).click();
+}
 
 async function openCodeStep({ page, session }: StateContext) {
   await page.getByRole('textbox').fill(session.account.email);
@@ -26,13 +32,19 @@ export const screens: ScreenDefinition[] = [
         path: '/delete-account',
         prepare: ({ page }) => clickToShow(page, 'button', 'Delete my account', 'Delete your account?'),
       },
+      deleted: {
+        path: '/delete-account',
+        async prepare({ page }) {
+          await confirmDeletion(page);
+          await page.getByText('Account deleted.').waitFor();
+        },
+      },
       offline: {
         account: { age: 15, state: 'pending_consent' },
         path: '/delete-account',
         settings: { isAirplaneMode: true },
         async prepare({ page }) {
-          await page.getByRole('button', { name: 'Delete my account' }).click();
-          await page.getByRole('dialog').getByRole('button', { name: 'Delete my account' }).click();
+          await confirmDeletion(page);
           await page.getByText('We couldn’t connect').waitFor();
         },
       },

@@ -23,7 +23,9 @@ import { useAuthFlow } from './auth-flow';
 import { LanguageChip } from './language-chip';
 import { useAuthFlowLifetime } from './use-auth-flow-lifetime';
 
-const ESTIMATED_CONTENT_HEIGHT = 294;
+const ESTIMATED_CONTENT_HEIGHT = 158;
+const ESTIMATED_ACTIONS_HEIGHT = 120;
+const FOOTER_PADDING = spacing.sm + spacing.md;
 /** Of the width, below the top inset. A lower scene would put its kite behind the help button. */
 const MIN_SCENE_RATIO = 0.62;
 /** Below this ratio of height to width, the welcome artwork loses its large kite. */
@@ -42,16 +44,18 @@ function Introduction() {
   const { script, isLargeText } = useTheme();
   // Indic scripts have taller lines, and the large variant would take the space of the scene.
   const variant = script === 'latin' && !isLargeText ? 'displayLarge' : 'display';
+  return <PageHeading variant={variant} title={t('welcome.title')} message={t('welcome.message')} />;
+}
+
+function IntroductionActions() {
+  const { t } = useTranslation('auth');
   return (
     <>
-      <PageHeading variant={variant} title={t('welcome.title')} message={t('welcome.message')} />
-      <Column gap="xxs">
-        <Button label={t('welcome.start')} onPress={openSignUp} />
-        <Button variant="link" label={t('welcome.signIn')} onPress={openSignIn} />
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('welcome.disclaimer')}
-        </Text>
-      </Column>
+      <Button label={t('welcome.start')} onPress={openSignUp} />
+      <Button variant="link" label={t('welcome.signIn')} onPress={openSignIn} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('welcome.disclaimer')}
+      </Text>
     </>
   );
 }
@@ -62,10 +66,16 @@ function SessionEndedNotice() {
     <>
       <PageHeading title={t('sessionEnded.title')} message={t('sessionEnded.message')} />
       <Notice kind="success" icon={LockKeyIcon} message={t('sessionEnded.keptWriting')} />
-      <Column gap="xxs">
-        <Button label={t('sessionEnded.signIn')} onPress={openSignIn} />
-        <Button variant="link" label={t('sessionEnded.signUp')} onPress={openSignUp} />
-      </Column>
+    </>
+  );
+}
+
+function SessionEndedActions() {
+  const { t } = useTranslation('auth');
+  return (
+    <>
+      <Button label={t('sessionEnded.signIn')} onPress={openSignIn} />
+      <Button variant="link" label={t('sessionEnded.signUp')} onPress={openSignUp} />
     </>
   );
 }
@@ -78,8 +88,11 @@ export function WelcomeScreen() {
   const width = Math.min(windowWidth, MAX_FRAME_WIDTH);
   const insets = useSafeAreaInsets();
   const sessionState = useSessionState();
+  const isSessionEnded = sessionState.status === 'signed_out' && sessionState.wasEndedByServer;
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
-  const sceneHeight = Math.max(insets.top + width * MIN_SCENE_RATIO, height - contentHeight - insets.bottom);
+  const [actionsHeight, setActionsHeight] = useState(ESTIMATED_ACTIONS_HEIGHT);
+  const freeHeight = height - contentHeight - actionsHeight - FOOTER_PADDING - insets.bottom;
+  const sceneHeight = Math.max(insets.top + width * MIN_SCENE_RATIO, freeHeight);
   useAuthFlowLifetime();
   useFocusEffect(clearSignUpToken);
 
@@ -87,6 +100,11 @@ export function WelcomeScreen() {
     <Screen
       navigation="none"
       contentStyle={styles.screenContent}
+      footer={
+        <Column gap="xxs" onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}>
+          {isSessionEnded ? <SessionEndedActions /> : <IntroductionActions />}
+        </Column>
+      }
       hero={
         <Scene name={sceneHeight / width < MIN_WELCOME_SCENE_RATIO ? 'morning' : 'welcome'} height={sceneHeight}>
           <HeaderRow>
@@ -101,11 +119,7 @@ export function WelcomeScreen() {
       }
     >
       <Column gap="xl" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)} style={styles.content}>
-        {sessionState.status === 'signed_out' && sessionState.wasEndedByServer ? (
-          <SessionEndedNotice />
-        ) : (
-          <Introduction />
-        )}
+        {isSessionEnded ? <SessionEndedNotice /> : <Introduction />}
       </Column>
       <OptionSheet
         isVisible={isLanguageSheetVisible}
@@ -121,7 +135,7 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   screenContent: { paddingTop: 0, paddingBottom: 0 },
-  content: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  content: { paddingVertical: spacing.md },
   language: { marginLeft: layout.screenPadding },
   appName: { maxWidth: 120, fontSize: 17, lineHeight: 18 },
 });

@@ -48,19 +48,30 @@ summary::after {
   margin: 0;
 }
 
+ol {
+  counter-reset: step;
+}
+
 .numbered-sections {
   padding: 0;
   list-style: none;
 }
 
+ol.list li {
+  padding-left: 0;
+}
+
+ol.list li,
 .numbered-sections h2 {
   display: flex;
   align-items: center;
   gap: 10px;
 }
 
+ol.list li::before,
 .numbered-sections h2::before {
-  content: counter(list-item);
+  content: counter(step);
+  counter-increment: step;
   flex: none;
   width: 38px;
   background: url('diamond.svg');

@@ -165,7 +165,7 @@ a {
   border-top: 1px solid color-mix(in srgb, var(--text-primary) 14%, transparent);
 }
 
-.list li::before {
+ul.list li::before {
   content: '';
   position: absolute;
   top: calc(0.75em + 6px);
