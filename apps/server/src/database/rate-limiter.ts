@@ -27,21 +27,15 @@ export function createRateLimiter(contentCipher: ContentCipher, clock: Clock): R
     async consumeQuota(executor, limit, key) {
       const now = clock.getCurrentTime();
       const keyHash = hashKey(limit, key);
-      const isExpired = sql<boolean>`rate_limit_counters.expires_at <= ${now}`;
-      const { numInsertedOrUpdatedRows } = await executor
-        .insertInto('rateLimitCounters')
-        .values({ keyHash, count: 1, expiresAt: new Date(now.getTime() + limit.windowMs) })
-        .onConflict((conflict) =>
-          conflict
-            .column('keyHash')
-            .doUpdateSet({
-              count: sql`case when ${isExpired} then 1 else rate_limit_counters.count + 1 end`,
-              expiresAt: sql`case when ${isExpired} then excluded.expires_at else rate_limit_counters.expires_at end`,
-            })
-            .where((builder) => builder.or([isExpired, builder('rateLimitCounters.count', '<', limit.maxCount)])),
-        )
-        .executeTakeFirstOrThrow();
-      if (numInsertedOrUpdatedRows === 1n) return;
+      const { numAffectedRows } = await sql`
+        insert into rate_limit_counters as stored (key_hash, count, expires_at)
+        values (${keyHash}, 1, ${new Date(now.getTime() + limit.windowMs)})
+        on conflict (key_hash) do update set
+          count = case when stored.expires_at <= ${now} then 1 else stored.count + 1 end,
+          expires_at = case when stored.expires_at <= ${now} then excluded.expires_at else stored.expires_at end
+        where stored.expires_at <= ${now} or stored.count < ${limit.maxCount}
+      `.execute(executor);
+      if (numAffectedRows === 1n) return;
 
       const counter = await executor
         .selectFrom('rateLimitCounters')

@@ -37,6 +37,8 @@ export function createAiModel(environment: Environment, timeouts: typeof DEFAULT
     baseURL: variables.AI_MODEL_URL,
     apiKey: variables.AI_MODEL_API_KEY,
     maxRetries: 0,
+    // Chat goes only to AI_MODEL_URL. With these options, fetch also skips its copy of each request and body.
+    fetchOptions: { redirect: 'error', window: null },
     // The client's debug log quotes request bodies.
     logLevel: 'off',
   });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { AffirmationCategory, Language } from '@wellness/domain';
+import { LANGUAGES, type AffirmationCategory, type Language } from '@wellness/domain';
 import type { Conversation, ReplyRequest } from '../../ports/ai-model.ts';
 
 export interface PromptMessage {
@@ -8,7 +8,8 @@ export interface PromptMessage {
   content: string;
 }
 
-const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
+const DISPLAY_NAMES = new Intl.DisplayNames('en', { type: 'language' });
+const NAME_BY_LANGUAGE = new Map(LANGUAGES.map((language) => [language, DISPLAY_NAMES.of(language)]));
 
 /** Returns a function that fills the `{{name}}` placeholders of the file. */
 function loadPrompt(fileName: string): (values?: Record<string, string | undefined>) => string {
@@ -36,7 +37,7 @@ function buildAlternatingMessages({ history, text }: Conversation): PromptMessag
 
 export function buildReplyMessages(request: ReplyRequest): PromptMessage[] {
   const { ageGroup, countryCode, script, risk } = request;
-  const language = LANGUAGE_NAMES.of(request.language);
+  const language = NAME_BY_LANGUAGE.get(request.language);
   const examSeason = request.isExamSeason ? 'yes' : 'no';
   const sections = [renderReplyPrompt({ ageGroup, countryCode, language, script, examSeason })];
   if (risk) sections.push(renderRiskPrompt({ severity: risk.severity, categories: risk.categories.join(', ') }));
@@ -52,7 +53,7 @@ export function buildClassificationMessages({ history, text }: Conversation): Pr
 
 export function buildAffirmationMessages(language: Language, category: AffirmationCategory): PromptMessage[] {
   return [
-    { role: 'system', content: renderAffirmationPrompt({ language: LANGUAGE_NAMES.of(language) }) },
+    { role: 'system', content: renderAffirmationPrompt({ language: NAME_BY_LANGUAGE.get(language) }) },
     { role: 'user', content: category.replace('_', '-') },
   ];
 }

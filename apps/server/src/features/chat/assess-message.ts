@@ -13,11 +13,10 @@ import {
   type CrisisMatch,
 } from '@wellness/domain';
 import type { RateLimit } from '../../database/rate-limiter.ts';
-import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { Conversation } from '../../ports/ai-model.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { decryptMessage, listRowsBeforeMessage } from './message-repository.ts';
+import { decryptMessage, listRowsBeforeMessage, type MessageRow } from './message-repository.ts';
 import { findTrigger, getTriggerMatch, type Trigger } from './safety/triggers.ts';
 
 const HISTORY_MESSAGE_COUNT = 8;
@@ -30,6 +29,8 @@ export interface Assessment {
   text: string;
   /** The earlier messages that the model may see, oldest first. */
   history: ChatMessage[];
+  /** The message before this one, of any age. */
+  previousRow: MessageRow | undefined;
   isExamSeason: boolean;
   trigger: Trigger | null;
   crisisMatch: CrisisMatch | null;
@@ -47,10 +48,10 @@ export async function assessMessage(
   { id, text, isNearOwnExam }: ChatMessageInput,
 ): Promise<Assessment> {
   const { userId, account } = caller;
-  const rows = await runUserTransaction(database, userId, async (transaction) => {
-    await rateLimiter.consumeQuota(transaction, SEND_RATE_LIMIT, userId);
-    return listRowsBeforeMessage(transaction, userId, id, HISTORY_MESSAGE_COUNT);
-  });
+  const [rows] = await Promise.all([
+    listRowsBeforeMessage(database, userId, id, HISTORY_MESSAGE_COUNT),
+    rateLimiter.consumeQuota(database, SEND_RATE_LIMIT, userId),
+  ]);
 
   const now = clock.getCurrentTime();
   const maxAgeMs = getAccountAge(account, now) < ADULT_AGE ? MINOR_HISTORY_MS : Infinity;
@@ -65,7 +66,7 @@ export async function assessMessage(
   };
   const trigger = findTrigger(text);
   const crisisMatch = mergeCrisisMatches([detectCrisis(text, season), getTriggerMatch(trigger)]);
-  return { id, text, history, ...season, trigger, crisisMatch, classifierStatus: 'not_called' };
+  return { id, text, history, previousRow: rows[0], ...season, trigger, crisisMatch, classifierStatus: 'not_called' };
 }
 
 /** The model can only add risk. When it fails, the result of assessMessage stands. */

@@ -10,12 +10,11 @@ import { AppError } from '../../app-error.ts';
 import { runUserTransaction } from '../../database/user-transaction.ts';
 import type { Caller } from '../../http/route-access.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { lockUser } from '../account/account-repository.ts';
 import { admitMessage, recordMessageRisk, type Admission } from './admit-message.ts';
 import { addClassification, assessMessage, type Assessment } from './assess-message.ts';
 import { composeReply } from './compose-reply.ts';
 import { findQuota, refundMessage } from './daily-limit.ts';
-import { markMessageUncounted, storeReply, updateMessageContent } from './message-repository.ts';
+import { markMessageUncounted, storeReply } from './message-repository.ts';
 
 // Every model call in this file is between transactions, so none holds a database connection.
 
@@ -36,9 +35,7 @@ export async function acceptMessage(
   let assessment = await assessMessage(context, caller, input);
   // A high match must not wait for the model. answerMessage classifies it after the reply.
   if (assessment.crisisMatch?.severity !== 'high') assessment = await addClassification(context, assessment);
-  const admission = await runUserTransaction(context.database, caller.userId, (transaction) =>
-    admitMessage(context, transaction, caller, assessment),
-  );
+  const admission = await admitMessage(context, caller, assessment);
   return { assessment: { ...assessment, crisisMatch: admission.message.crisisMatch }, admission };
 }
 
@@ -54,7 +51,6 @@ function settleMessage(
     if (reply !== null) {
       return { message: { ...message, reply: await storeReply(transaction, caller, message.id, reply) }, quota };
     }
-    await lockUser(transaction, userId);
     if (countedUntil !== null && (await markMessageUncounted(transaction, userId, message.id))) {
       await refundMessage(transaction, userId, countedUntil);
     }
@@ -83,9 +79,8 @@ export async function answerMessage(
   const { crisisMatch } = await addClassification(context, assessment);
   if (crisisMatch === null || !hasAdditionalRisk(crisisMatch, message.crisisMatch)) return;
   const classifiedMessage = { ...update.message, crisisMatch };
-  await runUserTransaction(context.database, caller.userId, async (transaction) => {
-    await recordMessageRisk(context, transaction, caller, classifiedMessage);
-    await updateMessageContent(transaction, caller, classifiedMessage);
-  });
+  await runUserTransaction(context.database, caller.userId, (transaction) =>
+    recordMessageRisk(context, transaction, caller, classifiedMessage),
+  );
   sendEvent({ type: 'message', message: classifiedMessage, quota });
 }

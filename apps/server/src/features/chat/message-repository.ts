@@ -5,8 +5,14 @@ import type { DataOwner } from '../account/account-repository.ts';
 import type { ChatTables } from './chat-tables.ts';
 
 export type MessageRow = Selectable<ChatTables['chatMessages']>;
-type MessageContent = Pick<ChatMessage, 'text' | 'crisisMatch'>;
-type MessageColumns = Omit<MessageRow, 'userId' | 'sequence' | 'encryptedContent' | 'encryptedReply'>;
+export type MessageContent = Pick<ChatMessage, 'text' | 'crisisMatch'>;
+
+export function encryptMessageContent(
+  { dataKey }: DataOwner,
+  { id, text, crisisMatch }: MessageContent & { id: string },
+): Buffer {
+  return dataKey.encryptJson(id, { text, crisisMatch });
+}
 
 export function decryptMessage({ dataKey }: DataOwner, row: MessageRow): ChatMessage {
   const { id, hasBreakReminder, createdAt, encryptedContent, encryptedReply } = row;
@@ -43,54 +49,20 @@ export function listMessageRows(
   return query.execute();
 }
 
-/** Newest first. When id is not stored, every row is before it. */
-export function listRowsBeforeMessage(
+/** Newest first. When id is not stored, every row is before it. Applies row-level security without a transaction. */
+export async function listRowsBeforeMessage(
   executor: Executor,
   userId: string,
   id: string,
   maxCount: number,
 ): Promise<MessageRow[]> {
-  return selectMessageRows(executor, userId)
-    .where(sql<boolean>`sequence < all (select sequence from chat_messages where user_id = ${userId} and id = ${id})`)
-    .orderBy('sequence', 'desc')
-    .limit(maxCount)
-    .execute();
+  const query = sql<MessageRow>`select * from list_chat_messages_before(${userId}, ${id}, ${maxCount})`;
+  return (await query.execute(executor)).rows;
 }
 
-/** Returns the newest row, then the row of id if that is another one. */
-export async function listNewestAndRetriedRows(executor: Executor, userId: string, id: string): Promise<MessageRow[]> {
-  const { rows } = await sql<MessageRow>`
-    (select * from chat_messages where user_id = ${userId} order by sequence desc limit 1)
-    union select * from chat_messages where user_id = ${userId} and id = ${id}
-    order by sequence desc
-  `.execute(executor);
-  return rows;
-}
-
-/** A retried message keeps its position, time and reply. */
-export function upsertMessage(
-  executor: Executor,
-  { userId, dataKey }: DataOwner,
-  { text, crisisMatch, ...columns }: MessageContent & MessageColumns,
-): Promise<MessageRow> {
-  const encryptedContent = dataKey.encryptJson(columns.id, { text, crisisMatch });
-  return executor
-    .insertInto('chatMessages')
-    .values({ ...columns, userId, encryptedContent })
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'id']).doUpdateSet({ encryptedContent, countedUntil: columns.countedUntil }),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export async function updateMessageContent(
-  executor: Executor,
-  { userId, dataKey }: DataOwner,
-  { id, text, crisisMatch }: ChatMessage,
-): Promise<void> {
-  const encryptedContent = dataKey.encryptJson(id, { text, crisisMatch });
-  await updateMessageRow(executor, userId, id).set({ encryptedContent }).execute();
+export async function updateMessageContent(executor: Executor, owner: DataOwner, message: ChatMessage): Promise<void> {
+  const encryptedContent = encryptMessageContent(owner, message);
+  await updateMessageRow(executor, owner.userId, message.id).set({ encryptedContent }).execute();
 }
 
 /** When two attempts overlap, the first reply stays. Returns the reply that the message has afterwards. */

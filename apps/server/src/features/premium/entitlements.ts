@@ -1,4 +1,5 @@
-import { listActiveGrants, type Clock, type EntitlementGrant } from '@wellness/domain';
+import type { Clock, EntitlementGrant } from '@wellness/domain';
+import { sql } from 'kysely';
 import type { Executor } from '../../database/database.ts';
 import type { Entitlements } from '../../ports/entitlements.ts';
 
@@ -32,7 +33,11 @@ export async function listGrants(executor: Executor, userId: string): Promise<En
 export function createEntitlements(clock: Clock): Entitlements {
   return {
     async hasEntitlement(executor, userId, name) {
-      return listActiveGrants(await listGrants(executor, userId), name, clock.getCurrentTime()).length > 0;
+      const { rows } = await sql`
+        select 1 from entitlements
+        where user_id = ${userId} and name = ${name} and expires_at > ${clock.getCurrentTime()}
+      `.execute(executor);
+      return rows.length > 0;
     },
 
     async grantEntitlement(executor, entitlement) {
