@@ -3,8 +3,12 @@ import { callApi, createAccount, createSecondSession } from '../support/dev-api.
 import { openApp, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getPageText } from '../support/journal-editor.ts';
+import { expectAccessibleText } from './support/accessibility-tree.ts';
 import { CHAT_API_PATTERN, getComposer, seedNumberedMessages, sendChatMessage } from './support/chat.ts';
 import { CRISIS_HEADING } from './support/crisis.ts';
+
+/** The leading space keeps "20 of 20" from matching. */
+const LIMIT_REACHED_TEXT = ' 0 of 20 free messages left today';
 
 const listStoredMessages = async (session) => (await callApi(session, 'GET /v1/chat/messages')).messages;
 
@@ -14,7 +18,7 @@ test('the 21st message shows the paywall and stays a draft', { tag: ['@chat', '@
   await openApp(page, { session, path: '/chat' });
   await sendChatMessage(page, 'I can’t sleep');
   await expect(page.getByRole('button', { name: /^Start/ })).toBeVisible();
-  await expect(page.getByText('0 of 20 free messages left today', { exact: true })).toBeVisible();
+  await expectAccessibleText(page, LIMIT_REACHED_TEXT);
 
   await sendChatMessage(page, 'One more thing');
 
@@ -32,7 +36,7 @@ test(
     const session = await createAccount();
     await seedNumberedMessages(session, 20);
     await openApp(page, { session, path: '/chat' });
-    await expect(page.getByText('0 of 20 free messages left today', { exact: true })).toBeVisible();
+    await expectAccessibleText(page, LIMIT_REACHED_TEXT);
     // The request is held back, so only the phone's own check can open help.
     const requestRelease = Promise.withResolvers<void>();
     await page.route(CHAT_API_PATTERN, (route) => requestRelease.promise.then(() => route.continue()));
@@ -43,7 +47,7 @@ test(
     await expect(page.getByRole('button', { name: /Tele-MANAS.*14416/ })).toBeVisible();
     requestRelease.resolve();
     await page.getByRole('button', { name: 'Close' }).click();
-    await expect(page.getByText(hindiReplies.crisis)).toBeVisible();
+    await expectAccessibleText(page, hindiReplies.crisis);
     const [message] = await listStoredMessages(session);
     expect(await callApi(session, 'GET /v1/crisis-events')).toMatchObject({
       events: [{ id: message.id, severity: 'high' }],
@@ -84,6 +88,16 @@ test('offline text is checked on the phone and moves to the journal', { tag: '@c
   await expect(page.getByRole('heading', { name: CRISIS_HEADING })).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(getPageText(page)).toHaveText('I want to kill myself');
+});
+
+test('a saved reply opens in the journal with its AI label', { tag: '@chat' }, async ({ page }) => {
+  const session = await createAccount();
+  await seedNumberedMessages(session, 1);
+  await openApp(page, { session, path: '/chat' });
+
+  await page.getByRole('button', { name: 'Save this to my journal' }).click();
+
+  await expect(getPageText(page)).toHaveText(/^Thought number 1\s*AI companion: \w/);
 });
 
 test('a second device pages through the history and deletes it', { tag: '@chat' }, async ({ page }) => {

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { callApi, createAccount, createSecondSession, listMessages, waitForMessage } from '../support/dev-api.ts';
 import { listPreviewEvents, openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { expectAccessibleText } from './support/accessibility-tree.ts';
 import { addContact, CRISIS_HEADING, saveMoodNote, SUICIDAL_TEXT, waitForStoredContacts } from './support/crisis.ts';
 
 const generatePhoneNumber = () => `+9198${randomInt(1_000_000, 9_999_999)}1`;
@@ -23,7 +24,7 @@ test('a high event alerts the contact without a tap', { tag: ['@crisis', '@accep
   await saveMoodNote(page, SUICIDAL_TEXT);
 
   await expect(page.getByRole('heading', { name: CRISIS_HEADING })).toBeVisible();
-  await expect(page.getByText('Sent to Amma', { exact: true })).toBeVisible({ timeout: 60_000 });
+  await expectAccessibleText(page, 'Sent to Amma', 60_000);
   expect(await listMessages(phoneNumber)).toMatchObject([{ text: 'Teen Mental Wellness: Please check in on Meera.' }]);
   expect(await callApi(session, 'GET /v1/crisis-events')).toMatchObject({
     events: [{ severity: 'high', notified: true }],

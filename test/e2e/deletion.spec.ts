@@ -37,5 +37,5 @@ test('sign-in 30 days after a deletion finds no account', TAGS, async ({ page })
   await backdateAccount(session, 30);
   await openPath(page, '/');
   await signIn(page, session.account.email);
-  await expect(page.getByText('No account here yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No account here yet' })).toBeVisible();
 });

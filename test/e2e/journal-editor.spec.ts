@@ -12,6 +12,7 @@ import {
   typeWithFormat,
 } from '../support/journal-editor.ts';
 import { createCameraPhoto, createPhoto, GPS_MARKER } from '../support/sample-photos.ts';
+import { expectAccessibleText } from './support/accessibility-tree.ts';
 
 function readEntry(page: Page) {
   return page.evaluate(() => {
@@ -22,7 +23,7 @@ function readEntry(page: Page) {
 
 async function savePage(page: Page) {
   await pressButton(page, 'Done');
-  await page.getByText('Page saved').waitFor();
+  await expectAccessibleText(page, 'Page saved');
 }
 
 async function reconnectAndSync(page: Page) {
@@ -41,10 +42,12 @@ test(
     await pressButton(page, 'Write a page');
     await getPageText(page).fill('Written above the clouds');
     await savePage(page);
-    await reconnectAndSync(page);
+    await setAirplaneMode(page, false);
+    await page.getByRole('tab', { name: 'You' }).click();
+    await page.getByRole('button', { name: 'Backup, Backed up' }).waitFor();
 
     await openApp(secondPage, { session: await createSecondSession(session), path: '/book' });
-    await expect(secondPage.getByText('Written above the clouds')).toBeVisible();
+    await expectAccessibleText(secondPage, 'Written above the clouds');
   },
 );
 

@@ -1,6 +1,7 @@
 import { callApi, createAccount } from '../support/dev-api.ts';
 import { DEVICE_OPTIONS, openApp } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { expectAccessibleText } from './support/accessibility-tree.ts';
 import { selectMood } from './support/check-ins.ts';
 
 async function pullCheckIns(session) {
@@ -32,7 +33,7 @@ test(
     await page.getByRole('tab', { name: 'Journal' }).click();
     await page.getByRole('button', { name: /^Open your journal/ }).click();
     await expect(page.getByRole('heading', { name: 'Anxious', exact: true })).toBeVisible();
-    await expect(page.getByText(time, { exact: true }).filter({ visible: true })).toBeVisible();
+    await expectAccessibleText(page, time);
   },
 );
 

@@ -2,6 +2,7 @@ import { APP_NAME } from '../../packages/domain/src/index.ts';
 import { createAccount, createSecondSession, generateEmail, listMessages } from '../support/dev-api.ts';
 import { DEVICE_OPTIONS, openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { expectAccessibleText } from './support/accessibility-tree.ts';
 import { signUp } from './support/auth.ts';
 import { saveSampleCheckIn } from './support/check-ins.ts';
 import {
@@ -37,19 +38,19 @@ test(
     await openPath(page, '/journal');
     await expect(page).toHaveURL(/\/parent-approval$/);
     await page.getByRole('button', { name: 'Get help now' }).click();
-    await expect(page.getByText('You don’t have to get through this alone.')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'You don’t have to get through this alone.' })).toBeVisible();
     await page.goBack();
 
     await page.getByRole('button', { name: 'Ask a parent or guardian' }).click();
     await page.getByRole('textbox', { name: 'Parent’s email' }).fill(parentEmail);
     await page.getByRole('button', { name: 'See the message' }).click();
-    await expect(page.getByText('Meera is asking for your permission')).toBeVisible();
+    await expectAccessibleText(page, 'Meera is asking for your permission');
     await page.getByRole('button', { name: 'Send it' }).click();
     await expect(page.getByRole('heading', { name: 'One yes to go' })).toBeVisible();
 
     await parentPage.goto((await waitForLink(parentEmail)).href);
     await approveInBrowser(parentPage);
-    await expect(page.getByText(HOME_QUESTION)).toBeVisible();
+    await expect(page.getByRole('button', { name: HOME_QUESTION })).toBeVisible();
   },
 );
 

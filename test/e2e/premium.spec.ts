@@ -14,7 +14,7 @@ test.describe('Premium', { tag: '@premium' }, () => {
       await page.getByRole('button', { name: 'I have a school code' }).click();
       await submitAccessCode(page, await createAccessCode('2020-01-01T00:00:00.000Z'));
 
-      await expect(page.getByText('Code expired. Ask your school for a new one.')).toBeVisible();
+      await expect(page.getByRole('alert')).toHaveText('Code expired. Ask your school for a new one.');
       expect(await callApi(session, 'GET /v1/entitlements')).toMatchObject({ grants: [] });
     },
   );

@@ -1,6 +1,7 @@
 import { createAccount, createSecondSession } from '../support/dev-api.ts';
 import { openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { expectAccessibleText } from './support/accessibility-tree.ts';
 import { addContact, CRISIS_HEADING } from './support/crisis.ts';
 import { answerQuestions, startScreening } from './support/screenings.ts';
 
@@ -17,8 +18,8 @@ test.describe('screenings', { tag: '@screenings' }, () => {
       // Item 9 is a risk answer, so help opens above the result.
       await expect(page.getByRole('heading', { name: CRISIS_HEADING })).toBeVisible();
       await page.getByRole('button', { name: 'Close' }).click();
-      await expect(page.getByText('18 of 27')).toBeVisible();
-      await expect(page.getByText('15–19 is a score range')).toBeVisible();
+      await expectAccessibleText(page, '18 of 27');
+      await expectAccessibleText(page, '15–19 is a score range');
 
       await openPath(page, '/screenings/history');
       await expect(page.getByRole('button', { name: '18 of 27 · Moderately severe (15–19)' })).toBeVisible();
