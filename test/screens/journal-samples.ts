@@ -31,7 +31,7 @@ export const FORMATTED_ENTRY = createEntryInput('walk', '2027-01-07', '', {
         ' I dropped my samosa.',
       ),
       createParagraph(),
-      createParagraph(createSpan('Good things today', 'underline')),
+      createParagraph(createSpan('Best bits of today', 'underline')),
       createList('bulletList', 'The dog outside the library', 'Optics finally made sense, on the fourth try'),
       createParagraph(createSpan('Tomorrow, maybe', 'italic')),
       createList('orderedList', 'Call Nani', 'One chapter, not five'),

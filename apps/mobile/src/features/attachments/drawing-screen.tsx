@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { ThemeOverride } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { BrushToolbars } from './brush-toolbars';
@@ -46,10 +47,14 @@ export function DrawingScreen({ initialStrokes, onChange, headerLeading, audienc
   return (
     <Screen
       navigation="none"
-      colorScheme="light"
       isScrollable={false}
       headerLeading={headerLeading}
-      footer={<BrushToolbars brush={brush} onChange={setBrush} />}
+      footer={
+        // The darkest ink would not show on a dark toolbar.
+        <ThemeOverride colorScheme="light">
+          <BrushToolbars brush={brush} onChange={setBrush} />
+        </ThemeOverride>
+      }
       contentStyle={styles.content}
     >
       <Row>
@@ -75,6 +80,6 @@ export function DrawingScreen({ initialStrokes, onChange, headerLeading, audienc
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   spacer: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { InvitePreview } from '@wellness/domain';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { navigateBack } from '../../ui/navigate-back';
@@ -30,8 +30,13 @@ function LinkSkeleton() {
   );
 }
 
+interface UnavailableLinkScreenProps {
+  query: UseQueryResult<InvitePreview>;
+  skeleton?: ReactNode;
+}
+
 /** For a link that is loading, failed to load, or cannot be used. */
-export function UnavailableLinkScreen({ query }: { query: UseQueryResult<InvitePreview> }) {
+export function UnavailableLinkScreen({ query, skeleton = <LinkSkeleton /> }: UnavailableLinkScreenProps) {
   const { t } = useTranslation(['invite-message', 'invites']);
   const errorCode = query.data?.errorCode;
   if (errorCode) {
@@ -45,12 +50,7 @@ export function UnavailableLinkScreen({ query }: { query: UseQueryResult<InviteP
   }
   return (
     <Screen navigation="close">
-      <MissingListView
-        isFullScreen
-        query={query}
-        errorTitle={t('invites:linkLoadFailed')}
-        skeleton={<LinkSkeleton />}
-      />
+      <MissingListView isFullScreen query={query} errorTitle={t('invites:linkLoadFailed')} skeleton={skeleton} />
     </Screen>
   );
 }

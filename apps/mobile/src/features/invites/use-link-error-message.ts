@@ -13,6 +13,6 @@ export function useLinkErrorMessage(): (error: unknown) => string {
   const getErrorMessage = useErrorMessage();
   return (error) =>
     error instanceof ApiError && isLinkErrorCode(error.code)
-      ? [t(`linkErrors.${error.code}.title`), t(`linkErrors.${error.code}.body`)].join('\n')
+      ? t('linkErrorMessage', { title: t(`linkErrors.${error.code}.title`), body: t(`linkErrors.${error.code}.body`) })
       : getErrorMessage(error);
 }

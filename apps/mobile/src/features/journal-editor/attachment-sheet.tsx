@@ -1,8 +1,7 @@
 import { PHOTO_CAPTION_MAX_GRAPHEME_COUNT, type Attachment, type HandwritingFont } from '@wellness/domain';
 import { ScribbleLoopIcon } from 'phosphor-react-native/src/icons/ScribbleLoop';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { paperColors } from '../../ui/colors';
@@ -18,6 +17,8 @@ import type { EditorSession } from './editor-session';
 import { removeNullCharacters } from './normalize-rich-text';
 import type { EditorTools } from './use-editor-tools';
 
+const PICTURE_WINDOW_FRACTION = 0.3;
+
 interface AttachmentSheetProps {
   session: EditorSession;
   tools: EditorTools;
@@ -28,6 +29,7 @@ interface AttachmentSheetProps {
 /** Shows one attachment of the draft, to caption, edit, play or remove. */
 export function AttachmentSheet({ session, tools, attachment, font }: AttachmentSheetProps) {
   const { t } = useTranslation('journal-editor');
+  const pictureStyle = [styles.picture, { height: useWindowDimensions().height * PICTURE_WINDOW_FRACTION }];
   const { owner } = session;
   const { kind } = attachment;
 
@@ -54,7 +56,7 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
       message={kind === 'voice' ? t('attachments.voice.message') : undefined}
       footer={
         <ButtonRow>
-          <Button variant="secondary" icon={TrashIcon} label={t('attachments.remove')} onPress={removeAttachment} />
+          <Button variant="secondary" label={t('attachments.remove')} onPress={removeAttachment} />
           {kind === 'drawing' ? (
             <Button icon={ScribbleLoopIcon} label={t('attachments.edit')} onPress={() => void tools.startDrawing()} />
           ) : (
@@ -64,7 +66,7 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
       }
     >
       {kind === 'photo' && !tools.isKeyboardVisible && (
-        <View style={styles.picture}>
+        <View style={pictureStyle}>
           <PhotoImage owner={owner} photo={attachment} />
         </View>
       )}
@@ -80,7 +82,7 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
         />
       )}
       {kind === 'drawing' && (
-        <View style={[styles.picture, styles.drawing]}>
+        <View style={[pictureStyle, styles.drawing]}>
           <DrawingImage owner={owner} drawing={attachment} isCompact />
         </View>
       )}
@@ -90,6 +92,6 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 240, overflow: 'hidden', borderRadius: radii.md },
+  picture: { overflow: 'hidden', borderRadius: radii.md },
   drawing: { padding: spacing.md, backgroundColor: paperColors.dotted },
 });

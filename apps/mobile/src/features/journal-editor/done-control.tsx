@@ -8,6 +8,7 @@ import { paperColors } from '../../ui/colors';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import type { EditorSession } from './editor-session';
 
 /** In Indic scripts the text does not fit between Done and the help button, so an icon replaces it. */
@@ -30,12 +31,13 @@ function DraftStoredLabel() {
 
 export function DoneControl({ session, onDone }: { session: EditorSession; onDone: () => Promise<void> }) {
   const { t } = useTranslation('common');
+  const isNarrowWindow = useIsNarrowWindow();
   const draftStatus = useStore(session.store, (state) => state.draftStatus);
   return (
     <>
       <Button
         size="small"
-        icon={CheckIcon}
+        icon={isNarrowWindow ? undefined : CheckIcon}
         label={t('actions.done')}
         onPress={() => void onDone()}
         style={styles.done}

@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { radii, shadows, spacing } from '../../ui/tokens';
 import { PaperBackground } from '../journal/paper-background';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 
 /** The four faces differ in Latin letters only, so the sample is not translated. */
 const FONT_SAMPLE = 'Hello';
@@ -43,9 +44,11 @@ function SwatchGroup<Value extends string>(props: SwatchGroupProps<Value>) {
               style={styles.option}
             >
               <View aria-hidden>{renderSwatch(value, value === selectedValue)}</View>
-              <Text variant="label" align="center">
-                {getLabel(value)}
-              </Text>
+              <View style={styles.label}>
+                <Text variant="label" align="center">
+                  {getLabel(value)}
+                </Text>
+              </View>
             </PressableScale>
           ))}
         </Grid>
@@ -57,6 +60,7 @@ function SwatchGroup<Value extends string>(props: SwatchGroupProps<Value>) {
 export function PaperPicker(props: Pick<SwatchGroupProps<Paper>, 'value' | 'onChange'>) {
   const { t } = useTranslation('journal-editor');
   const { colors } = useTheme();
+  const swatchHeight = useIsNarrowWindow() ? 68 : 88;
   return (
     <SwatchGroup
       {...props}
@@ -65,7 +69,7 @@ export function PaperPicker(props: Pick<SwatchGroupProps<Paper>, 'value' | 'onCh
       getLabel={(paper) => t(`style.papers.${paper}`)}
       renderSwatch={(paper, isSelected) => (
         <View>
-          <View style={styles.paper}>
+          <View style={[styles.paper, { height: swatchHeight }]}>
             <PaperBackground paper={paper} scale={0.5} />
           </View>
           {isSelected && <View style={[styles.selectionFrame, { borderColor: colors.primary }]} />}
@@ -104,9 +108,10 @@ export function FontPicker(props: Pick<SwatchGroupProps<HandwritingFont>, 'value
 
 const styles = StyleSheet.create({
   option: { gap: 6 },
+  // A long label extends into the gap between two swatches.
+  label: { marginHorizontal: -spacing.xs },
   paper: {
     ...shadows.paper,
-    height: 88,
     overflow: 'hidden',
     borderRadius: radii.sm,
     borderTopLeftRadius: 3,

@@ -75,7 +75,7 @@ function CheckInLabel({ record }: { record: CheckInRecord }) {
 }
 
 const styles = StyleSheet.create({
-  section: { ...pagePadding, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  section: { ...pagePadding, paddingTop: spacing.md, paddingBottom: spacing.xxs },
   label: { ...shapes.card, paddingHorizontal: spacing.md, paddingVertical: 10 },
   title: { flexGrow: 1, maxWidth: '100%' },
   tag: {

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountServices } from '../../data/services-context';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Chip } from '../../ui/chip';
-import { artworkColors, paperColors } from '../../ui/colors';
+import { artworkColors, colorsByScheme } from '../../ui/colors';
 import { IconButton } from '../../ui/icon-button';
 import { PressableScale } from '../../ui/pressable-scale';
 import { useTheme } from '../../ui/theme';
@@ -140,6 +140,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
-    backgroundColor: paperColors.dotted,
+    backgroundColor: colorsByScheme.light.surface,
   },
 });

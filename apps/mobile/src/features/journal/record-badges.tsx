@@ -17,13 +17,13 @@ const BADGES = [
 
 export function RecordBadges({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation('journal');
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const badges = BADGES.filter(({ filter }) => matchesFilter(entry, filter));
   if (badges.length === 0) return null;
   return (
     <Row gap="xs" role="img" aria-label={badges.map(({ filter }) => t(`filters.${filter}`)).join(', ')}>
       {badges.map(({ filter, BadgeIcon, weight, color }) => (
-        <BadgeIcon key={filter} size={16} weight={weight} color={colors[color]} />
+        <BadgeIcon key={filter} size={16 * iconScale} weight={weight} color={colors[color]} />
       ))}
     </Row>
   );

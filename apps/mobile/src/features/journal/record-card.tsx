@@ -83,7 +83,7 @@ function RecordSummary({
           <RecordBadges entry={entry} />
         </Row>
         {title !== '' && (
-          <Text variant="label" color="textSecondary" numberOfLines={2}>
+          <Text variant="label" color="textSecondary">
             {title}
           </Text>
         )}

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: 38,
     paddingRight: 26,
     paddingTop: 24,
-    paddingBottom: 56,
+    paddingBottom: 48,
   },
   lowerNote: { ...shadows.paper, position: 'absolute', inset: 0, backgroundColor: colorsByScheme.light.cbt },
   note: {

@@ -20,7 +20,7 @@ interface PromptCardProps {
 
 export function PromptCard({ prompt, ageGroup, rotationDegrees, onPress }: PromptCardProps) {
   const { t } = useTranslation('prompts');
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const text = t(`texts.${prompt.name}`);
   const theme = t(`themes.${prompt.theme}`);
   const otherAgeCaption = t(ageGroup === '13-17' ? 'picker.forOlder' : 'picker.forYounger', { theme });
@@ -34,7 +34,7 @@ export function PromptCard({ prompt, ageGroup, rotationDegrees, onPress }: Promp
           <Text variant="caption" style={styles.caption}>
             {isPromptForAgeGroup(prompt, ageGroup) ? theme : otherAgeCaption}
           </Text>
-          <ArrowUpRightIcon size={18} weight="bold" color={colors.textPrimary} />
+          <ArrowUpRightIcon size={18 * iconScale} weight="bold" color={colors.textPrimary} />
         </Row>
         <Text variant="title">{text}</Text>
       </Card>

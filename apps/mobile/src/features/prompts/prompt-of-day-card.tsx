@@ -13,13 +13,15 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import leaves from './leaves.svg';
 import { TINT_BY_PROMPT_THEME } from './prompt-tints';
 import { useAgeGroup } from './use-age-group';
 
 export function PromptOfDayCard() {
   const { t } = useTranslation('prompts');
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
+  const leavesWidth = useIsNarrowWindow() ? 60 : 76;
   const today = useToday();
   const [skipped, setSkipped] = useState({ localDate: today, count: 0 });
   const skipCount = skipped.localDate === today ? skipped.count : 0;
@@ -29,7 +31,7 @@ export function PromptOfDayCard() {
 
   return (
     <Card color={TINT_BY_PROMPT_THEME[prompt.theme]} style={styles.card}>
-      <Illustration artwork={{ source: leaves, aspectRatio: 84 / 74 }} width={76} style={styles.leaves} />
+      <Illustration artwork={{ source: leaves, aspectRatio: 84 / 74 }} width={leavesWidth} style={styles.leaves} />
       <Text variant="caption">
         {skipCount === 0 ? t('card.today') : t('card.position', { number: prompt.id, total: JOURNAL_PROMPTS.length })}
       </Text>
@@ -52,7 +54,7 @@ export function PromptOfDayCard() {
           onPress={() => setSkipped({ localDate: today, count: skipCount + 1 })}
           style={styles.action}
         >
-          <ShuffleIcon size={16} weight="bold" color={colors.textPrimary} />
+          <ShuffleIcon size={16 * iconScale} weight="bold" color={colors.textPrimary} />
           <Text variant="label">{t('card.another')}</Text>
         </PressableScale>
       </Row>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   isPromptForAgeGroup,
   JOURNAL_PROMPTS,
@@ -16,7 +15,8 @@ import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { ContentColumn } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { layout, spacing } from '../../ui/tokens';
+import { ScreenList } from '../../ui/screen-list';
+import { spacing } from '../../ui/tokens';
 import { PromptCard } from './prompt-card';
 import { useAgeGroup } from './use-age-group';
 
@@ -64,10 +64,9 @@ export function PromptPickerScreen() {
           onChange={setTheme}
         />
       </ContentColumn>
-      <FlashList
+      <ScreenList
         key={theme}
         data={[...suitedPrompts, ...otherPrompts]}
-        keyExtractor={({ name }) => name}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
           <PromptCard
@@ -84,5 +83,5 @@ export function PromptPickerScreen() {
 
 const styles = StyleSheet.create({
   themes: { paddingVertical: spacing.sm },
-  list: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.sm },
+  list: { paddingTop: 0 },
 });

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useAccountServices, useOptionalAccount } from '../../data/services-context';
 import { useLanguage } from '../../data/values/use-locale';
-import { LanguageOverride } from '../../i18n/language-override';
+import { ScreenLanguage } from '../../i18n/screen-language';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -117,13 +117,13 @@ export function JoinLinkScreen() {
   // A reader who has just installed the app has not chosen its language yet.
   if (account === null) {
     return (
-      <LanguageOverride language={languageChoice.language}>
+      <ScreenLanguage language={languageChoice.language}>
         {preview?.errorCode === null ? (
           <SignedOutJoin token={token} preview={preview} {...languageChoice} />
         ) : (
           <UnavailableLinkScreen query={query} />
         )}
-      </LanguageOverride>
+      </ScreenLanguage>
     );
   }
   if (preview?.errorCode !== null) return <UnavailableLinkScreen query={query} />;

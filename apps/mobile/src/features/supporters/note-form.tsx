@@ -49,54 +49,56 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
   }
 
   return (
-    <Screen
-      navigation="close"
-      onBack={requestExit}
-      headerLeading={languageButton}
-      colorScheme="light"
-      backgroundColor={paperColors.kraft}
-      backdrop={<PaperBackground paper="kraft" />}
-      footer={
-        <>
-          {shouldShowError && textErrorCode && <Notice kind="error" message={t(`errors.${textErrorCode}`)} />}
-          {sendError && !textErrorCode && (
-            <Notice kind="error" title={t('note.notSent')} message={getErrorMessage(sendError)} />
-          )}
-          <Button icon={PaperPlaneTiltIcon} label={t('note.send')} loading={isSending} onPress={submitForm} />
-        </>
-      }
-    >
-      <Column>
-        <Text role="heading" variant="display">
-          {t('note.title', { name })}
-        </Text>
-        <Text>{t('note.body', { name })}</Text>
-      </Column>
-      <StickyNote seed="note-form" variant="paper" style={styles.note}>
-        <TextInput
-          multiline
-          handwritingFont="neat"
-          label={t('note.label')}
-          placeholder={t('note.placeholder')}
-          placeholderTextColor={paperColors.textSecondary}
-          value={text}
-          onChangeText={setText}
-          style={styles.input}
-        />
-        <GraphemeCounter text={text} limit={NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
-      </StickyNote>
-      <Column gap="xs">
-        <Text variant="label">{t('note.openingsTitle')}</Text>
-        <Row wrap>
-          {SUPPORTER_NOTE_OPENINGS.map((opening) => (
-            <Chip
-              key={opening}
-              label={t(`note.openings.${opening}.label`)}
-              onPress={() => setText(appendNoteOpening(text, t(`note.openings.${opening}.text`)))}
-            />
-          ))}
-        </Row>
-      </Column>
+    <>
+      <Screen
+        navigation="close"
+        onBack={requestExit}
+        headerLeading={languageButton}
+        colorScheme="light"
+        backgroundColor={paperColors.kraft}
+        backdrop={<PaperBackground paper="kraft" />}
+        footer={
+          <>
+            {shouldShowError && textErrorCode && <Notice kind="error" message={t(`errors.${textErrorCode}`)} />}
+            {sendError && !textErrorCode && (
+              <Notice kind="error" title={t('note.notSent')} message={getErrorMessage(sendError)} />
+            )}
+            <Button icon={PaperPlaneTiltIcon} label={t('note.send')} loading={isSending} onPress={submitForm} />
+          </>
+        }
+      >
+        <Column>
+          <Text role="heading" variant="display">
+            {t('note.title', { name })}
+          </Text>
+          <Text>{t('note.body', { name })}</Text>
+        </Column>
+        <StickyNote seed="note-form" variant="paper" style={styles.note}>
+          <TextInput
+            multiline
+            handwritingFont="neat"
+            label={t('note.label')}
+            placeholder={t('note.placeholder')}
+            placeholderTextColor={paperColors.textSecondary}
+            value={text}
+            onChangeText={setText}
+            style={styles.input}
+          />
+          <GraphemeCounter text={text} limit={NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
+        </StickyNote>
+        <Column gap="xs">
+          <Text variant="label">{t('note.openingsTitle')}</Text>
+          <Row wrap>
+            {SUPPORTER_NOTE_OPENINGS.map((opening) => (
+              <Chip
+                key={opening}
+                label={t(`note.openings.${opening}.label`)}
+                onPress={() => setText(appendNoteOpening(text, t(`note.openings.${opening}.text`)))}
+              />
+            ))}
+          </Row>
+        </Column>
+      </Screen>
       <ConfirmSheet
         isDestructive
         isVisible={isConfirmingExit}
@@ -107,7 +109,7 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
         cancelLabel={t('supporters:discard.cancel')}
         onConfirm={navigateBack}
       />
-    </Screen>
+    </>
   );
 }
 

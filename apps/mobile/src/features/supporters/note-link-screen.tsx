@@ -3,13 +3,14 @@ import type { Region } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/services-context';
-import { LanguageOverride } from '../../i18n/language-override';
+import { ScreenLanguage } from '../../i18n/screen-language';
 import { artworks } from '../../ui/artworks';
 import { LanguageButton } from '../account/language-button';
 import { LinkOutcomeScreen, UnavailableLinkScreen } from '../invites/link-status-screens';
 import { useInvitePreview } from '../invites/use-invites';
 import { useLinkLanguage, type LanguageChoice } from '../invites/use-link-language';
 import { NoteForm } from './note-form';
+import { NoteSkeleton } from './note-skeleton';
 
 interface NoteSubmissionProps extends LanguageChoice {
   token: string;
@@ -55,12 +56,12 @@ export function NoteLinkScreen() {
   const preview = query.data;
   const languageChoice = useLinkLanguage(preview?.language);
   return (
-    <LanguageOverride language={languageChoice.language}>
+    <ScreenLanguage language={languageChoice.language}>
       {preview?.errorCode === null ? (
         <NoteSubmission key={token} {...preview} token={token} {...languageChoice} />
       ) : (
-        <UnavailableLinkScreen query={query} />
+        <UnavailableLinkScreen query={query} skeleton={<NoteSkeleton />} />
       )}
-    </LanguageOverride>
+    </ScreenLanguage>
   );
 }

@@ -22,20 +22,23 @@ import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { MissingListView } from '../contacts/list-states';
 import { OpenBookScreen } from '../journal/book-frame';
+import { pagePadding } from '../journal/page-layout';
 import { StickyNotePage } from '../journal/sticky-note-page';
 import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { PinNoteButton } from '../safety-plan/pin-note-button';
 import { DeleteNoteSheet } from './delete-note-sheet';
+import { NoteSkeleton } from './note-skeleton';
 import { useKeepNote, useSupporterNote } from './use-supporter-notes';
 
 const SHORT_NOTE_MAX_LENGTH = 140;
 
 function StatusBadge({ isKept }: { isKept: boolean }) {
   const { t } = useTranslation('supporters');
+  const { iconScale } = useTheme();
   const StatusIcon = isKept ? CheckIcon : HourglassMediumIcon;
   return (
     <Row gap="xs" style={styles.badge}>
-      <StatusIcon size={16} weight="bold" color={paperColors.textSecondary} />
+      <StatusIcon size={16 * iconScale} weight="bold" color={paperColors.textSecondary} />
       <Text variant="label" style={styles.badgeText}>
         {t(isKept ? 'review.kept' : 'waiting.title')}
       </Text>
@@ -88,7 +91,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
         {t(isKept ? 'review.keptTitle' : 'review.question')}
       </Text>
       <Text variant="bodySmall">{isKept ? t('review.keptMessage') : t('review.privacy', { name })}</Text>
-      {!areButtonsPinned && buttons}
+      {!areButtonsPinned && <Column style={styles.buttons}>{buttons}</Column>}
     </Column>
   );
 
@@ -130,7 +133,7 @@ export function NoteReviewScreen() {
   if (query.data) return <NoteReview key={noteId} note={query.data} />;
   return (
     <Screen title={t('review.title')}>
-      <MissingListView isFullScreen query={query} errorTitle={t('review.loadFailed')} />
+      <MissingListView isFullScreen query={query} errorTitle={t('review.loadFailed')} skeleton={<NoteSkeleton />} />
     </Screen>
   );
 }
@@ -140,12 +143,13 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     marginTop: spacing.xl,
     marginBottom: spacing.sm,
-    marginLeft: 44,
+    marginLeft: pagePadding.paddingLeft,
     marginRight: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.lg,
     backgroundColor: paperColors.lined,
   },
+  buttons: { paddingVertical: spacing.xs },
   badgeText: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { IconLine } from '../../ui/icon-line';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
+import { Text } from '../../ui/text';
 import { MissingListView } from '../contacts/list-states';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { InviteList } from '../invites/invite-list';
@@ -36,7 +37,7 @@ export function NotesScreen() {
     >
       {query.data ? (
         <>
-          {query.data.length === 0 && (
+          {query.data.length === 0 ? (
             <StateView
               isCompact={invitesQuery.data?.invites.some(({ bookId }) => bookId === null)}
               kind="empty"
@@ -44,6 +45,8 @@ export function NotesScreen() {
               title={t('introduction.title')}
               message={t('introduction.message')}
             />
+          ) : (
+            <Text color="textSecondary">{t('introduction.message')}</Text>
           )}
           <WaitingNotes notes={query.data} />
           <InviteList query={invitesQuery} bookId={null} onSelect={setInviteId} />

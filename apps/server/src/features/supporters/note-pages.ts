@@ -36,19 +36,21 @@ const noteFormSchema = Joi.object<NoteForm, true>({
     .optional(),
 });
 
-function listErrorLines(translator: Translator, language: Language, code: ErrorCode): string[] {
+function getErrorMessage(translator: Translator, language: Language, code: ErrorCode): string {
   const t = translator.getFixedT(language, 'invite-message');
-  if (code in LINK_ERROR_STATUS) return [t(`linkErrors.${code}.title`), t(`linkErrors.${code}.body`)];
-  return [t([`errors.${code}`, 'note.sendFailed'])];
+  if (code in LINK_ERROR_STATUS) {
+    return t('linkErrorMessage', { title: t(`linkErrors.${code}.title`), body: t(`linkErrors.${code}.body`) });
+  }
+  return t([`errors.${code}`, 'note.sendFailed']);
 }
 
-function createNotePage(translator: Translator, form: NoteForm, errorLines: string[] = []): Page {
+function createNotePage(translator: Translator, form: NoteForm, errorMessage?: string): Page {
   const t = translator.getFixedT(form.language, 'invite-message');
   return {
     templatePath: 'features/supporters/note',
     language: form.language,
     title: t('note.title', { name: form.inviterName }),
-    data: { t, form, errorLines, openings: SUPPORTER_NOTE_OPENINGS },
+    data: { t, form, errorMessage, openings: SUPPORTER_NOTE_OPENINGS },
   };
 }
 
@@ -81,8 +83,8 @@ export function registerNotePages(app: FastifyInstance, context: ServerContext):
         await submitSupporterNote(context, params.token, form.text);
         return createMessagePage({ language, title: t('note.sentTitle'), body: t('note.sentBody', { name }) });
       } catch (error) {
-        const errorLines = listErrorLines(translator, language, prepareErrorReply(error, request, reply).code);
-        return { ...createNotePage(translator, form, errorLines), statusCode: reply.statusCode };
+        const errorMessage = getErrorMessage(translator, language, prepareErrorReply(error, request, reply).code);
+        return { ...createNotePage(translator, form, errorMessage), statusCode: reply.statusCode };
       }
     },
   });

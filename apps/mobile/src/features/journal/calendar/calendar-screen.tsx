@@ -8,8 +8,9 @@ import { useRecordKeys } from '../../../data/records/use-records';
 import { useToday } from '../../../data/use-current-time';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { SectionHeader } from '../../../ui/headings';
-import { Column, Grid } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
@@ -50,7 +51,7 @@ function DayRecords({ date }: { date: LocalDate }) {
       {keys?.map(({ id }) => (
         <RecordCard key={id} recordId={id} hasDate={false} onPress={openBookAtRecord} />
       ))}
-      <Grid columnCount={2}>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
@@ -65,7 +66,7 @@ function DayRecords({ date }: { date: LocalDate }) {
           label={t('calendar.addCheckIn')}
           onPress={() => router.push({ pathname: '/check-in', params: { date } })}
         />
-      </Grid>
+      </ButtonRow>
     </Column>
   );
 }

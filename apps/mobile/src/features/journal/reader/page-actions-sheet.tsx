@@ -117,6 +117,7 @@ function RecordActionsSheet({ record, onClose }: { record: JournalRecord; onClos
           icon={HeartIcon}
           tint="cbt"
           title={t(isFavorite ? 'actions.removeFavorite' : 'actions.addFavorite')}
+          trailing={null}
           onPress={handleFavorite}
         />
         <ListRow

@@ -7,6 +7,7 @@ import { StateView } from '../../../ui/state-view';
 import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { useStoredBook } from '../../shared-books/use-books';
 import { EmptyBookView } from '../empty-book-view';
+import { journalArtworks } from '../journal-artworks';
 import { getBookParams } from '../journal-navigation';
 import { ReadErrorView } from '../read-error-view';
 import { PageBrowser } from '../search/page-browser';
@@ -46,6 +47,7 @@ function Reader({ bookId, entryId }: { bookId: string | null; entryId: string | 
       <Screen title={title}>
         <StateView
           kind="empty"
+          artwork={journalArtworks.noResults}
           title={t('missing.title')}
           message={t('missing.message')}
           action={{ label: t('missing.openBook'), onPress: () => position.showPage(pages.length - 1) }}

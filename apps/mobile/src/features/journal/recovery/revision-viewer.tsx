@@ -52,16 +52,17 @@ export function RevisionViewer({ current, revisions }: RevisionViewerProps) {
 
   const footer = (
     <>
+      <Text variant="caption" color="textSecondary">
+        {t('revisions.explanation', savedAt)}
+      </Text>
       <ChipGroup
+        variant="suggestion"
         isScrollable
         label={t('revisions.title')}
         options={options}
         value={selected.id}
         onChange={setSelectedId}
       />
-      <Text variant="caption" color="textSecondary" maxScale={1.4}>
-        {t('revisions.explanation', savedAt)}
-      </Text>
       {selected === current ? (
         <Button variant="secondary" label={t('common:actions.done')} onPress={navigateBack} />
       ) : (

@@ -3,16 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { navigateBack } from '../../../ui/navigate-back';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
 import { Text } from '../../../ui/text';
+import { spacing } from '../../../ui/tokens';
+import { journalArtworks } from '../journal-artworks';
 import { ReadErrorView } from '../read-error-view';
 import { RecordList } from '../record-list';
 import { useJournalWrite, useNewestKeys } from '../use-journal-records';
-import emptyTrash from './empty-trash.svg';
 import { TrashedRecordActions } from './trashed-record-actions';
 
 export function TrashScreen() {
@@ -40,7 +42,7 @@ export function TrashScreen() {
         ) : (
           <StateView
             kind="empty"
-            artwork={{ source: emptyTrash, aspectRatio: 200 / 160 }}
+            artwork={journalArtworks.emptyTrash}
             title={t('trash.emptyTitle')}
             message={retentionMessage}
             secondaryAction={{ label: t('backToJournal'), onPress: navigateBack }}
@@ -63,7 +65,11 @@ export function TrashScreen() {
     >
       <RecordList
         keys={keys}
-        header={<Text color="textSecondary">{retentionMessage}</Text>}
+        header={
+          <Text color="textSecondary" style={styles.header}>
+            {retentionMessage}
+          </Text>
+        }
         renderActions={(record) => (
           <TrashedRecordActions record={record} onDelete={() => setIdsToDelete([record.id])} />
         )}
@@ -81,3 +87,5 @@ export function TrashScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

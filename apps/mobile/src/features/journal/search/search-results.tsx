@@ -7,8 +7,8 @@ import { Notice } from '../../../ui/notice';
 import { StateView } from '../../../ui/state-view';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
+import { journalArtworks } from '../journal-artworks';
 import { RecordList } from '../record-list';
-import noResults from './no-results.svg';
 import type { usePageSearch } from './use-page-search';
 
 interface SearchResultsProps {
@@ -32,7 +32,7 @@ export function SearchResults({ results: { criteria, keys, unreadableCount }, on
       terms={criteria.terms}
       onPress={onSelect}
       header={
-        <Column>
+        <Column gap="md" style={styles.header}>
           {unreadableCount > 0 && <Notice kind="error" message={t('search.unreadable', { count: unreadableCount })} />}
           {keys.length > 0 && <Text variant="label">{summary}</Text>}
         </Column>
@@ -42,7 +42,7 @@ export function SearchResults({ results: { criteria, keys, unreadableCount }, on
           <StateView
             kind="empty"
             isCompact
-            artwork={emptyKind === 'noResults' ? { source: noResults, aspectRatio: 200 / 160 } : undefined}
+            artwork={journalArtworks[emptyKind]}
             title={t(`search.${emptyKind}.title`)}
             message={t(`search.${emptyKind}.message`)}
             secondaryAction={{ label: t('search.showAll'), onPress: onClear }}
@@ -53,4 +53,4 @@ export function SearchResults({ results: { criteria, keys, unreadableCount }, on
   );
 }
 
-const styles = StyleSheet.create({ empty: { paddingTop: spacing.xxxl } });
+const styles = StyleSheet.create({ header: { paddingTop: spacing.xs }, empty: { paddingTop: spacing.xxxl } });

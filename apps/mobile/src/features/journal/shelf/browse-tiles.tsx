@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PressableCard } from '../../../ui/card';
 import { IconDiamond } from '../../../ui/diamond';
-import { Grid } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 
@@ -19,7 +19,7 @@ const TILES = [
 export function BrowseTiles() {
   const { t } = useTranslation('journal');
   return (
-    <Grid columnCount={3}>
+    <Row wrap align="stretch">
       {TILES.map(({ name, icon, tint, href }) => (
         <PressableCard
           key={name}
@@ -33,13 +33,15 @@ export function BrowseTiles() {
           </Text>
         </PressableCard>
       ))}
-    </Grid>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    // The tiles are equal unless a label needs more.
+    minWidth: '24%',
     alignItems: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

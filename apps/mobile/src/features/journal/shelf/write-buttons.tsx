@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
 import { useMicrophoneDenial } from '../../attachments/use-microphone-denial';
 import { openNewEntry } from '../journal-navigation';
+import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 const TOOLS = [
   { tool: 'voice', icon: MicrophoneIcon },
@@ -20,32 +21,33 @@ const TOOLS = [
 export function WriteButtons() {
   const { t } = useTranslation('journal');
   const { isLargeText } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const isMicrophoneDenied = useMicrophoneDenial().isDenied;
-  const tools = TOOLS.filter(({ tool }) => tool !== 'voice' || !isMicrophoneDenied);
+  const writeAction = { label: t('writePage'), onPress: () => openNewEntry(null) };
+  const toolActions = TOOLS.filter(({ tool }) => tool !== 'voice' || !isMicrophoneDenied).map(({ tool, icon }) => ({
+    icon,
+    label: t(`shelf.tools.${tool}`),
+    onPress: () => router.push({ pathname: '/write', params: { tool } }),
+  }));
+
+  if (isLargeText) {
+    return (
+      <Column>
+        <Button {...writeAction} />
+        {toolActions.map((action) => (
+          <Button key={action.label} {...action} variant="secondary" size="small" />
+        ))}
+      </Column>
+    );
+  }
   return (
-    <Row wrap={isLargeText} justify="center">
-      <Button
-        icon={PencilSimpleLineIcon}
-        label={t('writePage')}
-        onPress={() => openNewEntry(null)}
-        style={isLargeText ? styles.fullWidth : styles.flexibleWidth}
-      />
-      {tools.map(({ tool, icon }) => (
-        <IconButton
-          key={tool}
-          variant="surface"
-          size={layout.buttonHeight}
-          icon={icon}
-          iconWeight="regular"
-          label={t(`shelf.tools.${tool}`)}
-          onPress={() => router.push({ pathname: '/write', params: { tool } })}
-        />
+    <Row>
+      <Button {...writeAction} icon={isNarrowWindow ? undefined : PencilSimpleLineIcon} style={styles.writeButton} />
+      {toolActions.map((action) => (
+        <IconButton key={action.label} {...action} variant="surface" size={layout.buttonHeight} iconWeight="regular" />
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  flexibleWidth: { flex: 1, paddingHorizontal: spacing.sm },
-  fullWidth: { width: '100%' },
-});
+const styles = StyleSheet.create({ writeButton: { flex: 1, paddingHorizontal: spacing.sm } });
