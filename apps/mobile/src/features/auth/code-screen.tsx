@@ -11,6 +11,7 @@ import { Button } from '../../ui/button';
 import { CodeField } from '../../ui/code-field';
 import { PageHeading } from '../../ui/headings';
 import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -22,8 +23,6 @@ import { StepIllustration } from './step-illustration';
 import { useSubmitCode } from './use-submit-code';
 
 const UNUSABLE_CODE_ERRORS = ['code_expired', 'code_used', 'code_attempts_exceeded', 'sign_up_token_invalid'] as const;
-/** An address has no spaces, so a larger one would break inside a word. */
-const EMAIL_MAX_SCALE = 1.4;
 
 export function CodeScreen() {
   const sentCode = useAuthFlow((flow) => flow.sentCode);
@@ -39,6 +38,8 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
   const [code, setCode] = useState('');
   const { mutate, isPending, error, reset: clearError } = useSubmitCode(sentCode);
   const isCodeUnusable = hasErrorCode(error, ...UNUSABLE_CODE_ERRORS);
+  const isCodeRefused = isCodeUnusable || hasErrorCode(error, 'code_wrong');
+  const errorMessage = error && getErrorMessage(error);
 
   useEffect(() => void saveAuthFlow(services, flow), [services, flow]);
   useEffect(() => () => void deleteSavedAuthFlow(services), [services]);
@@ -56,19 +57,22 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
     <Screen
       headerLeading={isSignUp && <SignUpProgress stepName="code" />}
       footer={
-        <Button
-          label={t('common:actions.continue')}
-          disabled={code.length < SIGN_IN_CODE_LENGTH || isCodeUnusable || hasErrorCode(error, 'code_wrong')}
-          loading={isPending}
-          onPress={() => submitCode(code)}
-        />
+        <>
+          {errorMessage !== null && !isCodeRefused && <Notice kind="error" message={errorMessage} />}
+          <Button
+            label={t('common:actions.continue')}
+            disabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRefused}
+            loading={isPending}
+            onPress={() => submitCode(code)}
+          />
+        </>
       }
     >
       <StepIllustration artwork={artworks.mail} />
       <Column>
         <PageHeading title={t('code.title')} message={t('code.message')} align="center" />
         <Row wrap justify="center" style={styles.recipient}>
-          <Text variant="bodyStrong" align="center" maxScale={EMAIL_MAX_SCALE}>
+          <Text variant="bodyStrong" align="center" style={styles.email}>
             {sentCode.email}
           </Text>
           <Button
@@ -84,7 +88,7 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
         label={t('code.label')}
         length={SIGN_IN_CODE_LENGTH}
         value={code}
-        error={error && getErrorMessage(error)}
+        error={isCodeRefused ? errorMessage : null}
         onChangeText={changeCode}
         onComplete={submitCode}
         autoFocus
@@ -96,6 +100,7 @@ function CodeStep({ sentCode }: { sentCode: SentCode }) {
 
 const styles = StyleSheet.create({
   recipient: { marginTop: -spacing.sm },
+  email: { maxWidth: '100%' },
   // The touch target extends beyond the line of text.
   changeLink: { marginVertical: -10 },
 });

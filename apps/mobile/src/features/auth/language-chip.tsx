@@ -7,6 +7,7 @@ export function LanguageChip({ onPress }: { onPress: () => void }) {
   const [language] = useLanguage();
   return (
     <Chip
+      variant="suggestion"
       icon={TranslateIcon}
       label={NATIVE_NAME_BY_LANGUAGE[language]}
       script={SCRIPT_BY_LANGUAGE[language]}

@@ -23,5 +23,5 @@ export function SignUpProgress({ stepName, hasApprovalStep = false }: SignUpProg
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginRight: spacing.xs },
+  frame: { flex: 1, marginHorizontal: spacing.xs },
 });

@@ -136,6 +136,6 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   screenContent: { paddingTop: 0, paddingBottom: 0 },
   content: { paddingVertical: spacing.md },
-  language: { marginLeft: layout.screenPadding },
+  language: { marginTop: spacing.xs, marginLeft: layout.screenPadding },
   appName: { maxWidth: 120, fontSize: 17, lineHeight: 18 },
 });
