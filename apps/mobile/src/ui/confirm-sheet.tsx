@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from './button';
 import type { Icon } from './icon';
 import { Notice } from './notice';
@@ -30,6 +31,8 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation('ui');
+  // Above the keyboard of a small phone, two buttons would leave no room for the field.
+  const hasCancelButton = !useKeyboardState((state) => state.isVisible) || children === undefined;
   return (
     <Sheet
       {...sheetProps}
@@ -43,7 +46,9 @@ export function ConfirmSheet({
             loading={loading}
             onPress={onConfirm}
           />
-          <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
+          {hasCancelButton && (
+            <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
+          )}
         </>
       }
     >

@@ -11,15 +11,18 @@ interface OverlayState {
   /** The height of the focused screen's tab bar or bottom inset. */
   bottomOffset: number;
   footerHeight: number;
+  /** The height of the banner below the header row, which every HeaderRow leaves free. */
+  bannerHeight: number;
   isAppLocked: boolean;
 }
 
-/** State shared by the focused screen and the root overlays: the help button and toasts. */
+/** State shared by the focused screen and the root overlays: the help button, banners and toasts. */
 export const useOverlayStore = create<OverlayState>(() => ({
   helpButtonWidth: 0,
   screenColorScheme: undefined,
   screenLanguage: undefined,
   bottomOffset: 0,
   footerHeight: 0,
+  bannerHeight: 0,
   isAppLocked: false,
 }));

@@ -1,15 +1,7 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { use, useEffect, useState, type ReactNode, type Ref } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type HostInstance,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { use, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View, type HostInstance, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,10 +19,8 @@ import { SwipeBackArea } from './swipe-back';
 import { Text } from './text';
 import { ThemeOverride, useTheme } from './theme';
 import { getFooterFadeStyle, motion, radii, spacing } from './tokens';
+import { useFooterPlacement } from './use-footer-placement';
 import { useHardwareBack } from './use-hardware-back';
-
-/** With large text, a footer that is taller than this fraction of the window scrolls with the content. */
-const MAX_PINNED_FOOTER_FRACTION = 0.2;
 
 interface ScreenProps {
   title?: string;
@@ -109,13 +99,14 @@ function ScreenLayout({
   contentStyle,
   children,
 }: ScreenProps & { titleRef: Ref<HostInstance> }) {
-  const { colors, colorScheme, isLargeText } = useTheme();
-  const windowHeight = useWindowDimensions().height;
+  const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const titleLayout = useTitleLayout(title);
-  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const scrollHandleRef = useRef<ScreenScrollHandle>(null);
+  const scrollToEnd = () => scrollHandleRef.current?.scrollToEnd();
+  const footerPlacement = useFooterPlacement(isScrollable, scrollToEnd);
   const [isScrolled, setIsScrolled] = useState(false);
 
   const hasHero = Boolean(hero);
@@ -125,12 +116,12 @@ function ScreenLayout({
   const bottomPadding = tabBarHeight === undefined ? insets.bottom : 0;
   const contentBottomInset = footer ? 0 : bottomPadding;
   const bottomOffset = tabBarHeight ?? insets.bottom;
-  const isFooterInline =
-    isScrollable && isLargeText && measuredFooterHeight > windowHeight * MAX_PINNED_FOOTER_FRACTION;
-  const footerHeight = footer && !isFooterInline ? measuredFooterHeight : 0;
+  const isFooterInline = footerPlacement.isInline;
+  const footerHeight = footer ? footerPlacement.pinnedHeight : 0;
   const listBottomEdge = { inset: contentBottomInset, fadeColor: footer ? backgroundStyle.backgroundColor : undefined };
   const hasFooterFade = isScrollable && !isFooterInline && !backdrop && !hasFooterPanel;
 
+  useImperativeHandle(scrollViewRef, () => ({ scrollToEnd }));
   useEffect(() => {
     if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomOffset, footerHeight });
   }, [isVisible, screenColorScheme, bottomOffset, footerHeight]);
@@ -163,11 +154,14 @@ function ScreenLayout({
         { paddingBottom: bottomPadding },
         !backdrop && backgroundStyle,
         hasFooterFade && getFooterFadeStyle(backgroundStyle.backgroundColor),
-        hasFooterPanel && [styles.footerPanel, { backgroundColor: colors.background }],
+        hasFooterPanel && [
+          styles.footerPanel,
+          { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.divider}` },
+        ],
       ]}
     >
       <ContentColumn
-        onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+        onLayout={footerPlacement.handleLayout}
         style={[styles.footer, hasFooterPanel && styles.footerPanelContent]}
       >
         {footer}
@@ -215,7 +209,7 @@ function ScreenLayout({
       {isScrollable ? (
         <>
           <ScreenScrollView
-            ref={scrollViewRef}
+            ref={scrollHandleRef}
             onEndVisibleChange={onEndVisibleChange}
             resetKey={scrollResetKey}
             footerHeight={footerHeight}

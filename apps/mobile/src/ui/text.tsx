@@ -95,5 +95,5 @@ export function Text({
 
 const styles = StyleSheet.create({
   // The default digits of Young Serif are old-style.
-  text: { fontVariant: ['lining-nums'], maxWidth: '100%' },
+  text: { fontVariant: ['lining-nums'], minWidth: 0, maxWidth: '100%' },
 });
