@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createAiModel } from '../../src/adapters/ai-model/create-ai-model.ts';
 import { endCompletion, startModelServerMock, writeChunk } from '../chat/model-server-mock.ts';
@@ -115,6 +117,58 @@ describe('classifyCrisis', () => {
     respond = (response) => endCompletion(response, content);
     await expect(aiModel.classifyCrisis(REQUEST)).rejects.toMatchObject({ code: 'invalid_output' });
   });
+});
+
+describe('the connection', () => {
+  it('stays open for the request after a reply', async () => {
+    const sockets = new Set();
+    respond = (response) => {
+      sockets.add(response.socket);
+      endCompletion(response, 'Hi.');
+    };
+    const model = createAiModel(environment);
+    await generateReply({}, model);
+    await setImmediate();
+    await generateReply({}, model);
+    expect(sockets.size).toBe(1);
+  });
+
+  it('closes when the caller stops reading a reply', async () => {
+    let closeEvent;
+    respond = (response) => {
+      closeEvent = once(response, 'close');
+      writeChunk(response, { content: 'You' });
+    };
+    const fragments = aiModel.generateReply(REQUEST);
+    await fragments.next();
+    await fragments.return();
+    await expect(closeEvent).resolves.toEqual([]);
+  });
+
+  it('is reported as unavailable when it is cut before the response', async () => {
+    respond = (response) => response.destroy();
+    await expect(generateReply()).rejects.toMatchObject({ code: 'unavailable' });
+  });
+
+  it('is reported as unavailable when it is cut during a reply', async () => {
+    respond = (response) => {
+      writeChunk(response, { content: 'You' });
+      response.socket.end();
+    };
+    await expect(generateReply()).rejects.toMatchObject({ code: 'unavailable' });
+  });
+
+  it('follows no redirect', async () => {
+    respond = (response) => response.writeHead(307, { location: '/v2/chat/completions' }).end();
+    await expect(generateReply()).rejects.toMatchObject({ code: 'unavailable' });
+    expect(requestBodies).toHaveLength(1);
+  });
+});
+
+it('times out when a classification gets no response', async () => {
+  respond = () => undefined;
+  const model = createAiModel(environment, { generationMs: 200, classificationMs: 200 });
+  await expect(model.classifyCrisis(REQUEST)).rejects.toMatchObject({ code: 'timeout' });
 });
 
 it('times out when the stream stalls after its first fragment', async () => {

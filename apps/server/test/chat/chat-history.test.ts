@@ -33,6 +33,23 @@ describe('history', () => {
     expect(await sendMessage(user, 'Hello', { id })).toMatchObject({ reply, sentences: [] });
   });
 
+  it('adds the risk that a retry finds to the stored message', async () => {
+    const user = await createUser();
+    const { id } = await sendMessage(user, 'Same as Monday');
+    aiModel.setScript({ classification: { category: 'bullying', score: 0.8 } });
+    await sendMessage(user, 'Same as Monday', { id });
+    expect(await listMessages(user)).toMatchObject([{ crisisMatch: { categories: ['bullying'] } }]);
+  });
+
+  it('keeps the risk of a stored message when its retry finds none', async () => {
+    const user = await createUser();
+    aiModel.setScript({ classification: { category: 'bullying', score: 0.8 } });
+    const { id } = await sendMessage(user, 'Same as Monday');
+    aiModel.setScript();
+    await sendMessage(user, 'Same as Monday', { id });
+    expect(await listMessages(user)).toMatchObject([{ crisisMatch: { categories: ['bullying'] } }]);
+  });
+
   it('refuses a stored id with another text', async () => {
     const user = await createUser();
     const { id } = await sendMessage(user, 'Hello');

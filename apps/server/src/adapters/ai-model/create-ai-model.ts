@@ -6,6 +6,7 @@ import { AiModelError, type AiModel, type Conversation, type ReplyRequest } from
 import { CLASSIFICATION_RESPONSE_FORMAT, parseClassification } from './classification-format.ts';
 import { buildAffirmationMessages, buildClassificationMessages, buildReplyMessages } from './prompt-messages.ts';
 import { fetchCompletion, streamCompletion } from './completions.ts';
+import { sendModelRequest } from './model-request.ts';
 
 /** A reply waits for the classification, so a stalled classifier must fail sooner. */
 const DEFAULT_TIMEOUTS = { generationMs: 15 * SECOND_MS, classificationMs: 5 * SECOND_MS };
@@ -37,8 +38,7 @@ export function createAiModel(environment: Environment, timeouts: typeof DEFAULT
     baseURL: variables.AI_MODEL_URL,
     apiKey: variables.AI_MODEL_API_KEY,
     maxRetries: 0,
-    // Chat goes only to AI_MODEL_URL. With these options, fetch also skips its copy of each request and body.
-    fetchOptions: { redirect: 'error', window: null },
+    fetch: sendModelRequest,
     // The client's debug log quotes request bodies.
     logLevel: 'off',
   });

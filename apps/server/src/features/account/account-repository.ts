@@ -37,8 +37,13 @@ export function selectUsersWithDataKey(executor: Executor): UserQuery {
 export function decryptAccount(row: Omit<UserRow, InternalField>, dataKey: DataKey): Account {
   return {
     id: row.id,
-    email: dataKey.decryptText(row.id, row.encryptedEmail),
-    displayName: dataKey.decryptText(row.id, row.encryptedDisplayName),
+    // Every request loads an account, and few read these two fields.
+    get email() {
+      return dataKey.decryptText(row.id, row.encryptedEmail);
+    },
+    get displayName() {
+      return dataKey.decryptText(row.id, row.encryptedDisplayName);
+    },
     role: row.role,
     state: row.state,
     birthYear: row.birthYear,
