@@ -30,6 +30,8 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
+  /** The alignment of a label that wraps. */
+  labelAlign?: 'center' | 'left';
   icon?: Icon;
   iconWeight?: 'bold' | 'fill';
   loading?: boolean;
@@ -49,6 +51,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'regular',
+  labelAlign = 'center',
   icon: ButtonIcon,
   iconWeight = variant === 'call' || variant === 'emergency' ? 'fill' : 'bold',
   loading = false,
@@ -87,7 +90,7 @@ export function Button({
         variant={size === 'small' ? 'label' : regularTextVariant}
         weight="bold"
         color={foreground}
-        align="center"
+        align={labelAlign}
         style={styles.label}
       >
         {label}

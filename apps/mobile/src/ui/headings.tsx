@@ -45,7 +45,7 @@ export function SectionHeader({ title, variant = 'heading', detail, action }: Se
           {detail}
         </Text>
       )}
-      {action && <Button variant="link" size="small" {...action} style={styles.action} />}
+      {action && <Button variant="link" size="small" labelAlign="left" {...action} style={styles.action} />}
     </Row>
   );
 }

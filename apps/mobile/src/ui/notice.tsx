@@ -42,7 +42,7 @@ export function Notice({ message, kind = 'info', title, icon, action, isAnnounce
       <View style={styles.content}>
         {title !== undefined && <Text variant="label">{title}</Text>}
         <Text variant="bodySmall">{message}</Text>
-        {action && <Button variant="link" size="small" {...action} style={styles.action} />}
+        {action && <Button variant="link" size="small" labelAlign="left" {...action} style={styles.action} />}
       </View>
     </Card>
   );

@@ -15,6 +15,12 @@ interface ListBottomEdge {
 
 export const ListBottomEdgeContext = createContext<ListBottomEdge>({ inset: 0 });
 
+/** Fades the scroll view that precedes it into the footer of its Screen. */
+export function FooterFade() {
+  const { fadeColor } = use(ListBottomEdgeContext);
+  return fadeColor === undefined ? null : <LinearGradient colors={[`${fadeColor}00`, fadeColor]} style={styles.fade} />;
+}
+
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'style'> {
   isRefreshing?: boolean;
   onRefresh?: () => void;
@@ -27,7 +33,7 @@ export function ScreenList<Item extends { id: string | number }>({
   contentContainerStyle,
   ...listProps
 }: ScreenListProps<Item>) {
-  const { inset: bottomInset, fadeColor } = use(ListBottomEdgeContext);
+  const bottomInset = use(ListBottomEdgeContext).inset;
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <>
@@ -45,7 +51,7 @@ export function ScreenList<Item extends { id: string | number }>({
         style={{ marginBottom: -bottomInset }}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }, contentContainerStyle]}
       />
-      {fadeColor !== undefined && <LinearGradient colors={[`${fadeColor}00`, fadeColor]} style={styles.fade} />}
+      <FooterFade />
     </>
   );
 }
