@@ -109,7 +109,7 @@ export const screens: ScreenDefinition[] = [
         },
       },
       'microphone-denied': {
-        settings: { isMicrophoneRefused: true },
+        settings: { dictationText: '', isMicrophoneRefused: true },
         path: conversationPath,
         prepare: ({ page }) => clickToShow(page, 'button', 'Speak your message', 'Keep typing'),
       },
@@ -175,7 +175,7 @@ export const screens: ScreenDefinition[] = [
           );
           return '/affirmations';
         },
-        prepare: waitForText('Today’s affirmation, by AI'),
+        prepare: ({ page }) => page.getByText('Today’s affirmation, by AI').filter({ visible: true }).waitFor(),
       },
       home: {
         path: '/',

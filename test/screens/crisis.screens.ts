@@ -111,6 +111,26 @@ export const screens: ScreenDefinition[] = [
           await page.getByRole('button', { name: 'More ways to get help' }).waitFor();
         },
       },
+      'next-screen': {
+        path: '/check-in',
+        time: '21:40',
+        async prepare({ page }) {
+          await saveMoodNote(page, 'I feel so hopeless');
+          await page.getByRole('tablist').waitFor();
+          await page.getByRole('button', { name: 'More ways to get help' }).waitFor();
+          await page.clock.runFor(2000);
+          await page.getByRole('tab', { name: 'Journal' }).click();
+          await page.getByText('Someone to talk to').waitFor();
+        },
+      },
+      editor: {
+        path: '/check-in',
+        async prepare({ page }) {
+          await saveMoodNote(page, 'I feel so hopeless');
+          await page.getByRole('button', { name: 'Write about this' }).click();
+          await page.getByText('Someone to talk to').waitFor();
+        },
+      },
       'old-alert': {
         async path({ session }) {
           await addContact(session);

@@ -1,3 +1,4 @@
+import { AFFIRMATION_CATEGORIES } from '@wellness/domain';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { createErrorResponse } from '../fakes/fake-api';
@@ -78,6 +79,29 @@ describe('chat', () => {
     expect(api.listRequests(route)).toMatchObject([{ body: { reason: 'harmful' } }]);
   });
 
+  it('says that a report shares the reply before it is sent', async () => {
+    await renderChat([MESSAGE]);
+
+    await pressButton('Report this reply');
+
+    expect(screen.getByText(/^Reporting shares this one reply with our team/)).toBeTruthy();
+  });
+
+  it('reminds the user after an hour that the companion is an AI', async () => {
+    await renderChat([{ ...MESSAGE, hasBreakReminder: true }]);
+    expect(screen.getByText(/^A reminder that this is an AI, not a person/)).toBeTruthy();
+  });
+
+  it('shows an unfinished dictated phrase in the composer', async () => {
+    const { dictation } = await renderChat();
+    dictation.partialText = 'was long';
+    await fireEvent.changeText(screen.getByLabelText('Message'), 'Today');
+
+    await pressButton('Speak your message');
+
+    expect(await screen.findByDisplayValue('Today was long')).toBeTruthy();
+  });
+
   it('adds dictated words to the typed text', async () => {
     const { dictation } = await renderChat();
     dictation.partialText = 'was long';
@@ -94,6 +118,18 @@ describe('chat', () => {
     expect(screen.getByText('Chat is off where you live')).toBeTruthy();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
+});
+
+it('marks a generated affirmation as written by AI', async () => {
+  const ports = createFakePorts();
+  const affirmation = { date: '2027-01-08', text: 'One step counts.', isAiGenerated: true };
+  const affirmations = AFFIRMATION_CATEGORIES.map((category) => ({ ...affirmation, id: `${category}.1`, category }));
+  ports.api.setHandler('GET /v1/affirmations', () => ({ affirmations }));
+
+  await renderApp('/affirmations', { ports });
+
+  await screen.findByText('One step counts.');
+  expect(screen.getByText('Today’s affirmation, by AI')).toBeTruthy();
 });
 
 it('saves a bundled affirmation of the chosen category while offline', async () => {

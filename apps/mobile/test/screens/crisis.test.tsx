@@ -1,7 +1,8 @@
 import { EMPTY_SAFETY_PLAN } from '@wellness/domain';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { defineValue } from '../../src/data/values/value-store';
+import { useCrisisStore } from '../../src/features/crisis/crisis-store';
 import { createFakePorts } from '../fakes/create-fake-ports';
 import { renderApp } from '../support/render-app';
 
@@ -81,6 +82,12 @@ describe('crisis screen', () => {
     expect(ports.clipboard.text).toBe('112');
   });
 
+  it('keeps each number in the details on the line of its noun', async () => {
+    await renderApp('/help', { account: null });
+    const options = { normalizer: (text) => text };
+    expect(screen.getByText('24\u00A0hours\u00A0· 20\u00A0languages', options)).toBeOnTheScreen();
+  });
+
   it('offers no composer 29 seconds past due', async () => {
     await renderScheduledAlert('2027-06-01T10:00:29.000Z');
     await screen.findByText('Sending to Amma');
@@ -102,6 +109,28 @@ it('says that no helpline is open on a card that calls emergency services', asyn
   await renderApp('/help/safety-plan', { account: { countryCode: 'HR' } });
   await screen.findByRole('button', { name: 'Call Emergency services 112' });
   expect(screen.getByText(/^No helpline on our list is open/)).toBeOnTheScreen();
+});
+
+describe('banner', () => {
+  const bannerMatch = { primaryCategory: 'panic', categories: ['panic'], severity: 'low', isOwnRisk: true };
+
+  async function renderBanner(path) {
+    const { ports } = await renderApp(path);
+    await act(() => useCrisisStore.setState({ bannerMatch }));
+    return ports;
+  }
+
+  it('shows its message on the screen where it starts', async () => {
+    await renderBanner('/contacts');
+    expect(screen.getByText('That sounds frightening')).toBeOnTheScreen();
+  });
+
+  it('is one row that dials in chat', async () => {
+    const { dialer } = await renderBanner('/chat');
+    await pressButton(/^Call Tele-MANAS 14416/);
+    expect(dialer.dialedNumbers).toEqual(['14416']);
+    expect(screen.queryByText('That sounds frightening')).toBeNull();
+  });
 });
 
 describe('contacts', () => {

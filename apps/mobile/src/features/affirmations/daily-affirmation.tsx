@@ -40,7 +40,7 @@ export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
 
 const styles = StyleSheet.create({
   besideKite: { width: '78%' },
-  aboveKite: { marginBottom: 44 },
+  aboveKite: { marginBottom: 64 },
   link: { minHeight: layout.minTouchTarget, justifyContent: 'center' },
   captionRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
   saveButton: { marginLeft: -spacing.md, marginRight: -6 },

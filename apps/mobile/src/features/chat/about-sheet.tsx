@@ -61,15 +61,12 @@ export function AboutSheet({ onClose }: { onClose: () => void }) {
       title={t('about.title')}
       message={t('about.message')}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            icon={TrashIcon}
-            label={t('deleteHistory.action')}
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
-          <Button variant="link" label={t('common:actions.close')} onPress={onClose} />
-        </>
+        <Button
+          variant="secondary"
+          icon={TrashIcon}
+          label={t('deleteHistory.action')}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
       }
     >
       <Column gap="md">

@@ -21,6 +21,7 @@ export function ChatUnavailableView({ reason, onOpenJournal }: ChatUnavailableVi
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
       />
+      <HotlineCard title={t('alternatives.hotline')} message={t(`${reason}.hotline`)} link={null} />
       <List>
         <ListRow
           icon={BookOpenIcon}
@@ -37,7 +38,6 @@ export function ChatUnavailableView({ reason, onOpenJournal }: ChatUnavailableVi
           onPress={() => openExercise('physiological-sigh')}
         />
       </List>
-      <HotlineCard title={t('alternatives.hotline')} message={t(`${reason}.hotline`)} link={null} />
     </>
   );
 }

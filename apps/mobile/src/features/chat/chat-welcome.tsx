@@ -22,13 +22,15 @@ const STARTERS = [
 
 export function ChatWelcome({ onSelectStarter }: { onSelectStarter: (text: string) => void }) {
   const { t } = useTranslation('chat');
-  const { colors } = useTheme();
+  const { colors, script } = useTheme();
   const isWindowShort = useIsWindowShort();
+  // The taller lines of Indic scripts need the height of the mark to show every starter.
+  const hasMark = !isWindowShort && script === 'latin';
   return (
     <>
       <AiDisclosure />
       <Column gap="md" align="center" justify="center" style={styles.grow}>
-        {!isWindowShort && <CompanionMark size={88} />}
+        {hasMark && <CompanionMark size={88} />}
         <PageHeading
           align="center"
           variant={isWindowShort ? 'title' : 'display'}
@@ -45,7 +47,7 @@ export function ChatWelcome({ onSelectStarter }: { onSelectStarter: (text: strin
             onPress={() => onSelectStarter(t(`starters.${name}`))}
             style={styles.grow}
           >
-            <StarterIcon size={22} color={colors.textPrimary} />
+            {!isWindowShort && <StarterIcon size={22} color={colors.textPrimary} />}
             <Text variant="label">{t(`starters.${name}`)}</Text>
           </PressableCard>
         ))}

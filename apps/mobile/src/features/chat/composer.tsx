@@ -9,16 +9,18 @@ import { useStore } from 'zustand';
 import { GraphemeCounter } from '../../ui/grapheme-counter';
 import { IconButton } from '../../ui/icon-button';
 import { IconLine } from '../../ui/icon-line';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
+import { getTypeStyle } from '../../ui/typography';
 import { MicrophoneProblemSheet } from '../journal-editor/microphone-problem-sheet';
 import { useDictation } from '../journal-editor/use-dictation';
 import { joinWords, type DraftStore } from './draft-store';
 
 const COUNTER_MIN_LENGTH = 0.9 * CHAT_MESSAGE_MAX_GRAPHEME_COUNT;
-const INPUT_MAX_HEIGHT = 140;
+const INPUT_PADDING = 10;
 const MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER = 360;
 
 interface ComposerProps {
@@ -30,7 +32,9 @@ interface ComposerProps {
 
 export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   const { t } = useTranslation('chat');
-  const { colors, fontScale } = useTheme();
+  const { colors, script, fontScale } = useTheme();
+  const maxLineCount = useIsWindowShort() ? 3 : 5;
+  const maxHeight = maxLineCount * getTypeStyle('body', script, fontScale).lineHeight + 2 * INPUT_PADDING;
   const isNarrow = useWindowDimensions().width / fontScale < MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER;
   const { draft, setText, appendText } = useStore(draftStore);
   const dictation = useDictation({ onText: appendText });
@@ -57,7 +61,7 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
         <GraphemeCounter text={draft.text} limit={CHAT_MESSAGE_MAX_GRAPHEME_COUNT} />
       )}
       <View style={[styles.frame, { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong }]}>
-        <View style={styles.inputArea}>
+        <View style={[styles.inputArea, { maxHeight }]}>
           {/* This invisible copy sets the height, so the input also shrinks when its text is cleared. */}
           <Text aria-hidden style={[styles.input, styles.measuredText]}>
             {`${text || placeholder} `}
@@ -114,7 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: layout.inputHeight / 2,
   },
-  inputArea: { flex: 1, minHeight: layout.minTouchTarget, maxHeight: INPUT_MAX_HEIGHT, overflow: 'hidden' },
-  input: { paddingVertical: 10 },
+  inputArea: { flex: 1, minHeight: layout.minTouchTarget, overflow: 'hidden' },
+  input: { paddingVertical: INPUT_PADDING },
   measuredText: { opacity: 0 },
 });

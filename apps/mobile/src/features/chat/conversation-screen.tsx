@@ -9,7 +9,9 @@ import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAccountServices, useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
+import { FooterFade } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
 import { layout, spacing } from '../../ui/tokens';
 import { useIsInCrisisWindow } from '../crisis/use-crisis-window';
@@ -36,6 +38,15 @@ function getRemainingCount({ remainingCount, resetsAt }: ChatQuota, now: Date): 
   return now.toISOString() < resetsAt ? remainingCount : FREE_CHAT_MESSAGE_COUNT;
 }
 
+/** A short window omits the cause, because the keyboard would otherwise cover the composer. */
+function SendErrorNotice({ error }: { error: unknown }) {
+  const { t } = useTranslation('chat');
+  const getErrorMessage = useErrorMessage();
+  const isWindowShort = useIsWindowShort();
+  if (isWindowShort) return <Notice kind="error" message={t('notSent')} />;
+  return <Notice kind="error" title={t('notSent')} message={getErrorMessage(error)} />;
+}
+
 export function ConversationScreen() {
   const { t } = useTranslation(['chat', 'common']);
   const { random } = useServices();
@@ -54,6 +65,7 @@ export function ConversationScreen() {
   });
   const messages = addPendingMessage(history.data?.messages ?? [], pendingReply?.message);
   const quota = history.data?.quota;
+  const hasSendError = isOnline && error !== null && !isLimitError(error);
 
   function sendStarter(text: string): void {
     const { draft, appendText } = draftStore.getState();
@@ -85,10 +97,10 @@ export function ConversationScreen() {
       headerLeading={<ChatHeader status={isOnline ? 'available' : 'offline'} />}
       footer={
         <>
-          {isOnline && error !== null && !isLimitError(error) && (
-            <Notice kind="error" title={t('notSent')} message={getErrorMessage(error)} />
+          {hasSendError && <SendErrorNotice error={error} />}
+          {isOnline && quota && !isInCrisisWindow && !hasSendError && (
+            <QuotaMeter remainingCount={getRemainingCount(quota, now)} />
           )}
-          {isOnline && quota && !isInCrisisWindow && <QuotaMeter remainingCount={getRemainingCount(quota, now)} />}
           <Composer
             draftStore={draftStore}
             isOnline={isOnline}
@@ -108,6 +120,7 @@ export function ConversationScreen() {
           {renderPlaceholder()}
         </ScrollView>
       )}
+      <FooterFade />
       {isLimitError(error) && (
         <LimitSheet
           resetsAt={quota?.resetsAt}
@@ -121,5 +134,11 @@ export function ConversationScreen() {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: layout.screenPadding, paddingVertical: spacing.sm },
+  placeholder: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: layout.screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
 });

@@ -62,7 +62,7 @@ export function LimitSheet({ resetsAt, canOfferPremium, onOpenJournal, onClose }
       {canOfferPremium ? (
         <Notice kind="success" icon={LifebuoyIcon} title={t('limit.crisisTitle')} message={t('limit.crisisMessage')} />
       ) : (
-        <HotlineCard title={t('limit.hotlineTitle')} message={t('limit.hotlineMessage')} />
+        <HotlineCard title={t('limit.hotlineTitle')} message={t('limit.hotlineMessage')} link={null} />
       )}
     </Sheet>
   );

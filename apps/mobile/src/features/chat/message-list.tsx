@@ -8,7 +8,6 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SCROLLED_THRESHOLD, ScrollEdge } from '../../ui/scroll-edge';
 import { layout, spacing } from '../../ui/tokens';
-import { useCrisisStore } from '../crisis/crisis-store';
 import { AiDisclosure } from './ai-disclosure';
 import { MessageItem } from './message-item';
 import { ReportSheet } from './report-sheet';
@@ -45,7 +44,6 @@ function HistoryStart({ history }: { history: History }) {
 /** The list is inverted, so the newest message stays in view when the keyboard opens or an older page loads. */
 export function MessageList({ messages, history, pendingReply, onRetry }: MessageListProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
-  const isBannerVisible = useCrisisStore((state) => state.bannerMatch !== null);
   const [reportedMessage, setReportedMessage] = useState<ChatMessage | null>(null);
   const [listHeight, setListHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -77,15 +75,14 @@ export function MessageList({ messages, history, pendingReply, onRetry }: Messag
             onReport={setReportedMessage}
           />
         )}
-        ListFooterComponent={isBannerVisible ? undefined : <HistoryStart history={history} />}
+        ListFooterComponent={<HistoryStart history={history} />}
         ListFooterComponentStyle={styles.historyStart}
         onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onEndReached={loadOlderMessages}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        // A short conversation starts at the top, unless the crisis banner would cover it there.
-        contentContainerStyle={[styles.content, !isBannerVisible && styles.topAligned]}
+        contentContainerStyle={styles.content}
       />
       {reportedMessage && <ReportSheet message={reportedMessage} onClose={() => setReportedMessage(null)} />}
     </>
@@ -93,7 +90,7 @@ export function MessageList({ messages, history, pendingReply, onRetry }: Messag
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: layout.screenPadding },
-  topAligned: { justifyContent: 'flex-end' },
+  // In an inverted list, flex-end starts a short conversation at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xs, paddingHorizontal: layout.screenPadding },
   historyStart: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -11,12 +11,14 @@ const MIN_WINDOW_WIDTH_FOR_TICKS = 360;
 
 export function QuotaMeter({ remainingCount }: { remainingCount: number }) {
   const { t } = useTranslation('chat');
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, isLargeText } = useTheme();
   const hasTicks = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_TICKS;
   return (
     <Row style={styles.meter}>
       <Text variant="caption" color="textSecondary" style={styles.label}>
-        {t('composer.remaining', { count: remainingCount, total: FREE_CHAT_MESSAGE_COUNT })}
+        {isLargeText
+          ? t('composer.remainingShort', { remainingCount, total: FREE_CHAT_MESSAGE_COUNT })
+          : t('composer.remaining', { count: remainingCount, total: FREE_CHAT_MESSAGE_COUNT })}
       </Text>
       {hasTicks && (
         <Row aria-hidden gap="xxs">

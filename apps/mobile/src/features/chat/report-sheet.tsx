@@ -14,7 +14,7 @@ import { CompanionMark } from './companion-mark';
 import { useReportReply } from './use-chat-history';
 
 export function ReportSheet({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const getErrorMessage = useErrorMessage();
   const { mutate: reportReply, isPending, error } = useReportReply(message.id);
   const [reason, setReason] = useState<ChatReportReason | null>(null);
@@ -38,7 +38,6 @@ export function ReportSheet({ message, onClose }: { message: ChatMessage; onClos
         <>
           {error && <Notice kind="error" message={getErrorMessage(error)} />}
           <Button label={t('report.submit')} disabled={reason === null} loading={isPending} onPress={handleSubmit} />
-          <Button variant="link" label={t('common:actions.cancel')} onPress={onClose} />
         </>
       }
     >

@@ -17,7 +17,7 @@ const ARTWORK_WIDTH = 112;
 const MIN_WINDOW_WIDTH_FOR_ARTWORK = 360;
 
 interface CallCardProps extends CallOption {
-  /** Omits details, and moves phoneNumber into the button. */
+  /** Omits details, and moves a short phoneNumber into the button. */
   isCompact: boolean;
 }
 
@@ -28,6 +28,7 @@ export function CallCard({ name, phoneNumber, details, isCompact }: CallCardProp
   const countryCode = useHotlineCountryCode();
   const { dialNumber, failedTarget } = useLauncher();
   const isShortNumber = phoneNumber.length <= SHORT_NUMBER_MAX_LENGTH;
+  const isNumberInButton = isCompact && isShortNumber;
   const isWindowWide = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK;
   const hasArtwork = isWindowWide && isShortNumber && !isCompact;
 
@@ -44,21 +45,21 @@ export function CallCard({ name, phoneNumber, details, isCompact }: CallCardProp
           <Text variant="bodyStrong" color="onCall" style={hasArtwork && styles.nameBesideArtwork}>
             {t('nameAndCountry', { name, country: t(`places:countries.${countryCode}`) })}
           </Text>
+          {!isNumberInButton && (
+            <Text variant={isShortNumber ? 'numeral' : 'display'} script="latin" color="onCall" maxScale={1.2}>
+              {phoneNumber}
+            </Text>
+          )}
           {!isCompact && (
-            <>
-              <Text variant={isShortNumber ? 'numeral' : 'display'} script="latin" color="onCall" maxScale={1.2}>
-                {phoneNumber}
-              </Text>
-              <Text variant="bodySmall" color="onCall">
-                {details}
-              </Text>
-            </>
+            <Text variant="bodySmall" color="onCall">
+              {details}
+            </Text>
           )}
         </View>
         <Row justify="center" style={[styles.action, { backgroundColor: colors.onCall }]}>
           <PhoneCallIcon size={26} weight="fill" color={colors.call} />
-          <Text variant="heading" weight="bold" color="call" style={styles.actionLabel}>
-            {isCompact ? t('emergency.call', { number: phoneNumber }) : t('callNow')}
+          <Text variant="heading" weight="bold" color="call" align="center" style={styles.actionLabel}>
+            {isNumberInButton ? t('emergency.call', { number: phoneNumber }) : t('callNow')}
           </Text>
         </Row>
       </PressableCard>
@@ -72,7 +73,7 @@ const styles = StyleSheet.create({
   compactCard: { paddingTop: spacing.md },
   artwork: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   description: { paddingHorizontal: spacing.xs },
-  nameBesideArtwork: { marginRight: ARTWORK_WIDTH / 2 },
+  nameBesideArtwork: { marginRight: ARTWORK_WIDTH * 0.6 },
   action: { ...shapes.button, minHeight: 66, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   actionLabel: { flexShrink: 1 },
 });

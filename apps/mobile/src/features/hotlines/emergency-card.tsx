@@ -6,12 +6,14 @@ import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { LaunchFailureCard } from './launch-failure-card';
 import { useLauncher } from './use-launcher';
 
 export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) {
   const { t } = useTranslation('hotlines');
   const { dialNumber, failedTarget } = useLauncher();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Column>
       <Card color="surfaceRaised" style={styles.card}>
@@ -27,7 +29,7 @@ export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) 
           icon={PhoneIcon}
           label={t('emergency.call', { number: emergencyNumber })}
           onPress={() => dialNumber(emergencyNumber)}
-          style={styles.button}
+          style={[styles.button, isNarrowWindow && styles.narrowButton]}
         />
       </Card>
       <LaunchFailureCard target={failedTarget} />
@@ -40,4 +42,5 @@ const styles = StyleSheet.create({
   // The button grows only when it wraps onto its own row.
   description: { flexGrow: 100, flexShrink: 1 },
   button: { flexGrow: 1 },
+  narrowButton: { gap: spacing.xs, paddingHorizontal: 10 },
 });

@@ -3,6 +3,7 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/button';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from './launch-failure-card';
 import { useCallOptions } from './use-hotlines';
@@ -20,13 +21,15 @@ export function HotlineCallButton({ categories, isEmergency = false, size, style
   const options = useCallOptions(categories);
   const { name, phoneNumber } = options.find((option) => option.isEmergency === isEmergency) ?? options[0];
   const { dialNumber, failedTarget } = useLauncher();
+  // Without the line break, a label of two lines can break inside name or phoneNumber.
+  const number = useTheme().isLargeText ? `\n${phoneNumber}` : phoneNumber;
   return (
     <>
       <Button
         variant="call"
         size={size}
         icon={PhoneIcon}
-        label={t('callHotline', { name, number: phoneNumber })}
+        label={t('callHotline', { name, number })}
         onPress={() => dialNumber(phoneNumber)}
         style={[size !== 'small' && styles.regular, style]}
       />

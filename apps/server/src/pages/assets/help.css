@@ -14,6 +14,10 @@
   }
 }
 
+h1 {
+  margin-top: 8px;
+}
+
 .card {
   margin: 8px 0;
 }

@@ -1,0 +1,58 @@
+import type { CrisisCategory } from '@wellness/domain';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useOverlayStore } from '../../ui/overlay-store';
+import { useIsWindowShort } from '../../ui/progress-screen';
+import { spacing } from '../../ui/tokens';
+import { LaunchFailureCard } from '../hotlines/launch-failure-card';
+import { usePrimaryHotline } from '../hotlines/use-hotlines';
+import { useLauncher } from '../hotlines/use-launcher';
+
+interface CompactBannerProps {
+  categories: readonly CrisisCategory[];
+  onDismiss: () => void;
+}
+
+function reserveHeight(bannerHeight: number): void {
+  useOverlayStore.setState({ bannerHeight });
+}
+
+/** One row that dials the primary hotline. Screens leave its height free, so it covers nothing. */
+export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
+  const { t } = useTranslation(['hotlines', 'ui']);
+  const { name, phoneNumber, isEmergency } = usePrimaryHotline(categories);
+  const { dialNumber, failedTarget } = useLauncher();
+  const isWindowShort = useIsWindowShort();
+
+  useEffect(() => () => reserveHeight(0), []);
+
+  return (
+    <Column onLayout={(event) => reserveHeight(event.nativeEvent.layout.height + spacing.xs)}>
+      <Card color="successContainer" style={styles.card}>
+        <View style={styles.row}>
+          <ListRow
+            icon={PhoneIcon}
+            title={t('callHotline', { name, number: phoneNumber })}
+            description={isWindowShort || isEmergency ? undefined : t('heading')}
+            trailing={null}
+            onPress={() => dialNumber(phoneNumber)}
+          />
+        </View>
+        <IconButton variant="plain" icon={XIcon} label={t('ui:dismiss')} onPress={onDismiss} />
+      </Card>
+      <LaunchFailureCard target={failedTarget} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.sm },
+  row: { flex: 1 },
+});
