@@ -96,7 +96,7 @@ export const screens: ScreenDefinition[] = [
         await page.getByRole('checkbox', { name: 'Saying always or never' }).click();
       }),
       sort: createState('brain-dump', ['Start'], async (page) => {
-        await submitWorksheetText(page, 'Finish the lab record\nReply to Riya\nWhat sir said in class');
+        await submitWorksheetText(page, 'Finish the chem record\nReply to Riya\nWhat sir said in class');
         await selectRadio(page, 'Today');
       }),
       scheduled: createState('worry-window', ['Start'], async (page) => {
@@ -105,7 +105,7 @@ export const screens: ScreenDefinition[] = [
       }),
       summary: createState('kind-words', ['Start'], async (page) => {
         await submitWorksheetText(page, 'I froze in the viva');
-        await submitWorksheetText(page, 'Everyone freezes sometimes. You still showed up.');
+        await submitWorksheetText(page, 'One bad morning doesn’t undo all your work');
         await submitWorksheetText(page, 'Meera, you were nervous and you tried anyway');
       }),
       'draft-failed': createState('thought-reframing', ['Start'], async (page) => {

@@ -50,7 +50,7 @@ export const screens: ScreenDefinition[] = [
     route: '(youth)/exercise-history',
     states: {
       filled: { account: { hasHistory: true }, path: '/exercise-history', prepare: waitForText('In the last 7 days') },
-      empty: { path: '/exercise-history', prepare: waitForText('Nothing here yet') },
+      empty: { path: '/exercise-history', prepare: waitForText('One minute is a start') },
       error: {
         path: '/exercise-history',
         settings: { isAirplaneMode: true },
@@ -66,6 +66,7 @@ export const screens: ScreenDefinition[] = [
       filled: { account: { hasHistory: true }, path: '/exam-dates', prepare: waitForText('Behind you') },
       empty: { path: '/exam-dates', prepare: waitForText('What’s coming up?') },
       'missing-date': { path: '/exam-dates', prepare: ({ page }) => pressButtons(page, 'Add a date', 'Save') },
+      'date-picker': { path: '/exam-dates', prepare: ({ page }) => pressButtons(page, 'Add a date', 'Date') },
       editing: {
         account: { hasHistory: true },
         path: '/exam-dates',

@@ -1,10 +1,12 @@
 import type { CrisisCategory, Exercise } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../ui/announce';
 import { Button, type ButtonProps } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
+import { Column } from '../../ui/layout';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
+import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { getExerciseArtwork } from './exercise-artwork';
 import { TintedHero } from './tinted-hero';
@@ -20,21 +22,24 @@ interface HelplineCompletionViewProps {
 export function HelplineCompletionView({ exercise, categories, exitAction, onRestart }: HelplineCompletionViewProps) {
   const { t } = useTranslation('exercises');
   const { colorScheme } = useTheme();
-  useAnnouncement(t('grounding.title'));
+  // In a short window the card's call button would be out of view, so it is pinned instead.
+  const isCallPinned = useIsWindowShort();
+  const exitButtons = (
+    <Column>
+      <Button variant="secondary" {...exitAction} />
+      <Button variant="link" label={t('completion.again')} onPress={onRestart} />
+    </Column>
+  );
+
   return (
     <Screen
       navigation="close"
       heroColorScheme={colorScheme}
       hero={<TintedHero tint={exercise.category} artwork={getExerciseArtwork(exercise)} />}
-      footer={
-        <>
-          <Button variant="secondary" {...exitAction} />
-          <Button variant="link" label={t('completion.again')} onPress={onRestart} />
-        </>
-      }
+      footer={isCallPinned ? <HotlineCallButton categories={categories} /> : exitButtons}
     >
       <PageHeading align="center" title={t('grounding.title')} message={t('grounding.message')} />
-      <HotlineCard title={t('grounding.hotlineTitle')} categories={categories} />
+      {isCallPinned ? exitButtons : <HotlineCard title={t('grounding.hotlineTitle')} categories={categories} />}
     </Screen>
   );
 }

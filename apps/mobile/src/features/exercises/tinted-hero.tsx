@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Tint } from '../../ui/colors';
+import { artworkColors, type Tint } from '../../ui/colors';
 import { Diamond } from '../../ui/diamond';
 import { HeaderRow } from '../../ui/header-row';
 import { Illustration, type Artwork } from '../../ui/illustration';
@@ -7,6 +7,7 @@ import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 
 const WINDOW_FRACTION_BY_SIZE = { small: 0.14, regular: 0.18, large: 0.25 };
+const HALO_COLOR_BY_SCHEME = { light: `${artworkColors.cream}55`, dark: `${artworkColors.cream}24` } as const;
 
 interface TintedHeroProps {
   tint: Tint;
@@ -16,12 +17,17 @@ interface TintedHeroProps {
 
 /** For the hero prop of Screen. */
 export function TintedHero({ tint, artwork, size = 'regular' }: TintedHeroProps) {
-  const { colors } = useTheme();
-  const artworkHeight = useWindowDimensions().height * WINDOW_FRACTION_BY_SIZE[size];
+  const { colors, colorScheme, iconScale } = useTheme();
+  // The artwork shrinks as the text grows.
+  const artworkHeight = (useWindowDimensions().height * WINDOW_FRACTION_BY_SIZE[size]) / iconScale;
   const haloSize = 2.1 * artworkHeight;
   return (
     <View style={[styles.hero, { backgroundColor: colors[tint] }]}>
-      <Diamond size={haloSize} color={`${colors.background}55`} style={[styles.halo, { bottom: -haloSize / 2.3 }]} />
+      <Diamond
+        size={haloSize}
+        color={HALO_COLOR_BY_SCHEME[colorScheme]}
+        style={[styles.halo, { bottom: -haloSize / 2.3 }]}
+      />
       <HeaderRow />
       <Illustration artwork={artwork} height={artworkHeight} style={styles.artwork} />
       <View style={[styles.contentEdge, { backgroundColor: colors.background }]} />

@@ -3,7 +3,10 @@ import { artworks } from '../../ui/artworks';
 import type { Tint } from '../../ui/colors';
 import type { Artwork } from '../../ui/illustration';
 import { screeningArtworks } from '../screenings/screening-artworks';
+import cardStack from './artwork/card-stack.svg';
 import paperBoat from './artwork/paper-boat.svg';
+
+export const CARD_STACK_ARTWORK: Artwork = { source: cardStack, aspectRatio: 200 / 160 };
 
 export const DECK_APPEARANCE: Record<FlashcardDeck['id'], { tint: Tint; artwork: Artwork }> = {
   'loud-thoughts': { tint: 'cbt', artwork: artworks.categoryCbt },

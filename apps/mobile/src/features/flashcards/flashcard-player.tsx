@@ -2,12 +2,11 @@ import type { Flashcard } from '@wellness/domain';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { artworks } from '../../ui/artworks';
 import { IconButton } from '../../ui/icon-button';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
-import { DECK_APPEARANCE } from './deck-appearance';
+import { CARD_STACK_ARTWORK, DECK_APPEARANCE } from './deck-appearance';
 import type { FlipCardContent } from './flip-card';
 import { SwipeDeck } from './swipe-deck';
 import { useSavedFlashcards } from './use-saved-flashcards';
@@ -43,7 +42,7 @@ export function FlashcardPlayer({ title, cards }: { title: string; cards: Flashc
       <Screen title={title}>
         <StateView
           kind="empty"
-          artwork={artworks.emptyTrends}
+          artwork={CARD_STACK_ARTWORK}
           title={t('finished.title')}
           message={t('finished.message')}
           action={{ label: t('common:actions.done'), onPress: navigateBack }}

@@ -33,7 +33,7 @@ export interface FlipCardContent {
 
 export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact: boolean }) {
   const { t } = useTranslation('flashcards');
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const [isFlipped, setIsFlipped] = useState(false);
   const { cardStyle, frontStyle, backStyle } = useFlipStyles(isFlipped);
   const { front, back } = card;
@@ -56,9 +56,11 @@ export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact
       {/* Assistive technology reads the faces as text and uses the button below. */}
       <Pressable accessible={false} tabIndex={-1} onPress={flipCard} style={styles.faces}>
         <Animated.View aria-hidden={isFlipped} style={[styles.face, frontStyle]}>
-          <View style={styles.artwork}>
-            <Illustration artwork={card.artwork} width="100%" height="100%" style={StyleSheet.absoluteFill} />
-          </View>
+          {!isLargeText && (
+            <View style={styles.artwork}>
+              <Illustration artwork={card.artwork} width="100%" height="100%" style={StyleSheet.absoluteFill} />
+            </View>
+          )}
           <Text role="heading" variant={isCompact ? 'title' : 'display'}>
             {front.title}
           </Text>
@@ -66,7 +68,13 @@ export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact
         </Animated.View>
         <Animated.View
           aria-hidden={!isFlipped}
-          style={[styles.face, styles.back, { backgroundColor: colors.surfaceRaised }, backStyle]}
+          style={[
+            styles.face,
+            styles.back,
+            isCompact && styles.compactBack,
+            { backgroundColor: colors.surfaceRaised },
+            backStyle,
+          ]}
         >
           {!isCompact && <Kite size={56} />}
           <Text role="heading" variant="label" weight="bold" color="link">
@@ -93,6 +101,7 @@ const styles = StyleSheet.create({
   face: { width: '100%', gap: spacing.sm, justifyContent: 'center' },
   // The negative margin overlaps the faces while the taller one still sets the height.
   back: { ...shapes.card, marginLeft: '-100%', padding: spacing.xl },
-  artwork: { flexGrow: 1, minHeight: 72, maxHeight: 220 },
+  compactBack: { padding: spacing.md },
+  artwork: { flexGrow: 1, minHeight: 56, maxHeight: 220, marginBottom: spacing.sm },
   flipButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: layout.minTouchTarget },
 });

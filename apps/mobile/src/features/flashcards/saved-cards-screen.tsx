@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
+import { CARD_STACK_ARTWORK } from './deck-appearance';
 import { FlashcardPlayer } from './flashcard-player';
 import { useSavedFlashcards } from './use-saved-flashcards';
 
@@ -27,6 +28,7 @@ export function SavedCardsScreen() {
       ) : (
         <StateView
           kind="empty"
+          artwork={CARD_STACK_ARTWORK}
           title={t('saved.emptyTitle')}
           message={t('saved.emptyMessage')}
           action={{ label: t('saved.browse'), onPress: () => router.dismissTo('/flashcards') }}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { layout } from '../../ui/tokens';
 
 interface SwipeDeckControlsProps {
@@ -17,6 +18,7 @@ interface SwipeDeckControlsProps {
 
 export function SwipeDeckControls({ index, cardCount, onIndexChange }: SwipeDeckControlsProps) {
   const { t } = useTranslation('flashcards');
+  const { isLargeText } = useTheme();
   const isLastCard = index === cardCount - 1;
   return (
     <Row>
@@ -31,9 +33,11 @@ export function SwipeDeckControls({ index, cardCount, onIndexChange }: SwipeDeck
         <Text variant="heading" align="center">
           {t('controls.position', { number: index + 1, cardCount })}
         </Text>
-        <Text variant="caption" maxScale={1.3} color="textSecondary" align="center">
-          {t('controls.hint')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('controls.hint')}
+          </Text>
+        )}
       </View>
       <IconButton
         icon={isLastCard ? CheckIcon : ArrowRightIcon}

@@ -7,6 +7,7 @@ import {
 } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAccountValue } from '../../../data/values/use-stored-value';
 import { defineValue } from '../../../data/values/value-store';
 import { Switch } from '../../../ui/switch';
@@ -47,21 +48,17 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
 
   return (
     <IntroductionView exercise={{ ...exercise, minutes }} onStart={() => setHasStarted(true)}>
-      <VoiceSwitch voice={voice} />
-      {exercise.pattern.some(({ action }) => action === 'hold') && (
-        <Switch
-          label={t('breathing.noHolds')}
-          description={t('breathing.noHoldsDescription')}
-          value={!options.hasHolds}
-          onChange={(skipsHolds) => updateOptions({ hasHolds: !skipsHolds })}
-        />
-      )}
-      <LabelledSegments
-        label={t('breathing.pace')}
-        options={BREATHING_PACES.map((value) => ({ value, label: t(`breathing.paces.${value}`) }))}
-        value={options.pace}
-        onChange={(pace) => updateOptions({ pace })}
-      />
+      <View>
+        <VoiceSwitch voice={voice} />
+        {exercise.pattern.some(({ action }) => action === 'hold') && (
+          <Switch
+            label={t('breathing.noHolds')}
+            description={t('breathing.noHoldsDescription')}
+            value={!options.hasHolds}
+            onChange={(skipsHolds) => updateOptions({ hasHolds: !skipsHolds })}
+          />
+        )}
+      </View>
       {exercise.fixedCycleCount === undefined && (
         <MinuteSegments
           label={t('breathing.length')}
@@ -70,6 +67,12 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
           onChange={setMinutes}
         />
       )}
+      <LabelledSegments
+        label={t('breathing.pace')}
+        options={BREATHING_PACES.map((value) => ({ value, label: t(`breathing.paces.${value}`) }))}
+        value={options.pace}
+        onChange={(pace) => updateOptions({ pace })}
+      />
     </IntroductionView>
   );
 }

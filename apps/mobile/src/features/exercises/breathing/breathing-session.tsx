@@ -1,25 +1,21 @@
-import {
-  getTimelineDurationMs,
-  listPhaseEndsMs,
-  SECOND_MS,
-  type BreathingExercise,
-  type BreathPhase,
-} from '@wellness/domain';
+import { getTimelineDurationMs, listPhaseEndsMs, type BreathingExercise, type BreathPhase } from '@wellness/domain';
 import { DeviceMobileSlashIcon } from 'phosphor-react-native/src/icons/DeviceMobileSlash';
 import { VibrateIcon } from 'phosphor-react-native/src/icons/Vibrate';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { interpolate, useDerivedValue } from 'react-native-reanimated';
 import { useDeviceValue } from '../../../data/values/use-stored-value';
 import { defineValue } from '../../../data/values/value-store';
 import { IconButton } from '../../../ui/icon-button';
 import { Illustration } from '../../../ui/illustration';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
+import { useIsWindowShort } from '../../../ui/progress-screen';
 import { useReduceMotion } from '../../../ui/reduce-motion';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
-import { radii, spacing } from '../../../ui/tokens';
+import { spacing } from '../../../ui/tokens';
+import { getTypeStyle } from '../../../ui/typography';
 import backdropSource from '../artwork/breathing-backdrop.svg';
 import { BreathingShape } from '../player/breathing-shape';
 import { KiteTrack, useTrackSize } from '../player/kite-track';
@@ -32,10 +28,11 @@ import { useSpokenCue, type Voice } from '../player/use-voice';
 import { VoiceButton } from '../player/voice-controls';
 import { useExerciseText } from '../use-exercise-text';
 import { useLocalWrite } from '../use-local-write';
+import { PhaseLabels } from './phase-labels';
 
 const VIBRATION_SETTING = defineValue('exercises/isVibrationEnabled', true);
 const BACKDROP = { source: backdropSource, aspectRatio: 390 / 844 };
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = { fixed: 212, text: 128 };
 const SHAPE_TO_TRACK_RATIO = 0.8;
 
 interface BreathingSessionProps extends PlayerProps<BreathingExercise> {
@@ -44,22 +41,20 @@ interface BreathingSessionProps extends PlayerProps<BreathingExercise> {
   voice: Voice;
 }
 
-function PhaseLabels({ cycle, currentIndex }: { cycle: BreathPhase[]; currentIndex: number }) {
-  const { t } = useTranslation('exercises');
-  const { colors } = useTheme();
+function CueText({ title, hint }: { title: string; hint: string }) {
+  const { fontScale, isLargeText, script } = useTheme();
+  const isWindowShort = useIsWindowShort();
+  // Only some hints wrap with large text, which would move the shape between phases.
+  const hintHeight = getTypeStyle('body', script, fontScale).lineHeight * (isLargeText ? 2 : 1);
   return (
-    <Row wrap gap="xs" justify="center">
-      {cycle.map(({ action, durationMs }, index) => (
-        <View
-          key={index}
-          style={[styles.phaseLabel, index === currentIndex && { backgroundColor: colors.inverseSurface }]}
-        >
-          <Text variant="label" color={index === currentIndex ? 'onInverseSurface' : 'textPrimary'}>
-            {t(`cues.${action}.count`, { seconds: durationMs / SECOND_MS })}
-          </Text>
-        </View>
-      ))}
-    </Row>
+    <Column gap="xs">
+      <Text role="heading" variant={isWindowShort ? 'display' : 'displayLarge'} align="center">
+        {title}
+      </Text>
+      <Text align="center" style={{ minHeight: hintHeight }}>
+        {hint}
+      </Text>
+    </Column>
   );
 }
 
@@ -68,6 +63,7 @@ export function BreathingSession({ exercise, cycle, cycleCount, voice, onComplet
   const getText = useExerciseText(exercise.id);
   const runWrite = useLocalWrite();
   const trackSize = useTrackSize(RESERVED_HEIGHT);
+  const isWindowShort = useIsWindowShort();
   const isReduceMotionEnabled = useReduceMotion();
   const [hasVibration, setHasVibration] = useDeviceValue(VIBRATION_SETTING);
 
@@ -91,11 +87,11 @@ export function BreathingSession({ exercise, cycle, cycleCount, voice, onComplet
 
   return (
     <Screen
-      title={getText('title')}
+      title={isWindowShort ? undefined : getText('title')}
       navigation="close"
       colorScheme="dark"
       backdrop={<Illustration artwork={BACKDROP} width="100%" height="100%" contentFit="cover" />}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isWindowShort && styles.compactContent]}
       footer={
         <PlayerControls
           isRunning={isRunning}
@@ -119,12 +115,10 @@ export function BreathingSession({ exercise, cycle, cycleCount, voice, onComplet
       <KiteTrack size={trackSize} fraction={kiteFraction} phaseCount={phaseCount}>
         <BreathingShape size={trackSize * SHAPE_TO_TRACK_RATIO} phases={phases} timeline={timeline} />
       </KiteTrack>
-      <Column gap="xs">
-        <Text role="heading" variant="displayLarge" align="center">
-          {t(isRunning ? `cues.${action}.title` : 'controls.paused')}
-        </Text>
-        <Text align="center">{t(isRunning ? `cues.${action}.hint` : 'controls.pausedHint')}</Text>
-      </Column>
+      <CueText
+        title={t(isRunning ? `cues.${action}.title` : 'controls.paused')}
+        hint={t(isRunning ? `cues.${action}.hint` : 'controls.pausedHint')}
+      />
       <PhaseLabels cycle={cycle} currentIndex={phaseIndex} />
     </Screen>
   );
@@ -132,5 +126,5 @@ export function BreathingSession({ exercise, cycle, cycleCount, voice, onComplet
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center' },
-  phaseLabel: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md, borderRadius: radii.lg },
+  compactContent: { gap: spacing.md },
 });

@@ -38,7 +38,8 @@ function FeaturedCard({ exercise, timeOfDay }: { exercise: Exercise; timeOfDay: 
   const { isLargeText } = useTheme();
   const getText = useExerciseText(exercise.id);
   const { category } = exercise;
-  const minutesLabel = t('minutes', { count: exercise.minutes });
+  // With large text a button has no icon, so the label must name the action.
+  const playLabel = isLargeText ? t('start') : t('minutes', { count: exercise.minutes });
   return (
     <View>
       <PressableCard
@@ -62,8 +63,8 @@ function FeaturedCard({ exercise, timeOfDay }: { exercise: Exercise; timeOfDay: 
         size="small"
         icon={PlayIcon}
         iconWeight="fill"
-        label={minutesLabel}
-        aria-label={createAccessibleName(getText('title'), minutesLabel)}
+        label={playLabel}
+        aria-label={createAccessibleName(getText('title'), playLabel)}
         onPress={() => openExercise(exercise.id)}
         style={styles.playButton}
       />

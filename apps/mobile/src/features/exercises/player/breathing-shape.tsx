@@ -8,7 +8,7 @@ import { Text } from '../../../ui/text';
 import type { GuidedTimeline } from './use-guided-timeline';
 
 const MIN_SIZE_FOR_NUMERAL = 180;
-const REDUCE_MOTION_MIN_OPACITY = 0.68;
+const REDUCE_MOTION_MIN_OPACITY = 0.78;
 
 interface BreathingShapeProps {
   size: number;
@@ -35,7 +35,12 @@ export function BreathingShape({ size, phases, timeline: { animatedElapsedMs, po
       <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
         <ProgressAnimation source={breathingAnimation} progress={progress} />
       </Animated.View>
-      <Text variant={size < MIN_SIZE_FOR_NUMERAL ? 'displayLarge' : 'numeral'} color="onAccent" maxScale={1.2}>
+      <Text
+        variant={size < MIN_SIZE_FOR_NUMERAL ? 'displayLarge' : 'numeral'}
+        script="latin"
+        color="onAccent"
+        maxScale={1.2}
+      >
         {Math.ceil(position.remainingMs / SECOND_MS)}
       </Text>
     </View>

@@ -17,7 +17,12 @@ export function CountdownTrack({
   const fraction = useDerivedValue(() => Math.min(1, 1 - remainingMs / durationMs));
   return (
     <KiteTrack size={size} fraction={fraction}>
-      <Text role="timer" variant={size < MIN_SIZE_FOR_NUMERAL ? 'displayLarge' : 'numeral'} maxScale={1.2}>
+      <Text
+        role="timer"
+        script="latin"
+        variant={size < MIN_SIZE_FOR_NUMERAL ? 'displayLarge' : 'numeral'}
+        maxScale={1.2}
+      >
         {formatRemainingTime(remainingMs)}
       </Text>
     </KiteTrack>

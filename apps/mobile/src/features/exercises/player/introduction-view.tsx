@@ -2,13 +2,16 @@ import type { Exercise } from '@wellness/domain';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button';
 import { PageHeading } from '../../../ui/headings';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
+import { useIsWindowShort } from '../../../ui/progress-screen';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
+import { spacing } from '../../../ui/tokens';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { TintedHero } from '../tinted-hero';
 import { useExerciseText } from '../use-exercise-text';
@@ -26,15 +29,21 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
   const { t } = useTranslation('exercises');
   const { colorScheme } = useTheme();
   const getText = useExerciseText(exercise.id);
+  const isWindowShort = useIsWindowShort();
   const { category, minutes, caution, player } = exercise;
   const hasManyOptions = player === 'breathing' || player === 'timer';
   return (
     <Screen
       title={getText('title')}
       navigation="close"
+      contentStyle={styles.content}
       heroColorScheme={colorScheme}
       hero={
-        <TintedHero tint={category} artwork={getExerciseArtwork(exercise)} size={hasManyOptions ? 'small' : 'large'} />
+        <TintedHero
+          tint={category}
+          artwork={getExerciseArtwork(exercise)}
+          size={hasManyOptions || isWindowShort ? 'small' : 'large'}
+        />
       }
       footer={
         <Button
@@ -53,7 +62,11 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
         <PageHeading title={getText('title')} message={getText('introduction')} />
       </Column>
       {caution !== null && <Notice message={t(`cautions.${caution}`)} />}
-      <Column>{children}</Column>
+      <Column gap="md">{children}</Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

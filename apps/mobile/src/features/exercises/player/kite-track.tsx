@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedProps, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { artworkColors } from '../../../ui/colors';
 import { Kite } from '../../../ui/kite';
@@ -10,8 +11,8 @@ import { TRACK, TRACK_VIEW_BOX_SIZE } from './track-geometry';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const KITE_SIZE = 42;
-const MIN_TRACK_SIZE = 190;
-const MAX_TRACK_SIZE = 350;
+const MIN_TRACK_SIZE = 164;
+const MAX_TRACK_SIZE = 336;
 const VIEW_BOX = [-TRACK_VIEW_BOX_SIZE / 2, -TRACK_VIEW_BOX_SIZE / 2, TRACK_VIEW_BOX_SIZE, TRACK_VIEW_BOX_SIZE].join(
   ' ',
 );
@@ -24,12 +25,20 @@ function getTrackPoint(fraction: number): { x: number; y: number } {
   };
 }
 
-/** Returns the largest size that leaves reservedHeight of the window for other content. */
-export function useTrackSize(reservedHeight: number): number {
+interface ReservedHeight {
+  /** The header, the controls and the gaps. */
+  fixed: number;
+  /** Text, at a font scale of 1. */
+  text: number;
+}
+
+/** Returns the largest size that leaves reservedHeight of the safe area for other content. */
+export function useTrackSize(reservedHeight: ReservedHeight): number {
   const { width, height } = useWindowDimensions();
-  const { isLargeText } = useTheme();
-  if (isLargeText) return MIN_TRACK_SIZE;
-  return Math.max(MIN_TRACK_SIZE, Math.min(MAX_TRACK_SIZE, width - 2 * layout.screenPadding, height - reservedHeight));
+  const { top, bottom } = useSafeAreaInsets();
+  const { fontScale } = useTheme();
+  const freeHeight = height - top - bottom - reservedHeight.fixed - reservedHeight.text * fontScale;
+  return Math.max(MIN_TRACK_SIZE, Math.min(MAX_TRACK_SIZE, width - 2 * layout.screenPadding, freeHeight));
 }
 
 interface KiteTrackProps {

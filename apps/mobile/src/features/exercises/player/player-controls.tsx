@@ -8,20 +8,19 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 
 const PLAY_BUTTON_SIZE = 68;
-/** A taller caption would make Screen unpin the footer, and the pause button with it. */
-const CAPTION_MAX_SCALE = 1.3;
 
 interface PlayerControlsProps {
   isRunning: boolean;
   onTogglePause: () => void;
   leading: ReactNode;
   trailing: ReactNode;
-  caption: string;
+  /** One line at any text size. A taller footer is unpinned by Screen, and the pause button with it. */
+  caption?: string;
 }
 
-export function PlayerCaption({ children, maxScale }: { children: string; maxScale?: number }) {
+export function PlayerCaption({ children }: { children: string }) {
   return (
-    <Text variant="caption" color="textSecondary" align="center" maxScale={maxScale}>
+    <Text variant="caption" color="textSecondary" align="center">
       {children}
     </Text>
   );
@@ -44,7 +43,7 @@ export function PlayerControls({ isRunning, onTogglePause, leading, trailing, ca
         />
         {trailing}
       </Row>
-      <PlayerCaption maxScale={CAPTION_MAX_SCALE}>{caption}</PlayerCaption>
+      {caption !== undefined && <PlayerCaption>{caption}</PlayerCaption>}
     </>
   );
 }

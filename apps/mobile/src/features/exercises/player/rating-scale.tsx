@@ -8,7 +8,7 @@ import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 
 const RATINGS = Array.from({ length: MAX_STRENGTH_RATING }, (_, index) => index + 1);
-const DIAMOND_SIZE = 56;
+const DIAMOND_SIZE = 52;
 
 interface RatingScaleProps {
   label: string;
@@ -35,7 +35,12 @@ export function RatingScale({ label, value, onChange }: RatingScaleProps) {
               color={rating === value ? 'primary' : 'surfaceRaised'}
               borderColor={rating === value ? undefined : 'borderStrong'}
             >
-              <Text variant="heading" color={rating === value ? 'onPrimary' : 'textPrimary'} maxScale={1.4}>
+              <Text
+                variant="heading"
+                script="latin"
+                color={rating === value ? 'onPrimary' : 'textPrimary'}
+                maxScale={1.4}
+              >
                 {rating}
               </Text>
             </Diamond>

@@ -1,8 +1,10 @@
 import type { Exercise } from '@wellness/domain';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../ui/illustration';
 import { ProgressScreen, useIsWindowShort } from '../../../ui/progress-screen';
+import type { ScreenScrollHandle } from '../../../ui/screen-scroll-view';
+import { spacing } from '../../../ui/tokens';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { useExerciseText } from '../use-exercise-text';
 
@@ -16,6 +18,7 @@ interface TintedPlayerScreenProps {
   /** Draws the kite line, and scrolls to the top when step changes. */
   progress?: { step: number; stepCount: number };
   onClose?: () => void;
+  scrollViewRef?: Ref<ScreenScrollHandle>;
   children: ReactNode;
 }
 
@@ -26,6 +29,7 @@ export function TintedPlayerScreen({
   hasArtwork = true,
   progress,
   onClose,
+  scrollViewRef,
   children,
 }: TintedPlayerScreenProps) {
   const getText = useExerciseText(exercise.id);
@@ -35,14 +39,15 @@ export function TintedPlayerScreen({
     <ProgressScreen
       progress={progress}
       isCompact={isWindowShort}
-      title={getText('title')}
+      title={isWindowShort ? undefined : getText('title')}
       navigation="close"
       onBack={onClose}
       backgroundColor={exercise.category}
       hasFooterPanel
       scrollResetKey={progress?.step}
+      scrollViewRef={scrollViewRef}
       footer={footer}
-      contentStyle={hasArtwork && styles.content}
+      contentStyle={[hasArtwork && styles.content, isWindowShort && styles.compactContent]}
     >
       {children}
       {hasArtwork && (
@@ -62,6 +67,7 @@ export function TintedPlayerScreen({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
+  compactContent: { gap: spacing.md },
   freeArea: { flexGrow: 1 },
   artwork: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

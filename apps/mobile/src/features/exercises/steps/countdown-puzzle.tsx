@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../ui/announce';
 import { Diamond } from '../../../ui/diamond';
 import { Column, Row } from '../../../ui/layout';
 import { PressableScale } from '../../../ui/pressable-scale';
+import { useIsWindowShort } from '../../../ui/progress-screen';
 import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 
 /** The position of each tile's number in the sequence, before rotation by the puzzle's decrement. */
 const TILE_ORDER = [4, 0, 7, 2, 8, 5, 6, 3, 1];
+const COLUMN_COUNT = 3;
 const TILE_SIZE = 84;
+const COMPACT_TILE_SIZE = 76;
 
 export function CountdownPuzzle({ start, decrement }: { start: number; decrement: number }) {
   const { t } = useTranslation('exercises');
+  const tileSize = useIsWindowShort() ? COMPACT_TILE_SIZE : TILE_SIZE;
   const [foundCount, setFoundCount] = useState(0);
   const [isHintVisible, setIsHintVisible] = useState(false);
   const getNumber = (index: number) => start - index * decrement;
@@ -35,7 +38,10 @@ export function CountdownPuzzle({ start, decrement }: { start: number; decrement
 
   return (
     <Column gap="md" align="center">
-      <Row wrap gap="xs" style={styles.grid}>
+      <Text variant="bodyStrong" align="center">
+        {prompt}
+      </Text>
+      <Row wrap gap="xs" justify="center" style={{ width: COLUMN_COUNT * (tileSize + spacing.xs) }}>
         {TILE_ORDER.map((order) => {
           const index = (order + decrement) % TILE_ORDER.length;
           const isFound = index < foundCount;
@@ -48,8 +54,8 @@ export function CountdownPuzzle({ start, decrement }: { start: number; decrement
               haptic="soft"
               onPress={() => handlePress(index)}
             >
-              <Diamond size={TILE_SIZE} color={isFound ? 'primary' : 'surfaceRaised'}>
-                <Text variant="title" color={isFound ? 'onPrimary' : 'textPrimary'} maxScale={1.3}>
+              <Diamond size={tileSize} color={isFound ? 'primary' : 'surfaceRaised'}>
+                <Text variant="title" script="latin" color={isFound ? 'onPrimary' : 'textPrimary'} maxScale={1.3}>
                   {getNumber(index)}
                 </Text>
               </Diamond>
@@ -57,13 +63,6 @@ export function CountdownPuzzle({ start, decrement }: { start: number; decrement
           );
         })}
       </Row>
-      <Text variant="bodyStrong" align="center">
-        {prompt}
-      </Text>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { justifyContent: 'center', width: 3 * (TILE_SIZE + spacing.xs) },
-});

@@ -1,10 +1,12 @@
 import type { InteractiveStep } from '@wellness/domain';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createAccessibleName } from '../../../ui/accessible-name';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
+import { useIsWindowShort } from '../../../ui/progress-screen';
+import type { ScreenScrollHandle } from '../../../ui/screen-scroll-view';
 import { Text } from '../../../ui/text';
 import { PlayerCaption } from '../player/player-controls';
 import { RatingScale } from '../player/rating-scale';
@@ -38,6 +40,8 @@ export function InteractiveStepView({
   const { t } = useTranslation(['exercises', 'common']);
   const getText = useExerciseText(exercise.id);
   const getStepText = (keyPath: string, count?: number) => getText(`steps.${step.id}.${keyPath}`, count);
+  const isWindowShort = useIsWindowShort();
+  const scrollViewRef = useRef<ScreenScrollHandle>(null);
   const [laterRating, setLaterRating] = useState<number>();
   const tapCount = step.kind === 'tap' ? step.count : undefined;
   const title = getStepText('title', tapCount);
@@ -64,7 +68,12 @@ export function InteractiveStepView({
         return (
           <>
             <RatingScale label={title} value={laterRating} onChange={setLaterRating} />
-            {laterRating !== undefined && <UrgeOutcome firstRating={firstRating} rating={laterRating} />}
+            {laterRating !== undefined && (
+              // The outcome may hold a call button, which must not stay out of view.
+              <View onLayout={() => scrollViewRef.current?.scrollToEnd()}>
+                <UrgeOutcome firstRating={firstRating} rating={laterRating} />
+              </View>
+            )}
           </>
         );
     }
@@ -74,6 +83,7 @@ export function InteractiveStepView({
     <TintedPlayerScreen
       exercise={exercise}
       progress={progress}
+      scrollViewRef={scrollViewRef}
       footer={
         <>
           <Row gap="md">
@@ -84,7 +94,7 @@ export function InteractiveStepView({
               style={styles.nextButton}
             />
           </Row>
-          <PlayerCaption>{t('steps.selfPaced')}</PlayerCaption>
+          {!isWindowShort && <PlayerCaption>{t('steps.selfPaced')}</PlayerCaption>}
         </>
       }
     >
@@ -94,12 +104,12 @@ export function InteractiveStepView({
             {tapCount}
           </Text>
         )}
-        <Text role="heading" variant="display" align="center">
+        <Text role="heading" variant={isWindowShort ? 'title' : 'display'} align="center">
           {title}
         </Text>
         <Text align="center">{instruction}</Text>
       </Column>
-      <Column key={progress.step} gap="xl">
+      <Column key={progress.step} gap="lg">
         {renderActivity()}
       </Column>
     </TintedPlayerScreen>

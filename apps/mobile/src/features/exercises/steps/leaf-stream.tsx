@@ -17,12 +17,14 @@ import { Card } from '../../../ui/card';
 import { artworkColors } from '../../../ui/colors';
 import { Illustration } from '../../../ui/illustration';
 import { Column } from '../../../ui/layout';
+import { useIsWindowShort } from '../../../ui/progress-screen';
 import { useReduceMotion } from '../../../ui/reduce-motion';
 import { spacing } from '../../../ui/tokens';
 import streamSource from '../artwork/stream-scene.svg';
 import { PlayerCaption } from '../player/player-controls';
 
 const STREAM = { source: streamSource, aspectRatio: 350 / 260 };
+const COMPACT_STREAM_HEIGHT = 150;
 const LEAF_COLORS = [artworkColors.marigold, artworkColors.coral, artworkColors.pink];
 const LEAF_WIDTH = 76;
 const DRIFT_DURATION_MS = 9000;
@@ -69,6 +71,7 @@ function DriftingLeaf({ index, streamWidth }: { index: number; streamWidth: numb
 
 export function LeafStream() {
   const { t } = useTranslation('exercises');
+  const isWindowShort = useIsWindowShort();
   const [streamWidth, setStreamWidth] = useState(0);
   const [leafCount, setLeafCount] = useState(0);
   const leafIndexes = Array.from({ length: leafCount }, (_, index) => index).slice(-MAX_VISIBLE_LEAF_COUNT);
@@ -76,9 +79,14 @@ export function LeafStream() {
   useAnnouncement(countText);
 
   return (
-    <Card color="background" style={styles.card}>
+    <Card color="surfaceRaised" style={styles.card}>
       <View aria-hidden onLayout={(event) => setStreamWidth(event.nativeEvent.layout.width)} style={styles.stream}>
-        <Illustration artwork={STREAM} width="100%" />
+        <Illustration
+          artwork={STREAM}
+          width="100%"
+          height={isWindowShort ? COMPACT_STREAM_HEIGHT : undefined}
+          contentFit="cover"
+        />
         {leafIndexes.map((index) => (
           <DriftingLeaf key={index} index={index} streamWidth={streamWidth} />
         ))}

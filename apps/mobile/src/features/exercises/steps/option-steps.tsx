@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../ui/announce';
 import { Card } from '../../../ui/card';
 import { Checkbox, RadioGroup } from '../../../ui/choice';
+import { useIsWindowShort } from '../../../ui/progress-screen';
+import { radii, spacing } from '../../../ui/tokens';
 
 interface OptionStepProps {
   optionIds: readonly string[];
@@ -11,6 +14,7 @@ interface OptionStepProps {
 
 /** The chosen option shows its reply. */
 export function ChoiceStep({ optionIds, getStepText }: OptionStepProps) {
+  const isWindowShort = useIsWindowShort();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const reply = selectedId === null ? undefined : getStepText(`options.${selectedId}.reply`);
   useAnnouncement(reply);
@@ -20,8 +24,14 @@ export function ChoiceStep({ optionIds, getStepText }: OptionStepProps) {
     description: id === selectedId ? reply : undefined,
   }));
   return (
-    <Card color="background">
-      <RadioGroup label={getStepText('title')} options={options} value={selectedId} onChange={setSelectedId} />
+    <Card color="surfaceRaised" style={styles.choices}>
+      <RadioGroup
+        label={getStepText('title')}
+        options={options}
+        value={selectedId}
+        onChange={setSelectedId}
+        isCompact={isWindowShort}
+      />
     </Card>
   );
 }
@@ -33,10 +43,14 @@ function ChecklistItem({ label }: { label: string }) {
 
 export function ChecklistStep({ optionIds, getStepText }: OptionStepProps) {
   return (
-    <Card color="background">
+    <Card color="surfaceRaised">
       {optionIds.map((id) => (
         <ChecklistItem key={id} label={getStepText(`options.${id}.label`)} />
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { padding: spacing.sm, borderRadius: radii.sheet, borderBottomLeftRadius: radii.sm },
+});

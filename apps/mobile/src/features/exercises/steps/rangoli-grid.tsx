@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { artworkColors } from '../../../ui/colors';
 import { Diamond } from '../../../ui/diamond';
 import { PressableScale } from '../../../ui/pressable-scale';
 import { layout, shapes } from '../../../ui/tokens';
 
-const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
+const FULL_GRID_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
+const SMALL_GRID_OFFSETS = [-2, -1, 0, 1, 2];
 const TILE_COLORS = ['cream', 'coral', 'marigold', 'teal', 'pink'] as const;
-const TILE_SIZE = layout.minTouchTarget;
+const MAX_TILE_SIZE = 48;
+const GRID_PADDING = 6;
 const EMPTY_TILE_SIZE = 8;
 
 /** Tiles that mirror each other across an axis or a diagonal share a key. */
@@ -19,11 +21,15 @@ function getSymmetryKey(rowOffset: number, columnOffset: number): string {
 export function RangoliGrid() {
   const { t } = useTranslation('exercises');
   const [tapCountByKey, setTapCountByKey] = useState<Record<string, number>>({ [getSymmetryKey(0, 0)]: 2 });
+  const freeWidth = useWindowDimensions().width - 2 * (layout.screenPadding + GRID_PADDING);
+  const offsets =
+    freeWidth >= FULL_GRID_OFFSETS.length * layout.minTouchTarget ? FULL_GRID_OFFSETS : SMALL_GRID_OFFSETS;
+  const tileSize = Math.min(MAX_TILE_SIZE, freeWidth / offsets.length);
   return (
     <View style={styles.grid}>
-      {OFFSETS.map((rowOffset, rowIndex) => (
+      {offsets.map((rowOffset, rowIndex) => (
         <View key={rowOffset} style={styles.row}>
-          {OFFSETS.map((columnOffset, columnIndex) => {
+          {offsets.map((columnOffset, columnIndex) => {
             const key = getSymmetryKey(rowOffset, columnOffset);
             const tapCount = tapCountByKey[key] ?? 0;
             const color = TILE_COLORS[tapCount % TILE_COLORS.length] ?? 'cream';
@@ -37,9 +43,9 @@ export function RangoliGrid() {
                 })}
                 haptic="soft"
                 onPress={() => setTapCountByKey({ ...tapCountByKey, [key]: tapCount + 1 })}
-                style={styles.tile}
+                style={[styles.tile, { width: tileSize, height: tileSize }]}
               >
-                <Diamond size={color === 'cream' ? EMPTY_TILE_SIZE : TILE_SIZE} color={artworkColors[color]}>
+                <Diamond size={color === 'cream' ? EMPTY_TILE_SIZE : tileSize} color={artworkColors[color]}>
                   {color !== 'cream' && <Diamond size={EMPTY_TILE_SIZE} color={artworkColors.cream} />}
                 </Diamond>
               </PressableScale>
@@ -52,7 +58,7 @@ export function RangoliGrid() {
 }
 
 const styles = StyleSheet.create({
-  grid: { ...shapes.card, alignSelf: 'center', padding: 6, backgroundColor: artworkColors.darkGreen },
+  grid: { ...shapes.card, alignSelf: 'center', padding: GRID_PADDING, backgroundColor: artworkColors.darkGreen },
   row: { flexDirection: 'row' },
-  tile: { width: TILE_SIZE, height: TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
+  tile: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { IconButton } from '../../../ui/icon-button';
 import { Illustration } from '../../../ui/illustration';
 import { Column } from '../../../ui/layout';
+import { useIsWindowShort } from '../../../ui/progress-screen';
 import { useReduceMotion } from '../../../ui/reduce-motion';
 import { Text } from '../../../ui/text';
 import { getExerciseArtwork } from '../exercise-artwork';
@@ -21,14 +22,16 @@ import { VoiceButton } from '../player/voice-controls';
 import { useExerciseText } from '../use-exercise-text';
 import type { StepProps } from './step-props';
 
-const RESERVED_HEIGHT = 545;
+const RESERVED_HEIGHT = { fixed: 320, text: 120 };
+/** In a short window the kite line is in the header. */
+const COMPACT_RESERVED_HEIGHT = { fixed: 220, text: 140 };
 const SHAPE_TO_TRACK_RATIO = 0.8;
 const ARTWORK_TO_TRACK_RATIO = 0.6;
 
 export function TimedStepView({ exercise, step, progress, voice, onNext }: StepProps<TimedStep>) {
   const { t } = useTranslation('exercises');
   const getText = useExerciseText(exercise.id);
-  const trackSize = useTrackSize(RESERVED_HEIGHT);
+  const trackSize = useTrackSize(useIsWindowShort() ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT);
   const isReduceMotionEnabled = useReduceMotion();
   const phases = listStepPhases(step);
   const timeline = useGuidedTimeline(phases, onNext, { continuesWhenHidden: step.continuesWhenHidden });

@@ -31,7 +31,8 @@ import type { NotificationFailure } from '../player/use-exercise-notifications';
 import { FocusSoundButton } from './focus-sound-button';
 import type { StoredTimer } from './stored-timer';
 
-const RESERVED_HEIGHT = 520;
+const RESERVED_HEIGHT = { fixed: 210, text: 86 };
+const RESERVED_HEIGHT_WITH_NOTICE = { fixed: 290, text: 170 };
 
 interface TimerSessionProps {
   exercise: TimerExercise;
@@ -44,7 +45,7 @@ interface TimerSessionProps {
 export function TimerSession({ exercise, timer, notificationFailure, onChange, onFinish }: TimerSessionProps) {
   const { t } = useTranslation('exercises');
   const { clock } = useServices();
-  const trackSize = useTrackSize(RESERVED_HEIGHT);
+  const trackSize = useTrackSize(notificationFailure === null ? RESERVED_HEIGHT : RESERVED_HEIGHT_WITH_NOTICE);
   const elapsedMs = useElapsedMs(timer.stopwatch);
   const [isLeaveSheetVisible, setIsLeaveSheetVisible] = useState(false);
 

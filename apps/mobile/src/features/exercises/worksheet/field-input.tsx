@@ -1,19 +1,16 @@
-import {
-  listWorksheetLines,
-  WORKSHEET_FIELD_MAX_GRAPHEME_COUNT,
-  type WorksheetAnswers,
-  type WorksheetField,
-} from '@wellness/domain';
+import { listWorksheetLines, type WorksheetAnswers, type WorksheetField } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/card';
-import { MultiChipGroup } from '../../../ui/chip';
+import { Checkbox } from '../../../ui/choice';
 import { HandwritingText } from '../../../ui/handwriting-text';
 import { Column } from '../../../ui/layout';
 import { Segments } from '../../../ui/segments';
-import { TextField } from '../../../ui/text-field';
+import { spacing } from '../../../ui/tokens';
 import { RatingScale } from '../player/rating-scale';
 import { useExerciseText } from '../use-exercise-text';
 import { ScheduleField } from './schedule-field';
+import { TextAnswerInput } from './text-answer-input';
 import type { WorksheetDraftState } from './use-worksheet-draft';
 
 interface FieldInputProps {
@@ -32,32 +29,35 @@ export function FieldInput({ exerciseId, field, draftState: { draft, updateDraft
   const { answers } = draft;
   const { textByFieldId, optionIdsByFieldId, ratingByFieldId, sortedLines } = answers;
   const updateAnswers = (change: Partial<WorksheetAnswers>) => updateDraft({ answers: { ...answers, ...change } });
+  const checkedIds = optionIdsByFieldId[field.id] ?? [];
+
+  function setOptionChecked(optionId: string, isChecked: boolean) {
+    const ids = isChecked ? [...checkedIds, optionId] : checkedIds.filter((id) => id !== optionId);
+    updateAnswers({ optionIdsByFieldId: { ...optionIdsByFieldId, [field.id]: ids } });
+  }
 
   switch (field.kind) {
     case 'text':
       return (
-        <Card color="background">
-          <TextField
-            multiline
-            handwritingFont="quick"
-            label={getFieldText('label')}
-            placeholder={t('worksheet.example', { example: getFieldText('example') })}
-            value={textByFieldId[field.id] ?? ''}
-            onChangeText={(text) => updateAnswers({ textByFieldId: { ...textByFieldId, [field.id]: text } })}
-            maxGraphemeCount={WORKSHEET_FIELD_MAX_GRAPHEME_COUNT}
-            error={error}
-          />
-        </Card>
+        <TextAnswerInput
+          label={getFieldText('label')}
+          placeholder={t('worksheet.example', { example: getFieldText('example') })}
+          value={textByFieldId[field.id] ?? ''}
+          onChangeText={(text) => updateAnswers({ textByFieldId: { ...textByFieldId, [field.id]: text } })}
+          error={error}
+        />
       );
     case 'choices':
       return (
-        <Card color="background">
-          <MultiChipGroup
-            label={getFieldText('title')}
-            options={listOptions(field.optionIds)}
-            values={optionIdsByFieldId[field.id] ?? []}
-            onChange={(ids) => updateAnswers({ optionIdsByFieldId: { ...optionIdsByFieldId, [field.id]: ids } })}
-          />
+        <Card role="group" aria-label={getFieldText('title')} color="surfaceRaised" style={styles.choices}>
+          {listOptions(field.optionIds).map(({ value, label }) => (
+            <Checkbox
+              key={value}
+              label={label}
+              isChecked={checkedIds.includes(value)}
+              onChange={(isChecked) => setOptionChecked(value, isChecked)}
+            />
+          ))}
         </Card>
       );
     case 'rating':
@@ -72,7 +72,7 @@ export function FieldInput({ exerciseId, field, draftState: { draft, updateDraft
       return (
         <Column>
           {listWorksheetLines(answers, field.sourceId).map(({ line, optionId }) => (
-            <Card key={line} color="background">
+            <Card key={line} color="surfaceRaised">
               <HandwritingText color="textPrimary">{line}</HandwritingText>
               <Segments
                 label={line}
@@ -98,3 +98,7 @@ export function FieldInput({ exerciseId, field, draftState: { draft, updateDraft
       );
   }
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: 0, paddingVertical: spacing.sm },
+});

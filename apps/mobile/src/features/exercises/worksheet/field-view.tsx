@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../../ui/announce';
 import { HandwritingText } from '../../../ui/handwriting-text';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
+import { useIsWindowShort } from '../../../ui/progress-screen';
 import { StickyNote } from '../../../ui/sticky-note';
 import { Text } from '../../../ui/text';
 import { TintedPlayerScreen } from '../player/tinted-player-screen';
@@ -23,6 +24,7 @@ interface FieldViewProps {
 export function FieldView({ exercise, field, draftState, onFieldIndexChange }: FieldViewProps) {
   const { t } = useTranslation(['exercises', 'common']);
   const getText = useExerciseText(exercise.id);
+  const isWindowShort = useIsWindowShort();
   const [refusedFieldId, setRefusedFieldId] = useState<string | null>(null);
   const { answers, fieldIndex } = draftState.draft;
   const title = getText(`fields.${field.id}.title`);
@@ -51,7 +53,7 @@ export function FieldView({ exercise, field, draftState, onFieldIndexChange }: F
       }
     >
       <Column>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isWindowShort ? 'title' : 'display'}>
           {title}
         </Text>
         <Text>{getText(`fields.${field.id}.hint`)}</Text>

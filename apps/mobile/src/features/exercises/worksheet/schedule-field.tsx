@@ -58,7 +58,7 @@ export function ScheduleField({ exerciseId, scheduledAt, onSchedule }: ScheduleF
   }
 
   return (
-    <Card color="background" style={styles.card}>
+    <Card color="surfaceRaised" style={styles.card}>
       <FieldButton
         label={t('schedule.time')}
         icon={ClockIcon}

@@ -9,24 +9,21 @@ import {
 } from '@wellness/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccountServices } from '../../../data/services-context';
 import { useAnnouncement } from '../../../ui/announce';
 import { paperColors } from '../../../ui/colors';
 import { HandwritingText } from '../../../ui/handwriting-text';
 import { PageHeading } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
 import { Switch } from '../../../ui/switch';
-import { Tape } from '../../../ui/tape';
 import { Text } from '../../../ui/text';
-import { ThemeOverride } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
-import { radii, shadows, spacing } from '../../../ui/tokens';
 import { TintedPlayerScreen } from '../player/tinted-player-screen';
 import { useExerciseText } from '../use-exercise-text';
 import { useLocalWrite } from '../use-local-write';
 import { useWorksheetSections, type WorksheetSection } from './use-worksheet-sections';
 import { WorksheetFooter } from './worksheet-footer';
+import { WorksheetPaper } from './worksheet-paper';
 
 interface WorksheetSummaryProps {
   exercise: WorksheetExercise;
@@ -81,24 +78,16 @@ export function WorksheetSummary({ exercise, answers, onBack, onFinish }: Worksh
       }
     >
       <PageHeading title={t('worksheet.summaryTitle')} />
-      <ThemeOverride colorScheme="light">
-        <Column gap="md" style={styles.paper}>
-          {sections.map(({ label, text }) => (
-            <View key={label}>
-              <Text variant="caption" color={paperColors.textSecondary}>
-                {label}
-              </Text>
-              <HandwritingText>{text}</HandwritingText>
-            </View>
-          ))}
-          <Tape color="mint" style={styles.tape} />
-        </Column>
-      </ThemeOverride>
+      <WorksheetPaper gap="md">
+        {sections.map(({ label, text }) => (
+          <View key={label}>
+            <Text variant="caption" color={paperColors.textSecondary}>
+              {label}
+            </Text>
+            <HandwritingText>{text}</HandwritingText>
+          </View>
+        ))}
+      </WorksheetPaper>
     </TintedPlayerScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  paper: { ...shadows.paper, padding: spacing.xl, borderRadius: radii.xs, backgroundColor: paperColors.plain },
-  tape: { position: 'absolute', top: -10, right: spacing.xxl, transform: [{ rotate: '4deg' }] },
-});

@@ -1,0 +1,39 @@
+import { WORKSHEET_FIELD_MAX_GRAPHEME_COUNT } from '@wellness/domain';
+import { paperColors } from '../../../ui/colors';
+import { FieldError } from '../../../ui/field-frame';
+import { GraphemeCounter } from '../../../ui/grapheme-counter';
+import { HANDWRITING_LINE_HEIGHT } from '../../../ui/handwriting';
+import { Text } from '../../../ui/text';
+import { TextInput } from '../../../ui/text-input';
+import { useTheme } from '../../../ui/theme';
+import { WorksheetPaper } from './worksheet-paper';
+
+const MIN_LINE_COUNT = 3;
+
+interface TextAnswerInputProps {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error: string | undefined;
+}
+
+export function TextAnswerInput({ error, ...inputProps }: TextAnswerInputProps) {
+  const { fontScale } = useTheme();
+  return (
+    <WorksheetPaper gap="xxs">
+      <Text aria-hidden variant="caption" color={paperColors.textSecondary}>
+        {inputProps.label}
+      </Text>
+      <TextInput
+        {...inputProps}
+        multiline
+        handwritingFont="quick"
+        accessibilityHint={error}
+        style={{ minHeight: MIN_LINE_COUNT * HANDWRITING_LINE_HEIGHT * fontScale }}
+      />
+      <GraphemeCounter text={inputProps.value} limit={WORKSHEET_FIELD_MAX_GRAPHEME_COUNT} />
+      {error !== undefined && <FieldError message={error} />}
+    </WorksheetPaper>
+  );
+}
