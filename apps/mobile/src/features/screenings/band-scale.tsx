@@ -18,32 +18,44 @@ export function BandScale({ result: { tool, score, band } }: { result: ScoredRes
   const inactiveColor = colorScheme === 'dark' ? colors.background : colors.surfaceRaised;
   const bands = SCORE_BANDS[tool];
   const hasRoomForLabels = bands.length <= MAX_LABEL_COUNT && script === 'latin' && !isLargeText;
+  const outerBands = bands.filter((_, index) => index === 0 || index === bands.length - 1);
 
   return (
-    <Row aria-hidden gap="xs" align="flex-start">
-      {bands.map(({ name, minScore, maxScore }) => {
-        const isCurrent = name === band.name;
-        return (
-          <Column key={name} gap="xxs" style={styles.segment}>
-            <View style={styles.track}>
-              <View style={[styles.bar, { backgroundColor: isCurrent ? colors.link : inactiveColor }]} />
-              {isCurrent && (
-                <>
-                  <View style={{ flexGrow: score - minScore }} />
-                  <Diamond size={MARKER_SIZE} color="accent" borderColor="onAccent" />
-                  <View style={{ flexGrow: maxScore - score }} />
-                </>
+    <Column aria-hidden gap="xxs">
+      <Row gap="xs" align="flex-start">
+        {bands.map(({ name, minScore, maxScore }) => {
+          const isCurrent = name === band.name;
+          return (
+            <Column key={name} gap="xxs" style={styles.segment}>
+              <View style={styles.track}>
+                <View style={[styles.bar, { backgroundColor: isCurrent ? colors.link : inactiveColor }]} />
+                {isCurrent && (
+                  <>
+                    <View style={{ flexGrow: score - minScore }} />
+                    <Diamond size={MARKER_SIZE} color="accent" borderColor="onAccent" />
+                    <View style={{ flexGrow: maxScore - score }} />
+                  </>
+                )}
+              </View>
+              {hasRoomForLabels && (
+                <Text variant="caption" align="center" weight={isCurrent ? 'bold' : 'medium'} maxScale={1}>
+                  {t(`bands.${name}`)}
+                </Text>
               )}
-            </View>
-            {hasRoomForLabels && (
-              <Text variant="caption" align="center" weight={isCurrent ? 'bold' : 'medium'} maxScale={1}>
-                {t(`bands.${name}`)}
-              </Text>
-            )}
-          </Column>
-        );
-      })}
-    </Row>
+            </Column>
+          );
+        })}
+      </Row>
+      {!hasRoomForLabels && (
+        <Row wrap justify="space-between">
+          {outerBands.map(({ name }) => (
+            <Text key={name} variant="caption">
+              {t(`bands.${name}`)}
+            </Text>
+          ))}
+        </Row>
+      )}
+    </Column>
   );
 }
 

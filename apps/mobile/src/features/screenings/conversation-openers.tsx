@@ -32,6 +32,7 @@ export function ConversationOpeners() {
   return (
     <Column>
       <ChipGroup
+        isScrollable
         label={t('talk.recipientLabel')}
         options={RECIPIENTS.map((value) => ({ value, label: t(`talk.recipients.${value}.name`) }))}
         value={recipient}

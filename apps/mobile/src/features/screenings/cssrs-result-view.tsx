@@ -5,7 +5,7 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { HotlineCard } from '../hotlines/hotline-card';
-import { INSTRUMENTS } from './instruments';
+import { INSTRUMENTS, RISK_CATEGORIES } from './instruments';
 import { NextSteps } from './next-steps';
 import type { ResultRecord } from './score-history';
 
@@ -29,7 +29,7 @@ export function CssrsResultView({ record }: { record: ResultRecord }) {
       <HotlineCard
         title={t(`safetyResult.${tier}.helpTitle`)}
         message={t(`safetyResult.${tier}.helpMessage`)}
-        categories={['suicidal_ideation']}
+        categories={RISK_CATEGORIES}
       />
       <NextSteps stepNames={tier === 'none' ? ['talk', 'safetyPlan'] : ['help', 'safetyPlan', 'talk']} />
     </>

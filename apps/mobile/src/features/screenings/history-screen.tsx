@@ -1,4 +1,4 @@
-import { isScreeningTool, SCREENING_TOOLS, type ScreeningTool } from '@wellness/domain';
+import { SCREENING_TOOLS } from '@wellness/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/records/use-records';
@@ -16,29 +16,7 @@ import { HistoryRow } from './history-row';
 import { INSTRUMENTS } from './instruments';
 import { ResultsErrorView } from './results-error-view';
 import { ScoreChart } from './score-chart';
-import { listScoresUntil, type ResultRecord } from './score-history';
-
-function ToolSummary({ tool, records }: { tool: ScreeningTool; records: ResultRecord[] }) {
-  const { t } = useTranslation('screenings');
-  const latestRecord = records.at(-1);
-  if (latestRecord === undefined) {
-    return (
-      <StateView
-        kind="empty"
-        artwork={artworks.emptyTrends}
-        title={t('history.emptyTitle')}
-        message={t('history.emptyMessage')}
-      />
-    );
-  }
-
-  return (
-    <>
-      <ScoreChart results={listScoresUntil(records, latestRecord)} />
-      <SectionHeader title={t('chart.allResults')} detail={INSTRUMENTS[tool].name} />
-    </>
-  );
-}
+import { listScoresUntil } from './score-history';
 
 export function HistoryScreen() {
   const { t } = useTranslation('screenings');
@@ -53,31 +31,46 @@ export function HistoryScreen() {
     );
   }
 
-  const tool = isScreeningTool(params.tool) ? params.tool : (records.at(-1)?.data.tool ?? 'phq9');
-  const toolRecords = records.filter(({ data }) => data.tool === tool);
-  const startLabel = t(toolRecords.length === 0 ? 'history.takeCheck' : 'history.takeAgain');
+  const latestRecord = records.findLast(({ data }) => data.tool === params.tool) ?? records.at(-1);
+  if (latestRecord === undefined) {
+    return (
+      <Screen title={t('history.title')} {...refreshProps}>
+        <StateView
+          kind="empty"
+          artwork={artworks.emptyTrends}
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+          action={{ label: t('history.takeCheck'), onPress: () => router.dismissTo('/screenings') }}
+        />
+      </Screen>
+    );
+  }
+
+  const { tool } = latestRecord.data;
+  const completedTools = SCREENING_TOOLS.filter((value) => records.some(({ data }) => data.tool === value));
 
   return (
     <Screen
       title={t('history.title')}
       isScrollable={false}
       isPadded={false}
-      footer={<Button label={startLabel} onPress={() => router.push(`/screenings/${tool}`)} />}
+      footer={<Button label={t('history.takeAgain')} onPress={() => router.push(`/screenings/${tool}`)} />}
     >
       <ScreenList
         {...refreshProps}
-        data={toolRecords.toReversed()}
+        data={records.filter(({ data }) => data.tool === tool).reverse()}
         ItemSeparatorComponent={ListDivider}
         renderItem={({ item }) => <HistoryRow record={item} />}
         ListHeaderComponent={
           <Column gap="xl">
             <ChipGroup
               label={t('history.filter')}
-              options={SCREENING_TOOLS.map((value) => ({ value, label: t(`tools.${value}.name`) }))}
+              options={completedTools.map((value) => ({ value, label: t(`tools.${value}.name`) }))}
               value={tool}
               onChange={(value) => router.setParams({ tool: value })}
             />
-            <ToolSummary tool={tool} records={toolRecords} />
+            <ScoreChart results={listScoresUntil(records, latestRecord)} />
+            <SectionHeader title={t('chart.allResults')} detail={INSTRUMENTS[tool].name} />
           </Column>
         }
       />

@@ -12,6 +12,9 @@ interface Instrument {
   notice: string;
 }
 
+/** Selects the helpline that follows a risk answer. */
+export const RISK_CATEGORIES = ['suicidal_ideation'] as const;
+
 export const INSTRUMENTS: Record<ScreeningTool, Instrument> = {
   phq9: {
     ...CREDIT_BY_SCREENING_TOOL.phq9,

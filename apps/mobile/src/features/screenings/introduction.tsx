@@ -4,7 +4,6 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../data/services-context';
 import { useToday } from '../../data/use-current-time';
 import { useLanguage } from '../../data/values/use-locale';
@@ -17,14 +16,16 @@ import { IconLine } from '../../ui/icon-line';
 import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { AutoAlertNotice } from '../contacts/auto-alert-notice';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { InstrumentNotice } from './instrument-notice';
-import { INSTRUMENTS } from './instruments';
+import { INSTRUMENTS, RISK_CATEGORIES } from './instruments';
 import { defineScreeningDraft, type ScreeningDraft } from './screening-draft';
 
-const ARTWORK_WINDOW_FRACTION = 0.19;
+const ARTWORK_HEIGHT = 160;
+const COMPACT_ARTWORK_HEIGHT = 80;
 
 interface IntroductionProps {
   tool: ScreeningTool;
@@ -39,7 +40,8 @@ export function Introduction({ tool, onStart }: IntroductionProps) {
   const [language] = useLanguage();
   const [draft] = useAccountValue(defineScreeningDraft(tool));
   const { artwork, color, minuteCount } = INSTRUMENTS[tool];
-  const artworkHeight = useWindowDimensions().height * ARTWORK_WINDOW_FRACTION;
+  const artworkHeight = useIsWindowShort() ? COMPACT_ARTWORK_HEIGHT : ARTWORK_HEIGHT;
+  const hasRiskAnswer = draft !== null && getScreeningSeverity(tool, draft.answers) !== null;
 
   function startNewDraft() {
     onStart({
@@ -64,19 +66,17 @@ export function Introduction({ tool, onStart }: IntroductionProps) {
     <Screen title={t(`tools.${tool}.title`)} footer={footer}>
       {/* The start button is pinned, so the notice comes first to be seen without scrolling. */}
       {hasRiskItems(tool) && <AutoAlertNotice />}
-      {draft !== null && (
-        <Notice
-          kind="success"
-          message={t('introduction.draft', { date: formatLocalDate(draft.startDate, 'dayMonth') })}
-        />
+      {hasRiskAnswer ? (
+        <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
+      ) : (
+        <Card color={color}>
+          <Illustration artwork={artwork} width="100%" height={artworkHeight} />
+        </Card>
       )}
-      {draft !== null && getScreeningSeverity(tool, draft.answers) !== null && (
-        <HotlineCard title={t('question.helpTitle')} categories={['suicidal_ideation']} link={null} />
-      )}
-      <Card color={color}>
-        <Illustration artwork={artwork} width="100%" height={artworkHeight} />
-      </Card>
       <PageHeading title={t(`tools.${tool}.heading`)} message={t(`tools.${tool}.description`)} />
+      {draft !== null && (
+        <Notice message={t('introduction.draft', { date: formatLocalDate(draft.startDate, 'dayMonth') })} />
+      )}
       <Column gap="md">
         <IconLine icon={ClockIcon}>{t('introduction.duration', { count: minuteCount })}</IconLine>
         <IconLine icon={ClipboardTextIcon}>{t('introduction.notDiagnosis')}</IconLine>

@@ -9,30 +9,32 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { INSTRUMENTS } from './instruments';
-import { useIsHeightLimited } from './use-is-height-limited';
 import { useItemText } from './use-item-text';
 
-/** A longer question uses a smaller type size, which keeps its answers on the screen. */
 const SHORT_QUESTION_MAX_LENGTH = 60;
+const MAX_FULL_SIZE_ANSWER_COUNT = 4;
 
 interface QuestionProps {
   tool: ScreeningTool;
   itemIndex: number;
   questionNumber: number;
+  isHeightLimited: boolean;
   answer: number | null;
   onAnswer: (answer: number) => void;
 }
 
-export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: QuestionProps) {
+/** Shrinks to keep every answer in view, because a hidden answer is chosen less often and biases the score. */
+export function Question({ tool, itemIndex, questionNumber, isHeightLimited, answer, onAnswer }: QuestionProps) {
   const { t } = useTranslation('screenings');
   const { getInstructionText, getQuestionText, getAnswerText } = useItemText(tool);
   const { itemCount, answerValues } = SCREENING_FORMATS[tool];
   const instruction = getInstructionText(itemIndex);
   const question = getQuestionText(itemIndex);
-  const isHeightLimited = useIsHeightLimited();
-  const isCompact = isHeightLimited || question.wording.length > SHORT_QUESTION_MAX_LENGTH;
-  // An answer that is scrolled out of view is chosen less often, which would bias the score.
-  const maxFullSizeAnswerCount = isCompact ? 2 : 4;
+  const isLong = question.wording.length > SHORT_QUESTION_MAX_LENGTH;
+  const hasManyAnswers = answerValues.length > MAX_FULL_SIZE_ANSWER_COUNT;
+  const isCompact = isHeightLimited || isLong;
+  const isDense = isHeightLimited && (isLong || hasManyAnswers);
+  const compactVariant = isDense ? 'heading' : 'title';
   const position = t(tool === 'cssrs' ? 'question.openPosition' : 'question.position', {
     number: questionNumber,
     itemCount,
@@ -47,9 +49,11 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
   return (
     <Column gap={isHeightLimited ? 'md' : 'lg'}>
       <Column gap={isHeightLimited ? 'xs' : 'sm'} style={!isCompact && styles.prompt}>
-        <Text variant="label" weight="bold" color="link">
-          {position}
-        </Text>
+        {!isDense && (
+          <Text variant="label" weight="bold" color="link">
+            {position}
+          </Text>
+        )}
         <Text
           script="latin"
           accessibilityLanguage="en"
@@ -58,7 +62,7 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
         >
           {instruction.wording}
         </Text>
-        <Text role="heading" script="latin" accessibilityLanguage="en" variant={isCompact ? 'title' : 'display'}>
+        <Text role="heading" script="latin" accessibilityLanguage="en" variant={isCompact ? compactVariant : 'display'}>
           {question.wording}
         </Text>
         {question.readingAid !== undefined && (
@@ -66,8 +70,10 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
             <Text variant="caption" weight="bold">
               {t('question.readingAid')}
             </Text>
-            <Text variant="bodySmall">{instruction.readingAid}</Text>
-            <Text variant="bodyStrong">{question.readingAid}</Text>
+            <Text variant={isDense ? 'caption' : 'bodySmall'} weight="regular">
+              {instruction.readingAid}
+            </Text>
+            <Text variant={isDense ? 'label' : 'bodyStrong'}>{question.readingAid}</Text>
           </Card>
         )}
       </Column>
@@ -76,7 +82,8 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
         options={options}
         value={answer}
         onChange={onAnswer}
-        isCompact={options.length > maxFullSizeAnswerCount}
+        isCompact={hasManyAnswers || (isCompact && tool !== 'cssrs')}
+        isDense={isDense}
       />
     </Column>
   );
@@ -85,5 +92,5 @@ export function Question({ tool, itemIndex, questionNumber, answer, onAnswer }: 
 const styles = StyleSheet.create({
   // The answers keep their position from one short question to the next.
   prompt: { minHeight: 176 },
-  readingAid: { gap: spacing.xxs, marginTop: spacing.xs, padding: spacing.md },
+  readingAid: { gap: spacing.xxs, marginTop: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
 });

@@ -1,52 +1,49 @@
 import { SCREENING_FORMATS } from '@wellness/domain';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../ui/announce';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ProgressScreen } from '../../ui/progress-screen';
-import { Text } from '../../ui/text';
+import type { ScreenScrollHandle } from '../../ui/screen-scroll-view';
 import { spacing } from '../../ui/tokens';
 import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { HotlineCard } from '../hotlines/hotline-card';
+import { RISK_CATEGORIES } from './instruments';
 import { Question } from './question';
+import { CompactQuestionFooter, QuestionFooter } from './question-footer';
 import { useIsHeightLimited } from './use-is-height-limited';
 import { useQuestionnaire, type QuestionnaireOptions } from './use-questionnaire';
-
-const RISK_CATEGORIES = ['suicidal_ideation'] as const;
 
 /** With limited height, the helpline is pinned, because it would otherwise be scrolled out of view. */
 export function Questionnaire(props: QuestionnaireOptions) {
   const { t } = useTranslation(['screenings', 'common']);
-  const isHeightLimited = useIsHeightLimited();
   const { tool } = props;
   const { itemIndex, questionNumber, answer, isLastItem, hasRiskAnswer, hasSaveFailed, ...actions } =
     useQuestionnaire(props);
+  const isHeightLimited = useIsHeightLimited() || hasSaveFailed;
+  const scrollViewRef = useRef<ScreenScrollHandle>(null);
+  const [isEndVisible, setIsEndVisible] = useState(true);
   useAnnouncement(hasRiskAnswer ? t('question.helpTitle') : null);
 
+  const nextAction = {
+    label: t(isLastItem ? 'question.finish' : 'common:actions.next'),
+    disabled: answer === null,
+    onPress: actions.confirmAnswer,
+  };
   const footer = (
     <>
       {hasSaveFailed && <Notice kind="error" message={t('question.saveFailed')} />}
       {hasRiskAnswer && isHeightLimited && <HotlineCallButton categories={RISK_CATEGORIES} />}
-      <Row align="stretch">
-        <Button
-          variant="secondary"
-          label={t('common:actions.back')}
-          onPress={actions.showPreviousItem}
-          style={styles.backButton}
+      {isHeightLimited ? (
+        <CompactQuestionFooter
+          onBack={actions.showPreviousItem}
+          nextAction={nextAction}
+          onShowMoreAnswers={isEndVisible ? null : () => scrollViewRef.current?.scrollToEnd()}
         />
-        <Button
-          label={t(isLastItem ? 'question.finish' : 'common:actions.next')}
-          disabled={answer === null}
-          onPress={actions.confirmAnswer}
-          style={styles.nextButton}
-        />
-      </Row>
-      {!isHeightLimited && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('question.footnote')}
-        </Text>
+      ) : (
+        <QuestionFooter onBack={actions.showPreviousItem} nextAction={nextAction} />
       )}
     </>
   );
@@ -59,6 +56,8 @@ export function Questionnaire(props: QuestionnaireOptions) {
       navigation="close"
       footer={footer}
       scrollResetKey={itemIndex}
+      scrollViewRef={scrollViewRef}
+      onEndVisibleChange={setIsEndVisible}
       contentStyle={styles.content}
     >
       <Question
@@ -66,11 +65,14 @@ export function Questionnaire(props: QuestionnaireOptions) {
         tool={tool}
         itemIndex={itemIndex}
         questionNumber={questionNumber}
+        isHeightLimited={isHeightLimited}
         answer={answer}
         onAnswer={actions.selectAnswer}
       />
       {hasRiskAnswer && !isHeightLimited && (
-        <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
+        <Column justify="flex-end" style={styles.helpline}>
+          <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
+        </Column>
       )}
     </ProgressScreen>
   );
@@ -78,7 +80,5 @@ export function Questionnaire(props: QuestionnaireOptions) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  headerProgress: { flex: 1 },
-  backButton: { minWidth: '30%' },
-  nextButton: { flex: 1 },
+  helpline: { flexGrow: 1 },
 });

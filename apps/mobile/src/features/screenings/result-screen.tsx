@@ -10,17 +10,21 @@ import { List } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
+import { useTheme } from '../../ui/theme';
+import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { AnswersRow } from './answers-row';
 import { getBandGuidance } from './band-guidance';
 import { CssrsResultView } from './cssrs-result-view';
 import { DeleteResultRow } from './delete-result-row';
 import { InstrumentNotice } from './instrument-notice';
+import { RISK_CATEGORIES } from './instruments';
 import { ResultsErrorView } from './results-error-view';
 import { listScoresUntil, toScoredResult, type ResultRecord } from './score-history';
 import { ScoredResultView } from './scored-result-view';
 
 function ResultDetails({ record }: { record: ResultRecord }) {
   const { t } = useTranslation(['screenings', 'common']);
+  const { isLargeText } = useTheme();
   // An unreadable earlier result hides the chart, but not this result and its advice.
   const { data: records = [] } = useRecords('screening_result');
   const { tool, answers } = record.data;
@@ -28,8 +32,11 @@ function ResultDetails({ record }: { record: ResultRecord }) {
   const hasRiskAnswer = getScreeningSeverity(tool, answers) !== null;
   const hasCallButton =
     result === null || getBandGuidance(result.tool, result.band.name, hasRiskAnswer).kind === 'support';
+  // Large text pushes the helpline card out of view.
+  const isCallPinned = hasCallButton && isLargeText;
+  const hotlineCategories = tool === 'cssrs' || hasRiskAnswer ? RISK_CATEGORIES : [];
 
-  const footer =
+  const nextAction =
     tool === 'phq9' && hasRiskAnswer ? (
       <Button label={t('result.offerSafetyCheck')} onPress={() => router.push('/screenings/cssrs')} />
     ) : (
@@ -41,12 +48,17 @@ function ResultDetails({ record }: { record: ResultRecord }) {
     );
 
   return (
-    <Screen title={t('result.title')} navigation="close" footer={footer}>
+    <Screen
+      title={t('result.title')}
+      navigation="close"
+      footer={isCallPinned ? <HotlineCallButton categories={hotlineCategories} /> : nextAction}
+    >
       {result === null ? (
         <CssrsResultView record={record} />
       ) : (
         <ScoredResultView result={result} history={listScoresUntil(records, record)} hasRiskAnswer={hasRiskAnswer} />
       )}
+      {isCallPinned && nextAction}
       <Column gap="xxs">
         <SectionHeader title={t('result.detailsTitle')} />
         <List>

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
+import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { useTranslation } from 'react-i18next';
 import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { getBandGuidance } from './band-guidance';
+import { RISK_CATEGORIES } from './instruments';
 import { NextSteps } from './next-steps';
 import { ScoreCard } from './score-card';
 import { ScoreChart } from './score-chart';
@@ -19,21 +22,24 @@ export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResul
   const { t } = useTranslation('screenings');
   const { tool, band } = result;
   const { kind, textKey } = getBandGuidance(tool, band.name, hasRiskAnswer);
-  const chart = (
-    <ScoreChart
-      results={history}
-      action={{ label: t('chart.allResults'), onPress: () => router.dismissTo(`/screenings/history?tool=${tool}`) }}
-    />
+  const historyAction = {
+    label: t('chart.allResults'),
+    onPress: () => router.dismissTo(`/screenings/history?tool=${tool}`),
+  };
+  const hasTrend = history.length > 1;
+  const trend = hasTrend ? (
+    <ScoreChart results={history} action={historyAction} />
+  ) : (
+    <Notice icon={ChartLineIcon} message={t('chart.first')} action={historyAction} />
   );
 
   if (kind === 'explanation') {
-    const hasTrend = history.length > 1;
     return (
       <>
         <ScoreCard result={result} explanation={t(`explanations.${textKey}`)} />
-        {hasTrend && chart}
+        {hasTrend && trend}
         <NextSteps stepNames={[tool, 'talk']} />
-        {!hasTrend && chart}
+        {!hasTrend && trend}
       </>
     );
   }
@@ -42,17 +48,16 @@ export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResul
     <>
       <PageHeading title={t(`support.${textKey}.headline`)} message={t(`support.${textKey}.message`)} />
       <Column gap="md">
-        {!hasRiskAnswer && <ScoreCard result={result} />}
         <HotlineCard
           title={t('result.supportTitle')}
           message={t('result.supportMessage')}
-          categories={hasRiskAnswer ? ['suicidal_ideation'] : []}
+          categories={hasRiskAnswer ? RISK_CATEGORIES : []}
           link={null}
         />
-        {hasRiskAnswer && <ScoreCard result={result} />}
+        <ScoreCard result={result} />
       </Column>
       <NextSteps stepNames={['talk', hasRiskAnswer ? 'safetyPlan' : tool]} />
-      {chart}
+      {trend}
     </>
   );
 }

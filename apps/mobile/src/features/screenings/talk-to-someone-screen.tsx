@@ -7,6 +7,7 @@ import { PageHeading, SectionHeader } from '../../ui/headings';
 import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { ConversationOpeners } from './conversation-openers';
@@ -21,10 +22,16 @@ const TIPS = [
 
 export function TalkToSomeoneScreen() {
   const { t } = useTranslation('screenings');
+  const isWindowShort = useIsWindowShort();
   return (
     <Screen title={t('talk.title')}>
-      <Illustration artwork={screeningArtworks.twoCups} width="100%" height={150} />
-      <PageHeading align="center" title={t('talk.heading')} message={t('talk.message')} />
+      <Illustration artwork={screeningArtworks.twoCups} width="100%" height={isWindowShort ? 88 : 150} />
+      <PageHeading
+        align="center"
+        variant={isWindowShort ? 'title' : 'display'}
+        title={t('talk.heading')}
+        message={t('talk.message')}
+      />
       <ConversationOpeners />
       <Column gap="xxs">
         <SectionHeader title={t('talk.tipsTitle')} />
