@@ -1,5 +1,7 @@
+import { randomInt } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { saveSampleCheckIn } from '../e2e/support/check-ins.ts';
+import type { AccountOptions } from '../support/dev-api.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 
 async function openSheet(page: Page, buttonName: RegExp) {
@@ -11,7 +13,13 @@ async function waitForHistory(page: Page) {
   await page.getByRole('button', { name: /day: Happy/ }).waitFor();
 }
 
-const waitForSettings: ScreenState['prepare'] = ({ page }) => page.getByRole('button', { name: 'Sign out' }).waitFor();
+const waitForSettings = (page: Page) => page.getByRole('button', { name: 'Sign out' }).waitFor();
+
+/** Settings shows the account's address, so the state gets one that a person could have. */
+function createSettingsState(act: (page: Page) => Promise<void>, account: AccountOptions = {}): ScreenState {
+  const email = `${account.displayName ?? 'Meera'}${randomInt(1e6)}@example.test`.toLowerCase();
+  return { account: { email, ...account }, path: '/settings', prepare: ({ page }) => act(page) };
+}
 
 export const screens: ScreenDefinition[] = [
   {
@@ -35,15 +43,14 @@ export const screens: ScreenDefinition[] = [
     name: 'settings',
     route: '(account)/settings',
     states: {
-      default: { path: '/settings', prepare: waitForSettings },
-      parent: { account: { role: 'parent', displayName: 'Lakshmi' }, path: '/settings', prepare: waitForSettings },
-      name: { path: '/settings', prepare: ({ page }) => openSheet(page, /^Change your name/) },
-      language: { path: '/settings', prepare: ({ page }) => openSheet(page, /^Language/) },
-      'sign-out': { path: '/settings', prepare: ({ page }) => openSheet(page, /^Sign out/) },
+      default: createSettingsState(waitForSettings),
+      parent: createSettingsState(waitForSettings, { role: 'parent', displayName: 'Anita' }),
+      name: createSettingsState((page) => openSheet(page, /^Change your name/)),
+      language: createSettingsState((page) => openSheet(page, /^Language/)),
+      'sign-out': createSettingsState((page) => openSheet(page, /^Sign out/)),
       'sign-out-unsynced': {
-        path: '/settings',
+        ...createSettingsState((page) => saveSampleCheckIn(page).then(() => openSheet(page, /^Sign out/))),
         settings: { isAirplaneMode: true },
-        prepare: ({ page }) => saveSampleCheckIn(page).then(() => openSheet(page, /^Sign out/)),
       },
     },
   },

@@ -27,6 +27,10 @@ export const screens: ScreenDefinition[] = [
         await clickToShow(page, 'button', 'Start the reset', 'Check your inbox');
       }),
       'reset-pending': { path: resetRequestPath, prepare: waitForText('A PIN reset was requested') },
+      'reset-waiting': {
+        path: resetRequestPath,
+        prepare: ({ page }) => clickToShow(page, 'button', 'Forgot your PIN?', 'The wait has started'),
+      },
       'reset-request': {
         path: resetRequestPath,
         prepare: ({ page }) => enterPin(page).then(() => page.getByText('Someone asked').waitFor()),
@@ -45,6 +49,14 @@ export const screens: ScreenDefinition[] = [
         await clickToShow(page, 'button', 'Turn off the PIN', 'Without a PIN');
       }),
       introduction: { path: '/app-lock', prepare: waitForText('Keep this just for you') },
+      'new-pin': {
+        path: '/app-lock',
+        async prepare({ page }) {
+          await clickToShow(page, 'button', 'Choose a PIN', 'Choose 6 digits');
+          await enterPin(page, '123456');
+          await page.getByText('easy to guess').waitFor();
+        },
+      },
       choices: {
         path: '/app-lock',
         async prepare({ page }) {

@@ -1,7 +1,22 @@
+import type { Page } from '@playwright/test';
 import { saveSampleCheckIn, selectMood } from '../e2e/support/check-ins.ts';
 import { createFamily, sendNote } from '../e2e/support/families.ts';
+import { openPath } from '../support/device.ts';
 import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
+
+const FIRST_SYNC_TIMEOUT_MS = 3000;
+const TOAST_DURATION_MS = 4000;
+
+/** Restarts the app without its timers of delayMs, so that a temporary state lasts through every variant. */
+async function disableTimers(page: Page, delayMs: number): Promise<void> {
+  await page.addInitScript((disabledDelayMs) => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (handler, timeoutMs, ...args) =>
+      timeoutMs === disabledDelayMs ? 0 : startTimer(handler, timeoutMs, ...args);
+  }, delayMs);
+  await openPath(page, '/');
+}
 
 export const screens: ScreenDefinition[] = [
   {
@@ -34,6 +49,7 @@ export const screens: ScreenDefinition[] = [
         time: '18:20',
         settings: { isAirplaneMode: true },
         async prepare({ page }) {
+          await disableTimers(page, TOAST_DURATION_MS);
           await selectMood(page, 'Grateful');
           await page.getByRole('button', { name: 'Save check-in' }).click();
           await page.getByText('Saved on this phone for now').waitFor();
@@ -50,7 +66,10 @@ export const screens: ScreenDefinition[] = [
       loading: {
         path: ({ page }) => page.route('**/v1/sync/pull', () => undefined).then(() => '/'),
         time: '18:20',
-        prepare: ({ page }) => page.getByRole('progressbar', { name: 'Loading' }).waitFor(),
+        async prepare({ page }) {
+          await disableTimers(page, FIRST_SYNC_TIMEOUT_MS);
+          await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+        },
       },
       'read-error': {
         path: '/',
@@ -58,7 +77,7 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await failStorage(page, 'getItem', '/check_in/');
           await saveSampleCheckIn(page);
-          await page.getByRole('heading', { name: 'That got stuck' }).waitFor();
+          await page.getByText('We couldn’t open your check-ins').waitFor();
         },
       },
     },

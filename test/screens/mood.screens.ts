@@ -45,6 +45,13 @@ export const screens: ScreenDefinition[] = [
         path: '/check-in',
         prepare: ({ page }) => clickButton(page, 'Okay').then(() => clickButton(page, 'Today')),
       },
+      'note-too-long': {
+        path: '/check-in',
+        async prepare({ page }) {
+          await clickButton(page, 'Angry');
+          await page.getByRole('textbox', { name: 'Note' }).fill('He read my messages again and laughed. '.repeat(8));
+        },
+      },
       draft: {
         path: '/check-in',
         async prepare({ page }) {

@@ -66,7 +66,7 @@ export const screens: ScreenDefinition[] = [
         path: seedBeforePath(path, (session) => reportCrisisEvent(session, { severity: 'low' })),
         prepare: waitForText('Charts can wait'),
       },
-      loading: createRequestStates({ path }, '**/v1/entitlements').loading,
+      ...createRequestStates({ path }, '**/v1/entitlements'),
       'read-error': {
         account: { entitlements: ['premium'] },
         path,

@@ -1,5 +1,6 @@
 import { createCheckIn, createJournalEntry, listLocalDates } from '@wellness/domain';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { isRecordKey, parseRecordKey } from '../../src/data/records/record-key';
 import { createRecordStore } from '../../src/data/records/record-store';
 import { openAccountStorage } from '../../src/data/session/account-storage';
@@ -91,6 +92,18 @@ describe('storage reads', () => {
     await pressButton('Save check-in');
     await screen.findByRole('button', { name: /Checked in.*Anxious/ });
     expect(listReadRecords()).toEqual(['check_in/2027-01-07', 'check_in/2027-01-08']);
+  });
+});
+
+describe('mood carousel', () => {
+  it.each([
+    [-80, 'Sad'],
+    [80, 'Tired'],
+    [-10, 'Anxious'],
+  ])('follows a swipe of %i points from Anxious with %s', async (translationX, expectedMood) => {
+    await fillCheckIn('');
+    await act(() => fireGestureHandler(getByGestureTestId('mood-swipe'), [{ translationX }]));
+    expect(screen.getByRole('heading', { name: expectedMood })).toBeOnTheScreen();
   });
 });
 

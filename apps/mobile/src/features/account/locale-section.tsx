@@ -6,15 +6,14 @@ import { LanguageRow } from './language-row';
 import { ListSection } from './list-section';
 
 export function LocaleSection() {
-  const { t } = useTranslation(['account', 'places']);
+  const { t } = useTranslation('account');
   const { region } = useAccount();
   return (
     <ListSection title={t('locale.title')}>
       <LanguageRow />
       <ListRow
-        title={t('locale.region')}
+        title={t(`locale.region.${region}`)}
         description={t('locale.regionHint')}
-        value={t(`places:regions.${region}`)}
         icon={GlobeHemisphereEastIcon}
         tint="grounding"
       />

@@ -1,6 +1,7 @@
 import { useAccount } from '../../data/services-context';
 import { Screen } from '../../ui/screen';
 import { WeekCard } from '../mood/week-card';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AccountSection } from './account-section';
 import { CareSection } from './care-section';
 import { DataSection } from './data-section';
@@ -8,8 +9,9 @@ import { RoutineSection } from './routine-section';
 
 export function YouScreen() {
   const { displayName } = useAccount();
+  const refreshProps = usePullToRefresh();
   return (
-    <Screen title={displayName} navigation="none">
+    <Screen title={displayName} navigation="none" {...refreshProps}>
       <WeekCard />
       <CareSection />
       <RoutineSection />

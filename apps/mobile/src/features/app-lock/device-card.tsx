@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { IconDiamond } from '../../ui/diamond';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 
 export function DeviceCard({ device, onSignOut }: { device: SignedInDevice; onSignOut: () => void }) {
   const { t } = useTranslation('app-lock');
@@ -17,7 +18,7 @@ export function DeviceCard({ device, onSignOut }: { device: SignedInDevice; onSi
   const lastActivity = { date: formatDate(lastActiveAt, 'dayMonth'), time: formatTime(lastActiveAt) };
 
   return (
-    <Card color={isCurrent ? 'successContainer' : 'surface'}>
+    <Card color={isCurrent ? 'successContainer' : 'surface'} style={styles.card}>
       <Row gap="md">
         <IconDiamond icon={DeviceMobileIcon} tint={isCurrent ? 'study' : 'relaxation'} size={48} />
         <View style={styles.details}>
@@ -43,5 +44,6 @@ export function DeviceCard({ device, onSignOut }: { device: SignedInDevice; onSi
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   details: { flex: 1 },
 });

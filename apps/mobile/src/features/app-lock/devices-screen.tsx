@@ -11,11 +11,14 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { showToast } from '../../ui/toast';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { MissingListView } from '../contacts/list-states';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { DeviceCard } from './device-card';
+
+const CARD_HEIGHT = 150;
 
 function useDevices() {
   const { apiClient } = useAccountServices();
@@ -66,6 +69,14 @@ export function DevicesScreen() {
   const [selectedDevice, setSelectedDevice] = useState<SignedInDevice | null>(null);
   const closeSheet = () => setSelectedDevice(null);
 
+  if (query.isLoadingError) {
+    return (
+      <Screen title={t('devices.title')}>
+        <MissingListView isFullScreen query={query} errorTitle={t('devices.loadFailed')} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen title={t('devices.title')} {...refreshProps}>
       <PageHeading
@@ -73,7 +84,10 @@ export function DevicesScreen() {
         message={t(query.data?.length === 1 ? 'devices.onlyDevice' : 'devices.message')}
       />
       {query.data === undefined ? (
-        <MissingListView query={query} errorTitle={t('devices.loadFailed')} />
+        <SkeletonGroup>
+          <Skeleton height={CARD_HEIGHT} />
+          <Skeleton height={CARD_HEIGHT} />
+        </SkeletonGroup>
       ) : (
         <Column>
           {query.data.map((device) => (

@@ -26,6 +26,7 @@ interface PinScreenProps {
   /** Without it the screen has no back button. */
   onBack?: () => void;
   link?: ButtonProps;
+  /** Replaces message. */
   notice?: ReactNode;
 }
 
@@ -33,9 +34,9 @@ export function PinScreen({ title, message, pad, onBack, link, notice }: PinScre
   const { isLargeText } = useTheme();
   const timeOfDay = getTimeOfDay(useCurrentTime(), useServices().clock.getTimeZone());
   const sceneHeight = useSafeAreaInsets().top + SCENE_HEIGHT;
-  const hasArtwork = useWindowDimensions().height >= sceneHeight + CONTENT_HEIGHT && !isLargeText && !notice;
+  const hasArtwork = useWindowDimensions().height >= sceneHeight + CONTENT_HEIGHT && !isLargeText;
   // A back button has too little contrast on the night sky.
-  const hasScene = hasArtwork && !onBack;
+  const hasScene = hasArtwork && !onBack && !notice;
 
   return (
     <Screen
@@ -46,8 +47,10 @@ export function PinScreen({ title, message, pad, onBack, link, notice }: PinScre
       contentStyle={styles.content}
     >
       {hasArtwork && !hasScene && <StepIllustration artwork={lockArtworks.lockedJournal} />}
-      {notice}
-      <PageHeading title={title} message={message} align="center" />
+      <Column gap="md">
+        <PageHeading title={title} message={notice ? undefined : message} align="center" />
+        {notice}
+      </Column>
       <Column>
         <PinPad {...pad} />
         {link && <Button variant="link" {...link} />}

@@ -1,4 +1,5 @@
 import { addDaysToLocalDate, type LocalDate, type LocalDateRange } from '@wellness/domain';
+import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
 import { LockSimpleOpenIcon } from 'phosphor-react-native/src/icons/LockSimpleOpen';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
@@ -14,11 +15,11 @@ import { ChipGroup } from '../../ui/chip';
 import { RadioGroup } from '../../ui/choice';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
-import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { usePinConfirmation } from '../app-lock/use-pin-confirmation';
+import { StepIllustration } from '../auth/step-illustration';
 import { getYear } from '../journal/calendar/get-year';
 import { JOURNAL_RECORD_TYPES } from '../journal/journal-records';
 import { exportArtwork } from './export-artwork';
@@ -64,7 +65,7 @@ export function ExportOptionsView({ options, error, onChange, onExport }: Export
   const formatOptions = [
     { value: 'archive' as const, label: t('formats.archive.label'), description: archiveDescription },
     { value: 'journal' as const, label: t('formats.journal.label'), description: t('formats.journal.description') },
-  ].filter(({ value }) => value === 'archive' || dates.length > 0);
+  ];
   const confirmExport = () => confirmWithPin({ message: t('pinMessage'), onConfirm: onExport });
 
   return (
@@ -72,17 +73,21 @@ export function ExportOptionsView({ options, error, onChange, onExport }: Export
       title={t('title')}
       footer={<Button label={t(`formats.${options.format}.action`)} onPress={confirmExport} />}
     >
+      <StepIllustration artwork={exportArtwork} />
+      <PageHeading align="center" title={t('heading')} message={t('message')} />
       {error && <Notice kind="error" message={error instanceof ApiError ? getErrorMessage(error) : t('failed')} />}
       {!isOnline && <Notice icon={WifiSlashIcon} title={t('offline.title')} message={t('offline.message')} />}
-      {isOnline && !error && <Illustration artwork={exportArtwork} width="100%" height={144} />}
-      <PageHeading align="center" title={t('heading')} message={t('message')} />
       <Column gap="md">
-        <RadioGroup
-          label={t('formats.label')}
-          options={formatOptions}
-          value={options.format}
-          onChange={(format) => onChange({ format })}
-        />
+        {dates.length > 0 ? (
+          <RadioGroup
+            label={t('formats.label')}
+            options={formatOptions}
+            value={options.format}
+            onChange={(format) => onChange({ format })}
+          />
+        ) : (
+          <Notice kind="success" icon={FileZipIcon} title={t('formats.archive.label')} message={archiveDescription} />
+        )}
         {options.format === 'journal' && (
           <ChipGroup
             isScrollable

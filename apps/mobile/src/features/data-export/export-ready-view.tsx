@@ -6,19 +6,21 @@ import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
 import { LockSimpleOpenIcon } from 'phosphor-react-native/src/icons/LockSimpleOpen';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ExportDirectory } from '../../ports/data-export-ports';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
-import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
+import { spacing } from '../../ui/tokens';
+import { StepIllustration } from '../auth/step-illustration';
 import { formatDateRange } from './documents/render-document';
 import { useDocumentContext } from './documents/use-document-context';
 import { exportArtwork } from './export-artwork';
@@ -89,7 +91,7 @@ export function ExportReadyView({ result, directory, onBack }: ExportReadyViewPr
   );
   return (
     <Screen title={t('title')} onBack={onBack} footer={footer}>
-      <Illustration artwork={exportArtwork} width="100%" height={144} />
+      {result.missingSections.length === 0 && <StepIllustration artwork={exportArtwork} />}
       <PageHeading
         align="center"
         title={t('ready.title')}
@@ -99,7 +101,7 @@ export function ExportReadyView({ result, directory, onBack }: ExportReadyViewPr
       {unreadableRecordIds.length > 0 && (
         <Notice message={t('missing.unreadable', { count: unreadableRecordIds.length })} />
       )}
-      <Card>
+      <Card style={styles.fileList}>
         <List>
           {files.map(({ fileName, range }, index) => (
             <ListRow
@@ -120,3 +122,7 @@ export function ExportReadyView({ result, directory, onBack }: ExportReadyViewPr
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fileList: { paddingVertical: spacing.sm },
+});

@@ -14,11 +14,11 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
-import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { StepIllustration } from '../auth/step-illustration';
 import { importArtwork } from './import-artwork';
 import { UndoImportButton } from './undo-import-button';
 
@@ -53,14 +53,9 @@ export function ChooseFileView({ error, isReading, onChoose }: ChooseFileViewPro
   );
   return (
     <Screen title={t('title')} footer={footer} scrollResetKey={error?.message}>
-      {error ? (
-        <RefusalNotice error={error} />
-      ) : (
-        <Column align="center">
-          <Illustration artwork={importArtwork} width={180} />
-        </Column>
-      )}
+      <StepIllustration artwork={importArtwork} />
       <PageHeading align="center" title={t('choose.title')} message={t('choose.message')} />
+      {error && <RefusalNotice error={error} />}
       <List>
         <ListRow title={t('sources.daylio')} description={t('choose.daylio')} icon={SmileyIcon} tint="breathing" />
         <ListRow title={t('sources.dayOne')} description={t('choose.dayOne')} icon={BookOpenIcon} tint="relaxation" />

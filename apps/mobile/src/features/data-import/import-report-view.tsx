@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
-import { Illustration } from '../../ui/illustration';
-import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { StepIllustration } from '../auth/step-illustration';
 import { importArtwork } from './import-artwork';
 import { ImportCounts } from './import-counts';
 import type { ImportFile } from './read-import-file';
@@ -35,9 +34,7 @@ export function ImportReportView({ file, report, onUndone }: ImportReportViewPro
   );
   return (
     <Screen title={t('title')} footer={footer}>
-      <Column align="center">
-        <Illustration artwork={importArtwork} width={180} />
-      </Column>
+      <StepIllustration artwork={importArtwork} />
       <PageHeading align="center" title={title} message={message} />
       <ImportCounts
         counts={[

@@ -1,14 +1,16 @@
-import { countImportMoodLabels, MOODS, type ImportEntry, type ImportMoodMapping, type Mood } from '@wellness/domain';
+import { countImportMoodLabels, type ImportEntry, type ImportMoodMapping, type Mood } from '@wellness/domain';
 import { QuestionMarkIcon } from 'phosphor-react-native/src/icons/QuestionMark';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
 import { IconDiamond } from '../../ui/diamond';
 import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { MoodCharacter } from '../../ui/mood-character';
-import type { Option } from '../../ui/option';
-import { OptionSheet } from '../../ui/option-sheet';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { MoodPicker } from '../mood/mood-picker';
 
 /** The most frequent labels are listed. The others keep their suggested mood. */
 const MAX_LABEL_COUNT = 100;
@@ -25,10 +27,13 @@ export function MoodMappingList({ entries, mapping, onChange }: MoodMappingListP
   const [sheet, setSheet] = useState({ isVisible: false, label: '' });
   if (labels.length === 0) return null;
 
-  const options: Option<Mood | 'none'>[] = [
-    ...MOODS.map((mood) => ({ value: mood, label: t(`common:moods.${mood}`) })),
-    { value: 'none', label: t('moods.none'), description: t('moods.noneDescription') },
-  ];
+  const closeSheet = () => setSheet({ ...sheet, isVisible: false });
+
+  function selectMood(mood: Mood | null): void {
+    closeSheet();
+    onChange(new Map(mapping).set(sheet.label, mood));
+  }
+
   return (
     <Column gap="xs">
       <PageHeading variant="title" title={t('moods.title')} message={t('moods.message')} />
@@ -53,14 +58,15 @@ export function MoodMappingList({ entries, mapping, onChange }: MoodMappingListP
           );
         })}
       </List>
-      <OptionSheet
-        isVisible={sheet.isVisible}
-        onClose={() => setSheet({ ...sheet, isVisible: false })}
-        title={t('moods.question', { label: sheet.label })}
-        options={options}
-        value={mapping.get(sheet.label) ?? 'none'}
-        onChange={(value) => onChange(new Map(mapping).set(sheet.label, value === 'none' ? null : value))}
-      />
+      <Sheet isVisible={sheet.isVisible} onClose={closeSheet} title={t('moods.question', { label: sheet.label })}>
+        <MoodPicker onSelect={selectMood} />
+        <Column>
+          <Button variant="secondary" label={t('moods.none')} onPress={() => selectMood(null)} />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('moods.noneDescription')}
+          </Text>
+        </Column>
+      </Sheet>
     </Column>
   );
 }

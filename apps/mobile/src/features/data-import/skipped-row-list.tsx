@@ -1,3 +1,4 @@
+import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
@@ -20,6 +21,8 @@ export function SkippedRowList({ file: { source, skippedRows } }: { file: Import
           <ListRow
             key={`${journalName}/${rowNumber}`}
             title={t(`skipped.position.${source}`, { rowNumber })}
+            icon={FileDashedIcon}
+            tint="study"
             value={journalName}
             description={t(`skipped.reasons.${reason}`)}
           />

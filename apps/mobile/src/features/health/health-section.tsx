@@ -1,6 +1,7 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -8,10 +9,11 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { HealthAccessNotice } from './health-access-notice';
+import { spacing } from '../../ui/tokens';
 import { HealthIconRow } from './health-icons';
 import { HealthSetupSheet } from './health-setup-sheet';
 import { HealthTiles, HealthTilesSkeleton } from './health-tiles';
+import { useAccessProblem } from './use-access-problem';
 import { useHealthProvider } from './use-health-provider';
 import { useHealthSync } from './use-health-sync';
 import { useDailyHealth } from './use-health-values';
@@ -20,7 +22,7 @@ function HealthInvitation({ onSetUp, onDismiss }: { onSetUp: () => void; onDismi
   const { t } = useTranslation(['health', 'common']);
   const { provider } = useHealthProvider();
   return (
-    <Card>
+    <Card style={styles.invitation}>
       <HealthIconRow size={40} />
       <Column gap="xxs">
         <Text variant="heading">{t('invitation.title')}</Text>
@@ -41,6 +43,7 @@ function HealthToday({ onSetUp }: { onSetUp: () => void }) {
   const { healthStore } = useServices();
   const { provider, openAction } = useHealthProvider();
   const { data, isError, refetch } = useDailyHealth();
+  const accessProblem = useAccessProblem(data?.access);
 
   if (isError) {
     return (
@@ -51,11 +54,11 @@ function HealthToday({ onSetUp }: { onSetUp: () => void }) {
       />
     );
   }
-  if (data === undefined) return <HealthTilesSkeleton />;
-  if (data.access !== 'granted') {
-    const action = data.access === 'denied' ? { label: t('askAgain'), onPress: onSetUp } : undefined;
-    return <HealthAccessNotice access={data.access} action={action} />;
+  if (accessProblem) {
+    const action = data?.access === 'denied' ? { label: t('askAgain'), onPress: onSetUp } : accessProblem.action;
+    return <Notice {...accessProblem} action={action} />;
   }
+  if (data?.values === undefined) return <HealthTilesSkeleton />;
 
   const hasNoData = Object.values(data.values).every((value) => value === null);
   return (
@@ -69,7 +72,7 @@ function HealthToday({ onSetUp }: { onSetUp: () => void }) {
 /** Renders nothing on Free: Home never advertises Premium. */
 export function HealthSection() {
   const { t } = useTranslation('health');
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const { mode, isSyncOn, hasPremium, changeMode } = useHealthSync();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!hasPremium || mode === 'off') return null;
@@ -82,7 +85,7 @@ export function HealthSection() {
           {t('title')}
         </Text>
         <Row gap="xs">
-          <LockSimpleIcon size={14} color={colors.textSecondary} />
+          <LockSimpleIcon size={14 * iconScale} color={colors.textSecondary} />
           <Text variant="caption" color="textSecondary">
             {t('privacyLabel')}
           </Text>
@@ -97,3 +100,7 @@ export function HealthSection() {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  invitation: { gap: spacing.md },
+});

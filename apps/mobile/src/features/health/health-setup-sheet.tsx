@@ -10,9 +10,9 @@ import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
-import { HealthAccessNotice } from './health-access-notice';
 import { HealthIconRow } from './health-icons';
 import { HEALTH_QUERY_KEY } from './health-settings';
+import { useAccessProblem } from './use-access-problem';
 import { useHealthProvider } from './use-health-provider';
 import { useHealthSync } from './use-health-sync';
 
@@ -24,7 +24,7 @@ export function HealthSetupSheet({ isVisible, onClose }: { isVisible: boolean; o
   const { changeMode } = useHealthSync();
   const queryClient = useQueryClient();
   const request = useMutation({ mutationFn: () => healthStore.requestReadAccess() });
-  const blockedAccess = request.data === 'granted' ? undefined : request.data;
+  const accessProblem = useAccessProblem(request.data);
 
   function closeSheet() {
     request.reset();
@@ -42,41 +42,48 @@ export function HealthSetupSheet({ isVisible, onClose }: { isVisible: boolean; o
     });
   }
 
-  const footer =
-    blockedAccess === 'unavailable' ? (
-      <Button label={t('common:actions.done')} onPress={closeSheet} />
-    ) : (
+  const sheetProps = { isVisible, onClose: closeSheet, header: <HealthIconRow /> };
+  const notNowButton = <Button variant="link" label={t('common:actions.notNow')} onPress={closeSheet} />;
+
+  // Both branches render Sheet at the same position, so one modal stays open while its content changes.
+  if (accessProblem) {
+    const { title, message, action } = accessProblem;
+    const footer = action ? (
       <>
-        <Button
-          label={blockedAccess || request.isError ? t('common:actions.retry') : t('common:actions.continue')}
-          loading={request.isPending}
-          onPress={requestAccess}
-        />
-        <Button variant="link" label={t('common:actions.notNow')} onPress={closeSheet} />
+        <Button {...action} />
+        <Button variant="secondary" label={t('common:actions.retry')} onPress={requestAccess} />
+        {notNowButton}
       </>
+    ) : (
+      <Button label={t('common:actions.done')} onPress={closeSheet} />
     );
+    return <Sheet {...sheetProps} title={title} message={message} footer={footer} />;
+  }
 
   return (
     <Sheet
-      isVisible={isVisible}
+      {...sheetProps}
       hasSystemView={request.isPending}
-      onClose={closeSheet}
-      header={<HealthIconRow />}
       title={t('sheet.title', { provider })}
-      message={blockedAccess ? undefined : t('sheet.message')}
-      footer={footer}
+      message={t('sheet.message')}
+      footer={
+        <>
+          <Button
+            label={request.isError ? t('common:actions.retry') : t('common:actions.continue')}
+            loading={request.isPending}
+            onPress={requestAccess}
+          />
+          {notNowButton}
+        </>
+      }
     >
       {request.isError && <Notice kind="error" message={t('readFailed.message', { provider })} />}
-      {blockedAccess ? (
-        <HealthAccessNotice access={blockedAccess} isAnnounced />
-      ) : (
-        <Column gap="md">
-          <IconLine icon={HouseIcon}>{t('sheet.tiles')}</IconLine>
-          <IconLine icon={ChartLineIcon}>{t('sheet.insights')}</IconLine>
-          <IconLine icon={LockSimpleIcon}>{t('sheet.privacy')}</IconLine>
-          <IconLine icon={UsersIcon}>{t('sheet.sharedPhone')}</IconLine>
-        </Column>
-      )}
+      <Column gap="md">
+        <IconLine icon={HouseIcon}>{t('sheet.tiles')}</IconLine>
+        <IconLine icon={ChartLineIcon}>{t('sheet.insights')}</IconLine>
+        <IconLine icon={LockSimpleIcon}>{t('sheet.privacy')}</IconLine>
+        <IconLine icon={UsersIcon}>{t('sheet.sharedPhone')}</IconLine>
+      </Column>
     </Sheet>
   );
 }

@@ -15,12 +15,16 @@ const MIN_SINGLE_ROW_WINDOW_WIDTH = 390;
 const TILE_HEIGHT = 62;
 const TILE_RADIUS = 16;
 /** Smaller than a heading, so that a three-digit heart rate fits a quarter of the row. */
-const VALUE_FONT_SIZE = 16;
+const NARROW_VALUE_FONT_SIZE = 16;
 const EMPTY_VALUE_TEXT = '–';
 
+function useIsSingleRow(): boolean {
+  const { script, fontScale } = useTheme();
+  return useWindowDimensions().width / fontScale >= MIN_SINGLE_ROW_WINDOW_WIDTH && script === 'latin';
+}
+
 function TileGrid({ children }: { children: ReactNode }) {
-  const { script } = useTheme();
-  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WINDOW_WIDTH && script === 'latin';
+  const isSingleRow = useIsSingleRow();
   return (
     <Grid columnCount={isSingleRow ? 4 : 2} gap={isSingleRow ? 'xs' : 'sm'}>
       {children}
@@ -36,7 +40,8 @@ interface HealthTileProps {
 
 function HealthTile({ metric, value, formatValue }: HealthTileProps) {
   const { t } = useTranslation('health');
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, iconScale } = useTheme();
+  const isNarrow = useIsSingleRow();
   const MetricIcon = HEALTH_ICONS[metric];
   const name = t(`tiles.${metric}`);
   const { text, description } =
@@ -44,14 +49,19 @@ function HealthTile({ metric, value, formatValue }: HealthTileProps) {
       ? { text: EMPTY_VALUE_TEXT, description: t('tiles.emptyDescription', { name }) }
       : formatValue(value);
   return (
-    <Card accessible role="img" aria-label={description} style={styles.tile}>
+    <Card accessible role="img" aria-label={description} style={[styles.tile, isNarrow && styles.narrowTile]}>
       <Row gap="xs">
-        <MetricIcon size={14} weight="fill" color={colors.link} />
+        <MetricIcon size={14 * iconScale} weight="fill" color={colors.link} />
         <Text variant="caption" color="textSecondary" style={styles.name}>
           {name}
         </Text>
       </Row>
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: VALUE_FONT_SIZE * fontScale }}>
+      <Text
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isNarrow && { fontSize: NARROW_VALUE_FONT_SIZE * fontScale }}
+      >
         {text}
       </Text>
     </Card>
@@ -109,9 +119,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 0,
     minHeight: TILE_HEIGHT,
-    padding: spacing.sm,
+    padding: spacing.md,
     paddingRight: spacing.xxs,
     borderRadius: TILE_RADIUS,
   },
+  narrowTile: { paddingVertical: spacing.sm, paddingLeft: spacing.sm },
   name: { flexShrink: 1 },
 });

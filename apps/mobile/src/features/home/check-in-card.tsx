@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecords } from '../../data/records/use-records';
 import { useToday } from '../../data/use-current-time';
 import { useFormatters } from '../../i18n/use-formatters';
+import { createAccessibleName } from '../../ui/accessible-name';
 import { PressableCard } from '../../ui/card';
 import { moodColors } from '../../ui/colors';
 import { Row } from '../../ui/layout';
@@ -18,25 +19,30 @@ import type { CheckInRecord } from '../mood/check-in-form';
 import { CheckInReadError } from '../mood/check-in-read-error';
 
 const MAX_SMALL_CHARACTER_SIZE = 39;
+const MAX_LARGE_CHARACTER_SIZE = 72;
+const LARGE_CHARACTER_WINDOW_FRACTION = 0.18;
+/** In a narrower window, the action's label would wrap the question. */
+const MIN_WINDOW_WIDTH_FOR_ACTION_LABEL = 375;
+const ACTION_TEXT_PROPS = { variant: 'label', weight: 'bold', color: 'link' } as const;
 
 const openCheckIn = () => router.push('/check-in');
 
 function CheckInPromptCard() {
   const { t } = useTranslation('home');
-  const { colors, isLargeText } = useTheme();
-  const contentWidth = useWindowDimensions().width - 2 * (layout.screenPadding + spacing.lg);
+  const { colors, iconScale, isLargeText } = useTheme();
+  const windowWidth = useWindowDimensions().width;
+  const contentWidth = windowWidth - 2 * (layout.screenPadding + spacing.lg);
   const characterSize = Math.min(MAX_SMALL_CHARACTER_SIZE, contentWidth / MOODS.length);
+  const hasActionLabel = isLargeText || windowWidth >= MIN_WINDOW_WIDTH_FOR_ACTION_LABEL;
   return (
-    <PressableCard label={null} onPress={openCheckIn}>
+    <PressableCard label={createAccessibleName(t('checkIn.question'), t('checkIn.action'))} onPress={openCheckIn}>
       <Row wrap={isLargeText} justify="space-between">
-        <Text variant="heading" style={styles.question}>
+        <Text variant="heading" textBreakStrategy="balanced" style={styles.question}>
           {t('checkIn.question')}
         </Text>
         <Row gap="xs">
-          <Text variant="label" weight="bold" color="link">
-            {t('checkIn.action')}
-          </Text>
-          <ArrowRightIcon size={15} weight="bold" color={colors.link} />
+          {hasActionLabel && <Text {...ACTION_TEXT_PROPS}>{t('checkIn.action')}</Text>}
+          <ArrowRightIcon size={(hasActionLabel ? 15 : 20) * iconScale} weight="bold" color={colors.link} />
         </Row>
       </Row>
       <View style={styles.characters}>
@@ -52,16 +58,20 @@ function LatestCheckInCard({ record }: { record: CheckInRecord }) {
   const { t } = useTranslation(['home', 'common']);
   const { colors, colorScheme, isLargeText } = useTheme();
   const { mood, tags } = record.data.moodEntry;
+  const characterSize = Math.min(
+    MAX_LARGE_CHARACTER_SIZE,
+    useWindowDimensions().width * LARGE_CHARACTER_WINDOW_FRACTION,
+  );
   const time = useFormatters().formatTime(record.createdAt);
   return (
     <PressableCard
       label={null}
-      accessibilityHint={t('checkIn.repeatHint')}
+      accessibilityHint={isLargeText ? undefined : t('checkIn.repeatHint')}
       color={moodColors[mood].container[colorScheme]}
       onPress={openCheckIn}
       style={styles.latestCard}
     >
-      <MoodCharacter mood={mood} size={72} />
+      <MoodCharacter mood={mood} size={characterSize} />
       <View style={styles.summary}>
         <Text variant="caption" color="textSecondary">
           {t('checkIn.time', { time })}
@@ -72,6 +82,7 @@ function LatestCheckInCard({ record }: { record: CheckInRecord }) {
             {tags.map((tag) => t(`common:moodTags.${tag}`)).join(' · ')}
           </Text>
         )}
+        {isLargeText && <Text {...ACTION_TEXT_PROPS}>{t('checkIn.repeatHint')}</Text>}
       </View>
       {!isLargeText && (
         <View style={[styles.addIcon, { backgroundColor: colors.primary }]}>
@@ -85,9 +96,13 @@ function LatestCheckInCard({ record }: { record: CheckInRecord }) {
 export function CheckInCard() {
   const today = useToday();
   const { data: records, isError, retry } = useRecords('check_in', { range: { from: today, to: today } });
-  if (isError) return <CheckInReadError isCompact onRetry={retry} />;
-  const latestRecord = records.at(-1);
-  return latestRecord ? <LatestCheckInCard record={latestRecord} /> : <CheckInPromptCard />;
+  const latestRecord = records?.at(-1);
+  return (
+    <>
+      {latestRecord ? <LatestCheckInCard record={latestRecord} /> : <CheckInPromptCard />}
+      {isError && <CheckInReadError onRetry={retry} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

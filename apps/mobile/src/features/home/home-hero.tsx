@@ -1,6 +1,6 @@
-import type { TimeOfDay } from '@wellness/domain';
+import { countGraphemes, type TimeOfDay } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../data/services-context';
 import { useToday } from '../../data/use-current-time';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -12,29 +12,36 @@ import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { DailyAffirmation } from '../affirmations/daily-affirmation';
 
-function Greeting({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+/** A longer name would take more than two lines beside the help button. */
+const HEADER_NAME_MAX_GRAPHEME_COUNT = 16;
+/** In a narrower window, the affirmation's caption reaches the birds and palm trees. So does its translation. */
+const MIN_WINDOW_WIDTH_FOR_LOW_CAPTION = 375;
+
+function Greeting({ timeOfDay, name }: { timeOfDay: TimeOfDay; name: string }) {
   const { t } = useTranslation('home');
-  const { displayName } = useAccount();
   const { formatLocalDate } = useFormatters();
   const today = useToday();
   return (
     <View style={styles.greeting}>
       <Text variant="caption">{formatLocalDate(today, 'weekdayDayMonth')}</Text>
       <Text role="heading" variant="bodyStrong" weight="bold">
-        {t(`greeting.${timeOfDay}`, { name: displayName })}
+        {t(`greeting.${timeOfDay}`, { name })}
       </Text>
     </View>
   );
 }
 
 export function HomeHero({ timeOfDay }: { timeOfDay: TimeOfDay }) {
-  const { isLargeText } = useTheme();
-  const greeting = <Greeting timeOfDay={timeOfDay} />;
+  const { isLargeText, script } = useTheme();
+  const { displayName } = useAccount();
+  const isCaptionWide = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LOW_CAPTION || script !== 'latin';
+  const isGreetingInHeader = !isLargeText && countGraphemes(displayName) <= HEADER_NAME_MAX_GRAPHEME_COUNT;
+  const greeting = <Greeting timeOfDay={timeOfDay} name={displayName} />;
   return (
     <Scene name={timeOfDay}>
-      <HeaderRow>{!isLargeText && greeting}</HeaderRow>
-      <ContentColumn style={[styles.skyContent, isLargeText && styles.largeTextSkyContent]}>
-        {isLargeText && greeting}
+      <HeaderRow>{isGreetingInHeader && greeting}</HeaderRow>
+      <ContentColumn style={[styles.skyContent, isCaptionWide && styles.raisedSkyContent]}>
+        {!isGreetingInHeader && greeting}
         <DailyAffirmation />
       </ContentColumn>
     </Scene>
@@ -43,7 +50,6 @@ export function HomeHero({ timeOfDay }: { timeOfDay: TimeOfDay }) {
 
 const styles = StyleSheet.create({
   greeting: { flexShrink: 1 },
-  skyContent: { gap: spacing.md, paddingTop: spacing.md },
-  // The wider caption would reach the tops of the palm trees.
-  largeTextSkyContent: { paddingBottom: spacing.xl },
+  skyContent: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  raisedSkyContent: { paddingBottom: spacing.lg },
 });

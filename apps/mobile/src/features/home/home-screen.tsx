@@ -9,11 +9,11 @@ import { NotificationList } from '../notifications/notification-list';
 import { FormerParentContactCard } from '../parents/former-parent-contact-card';
 import { ParentNoteCard } from '../parents/parent-note-card';
 import { PromptOfDayCard } from '../prompts/prompt-of-day-card';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { CheckInCard } from './check-in-card';
 import { HomeHero } from './home-hero';
 import { HomeSkeleton } from './home-skeleton';
 import { useIsFirstSyncPending } from './use-is-first-sync-pending';
-import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 
 function HomeSections() {
   return (

@@ -16,6 +16,7 @@ export function HomeSkeleton() {
           <Skeleton width={150} height={104} />
         </Row>
       </Column>
+      <Skeleton height={130} />
     </SkeletonGroup>
   );
 }

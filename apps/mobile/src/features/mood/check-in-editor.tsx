@@ -3,24 +3,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { CheckInFields } from './check-in-fields';
 import type { CheckInRecord, CheckInTarget } from './check-in-form';
+import { CheckInTimeChips } from './check-in-time-chips';
 import { DeleteCheckInButton } from './delete-check-in-button';
+import { DraftBanner } from './draft-banner';
 import { MoodHero } from './mood-hero';
 import { MoodPickerStep } from './mood-picker-step';
 import { useCheckInForm } from './use-check-in-form';
+import { useIsCheckInCompact } from './use-is-check-in-compact';
 import { useNoteCrisisCheck } from './use-note-crisis-check';
 import { useSaveCheckIn, useSaveConfirmation } from './use-save-check-in';
 
 export function CheckInEditor(target: CheckInTarget) {
   const { record } = target;
   const { t } = useTranslation('mood');
-  const { colorScheme, isLargeText } = useTheme();
+  const { colorScheme } = useTheme();
+  const isCompact = useIsCheckInCompact();
   const { form, hasChanges, recoveredDraft, changeForm, discardDraft, removeDraft } = useCheckInForm(target);
   const { mutate: saveCheckIn, isError } = useSaveCheckIn(target);
   const confirmSave = useSaveConfirmation();
@@ -60,11 +66,16 @@ export function CheckInEditor(target: CheckInTarget) {
   if (mood === null)
     return <MoodPickerStep localDate={form.time?.localDate} onSelect={selectMood} onClose={closeEditor} />;
 
+  const journalHint = (
+    <Text variant="caption" color="textSecondary" align="center">
+      {t(isNew ? 'form.addsPage' : 'form.changesPage')}
+    </Text>
+  );
+
   return (
     <Screen
       navigation={isNew ? 'back' : 'close'}
       onBack={handleBack}
-      headerTrailing={record && <DeleteCheckInButton recordId={record.id} onDeleted={handleDeleted} />}
       hero={<MoodHero mood={mood} onChange={selectMood} />}
       heroColorScheme={colorScheme}
       contentStyle={styles.content}
@@ -76,22 +87,21 @@ export function CheckInEditor(target: CheckInTarget) {
             disabled={!hasChanges || countGraphemes(form.note) > MOOD_NOTE_MAX_GRAPHEME_COUNT}
             onPress={() => saveCheckIn({ ...form, mood }, { onSuccess: handleSaved })}
           />
-          {!isLargeText && (
-            <Text variant="caption" color="textSecondary" align="center">
-              {t(isNew ? 'form.addsPage' : 'form.changesPage')}
-            </Text>
-          )}
+          {!isCompact && journalHint}
         </>
       }
     >
-      {recoveredDraft && (
-        <Notice message={t('draft.message')} action={{ label: t('draft.discard'), onPress: discardDraft }} />
-      )}
+      {recoveredDraft && <DraftBanner onDiscard={discardDraft} />}
       <CheckInFields form={form} onChange={changeForm} />
+      <Row justify="space-between">
+        <CheckInTimeChips value={form.time} onChange={(time) => changeForm({ time })} />
+        {record && <DeleteCheckInButton recordId={record.id} onDeleted={handleDeleted} />}
+      </Row>
+      {isCompact && journalHint}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
+  content: { gap: spacing.md, paddingTop: 0 },
 });

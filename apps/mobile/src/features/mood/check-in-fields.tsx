@@ -7,7 +7,6 @@ import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { TextField } from '../../ui/text-field';
 import type { CheckInForm } from './check-in-form';
-import { CheckInTimeChips } from './check-in-time-chips';
 
 interface CheckInFieldsProps {
   form: CheckInForm;
@@ -38,7 +37,6 @@ export function CheckInFields({ form, onChange }: CheckInFieldsProps) {
         multiline
         style={styles.note}
       />
-      <CheckInTimeChips value={form.time} onChange={(time) => onChange({ time })} />
     </Column>
   );
 }

@@ -1,16 +1,14 @@
-import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
-import { StateView } from '../../ui/state-view';
+import { Notice } from '../../ui/notice';
 
-export function CheckInReadError({ onRetry, isCompact }: { onRetry: () => void; isCompact?: boolean }) {
+export function CheckInReadError({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation(['mood', 'common']);
   return (
-    <StateView
+    <Notice
       kind="error"
-      isCompact={isCompact}
       title={t('readFailed.title')}
       message={t('readFailed.message')}
-      action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: onRetry }}
+      action={{ label: t('common:actions.retry'), onPress: onRetry }}
     />
   );
 }

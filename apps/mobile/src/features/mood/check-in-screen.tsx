@@ -1,5 +1,6 @@
 import { isLocalDate } from '@wellness/domain';
 import { Stack, useLocalSearchParams } from 'expo-router';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../data/records/use-records';
 import { useAccountValue } from '../../data/values/use-stored-value';
@@ -9,7 +10,6 @@ import { StateView } from '../../ui/state-view';
 import { motion } from '../../ui/tokens';
 import { CheckInEditor } from './check-in-editor';
 import { defineCheckInDraft } from './check-in-form';
-import { CheckInReadError } from './check-in-read-error';
 
 /** The fade leaves the character in position for SavedMoodOverlay. */
 const SCREEN_OPTIONS = { animation: 'fade', animationDuration: motion.durationMs.fast } as const;
@@ -23,7 +23,12 @@ export function CheckInScreen() {
   if (isError) {
     return (
       <Screen navigation="close">
-        <CheckInReadError onRetry={retry} />
+        <StateView
+          kind="error"
+          title={t('readFailed.title')}
+          message={t('readFailed.message')}
+          action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: retry }}
+        />
       </Screen>
     );
   }

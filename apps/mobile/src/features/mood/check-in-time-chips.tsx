@@ -9,7 +9,7 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -47,7 +47,7 @@ export function CheckInTimeChips({ value, onChange }: CheckInTimeChipsProps) {
   }
 
   return (
-    <Row wrap>
+    <Row wrap style={styles.chips}>
       <Chip
         variant="suggestion"
         icon={CalendarBlankIcon}
@@ -79,3 +79,7 @@ export function CheckInTimeChips({ value, onChange }: CheckInTimeChipsProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexShrink: 1 },
+});

@@ -1,4 +1,4 @@
-import { MOODS, type Mood } from '@wellness/domain';
+import { type Mood } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { cubicBezier } from 'react-native-reanimated';
@@ -7,15 +7,17 @@ import { Diamond } from '../../ui/diamond';
 import { HeaderRow } from '../../ui/header-row';
 import { ContentColumn } from '../../ui/layout';
 import { MoodCharacter } from '../../ui/mood-character';
-import { PressableScale } from '../../ui/pressable-scale';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { useReduceMotion } from '../../ui/reduce-motion';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { layout, motion, radii, spacing } from '../../ui/tokens';
+import { motion, radii, spacing } from '../../ui/tokens';
+import { MoodCarousel } from './mood-carousel';
+import { useIsCheckInCompact } from './use-is-check-in-compact';
 
 const MAX_CHARACTER_SIZE = 176;
 const CHARACTER_WINDOW_FRACTION = 0.21;
-const ADJACENT_CHARACTER_SIZE = 68;
+const COMPACT_CHARACTER_WINDOW_FRACTION = 0.17;
 /** Relative to the character. */
 const RING_SCALES = [3.1, 2.2, 1.4];
 
@@ -44,7 +46,8 @@ const LOOP_ANIMATION = {
 const BACKGROUND_ANIMATION = createScaleAnimation(0.08);
 
 export function useHeroCharacterSize(): number {
-  return Math.min(MAX_CHARACTER_SIZE, useWindowDimensions().height * CHARACTER_WINDOW_FRACTION);
+  const windowFraction = useIsCheckInCompact() ? COMPACT_CHARACTER_WINDOW_FRACTION : CHARACTER_WINDOW_FRACTION;
+  return Math.min(MAX_CHARACTER_SIZE, useWindowDimensions().height * windowFraction);
 }
 
 /** Grows from behind the character until its color fills the hero. */
@@ -92,42 +95,28 @@ interface MoodHeroProps {
   onChange: (mood: Mood) => void;
 }
 
-function AdjacentMoodButton({ mood, offset, onChange }: MoodHeroProps & { offset: -1 | 1 }) {
-  const { t } = useTranslation(['mood', 'common']);
-  const adjacentMood = MOODS.at((MOODS.indexOf(mood) + offset) % MOODS.length) ?? mood;
-  return (
-    <PressableScale
-      label={t('changeMood', { mood: t(`common:moods.${adjacentMood}`) })}
-      haptic="soft"
-      onPress={() => onChange(adjacentMood)}
-      style={[styles.adjacentMood, offset === -1 ? styles.previousMood : styles.nextMood]}
-    >
-      <MoodCharacter mood={adjacentMood} size={ADJACENT_CHARACTER_SIZE} isAnimated={false} />
-    </PressableScale>
-  );
-}
-
 export function MoodHero({ mood, onChange }: MoodHeroProps) {
   const { t } = useTranslation(['mood', 'common']);
   const { colors } = useTheme();
   const characterSize = useHeroCharacterSize();
+  const isWindowShort = useIsWindowShort();
 
   return (
     <View style={styles.hero}>
       <HeaderRow />
-      <View style={styles.characterRow}>
-        <View key={mood} style={styles.characterRow}>
+      <MoodCarousel mood={mood} onChange={onChange}>
+        <View key={mood} style={styles.character}>
           <MoodBackground mood={mood} characterSize={characterSize} />
           <GrowingCharacter mood={mood} size={characterSize} />
         </View>
-        <AdjacentMoodButton mood={mood} offset={-1} onChange={onChange} />
-        <AdjacentMoodButton mood={mood} offset={1} onChange={onChange} />
-      </View>
+      </MoodCarousel>
       <ContentColumn style={styles.caption}>
-        <Text role="heading" aria-live="polite" variant="displayLarge" align="center">
+        <Text role="heading" aria-live="polite" variant={isWindowShort ? 'display' : 'displayLarge'} align="center">
           {t(`common:moods.${mood}`)}
         </Text>
-        <Text align="center">{t(`responses.${mood}`)}</Text>
+        <Text variant={isWindowShort ? 'bodySmall' : 'body'} align="center">
+          {t(`responses.${mood}`)}
+        </Text>
       </ContentColumn>
       <View style={[styles.panelEdge, { backgroundColor: colors.background }]} />
     </View>
@@ -136,7 +125,7 @@ export function MoodHero({ mood, onChange }: MoodHeroProps) {
 
 const styles = StyleSheet.create({
   hero: { overflow: 'hidden' },
-  characterRow: { alignItems: 'center', justifyContent: 'center' },
+  character: { alignItems: 'center', justifyContent: 'center' },
   background: {
     position: 'absolute',
     alignItems: 'center',
@@ -146,10 +135,7 @@ const styles = StyleSheet.create({
   },
   stillImage: { position: 'absolute', opacity: 0 },
   ring: { position: 'absolute', opacity: 0.09 },
-  adjacentMood: { position: 'absolute', width: layout.minTouchTarget, overflow: 'hidden' },
-  previousMood: { left: 0, alignItems: 'flex-end' },
-  nextMood: { right: 0 },
-  caption: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  caption: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   // Only the upper part shows: the form below continues the panel.
   panelEdge: { height: 2 * radii.lg, marginBottom: -radii.lg, borderRadius: radii.lg },
 });

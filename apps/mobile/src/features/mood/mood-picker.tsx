@@ -13,7 +13,8 @@ import { layout, spacing } from '../../ui/tokens';
 const MOOD_ROWS = [MOODS.slice(0, 3), MOODS.slice(3, 5), MOODS.slice(5)];
 const COLUMN_COUNT = 3;
 const MAX_TILE_SIZE = 116;
-const MIN_TILE_SIZE = 68;
+const MIN_TILE_SIZE = 76;
+const MAX_HEIGHT = 560;
 const CHARACTER_TO_TILE_RATIO = 0.74;
 /** The height of everything on the screen except the tiles: a fixed part, and text that scales with the font. */
 const FIXED_CONTENT_HEIGHT = 170;
@@ -24,14 +25,16 @@ const LABEL_MAX_SCALE = 1.35;
 /** The tiles shrink with the window and the text size, so that no mood is hidden behind a scroll. */
 export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
   const { t } = useTranslation('common');
-  const { colorScheme, fontScale } = useTheme();
+  const { colorScheme, fontScale, script } = useTheme();
   const { width, height } = useWindowDimensions();
   const cellWidth = (Math.min(width, layout.maxContentWidth) - 2 * spacing.md) / COLUMN_COUNT;
   const rowHeight = (height - FIXED_CONTENT_HEIGHT - TEXT_CONTENT_HEIGHT * fontScale) / MOOD_ROWS.length;
   const tileSize = Math.max(MIN_TILE_SIZE, Math.min(MAX_TILE_SIZE, cellWidth, rowHeight));
+  // The longest Tamil name fills a whole tile as a heading.
+  const labelVariant = script === 'tamil' && cellWidth / fontScale < MAX_TILE_SIZE ? 'label' : 'heading';
 
   return (
-    <Column gap={tileSize === MAX_TILE_SIZE ? 'xl' : 'sm'} align="center">
+    <Column gap="xs" align="center" justify="space-evenly" style={styles.picker}>
       {MOOD_ROWS.map((moods) => (
         <Row key={moods[0]} align="flex-start" style={styles.row}>
           {moods.map((mood) => (
@@ -45,7 +48,13 @@ export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
               <Diamond size={tileSize} color={moodColors[mood].container[colorScheme]}>
                 <MoodCharacter mood={mood} size={tileSize * CHARACTER_TO_TILE_RATIO} />
               </Diamond>
-              <Text variant="heading" align="center" maxScale={LABEL_MAX_SCALE} numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant={labelVariant}
+                align="center"
+                maxScale={LABEL_MAX_SCALE}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {t(`moods.${mood}`)}
               </Text>
             </PressableScale>
@@ -57,6 +66,7 @@ export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
 }
 
 const styles = StyleSheet.create({
+  picker: { flexGrow: 1, maxHeight: MAX_HEIGHT },
   row: { gap: 0 },
   tile: { alignItems: 'center', gap: spacing.xxs },
 });

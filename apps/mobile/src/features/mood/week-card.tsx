@@ -1,5 +1,6 @@
 import { getRecentDateRange, groupRecordsByDay } from '@wellness/domain';
 import { router } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -22,6 +23,16 @@ const DAY_COUNT = 7;
 const MAX_CHARACTER_SIZE = 39;
 const CHARACTER_WINDOW_FRACTION = 0.1;
 
+function EmptyDayMark({ size, isToday }: { size: number; isToday: boolean }) {
+  const { colors } = useTheme();
+  if (!isToday) return <Diamond size={size * 0.6} color="overlay" />;
+  return (
+    <Diamond size={size * 0.85} color="primary">
+      <PlusIcon size={size * 0.38} weight="bold" color={colors.onPrimary} />
+    </Diamond>
+  );
+}
+
 function DayColumn({ day, isToday }: { day: CheckInDay; isToday: boolean }) {
   const { t } = useTranslation(['mood', 'common']);
   const { formatLocalDate } = useFormatters();
@@ -34,7 +45,7 @@ function DayColumn({ day, isToday }: { day: CheckInDay; isToday: boolean }) {
   return (
     <Column role="img" aria-label={label} gap="xxs" align="center">
       <View style={[styles.character, { width: size, height: size }]}>
-        {mood ? <MoodCharacter mood={mood} size={size} /> : <Diamond size={size * 0.6} color="overlay" />}
+        {mood ? <MoodCharacter mood={mood} size={size} /> : <EmptyDayMark size={size} isToday={isToday} />}
       </View>
       <Text variant="caption" weight="bold" color={isToday ? 'textPrimary' : 'textSecondary'} maxScale={1.5}>
         {formatLocalDate(day.localDate, 'narrowWeekday')}
@@ -51,7 +62,7 @@ export function WeekCard() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const range = getRecentDateRange(today, DAY_COUNT);
   const { data: records, isError, retry } = useRecords('check_in', { range });
-  if (isError) return <CheckInReadError isCompact onRetry={retry} />;
+  if (isError) return <CheckInReadError onRetry={retry} />;
 
   const days = groupRecordsByDay(records, range);
 

@@ -60,7 +60,12 @@ function SubscriptionCard({ store, productId, periodEndsAt, willRenew }: Subscri
       message={t(willRenew ? 'grants.renews' : 'grants.ends', values)}
     >
       {store === billing.storeName ? (
-        <Button variant="secondary" size="small" label={t('actions.manage')} onPress={openSettings} />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t(willRenew ? 'actions.manage' : 'actions.manageCancelled')}
+          onPress={openSettings}
+        />
       ) : (
         <Text variant="bodySmall">{instructions}</Text>
       )}

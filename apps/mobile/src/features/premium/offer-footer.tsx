@@ -9,39 +9,39 @@ import { Button } from '../../ui/button';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
 import { EmphasizedText } from './emphasized-text';
 import { useBillingStore } from './use-billing-store';
-import { useCheckout } from './use-checkout';
+import type { Checkout } from './use-checkout';
 import { ENTITLEMENTS_QUERY_KEY } from './use-entitlements';
 import type { Plans } from './use-plans';
 
 function StartTrialAction() {
   const { t } = useTranslation('premium');
   const getErrorMessage = useErrorMessage();
-  const { mutate, isPending, error } = useQueryDataMutation(ENTITLEMENTS_QUERY_KEY, (apiClient) =>
+  const { mutate, isPending } = useQueryDataMutation(ENTITLEMENTS_QUERY_KEY, (apiClient) =>
     apiClient.request('POST /v1/trial'),
   );
+  const showError = (error: Error) => showToast({ kind: 'error', message: getErrorMessage(error) });
   return (
-    <>
-      {error && <Notice kind="error" message={getErrorMessage(error)} />}
-      <Button
-        label={t('actions.startTrial', { dayCount: TRIAL_DAY_COUNT })}
-        loading={isPending}
-        onPress={() => mutate()}
-      />
-    </>
+    <Button
+      label={t('actions.startTrial', { dayCount: TRIAL_DAY_COUNT })}
+      loading={isPending}
+      onPress={() => mutate(undefined, { onError: showError })}
+    />
   );
 }
 
 interface SubscribeActionProps extends StoreProduct {
+  checkout: Checkout;
   onPending: () => void;
 }
 
 /** The billing terms are pinned with the button, so they are in view on any screen size. */
-function SubscribeAction({ productId, displayPrice: price, onPending }: SubscribeActionProps) {
+function SubscribeAction({ productId, displayPrice: price, checkout, onPending }: SubscribeActionProps) {
   const { t } = useTranslation('premium');
   const { storeLabel } = useBillingStore();
-  const { buyProduct, isBuying, purchaseErrorMessage } = useCheckout();
+  const { buyProduct, isBuying, purchaseErrorMessage } = checkout;
   const isMinor = getAccountAge(useAccount(), useCurrentTime()) < ADULT_AGE;
   const { billingPeriod } = PRODUCT_BY_ID[productId];
 
@@ -65,11 +65,13 @@ function SubscribeAction({ productId, displayPrice: price, onPending }: Subscrib
   );
 }
 
-export function OfferFooter({ plans, closeLabel }: { plans: Plans; closeLabel: string }) {
+export function OfferFooter({ plans, checkout, closeLabel }: { plans: Plans; checkout: Checkout; closeLabel: string }) {
   return (
     <>
       {plans.isTrialSelected && <StartTrialAction />}
-      {plans.selectedProduct && <SubscribeAction {...plans.selectedProduct} onPending={() => plans.selectPlan(null)} />}
+      {plans.selectedProduct && (
+        <SubscribeAction {...plans.selectedProduct} checkout={checkout} onPending={() => plans.selectPlan(null)} />
+      )}
       <Button variant="secondary" label={closeLabel} onPress={navigateBack} />
     </>
   );

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { useBillingStore } from './use-billing-store';
 import { useCheckout } from './use-checkout';
@@ -14,18 +13,25 @@ export function OfferLinks({ onEnterSchoolCode }: { onEnterSchoolCode?: () => vo
   const { isStoreEnabled } = useBillingStore();
   const { restorePurchases, isRestoring } = useCheckout();
   return (
-    <Row wrap gap="lg" justify="center" style={styles.links}>
+    <View style={styles.links}>
       {onEnterSchoolCode && <Button {...LINK_PROPS} label={t('actions.schoolCode')} onPress={onEnterSchoolCode} />}
       {isStoreEnabled && (
         <Button {...LINK_PROPS} label={t('actions.restore')} loading={isRestoring} onPress={restorePurchases} />
       )}
       <Button {...LINK_PROPS} label={t('actions.terms')} onPress={() => router.push('/legal/terms')} />
       <Button {...LINK_PROPS} label={t('actions.privacy')} onPress={() => router.push('/legal/privacy')} />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The touch targets are taller than their text and supply the vertical spacing.
-  links: { marginVertical: -spacing.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    // The touch targets are taller than their text and supply the vertical spacing.
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 });

@@ -1,30 +1,37 @@
-import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorMessage } from '../../data/api/use-error-message';
+import { useAnnouncement } from '../../ui/announce';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
-import { Illustration } from '../../ui/illustration';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { StepIllustration } from '../auth/step-illustration';
 import { useIsInCrisisWindow } from '../crisis/use-crisis-window';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { GrantList } from './grant-list';
 import type { Offer } from './offer';
 import { OfferFooter } from './offer-footer';
 import { OfferLinks } from './offer-links';
+import { OfferSummary } from './offer-summary';
 import { PlanPicker, PlansSkeleton } from './plan-picker';
+import { useCheckout } from './use-checkout';
 import { useEntitlementStatus } from './use-entitlements';
 import { usePlans } from './use-plans';
 
 /** The fraction of the window's height that the hero covers below the top inset. */
 const HERO_HEIGHT_FRACTION = 0.21;
+/** In a shorter window, the hero would push every plan below the footer. */
+const MIN_WINDOW_HEIGHT_FOR_HERO = 640;
+const MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS = 800;
 
 interface OfferScreenProps {
   offer: Offer;
@@ -33,7 +40,7 @@ interface OfferScreenProps {
   onEnterSchoolCode?: () => void;
   /** Describes what the entitlement includes. */
   summary: ReactNode;
-  /** Follows the plans and links. */
+  /** Follows the plans. */
   children?: ReactNode;
 }
 
@@ -43,9 +50,10 @@ function PausedOfferScreen({ onEnterSchoolCode }: OfferScreenProps) {
   return (
     <Screen
       navigation="close"
+      contentStyle={styles.pausedContent}
       footer={<Button variant="secondary" label={t('common:actions.done')} onPress={navigateBack} />}
     >
-      <Illustration artwork={artworks.emptyTrends} height={160} style={styles.artwork} />
+      <StepIllustration artwork={artworks.emptyTrends} />
       <PageHeading align="center" title={t('paused.title')} message={t('paused.message')} />
       <HotlineCard title={t('paused.hotlineTitle')} />
       <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />
@@ -55,36 +63,46 @@ function PausedOfferScreen({ onEnterSchoolCode }: OfferScreenProps) {
 
 function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, children }: OfferScreenProps) {
   const { t } = useTranslation(['premium', 'common']);
-  const heroHeight = useSafeAreaInsets().top + useWindowDimensions().height * HERO_HEIGHT_FRACTION;
+  const { colorScheme, script } = useTheme();
+  const windowHeight = useWindowDimensions().height;
+  const hasHero = windowHeight >= MIN_WINDOW_HEIGHT_FOR_HERO;
+  const heroHeight = useSafeAreaInsets().top + windowHeight * HERO_HEIGHT_FRACTION;
+  // In other scripts the links take two rows.
+  const areLinksPinned = !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS) && script === 'latin';
   const getErrorMessage = useErrorMessage();
   const { isPending, isLoadingError, error, refetch } = useEntitlementStatus();
   const plans = usePlans(offer);
+  // The footer remounts when it stops being pinned, so it cannot hold this state.
+  const checkout = useCheckout();
   const { isAwaitingApproval } = plans;
+  useAnnouncement(isAwaitingApproval ? t('purchase.pendingMessage') : null);
   const isEntitled = offer.activeGrants.length > 0;
+  const links = <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />;
 
   return (
     <Screen
-      title={title}
+      title={hasHero ? title : undefined}
       navigation="close"
-      hero={<Scene name="compact" height={heroHeight} />}
+      hero={hasHero && <Scene name={colorScheme === 'dark' ? 'night' : 'compact'} height={heroHeight} />}
+      heroColorScheme={colorScheme}
       scrollResetKey={`${offer.phase}/${isAwaitingApproval}`}
       contentStyle={styles.content}
       footer={
-        <OfferFooter
-          plans={plans}
-          closeLabel={isEntitled || isAwaitingApproval ? t('common:actions.done') : declineLabel}
-        />
+        <>
+          <OfferFooter
+            plans={plans}
+            checkout={checkout}
+            closeLabel={isEntitled || isAwaitingApproval ? t('common:actions.done') : declineLabel}
+          />
+          {areLinksPinned && links}
+        </>
       }
     >
-      {isAwaitingApproval && (
-        <Notice
-          isAnnounced
-          icon={HourglassIcon}
-          title={t('purchase.pendingTitle')}
-          message={t('purchase.pendingMessage')}
-        />
+      {isAwaitingApproval ? (
+        <OfferSummary title={t('purchase.pendingTitle')} message={t('purchase.pendingMessage')} benefits={[]} />
+      ) : (
+        summary
       )}
-      {summary}
       {isPending && <PlansSkeleton />}
       {isLoadingError && (
         <Notice
@@ -95,8 +113,8 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
       )}
       {isEntitled && <GrantList grants={offer.activeGrants} />}
       {(offer.canStartTrial || offer.canSubscribe) && <PlanPicker offer={offer} plans={plans} />}
-      <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />
       {children}
+      {!areLinksPinned && links}
     </Screen>
   );
 }
@@ -108,5 +126,5 @@ export function OfferScreen(props: OfferScreenProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  artwork: { alignSelf: 'center' },
+  pausedContent: { justifyContent: 'center' },
 });

@@ -19,7 +19,7 @@ interface OfferSummaryProps {
   message: string;
   benefits: Benefit[];
   /** States what the user keeps without paying. */
-  guaranteeKey: ParseKeys<'premium'>;
+  guaranteeKey?: ParseKeys<'premium'>;
 }
 
 export function OfferSummary({ title, message, benefits, guaranteeKey }: OfferSummaryProps) {
@@ -40,9 +40,11 @@ export function OfferSummary({ title, message, benefits, guaranteeKey }: OfferSu
           </IconLine>
         ))}
       </Column>
-      <Card color="successContainer" style={styles.guarantee}>
-        <EmphasizedText textKey={guaranteeKey} />
-      </Card>
+      {guaranteeKey && (
+        <Card color="successContainer" style={styles.guarantee}>
+          <EmphasizedText textKey={guaranteeKey} />
+        </Card>
+      )}
     </>
   );
 }

@@ -14,6 +14,18 @@ interface PlanCardProps {
   onSelect: () => void;
 }
 
+/** Young Serif has no rupee sign, so the currency is set in the interface font. */
+function Price({ price }: { price: string }) {
+  const [, prefix, amount, suffix] = /^(\D*)(.*?)(\D*)$/.exec(price) ?? [];
+  return (
+    <Text variant="title" weight="semibold">
+      {prefix}
+      <Text variant="title">{amount}</Text>
+      {suffix}
+    </Text>
+  );
+}
+
 export function PlanCard({ name, price, detail, isSelected, onSelect }: PlanCardProps) {
   const { colors } = useTheme();
   return (
@@ -33,7 +45,7 @@ export function PlanCard({ name, price, detail, isSelected, onSelect }: PlanCard
       <Text variant="label" style={styles.besideMark}>
         {name}
       </Text>
-      {price !== undefined && <Text variant="title">{price}</Text>}
+      {price !== undefined && <Price price={price} />}
       <Text variant="caption" color="textSecondary" style={price === undefined && styles.besideMark}>
         {detail}
       </Text>

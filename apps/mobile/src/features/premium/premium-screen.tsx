@@ -3,11 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { ChatTeardropIcon } from 'phosphor-react-native/src/icons/ChatTeardrop';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
-import { Notice } from '../../ui/notice';
 import { OfferScreen } from './offer-screen';
 import { OfferSummary, type Benefit } from './offer-summary';
 import { SharedJournalsRow } from './premium-rows';
@@ -20,6 +20,7 @@ const CHAT_BENEFIT: Benefit = {
   textKey: 'premium.benefits.chat',
   values: { messageCount: FREE_CHAT_MESSAGE_COUNT },
 };
+const CHAT_RESTRICTION: Benefit = { icon: InfoIcon, textKey: 'premium.chatRestricted' };
 const OTHER_BENEFITS: Benefit[] = [
   { icon: ChartLineIcon, textKey: 'premium.benefits.trends' },
   { icon: HeartbeatIcon, textKey: 'premium.benefits.health' },
@@ -42,15 +43,12 @@ function PremiumOfferScreen() {
         declineLabel={t('premium.decline')}
         onEnterSchoolCode={() => setIsSchoolCodeVisible(true)}
         summary={
-          <>
-            <OfferSummary
-              title={t(`premium.headings.${offer.phase}.title`)}
-              message={t(`premium.headings.${offer.phase}.message`)}
-              benefits={hasChat ? [CHAT_BENEFIT, ...OTHER_BENEFITS] : OTHER_BENEFITS}
-              guaranteeKey="premium.alwaysFree"
-            />
-            {!hasChat && <Notice message={t('premium.chatRestricted')} />}
-          </>
+          <OfferSummary
+            title={t(`premium.headings.${offer.phase}.title`)}
+            message={t(`premium.headings.${offer.phase}.message`)}
+            benefits={hasChat ? [CHAT_BENEFIT, ...OTHER_BENEFITS] : [...OTHER_BENEFITS, CHAT_RESTRICTION]}
+            guaranteeKey={offer.activeGrants.length === 0 ? 'premium.alwaysFree' : undefined}
+          />
         }
       >
         {hasAddOnRow && <SharedJournalsRow />}

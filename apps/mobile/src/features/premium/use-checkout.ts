@@ -11,6 +11,8 @@ import { useVerifyPurchase } from './use-verify-purchase';
 
 type CheckoutResult = SubscriptionState | 'cancelled';
 
+export type Checkout = ReturnType<typeof useCheckout>;
+
 export function useCheckout() {
   const { t } = useTranslation('premium');
   const { billing, clock } = useServices();

@@ -42,11 +42,6 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
     return t(`next.${nextDay}`, { time: timeText });
   }
 
-  function handleClose() {
-    setTimeDraft(null);
-    onClose();
-  }
-
   function saveTime(name: ReminderName, time: ClockTime) {
     updateReminder({ name, ...time });
     setTimeDraft(null);
@@ -58,7 +53,7 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
     return (
       <Sheet
         isVisible={isVisible}
-        onClose={handleClose}
+        onClose={() => setTimeDraft(null)}
         title={t(`${name}.time`)}
         footer={<Button label={t('common:actions.done')} onPress={() => saveTime(name, time)} />}
       >

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { PageHeading } from '../../ui/headings';
-import { Illustration } from '../../ui/illustration';
 import { artworks } from '../../ui/artworks';
+import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
+import { StepIllustration } from '../auth/step-illustration';
 import backupSource from './backup.svg';
 import type { BackupSummary } from './use-backup-summary';
 
-const ARTWORK_HEIGHT = 176;
 const ARTWORK_BY_STATUS = {
   synced: { source: backupSource, aspectRatio: 200 / 160 },
   pending: artworks.emptyOffline,
@@ -21,7 +20,7 @@ export function BackupSummaryView({ status, itemCount }: BackupSummary) {
   if (status === 'rejected') return <PageHeading {...heading} />;
   return (
     <Column gap="lg">
-      <Illustration artwork={ARTWORK_BY_STATUS[status]} width="100%" height={ARTWORK_HEIGHT} />
+      <StepIllustration artwork={ARTWORK_BY_STATUS[status]} />
       <PageHeading {...heading} align="center" />
     </Column>
   );

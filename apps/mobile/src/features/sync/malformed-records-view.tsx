@@ -23,7 +23,12 @@ export function MalformedRecordsView({ count }: { count: number }) {
       kind="error"
       title={t('malformed.title')}
       message={t('malformed.message', { count })}
-      action={{ label: t('malformed.action'), loading: isPending, onPress: () => setIsSheetVisible(true) }}
+      action={{
+        variant: 'secondary',
+        label: t('malformed.action'),
+        loading: isPending,
+        onPress: () => setIsSheetVisible(true),
+      }}
     >
       <SyncFailureNotice />
       <ConfirmSheet

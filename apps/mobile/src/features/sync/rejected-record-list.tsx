@@ -9,9 +9,11 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconDiamond } from '../../ui/diamond';
+import { HandwritingText } from '../../ui/handwriting-text';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { ICON_BY_SYNC_STATUS } from './sync-status-icons';
 
 const MAX_CARD_COUNT = 20;
@@ -40,7 +42,7 @@ function RejectedRecordCard({ record, reason }: RejectedRecord) {
   const excerpt = getExcerpt(record);
   const editorHref = getEditorHref(record);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md" align="center">
         <IconDiamond icon={ICON_BY_SYNC_STATUS.rejected} tint="cbt" />
         <Column gap="xxs" style={styles.title}>
@@ -53,11 +55,11 @@ function RejectedRecordCard({ record, reason }: RejectedRecord) {
         </Column>
       </Row>
       {excerpt !== '' && (
-        <Text color="textSecondary" numberOfLines={2}>
+        <HandwritingText color="textPrimary" numberOfLines={2}>
           {excerpt}
-        </Text>
+        </HandwritingText>
       )}
-      <Text variant="label">{t(`rejected.advice.${record.state === 'trashed' ? 'trashed' : reason}`)}</Text>
+      <Text variant="bodySmall">{t(`rejected.advice.${record.state === 'trashed' ? 'trashed' : reason}`)}</Text>
       {editorHref !== null && (
         <Button variant="secondary" size="small" label={t('rejected.open')} onPress={() => router.push(editorHref)} />
       )}
@@ -84,4 +86,4 @@ export function RejectedRecordList({ totalCount }: { totalCount: number }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ card: { gap: spacing.md }, title: { flex: 1 } });

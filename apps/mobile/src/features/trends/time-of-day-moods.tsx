@@ -34,15 +34,19 @@ function useTileText({ timeOfDay, topMoods, maxCount, checkInCount }: TimeOfDayD
   };
 }
 
-function TimeOfDayTile({ distribution }: { distribution: TimeOfDayDistribution }) {
-  const { isLargeText } = useTheme();
+function TimeOfDayTile({ distribution, isWide }: { distribution: TimeOfDayDistribution; isWide: boolean }) {
   const size = Math.min(useWindowDimensions().width, layout.maxContentWidth) * CHARACTER_WIDTH_FRACTION;
   const { name, title, detail, description } = useTileText(distribution);
   return (
     <Column accessible role="img" aria-label={description} gap="xs">
-      <View style={styles.picture}>
-        <Scene name={distribution.timeOfDay} hasContentEdge={false} isAnimated={false} style={styles.scene} />
-        <MoodCluster moods={distribution.topMoods} size={isLargeText ? 2 * size : size} />
+      <View style={[styles.picture, isWide && styles.widePicture]}>
+        <Scene
+          name={distribution.timeOfDay}
+          hasContentEdge={false}
+          isAnimated={false}
+          style={[styles.scene, isWide && styles.wideScene]}
+        />
+        <MoodCluster moods={distribution.topMoods} size={size} />
       </View>
       <View>
         <Text variant="caption" color="textSecondary" align="center">
@@ -61,14 +65,17 @@ function TimeOfDayTile({ distribution }: { distribution: TimeOfDayDistribution }
 
 export function TimeOfDayMoods({ timesOfDay }: { timesOfDay: TimeOfDayDistribution[] }) {
   const { t } = useTranslation('trends');
+  const { isLargeText, script } = useTheme();
+  // The longest Tamil mood name is wider than a quarter of the row.
+  const isWide = isLargeText || script === 'tamil';
   const maxCheckInCount = Math.max(...timesOfDay.map(({ checkInCount }) => checkInCount));
   const [mostFrequent, ...ties] = timesOfDay.filter(({ checkInCount }) => checkInCount === maxCheckInCount);
   const summaryKey = mostFrequent && ties.length === 0 ? mostFrequent.timeOfDay : 'mixed';
   return (
     <ChartSection title={t('timeOfDay.title')} summary={t(`timeOfDay.summary.${summaryKey}`)}>
-      <Grid columnCount={4} largeTextColumnCount={2}>
+      <Grid columnCount={isWide ? 2 : 4} largeTextColumnCount={2}>
         {timesOfDay.map((distribution) => (
-          <TimeOfDayTile key={distribution.timeOfDay} distribution={distribution} />
+          <TimeOfDayTile key={distribution.timeOfDay} distribution={distribution} isWide={isWide} />
         ))}
       </Grid>
     </ChartSection>
@@ -84,6 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     overflow: 'hidden',
   },
+  widePicture: { aspectRatio: 2 },
   // Crops the scene to a few houses under the sky.
   scene: { position: 'absolute', left: '-70%', bottom: '-34%', width: '280%' },
+  wideScene: { left: '-4%', width: '132%' },
 });

@@ -6,6 +6,9 @@ import { Column } from '../../ui/layout';
 import { StateView } from '../../ui/state-view';
 import { useIsInCrisisWindow } from '../crisis/use-crisis-window';
 import { HotlineCard } from '../hotlines/hotline-card';
+import source from './mood-lanes.svg';
+
+const MOOD_LANES_ARTWORK = { source, aspectRatio: 200 / 160 };
 
 /** In a crisis window, a helpline replaces every mention of Premium. */
 export function TrendsPaywall() {
@@ -32,7 +35,7 @@ export function TrendsPaywall() {
   }
 
   return (
-    <StateView kind="empty" artwork={artworks.emptyTrends} title={t('paywall.title')} message={t('paywall.message')}>
+    <StateView kind="empty" artwork={MOOD_LANES_ARTWORK} title={t('paywall.title')} message={t('paywall.message')}>
       <Column>
         <Button label={t('paywall.premium')} onPress={() => router.push('/premium')} />
         {journalButton}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../data/api/api-error';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import type { RecordStore } from '../../data/records/record-store';
 import { useRecordQuery } from '../../data/records/use-record-query';
@@ -13,8 +14,8 @@ import { Segments } from '../../ui/segments';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { useIsFirstSyncPending } from '../home/use-is-first-sync-pending';
-import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { useEntitlements, useEntitlementStatus } from '../premium/use-entitlements';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { TrendCharts } from './trend-charts';
 import { readTrendHistory, TREND_RECORD_TYPES } from './trend-history';
 import { TrendsPaywall } from './trends-paywall';
@@ -34,11 +35,17 @@ function TrendsSkeleton() {
   );
 }
 
-function TrendsError({ message, onRetry }: { message: string; onRetry: () => void }) {
+interface TrendsErrorProps {
+  message: string;
+  isOffline?: boolean;
+  onRetry: () => void;
+}
+
+function TrendsError({ message, isOffline = false, onRetry }: TrendsErrorProps) {
   const { t } = useTranslation(['trends', 'common']);
   return (
     <StateView
-      kind="error"
+      kind={isOffline ? 'offline' : 'error'}
       title={t('error.title')}
       message={message}
       action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: onRetry }}
@@ -78,8 +85,10 @@ function TrendsContent() {
   if (hasPremium) return <PremiumTrends />;
   if (isLoading) return <TrendsSkeleton />;
   // The plan is unknown, and a paywall would be wrong for a subscriber.
-  if (entitlementStatus === undefined)
-    return <TrendsError message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  if (entitlementStatus === undefined) {
+    const isOffline = hasErrorCode(error, 'network_unavailable');
+    return <TrendsError message={getErrorMessage(error)} isOffline={isOffline} onRetry={() => void refetch()} />;
+  }
   return <TrendsPaywall />;
 }
 

@@ -155,6 +155,13 @@ describe('the summary', () => {
     const html = await renderSummaryHtml(await createDocumentContext(), { today, name: null, message: '', ...records });
     expect(html.match(/My mood|GAD-7|C-SSRS|Call Nani|Meera/g)).toEqual([expectedText]);
   });
+
+  it.each(['bn', 'mr'])('writes dates and counts with the digits 0 to 9 in %s', async (language) => {
+    const { recordStore } = createOfflinePhone();
+    const today = saveCheckIn(recordStore).localDate;
+    const content = { today, name: null, message: '', ...readSummaryRecords(recordStore, today) };
+    expect(await renderSummaryHtml(await createDocumentContext(language), content)).not.toMatch(/[०-९০-৯]/);
+  });
 });
 
 describe('a page picked for 3 November and saved again', () => {

@@ -12,7 +12,7 @@ import { PageHeading } from '../../../ui/headings';
 import { IconLine } from '../../../ui/icon-line';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
-import { radii, shadows } from '../../../ui/tokens';
+import { radii, shadows, spacing } from '../../../ui/tokens';
 import { usePinConfirmation } from '../../app-lock/use-pin-confirmation';
 import { useExportDirectories } from '../use-export-directories';
 
@@ -36,6 +36,7 @@ export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () 
     <Screen
       title={t('summary.title')}
       onBack={onBack}
+      contentStyle={styles.content}
       footer={<Button label={t('ready.share')} icon={ExportIcon} loading={share.isPending} onPress={confirmShare} />}
     >
       {share.isError && <Notice kind="error" message={t('failed')} />}
@@ -50,6 +51,7 @@ export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () 
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.md },
   page: {
     ...shadows.paper,
     aspectRatio: PDF_PAGE.width / PDF_PAGE.height,
