@@ -68,7 +68,7 @@ export const screens: ScreenDefinition[] = [
     showVariant: selectPageLanguage,
     states: {
       default: { path: getDeletionPageUrl, prepare: waitForText('Send me a code') },
-      code: { path: getDeletionPageUrl, prepare: openCodeStep },
+      code: { account: { email: 'meera.d@example.test' }, path: getDeletionPageUrl, prepare: openCodeStep },
       confirmation: { path: ({ session }) => setPin(session).then(getDeletionPageUrl), prepare: openConfirmationStep },
       deleted: {
         path: getDeletionPageUrl,

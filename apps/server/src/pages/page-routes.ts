@@ -22,11 +22,18 @@ export type PageResult = Page | { redirectPath: string };
 interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCode'> {
   body: string;
   link?: { label: string; path: string };
+  /** The default depends on statusCode. */
+  illustration?: 'empty-error' | 'empty-permission' | 'illustration-mail';
 }
 
 /** A page with an illustration, a title and one paragraph: a confirmation, or with an error status a refusal. */
-export function createMessagePage({ body, link, statusCode = 200, ...page }: MessagePageOptions): Page {
-  const illustration = statusCode >= 400 ? 'empty-error' : 'illustration-mail';
+export function createMessagePage({
+  body,
+  link,
+  statusCode = 200,
+  illustration = statusCode >= 400 ? 'empty-error' : 'illustration-mail',
+  ...page
+}: MessagePageOptions): Page {
   return { ...page, statusCode, templatePath: 'pages/message', data: { body, link, illustration } };
 }
 

@@ -31,6 +31,8 @@ export interface AuthFlow {
   role: SignUpProfile['role'];
   /** Set after the right code for an account that has a PIN. */
   pinChallenge: PinChallenge | null;
+  /** The result of deleting the account. Welcome shows it until the user opens another screen. */
+  deletionMessage: string | null;
 }
 
 export const useAuthFlow = create<AuthFlow>(() => ({
@@ -44,6 +46,7 @@ export const useAuthFlow = create<AuthFlow>(() => ({
   joinToken: null,
   role: 'youth',
   pinChallenge: null,
+  deletionMessage: null,
 }));
 
 export function resetAuthFlow(): void {

@@ -36,15 +36,29 @@ function clearSignUpToken() {
   useAuthFlow.setState({ signUpToken: null });
 }
 
+function clearDeletionMessageOnBlur() {
+  return () => useAuthFlow.setState({ deletionMessage: null });
+}
+
 const openSignUp = () => router.push('/sign-up');
 const openSignIn = () => router.push('/sign-in');
 
 function Introduction() {
   const { t } = useTranslation('auth');
   const { script, isLargeText } = useTheme();
+  const deletionMessage = useAuthFlow((flow) => flow.deletionMessage);
+  useFocusEffect(clearDeletionMessageOnBlur);
   // Indic scripts have taller lines, and the large variant would take the space of the scene.
   const variant = script === 'latin' && !isLargeText ? 'displayLarge' : 'display';
-  return <PageHeading variant={variant} title={t('welcome.title')} message={t('welcome.message')} />;
+  if (deletionMessage === null) {
+    return <PageHeading variant={variant} title={t('welcome.title')} message={t('welcome.message')} />;
+  }
+  return (
+    <>
+      <PageHeading variant={variant} title={t('welcome.title')} />
+      <Notice isAnnounced message={deletionMessage} />
+    </>
+  );
 }
 
 function IntroductionActions() {
@@ -118,7 +132,7 @@ export function WelcomeScreen() {
         </Scene>
       }
     >
-      <Column gap="xl" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)} style={styles.content}>
+      <Column gap="md" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)} style={styles.content}>
         {isSessionEnded ? <SessionEndedNotice /> : <Introduction />}
       </Column>
       <OptionSheet

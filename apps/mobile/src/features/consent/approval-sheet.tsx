@@ -1,17 +1,33 @@
 import type { OpenConsentLink } from '@wellness/domain';
 import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
-import { useState } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type HostInstance } from 'react-native';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Checkbox } from '../../ui/choice';
 import { IconLine } from '../../ui/icon-line';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
+import { SetFocusedFieldContext } from '../../ui/sheet-scroll-view';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { findDisplayNameError } from '../account/display-name';
+
+/** Scrolls the sheet to children when isInvalid becomes true. */
+function ValidatedField({ isInvalid, children }: { isInvalid: boolean; children: ReactNode }) {
+  const setFocusedField = use(SetFocusedFieldContext);
+  const frameRef = useRef<HostInstance>(null);
+  useEffect(() => {
+    if (isInvalid) setFocusedField?.(frameRef.current);
+  }, [isInvalid, setFocusedField]);
+  return (
+    <View ref={frameRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}
 
 interface ApprovalSheetProps {
   link: OpenConsentLink;
@@ -67,7 +83,9 @@ export function ApprovalSheet({ link, isSending, requestError, onApprove, ...she
         <IconLine icon={CloudIcon}>{t('approval.storage.server', { name })}</IconLine>
         <IconLine icon={DeviceMobileIcon}>{t('approval.storage.phone')}</IconLine>
       </Card>
-      <Checkbox label={t('approval.confirmation')} isChecked={isAdultConfirmed} onChange={setIsAdultConfirmed} />
+      <ValidatedField isInvalid={confirmationError !== null}>
+        <Checkbox label={t('approval.confirmation')} isChecked={isAdultConfirmed} onChange={setIsAdultConfirmed} />
+      </ValidatedField>
     </Sheet>
   );
 }

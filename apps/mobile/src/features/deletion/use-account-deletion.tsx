@@ -7,8 +7,8 @@ import { useAccount, useAccountServices, useServices } from '../../data/services
 import { useCurrentTime } from '../../data/use-current-time';
 import { useFormatters } from '../../i18n/use-formatters';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { showToast } from '../../ui/toast';
 import { usePinConfirmation } from '../app-lock/use-pin-confirmation';
+import { useAuthFlow } from '../auth/auth-flow';
 
 /** Confirms with the PIN, or with a button when there is none, then deletes the account and signs out. */
 export function useAccountDeletion(mode: DeletionMode) {
@@ -27,7 +27,7 @@ export function useAccountDeletion(mode: DeletionMode) {
       if (body.mode === 'delete') await syncEngine.syncNow();
       await apiClient.request('POST /v1/account/deletion', { body });
       await sessionManager.signOut();
-      showToast({ kind: 'info', message: t(`${body.mode}.done`, { date }) });
+      useAuthFlow.setState({ deletionMessage: t(`${body.mode}.done`, { date }) });
     },
   });
 

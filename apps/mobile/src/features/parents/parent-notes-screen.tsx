@@ -1,6 +1,5 @@
 import type { ParentNote } from '@wellness/domain';
 import { router } from 'expo-router';
-import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -35,8 +34,6 @@ function MuteSection({ isMuted }: { isMuted: boolean }) {
   return (
     <Card style={styles.muteCard}>
       <Switch
-        icon={BellSlashIcon}
-        tint="relaxation"
         label={t('notes.mute')}
         description={t('notes.muteDescription')}
         value={isPending ? requestedValue : isMuted}

@@ -43,7 +43,7 @@ async function createConsentPage(
       statusCode: LINK_ERROR_STATUS[preview.errorCode],
       title: t(`linkErrors.${preview.errorCode}.title`),
       body: t(`linkErrors.${preview.errorCode}.body`),
-      link: preview.errorCode === 'link_used' ? parentPageLink : undefined,
+      ...(preview.errorCode === 'link_used' && { link: parentPageLink, illustration: 'illustration-mail' }),
     });
   }
 
@@ -77,6 +77,7 @@ export function registerConsentPages(app: FastifyInstance, context: ServerContex
           language,
           title: t(`result.${decision}.title`, { name }),
           body: t(`result.${decision}.body`, { name }),
+          illustration: decision === 'approved' ? 'illustration-mail' : 'empty-permission',
         });
       } catch (error) {
         const errorCode = prepareErrorReply(error, request, reply).code;

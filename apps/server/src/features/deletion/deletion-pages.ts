@@ -69,6 +69,7 @@ function createOutcomePage(context: ServerContext, language: Language, outcome: 
     title: t(`${outcome}.outcomeTitle`),
     body: t(`${outcome}.outcome`, { dayCount: DELETED_ACCOUNT_RETENTION_DAY_COUNT }),
     link: outcome === 'noAccount' ? restartLink : undefined,
+    illustration: 'empty-permission',
   });
 }
 

@@ -34,6 +34,13 @@ summary::after {
   margin-bottom: -10px;
 }
 
+.footnote {
+  margin-top: 16px;
+  color: var(--text-secondary);
+  font-size: var(--font-size-small);
+  text-align: center;
+}
+
 .person {
   display: flex;
   align-items: center;
@@ -118,9 +125,9 @@ ol.list li::before,
 }
 
 .chip {
-  padding: 10px 13px;
+  padding: 10px 0.85em;
   border: 1px solid var(--border-strong);
-  border-radius: 22px;
+  border-radius: 1.6em;
   background: none;
   color: inherit;
   font: 700 var(--font-size-small) / 1.6 var(--font-body);

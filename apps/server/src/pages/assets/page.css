@@ -85,15 +85,17 @@ a {
 }
 
 .hero {
+  margin: 8px 0 24px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .hero.message {
   margin: 8vh 0 24px;
 }
 
-.hero :is(h1, h2) {
-  text-wrap: balance;
+h1 + .hero {
+  margin-top: 32px;
 }
 
 .hero img {
