@@ -30,7 +30,7 @@ describe('with a screen reader', () => {
   it('focuses the title of a sheet', async () => {
     await renderApp('/settings');
     await pressButton('Sign out');
-    await waitFor(() => expect(events).toContain('focus: Sign out of this\u00A0phone?'));
+    await waitFor(() => expect(events).toContain('focus: Sign out of this phone?'));
   });
 
   it('announces the crisis screen after the focus has moved', async () => {
