@@ -1,5 +1,5 @@
 import './core/accessibility-info';
-import './core/text-break-strategy';
+import './core/native-text-layout';
 import { AppRoot } from '@wellness/mobile/src/root/app-root';
 import { createServices } from '@wellness/mobile/src/root/create-services';
 import { readApiUrls } from '@wellness/mobile/src/root/read-api-urls';
