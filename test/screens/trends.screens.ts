@@ -32,7 +32,7 @@ interface RangeData {
 }
 
 const NO_DATA: RangeData = { expectedText: 'Room to grow' };
-const ONE_ENTRY: RangeData = { expectedText: 'One check-in to show', saveData: saveSampleCheckIn };
+const ONE_ENTRY: RangeData = { expectedText: 'Your chart has begun', saveData: saveSampleCheckIn };
 const RICH_DATA: RangeData = { expectedText: 'came up more with', hasHistory: true };
 
 function createRangeState(dayCount: number, { expectedText, hasHistory, saveData }: RangeData): ScreenState {

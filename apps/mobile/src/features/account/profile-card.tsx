@@ -21,9 +21,13 @@ export function ProfileCard() {
       {!isLargeText && <Avatar name={displayName} size={56} tint="study" />}
       <View style={styles.text}>
         <Text variant="title">{displayName}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {email}
-        </Text>
+        <View accessible style={styles.email}>
+          {email.split(/(?=@)/).map((part) => (
+            <Text key={part} variant="bodySmall" color="textSecondary">
+              {part}
+            </Text>
+          ))}
+        </View>
       </View>
       {state === 'active' && (
         <IconButton icon={PencilSimpleIcon} label={t('name.sheetTitle')} onPress={() => setIsSheetVisible(true)} />
@@ -36,4 +40,6 @@ export function ProfileCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  // A long address wraps before its domain, instead of inside a word.
+  email: { flexDirection: 'row', flexWrap: 'wrap' },
 });

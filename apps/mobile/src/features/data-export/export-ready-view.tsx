@@ -5,6 +5,7 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
 import { LockSimpleOpenIcon } from 'phosphor-react-native/src/icons/LockSimpleOpen';
+import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ExportDirectory } from '../../ports/data-export-ports';
@@ -18,6 +19,7 @@ import { List, ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { StepIllustration } from '../auth/step-illustration';
@@ -50,15 +52,28 @@ const TOPIC_BY_SECTION: Record<ExportSection, 'account' | 'records' | 'chat' | '
   devices: 'account',
 };
 
-function OmissionNotice({ missingSections, missingAttachmentIds }: ExportResult) {
+function OmissionCard({ missingSections, missingAttachmentIds }: ExportResult) {
   const { t } = useTranslation('data-export');
   const omissions: string[] = [
     ...new Set(missingSections.map((section) => t(`missing.topics.${TOPIC_BY_SECTION[section]}`))),
   ];
   if (missingAttachmentIds.length > 0) omissions.push(t('missing.attachments', { count: missingAttachmentIds.length }));
   if (omissions.length === 0) return null;
-  const lines = [...omissions.map((text) => `• ${text}`), '', t('missing.advice')];
-  return <Notice title={t('missing.title')} message={lines.join('\n')} />;
+  return (
+    <Card>
+      <Text role="heading" variant="bodyStrong">
+        {t('missing.title')}
+      </Text>
+      {omissions.map((text) => (
+        <IconLine key={text} icon={MinusCircleIcon}>
+          {text}
+        </IconLine>
+      ))}
+      <Text variant="bodySmall" color="textSecondary">
+        {t('missing.advice')}
+      </Text>
+    </Card>
+  );
 }
 
 interface ExportReadyViewProps {
@@ -97,7 +112,7 @@ export function ExportReadyView({ result, directory, onBack }: ExportReadyViewPr
         title={t('ready.title')}
         message={onlyFile ? t('ready.message') : t('ready.splitMessage', { fileCount: files.length })}
       />
-      <OmissionNotice {...result} />
+      <OmissionCard {...result} />
       {unreadableRecordIds.length > 0 && (
         <Notice message={t('missing.unreadable', { count: unreadableRecordIds.length })} />
       )}

@@ -25,7 +25,9 @@ function HealthInvitation({ onSetUp, onDismiss }: { onSetUp: () => void; onDismi
     <Card style={styles.invitation}>
       <HealthIconRow size={40} />
       <Column gap="xxs">
-        <Text variant="heading">{t('invitation.title')}</Text>
+        <Text role="heading" variant="heading">
+          {t('invitation.title')}
+        </Text>
         <Text variant="bodySmall" color="textSecondary">
           {t('invitation.message', { provider })}
         </Text>

@@ -37,7 +37,7 @@ function CheckInPromptCard() {
   return (
     <PressableCard label={createAccessibleName(t('checkIn.question'), t('checkIn.action'))} onPress={openCheckIn}>
       <Row wrap={isLargeText} justify="space-between">
-        <Text variant="heading" textBreakStrategy="balanced" style={styles.question}>
+        <Text variant="heading" style={styles.question}>
           {t('checkIn.question')}
         </Text>
         <Row gap="xs">

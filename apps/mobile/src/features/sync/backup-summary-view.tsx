@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { artworks } from '../../ui/artworks';
 import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
+import { useTheme } from '../../ui/theme';
 import { StepIllustration } from '../auth/step-illustration';
 import backupSource from './backup.svg';
 import type { BackupSummary } from './use-backup-summary';
@@ -13,6 +14,7 @@ const ARTWORK_BY_STATUS = {
 
 export function BackupSummaryView({ status, itemCount }: BackupSummary) {
   const { t } = useTranslation('sync');
+  const { isLargeText } = useTheme();
   const heading = {
     title: t(`summary.${status}.title`),
     message: t(`summary.${status}.message`, { count: itemCount }),
@@ -21,7 +23,7 @@ export function BackupSummaryView({ status, itemCount }: BackupSummary) {
   return (
     <Column gap="lg">
       <StepIllustration artwork={ARTWORK_BY_STATUS[status]} />
-      <PageHeading {...heading} align="center" />
+      <PageHeading {...heading} align={isLargeText ? 'left' : 'center'} />
     </Column>
   );
 }

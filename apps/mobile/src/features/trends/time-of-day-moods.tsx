@@ -73,7 +73,7 @@ export function TimeOfDayMoods({ timesOfDay }: { timesOfDay: TimeOfDayDistributi
   const summaryKey = mostFrequent && ties.length === 0 ? mostFrequent.timeOfDay : 'mixed';
   return (
     <ChartSection title={t('timeOfDay.title')} summary={t(`timeOfDay.summary.${summaryKey}`)}>
-      <Grid columnCount={isWide ? 2 : 4} largeTextColumnCount={2}>
+      <Grid columnCount={isWide ? 2 : 4} largeTextColumnCount={2} gap={isWide ? 'md' : 'sm'}>
         {timesOfDay.map((distribution) => (
           <TimeOfDayTile key={distribution.timeOfDay} distribution={distribution} isWide={isWide} />
         ))}
