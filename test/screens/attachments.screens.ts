@@ -68,7 +68,7 @@ export const screens: ScreenDefinition[] = [
           await page.route('**/v1/attachments/*', (route) => route.fulfill({ status: 413, json }));
           await startPageWithPhotos(page, 2);
           await saveAndRead(page);
-          await page.getByText('backup space is full').waitFor();
+          await page.getByText('backup is full').waitFor();
         },
       },
     },

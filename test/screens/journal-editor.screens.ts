@@ -112,6 +112,7 @@ export const screens: ScreenDefinition[] = [
           await page.getByText('Saved', { exact: true }).waitFor();
           await page.goBack();
           await page.getByText('Unfinished page').waitFor();
+          await page.getByText('Kept as a draft').waitFor({ state: 'hidden' });
         },
       },
     },

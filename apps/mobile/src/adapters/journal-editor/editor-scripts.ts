@@ -15,8 +15,7 @@ function createEditorScript(statements: string): string {
 /** tentap's own command and state compare colours, and a stored highlight has none. */
 export const TOGGLE_HIGHLIGHT_SCRIPT = createEditorScript('editor.chain().focus().toggleHighlight().run();');
 
-/** Runs once the editor is ready. */
-export function createSetupScript(label: string, placeholder: string): string {
+export function createOptionsScript(label: string, placeholder: string): string {
   const attributes = {
     role: 'textbox',
     'aria-label': label,
@@ -25,8 +24,12 @@ export function createSetupScript(label: string, placeholder: string): string {
     style: `--placeholder: ${JSON.stringify(placeholder)}`,
   };
   const editorProps = { attributes, scrollThreshold: CARET_MARGIN, scrollMargin: CARET_MARGIN };
+  return createEditorScript(`editor.setOptions({ editorProps: ${JSON.stringify(editorProps)} });`);
+}
+
+/** Runs once the editor is ready. */
+export function createSetupScript(): string {
   return createEditorScript(`
-    editor.setOptions({ editorProps: ${JSON.stringify(editorProps)} });
     editor.on('transaction', () => {
       const payload = { undo: editor.can().undo(), redo: editor.can().redo() };
       for (const format of ${JSON.stringify(TEXT_FORMATS)}) payload[format] = editor.isActive(format);

@@ -25,6 +25,7 @@ import type {
 import {
   COMMAND_STATE_MESSAGE,
   createInsertTextScript,
+  createOptionsScript,
   createSetupScript,
   TOGGLE_HIGHLIGHT_SCRIPT,
 } from './editor-scripts';
@@ -92,7 +93,7 @@ export function useTentapEditor(props: RichTextEditorProps): EditorBridge {
 
   const setUpDocument = useEffectEvent(() => {
     injectedStyleSheets.current = {};
-    editor.injectJS(createSetupScript(label, placeholder));
+    editor.injectJS(createSetupScript());
   });
 
   // A font's style sheet holds the whole font, so an unchanged one is not sent again.
@@ -102,6 +103,10 @@ export function useTentapEditor(props: RichTextEditorProps): EditorBridge {
     }
     injectedStyleSheets.current = styleSheets;
   });
+
+  useEffect(() => {
+    if (loadCount > 0) editor.injectJS(createOptionsScript(label, placeholder));
+  }, [editor, loadCount, label, placeholder]);
 
   useEffect(() => {
     if (loadCount > 0) setUpDocument();

@@ -8,12 +8,14 @@ import { HandwritingText } from '../../ui/handwriting-text';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { CapturePanel } from '../attachments/capture-panel';
 
 const VISIBLE_WORD_COUNT = 10;
 
 export function DictationPanel({ partialText, onStop }: { partialText: string; onStop: () => void }) {
   const { t } = useTranslation('journal-editor');
+  const { iconScale } = useTheme();
   return (
     <CapturePanel>
       <Column gap="md" align="center">
@@ -33,7 +35,7 @@ export function DictationPanel({ partialText, onStop }: { partialText: string; o
         />
       </Column>
       <Row gap="xs" justify="center">
-        <LockSimpleIcon size={14} weight="bold" color={colorsByScheme.dark.textSecondary} />
+        <LockSimpleIcon size={14 * iconScale} weight="bold" color={colorsByScheme.dark.textSecondary} />
         <Text variant="caption" color="textSecondary" style={styles.privacyNote}>
           {t('dictation.privacy')}
         </Text>

@@ -32,7 +32,7 @@ function DraftStoredLabel() {
 export function DoneControl({ session, onDone }: { session: EditorSession; onDone: () => Promise<void> }) {
   const { t } = useTranslation('common');
   const isNarrowWindow = useIsNarrowWindow();
-  const draftStatus = useStore(session.store, (state) => state.draftStatus);
+  const isStored = useStore(session.store, (state) => state.draftStatus === 'stored' && state.unstoredClip === null);
   return (
     <>
       <Button
@@ -42,7 +42,7 @@ export function DoneControl({ session, onDone }: { session: EditorSession; onDon
         onPress={() => void onDone()}
         style={styles.done}
       />
-      {draftStatus === 'stored' && <DraftStoredLabel />}
+      {isStored && <DraftStoredLabel />}
     </>
   );
 }

@@ -22,7 +22,7 @@ const EXCERPT_WORD_COUNT = 12;
 
 function DraftCard({ draft: { entryId, baseVersion, localDate, entry } }: { draft: EntryDraft }) {
   const { t } = useTranslation('journal-editor');
-  const { colors } = useTheme();
+  const { colors, iconScale, isLargeText } = useTheme();
   const date = useFormatters().formatLocalDate(localDate, 'dayShortMonth');
   const excerpt = getEntryText(entry).trim().split(/\s+/, EXCERPT_WORD_COUNT).join(' ');
   return (
@@ -32,7 +32,7 @@ function DraftCard({ draft: { entryId, baseVersion, localDate, entry } }: { draf
       onPress={() => router.push({ pathname: '/write', params: { entryId } })}
       style={styles.card}
     >
-      <IconDiamond icon={NotePencilIcon} tint="breathing" />
+      {!isLargeText && <IconDiamond icon={NotePencilIcon} tint="breathing" />}
       <View style={styles.text}>
         <Text variant="label">{t(baseVersion === null ? 'drafts.newPage' : 'drafts.changes', { date })}</Text>
         {excerpt === '' ? (
@@ -43,7 +43,7 @@ function DraftCard({ draft: { entryId, baseVersion, localDate, entry } }: { draf
           </HandwritingText>
         )}
       </View>
-      <CaretRightIcon size={18} weight="bold" color={colors.textPrimary} />
+      <CaretRightIcon size={18 * iconScale} weight="bold" color={colors.textPrimary} />
     </PressableCard>
   );
 }

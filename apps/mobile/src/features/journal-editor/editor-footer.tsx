@@ -29,7 +29,7 @@ export function EditorFooter({ session, tools, commandState, appColorScheme }: E
   const { draft, taskCount } = useStore(session.store);
   const [areOptionsRequested, setAreOptionsRequested] = useState(false);
   const { voice, dictation, isKeyboardVisible } = tools;
-  const areOptionsOpen = areOptionsRequested && !isKeyboardVisible;
+  const areOptionsOpen = areOptionsRequested && !isKeyboardVisible && tools.sheet === null;
   // A panel extends through the footer's padding and the inset, to the bottom edge of the screen.
   const panelStyle = { marginBottom: -(spacing.md + (isKeyboardVisible ? 0 : insets.bottom)) };
 

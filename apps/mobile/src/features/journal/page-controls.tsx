@@ -40,15 +40,16 @@ function usePageActions(record: JournalRecord): PageActions | null {
 export function RecordButtons({ record }: { record: JournalRecord }) {
   const { t } = useTranslation('journal');
   const time = useFormatters().formatTime(record.createdAt);
-  const isNarrowWindow = useIsNarrowWindow();
+  const { isLargeText } = useTheme();
+  const isCompact = useIsNarrowWindow() || isLargeText;
   const actions = use(PageActionsContext);
   const isReadOnly = useIsBookReadOnly(record.bookId);
   const canEdit = usePageActions(record) !== null && !isReadOnly;
   if (actions === null) return null;
 
   const isCheckIn = record.type === 'check_in';
-  // A narrow page has room for two buttons beside its date. The actions sheet also opens the editor.
-  const hasEditButton = isCheckIn || (record.data.kind !== 'supporter' && !isNarrowWindow);
+  // The actions sheet also opens the editor.
+  const hasEditButton = !isCompact && getRecordEntry(record).kind !== 'supporter';
   return (
     <View style={styles.buttons}>
       {canEdit && !isCheckIn && <FavoriteToggle record={record} />}

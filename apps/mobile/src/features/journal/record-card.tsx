@@ -75,12 +75,14 @@ function RecordSummary({
       <Column gap="xxs" style={styles.fill}>
         <Row wrap style={styles.heading}>
           <Text variant="heading">{hasDate ? formatLocalDate(record.localDate, 'weekdayDay') : time}</Text>
-          {hasDate && (
-            <Text variant="caption" color="textSecondary">
-              {time}
-            </Text>
-          )}
-          <RecordBadges entry={entry} />
+          <Row>
+            {hasDate && (
+              <Text variant="caption" color="textSecondary">
+                {time}
+              </Text>
+            )}
+            <RecordBadges entry={entry} />
+          </Row>
         </Row>
         {title !== '' && (
           <Text variant="label" color="textSecondary">
