@@ -4,7 +4,7 @@ import { registerAffirmationsFeature } from './features/affirmations/affirmation
 import { registerAppLockFeature } from './features/app-lock/app-lock-feature.ts';
 import { registerAttachmentsFeature } from './features/attachments/attachments-feature.ts';
 import { registerAuthFeature } from './features/auth/auth-feature.ts';
-import { authenticateCaller } from './features/auth/authenticate-caller.ts';
+import { createCallerAuthenticator } from './features/auth/authenticate-caller.ts';
 import { registerChatFeature } from './features/chat/chat-feature.ts';
 import { registerConsentFeature } from './features/consent/consent-feature.ts';
 import { registerContactsFeature } from './features/contacts/contacts-feature.ts';
@@ -62,7 +62,7 @@ export async function buildServer(context: ServerContext, trustedProxies: string
   const app = await createApp(logger, trustedProxies);
 
   await app.register(async (protectedScope) => {
-    enforceRouteAccess(protectedScope, (accessToken) => authenticateCaller(context, accessToken));
+    enforceRouteAccess(protectedScope, createCallerAuthenticator(context));
     for (const registerFeature of FEATURES) {
       // A scope per feature keeps its hooks and content type parsers away from other routes.
       await protectedScope.register(async (featureScope) => registerFeature(featureScope, context));

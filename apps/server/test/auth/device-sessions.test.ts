@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@wellness/domain';
 import { afterAll, describe, expect, it } from 'vitest';
 import { setAccountState } from '../../src/features/account/account-repository.ts';
+import { createCallerAuthenticator } from '../../src/features/auth/authenticate-caller.ts';
 import { endAllDeviceSessions } from '../../src/features/auth/device-sessions.ts';
 import { createTestClient } from '../support/test-client.ts';
 import { createTestServer } from '../support/test-server.ts';
@@ -28,6 +29,22 @@ describe('access tokens', () => {
     const [user, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
     const alteredToken = user.tokens.accessToken.replace(/[^.]+$/, otherUser.tokens.accessToken.split('.')[2]);
     await expect(getAccount(alteredToken)).rejects.toMatchObject({ code: 'access_token_invalid' });
+  });
+
+  it('each get their own account or error when they share a query', async () => {
+    const users = await Promise.all([server.createUser(), server.createUser(), server.createUser()]);
+    await endAllDeviceSessions(server.database, users[1].userId);
+    const authenticateCaller = createCallerAuthenticator(server.context);
+    const authenticateUsers = () =>
+      Promise.allSettled(users.map(({ tokens }) => authenticateCaller(tokens.accessToken)));
+    // The first signature checks finish in separate iterations of the event loop, whereas repeated ones are cached.
+    await authenticateUsers();
+
+    expect(await authenticateUsers()).toMatchObject([
+      { value: { userId: users[0].userId } },
+      { reason: { code: 'session_ended' } },
+      { value: { userId: users[2].userId } },
+    ]);
   });
 
   it('follow a change of account state at the next request', async () => {

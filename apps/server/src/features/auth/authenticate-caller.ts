@@ -1,3 +1,5 @@
+import DataLoader from 'dataloader';
+import type { Pool } from 'pg';
 import { AppError } from '../../app-error.ts';
 import type { Database } from '../../database/database.ts';
 import type { Caller } from '../../http/route-access.ts';
@@ -27,32 +29,46 @@ const CALLER_FIELDS = [
   'wrappedKey',
 ] as const;
 
-type CallerRow = Pick<Database['users'] & Database['dataKeys'], (typeof CALLER_FIELDS)[number]>;
+interface CallerRow extends Pick<Database['users'] & Database['dataKeys'], (typeof CALLER_FIELDS)[number]> {
+  sessionId: string;
+}
+
+type Dependencies = Pick<ServerContext, 'database' | 'pool' | 'contentCipher' | 'tokenSigner'>;
 
 const selectField = (field: string) => `${field.replace(/[A-Z]/g, '_$&').toLowerCase()} as "${field}"`;
 
-const CALLER_QUERY = `
-  select ${CALLER_FIELDS.map(selectField).join(', ')}
-  from users join data_keys on owner_id = id
-  where id = (select user_id from device_sessions where device_sessions.id = $1)`;
+const CALLERS_QUERY = `
+  select session_id as "sessionId", ${CALLER_FIELDS.map(selectField).join(', ')}
+  from (select id as session_id, user_id from device_sessions where id = any($1)) as sessions
+  join users on id = user_id
+  join data_keys on owner_id = user_id`;
 
-/** Runs on every signed-in request, so one query reads the device session, the account and its data key. */
-export async function authenticateCaller(
-  {
-    database,
-    pool,
-    contentCipher,
-    tokenSigner,
-  }: Pick<ServerContext, 'database' | 'pool' | 'contentCipher' | 'tokenSigner'>,
-  accessToken: string,
-): Promise<Caller> {
-  const claims = await tokenSigner.verifyToken(ACCESS_TOKEN, accessToken);
-  if (!claims) throw new AppError('access_token_invalid', 'The bearer token is missing, malformed or expired');
+/** Returns one element for each of sessionIds, in their order. */
+async function findCallerRows(pool: Pool, sessionIds: readonly string[]): Promise<(CallerRow | undefined)[]> {
+  const { rows } = await pool.query<CallerRow>({ name: 'find-callers', text: CALLERS_QUERY, values: [sessionIds] });
+  const rowBySessionId = new Map(rows.map((row) => [row.sessionId, row]));
+  return sessionIds.map((sessionId) => rowBySessionId.get(sessionId));
+}
 
-  const query = { name: 'find-caller', text: CALLER_QUERY, values: [claims.sessionId] };
-  const [row] = (await pool.query<CallerRow>(query)).rows;
-  if (!row) throw await createMissingSessionError(database, claims);
+/**
+ * Every signed-in request reads its device session, account and data key; none of them is cached.
+ * Requests that arrive in the same iteration of the event loop share one query.
+ */
+export function createCallerAuthenticator(dependencies: Dependencies): (accessToken: string) => Promise<Caller> {
+  const { database, pool, contentCipher, tokenSigner } = dependencies;
+  const rowLoader = new DataLoader((sessionIds: readonly string[]) => findCallerRows(pool, sessionIds), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
 
-  const dataKey = contentCipher.unwrapDataKey(row);
-  return { userId: row.id, sessionId: claims.sessionId, account: decryptAccount(row, dataKey), dataKey };
+  return async (accessToken) => {
+    const claims = await tokenSigner.verifyToken(ACCESS_TOKEN, accessToken);
+    if (!claims) throw new AppError('access_token_invalid', 'The bearer token is missing, malformed or expired');
+
+    const row = await rowLoader.load(claims.sessionId);
+    if (!row) throw await createMissingSessionError(database, claims);
+
+    const dataKey = contentCipher.unwrapDataKey(row);
+    return { userId: row.id, sessionId: claims.sessionId, account: decryptAccount(row, dataKey), dataKey };
+  };
 }
