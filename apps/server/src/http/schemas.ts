@@ -1,10 +1,10 @@
-import { countGraphemes, isLocalDate, LANGUAGES } from '@wellness/domain';
+import { countGraphemes, LANGUAGES } from '@wellness/domain';
 import Joi from 'joi';
 
 /** Above the longest emoji sequence. It bounds the cost of counting, since one grapheme can be of any length. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 /** PostgreSQL rejects year 0, which Date accepts. */
-const YEAR_PATTERN = /^[1-9]\d{3}-/;
+const LOCAL_DATE_PATTERN = /^[1-9]\d{3}-\d\d-\d\d$/;
 const INSTANT_PATTERN = /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const NAME_SEPARATOR_PATTERN = /[\s\p{Cc}\p{Bidi_Control}]+/gu;
 
@@ -20,6 +20,13 @@ function limitGraphemes(schema: Joi.StringSchema, limit: number): Joi.StringSche
     );
 }
 
+/** Date accepts 30 February and 24:00, but moves them to another day of the month. */
+function createDateSchema(pattern: RegExp): Joi.StringSchema {
+  return Joi.string().custom(
+    createRule((text) => pattern.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10))),
+  );
+}
+
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
@@ -32,12 +39,10 @@ function isTimeZone(timeZone: string): boolean {
 /** Lower case only: an id is associated data for encryption, and PostgreSQL returns it in lower case. */
 export const uuidSchema = Joi.string().pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
-/** The format of toISOString. Date accepts 30 February and 24:00, but moves them to another day of the month. */
-export const instantSchema = Joi.string().custom(
-  createRule((text) => INSTANT_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10))),
-);
+/** The format of toISOString. */
+export const instantSchema = createDateSchema(INSTANT_PATTERN);
 
-export const localDateSchema = Joi.string().pattern(YEAR_PATTERN).custom(createRule(isLocalDate));
+export const localDateSchema = createDateSchema(LOCAL_DATE_PATTERN);
 
 export const languageSchema = Joi.string().valid(...LANGUAGES);
 

@@ -32,11 +32,13 @@ function isValidNode(node: unknown, depth: number): boolean {
   return node.text === undefined && isOptionalArrayOf(node.content, (child) => isValidNode(child, depth + 1));
 }
 
-export const richTextSchema = Joi.object<RichText, true>({
-  type: Joi.string().valid('doc'),
-  content: Joi.array(),
-}).custom((richText: RichText, helpers) => {
-  if (!richText.content.every((node) => isValidNode(node, 1))) return helpers.error('any.invalid');
+function isRichText(value: unknown): value is RichText {
+  if (!isTypedObject(value, ['doc'], ['type', 'content'])) return false;
+  return Array.isArray(value.content) && value.content.every((node) => isValidNode(node, 1));
+}
+
+export const richTextSchema = Joi.object<RichText>().custom((richText: unknown, helpers) => {
+  if (!isRichText(richText)) return helpers.error('any.invalid');
   const violation = plainTextSchema.validate(getPlainText(richText)).error?.details[0];
   return violation ? helpers.error(violation.type, { limit: ENTRY_MAX_GRAPHEME_COUNT }) : richText;
 });
