@@ -1,13 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import rootPackage from '../../../../package.json' with { type: 'json' };
 import { PRODUCTION_ENVIRONMENT } from './production-environment.ts';
 
 const ENTRY_PATH = path.join(import.meta.dirname, '../../src/main.ts');
+/** The Node options of `npm start`. */
+const NODE_OPTIONS = rootPackage.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 /** Runs the production entry, or entryPath, on free ports. Rejects with its output when it exits before listening. */
 export async function startServerProcess(environment: Record<string, string>, entryPath = ENTRY_PATH) {
-  const child = spawn(process.execPath, [entryPath], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, entryPath], {
     env: { ...PRODUCTION_ENVIRONMENT, PORT: '0', METRICS_PORT: '0', ...environment },
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
