@@ -63,7 +63,7 @@ export async function startDeployment({ replicaCount = 1, variables = {} } = {})
     await startReplica(index);
   }
 
-  async function stop() {
+  async function stopDeployment() {
     await Promise.all(replicas.map((replica) => replica.stop('SIGKILL')));
     for (const proxy of Object.values(proxyByVariable)) proxy.stop();
     await Promise.all([services.stop(), dropDatabase(databaseName)]);
@@ -84,6 +84,6 @@ export async function startDeployment({ replicaCount = 1, variables = {} } = {})
     startReplica,
     restartReplica,
     terminateConnections: () => terminateConnections(databaseName),
-    stop,
+    stop: stopDeployment,
   };
 }

@@ -39,7 +39,7 @@ export async function startServiceMocks() {
     return /\b\d{6}\b/.exec(inbox.listMessages(email)[0]?.text ?? '')?.[0];
   }
 
-  async function stop() {
+  async function stopMocks() {
     twilio.stop();
     bucket.stop();
     model.close();
@@ -52,7 +52,7 @@ export async function startServiceMocks() {
     S3_ENDPOINT: bucket.url,
     AI_MODEL_URL: model.url,
   };
-  return { environment, twilio, getSignInCode, stop };
+  return { environment, twilio, getSignInCode, stop: stopMocks };
 }
 
 export type ServiceMocks = Awaited<ReturnType<typeof startServiceMocks>>;

@@ -31,10 +31,10 @@ export async function startServerProcess(environment: Record<string, string>, en
   });
 
   /** Resolves to the exit code. */
-  function stop(signal: NodeJS.Signals = 'SIGTERM') {
+  function stopProcess(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
     return exitCode;
   }
 
-  return { url, metricsUrl: /"metricsUrl":"([^"]+)/.exec(startupOutput)?.[1] ?? '', stop };
+  return { url, metricsUrl: /"metricsUrl":"([^"]+)/.exec(startupOutput)?.[1] ?? '', stop: stopProcess };
 }

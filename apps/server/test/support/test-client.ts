@@ -18,14 +18,14 @@ export function buildInjectOptions(route: string, { params = {}, query = {}, bod
 }
 
 export function createTestClient(app: FastifyInstance, getAccessToken?: () => string | Promise<string>) {
-  async function inject(options: InjectOptions) {
+  async function injectRequest(options: InjectOptions) {
     const headers = getAccessToken ? { authorization: `Bearer ${await getAccessToken()}` } : {};
     return app.inject({ ...options, headers: { ...headers, ...options.headers } });
   }
 
   /** Resolves to the response body, or rejects with an Error that has code and status. */
-  async function request<Route extends ApiRoute>(route: Route, input?: ApiInput<Route>) {
-    const response = await inject(buildInjectOptions(route, input ?? {}));
+  async function sendRequest<Route extends ApiRoute>(route: Route, input?: ApiInput<Route>) {
+    const response = await injectRequest(buildInjectOptions(route, input ?? {}));
     if (response.statusCode >= 400) {
       const { code, message } = response.json<ErrorBody>();
       throw Object.assign(new Error(`${route}: ${code}: ${message}`), { code, status: response.statusCode });
@@ -35,10 +35,10 @@ export function createTestClient(app: FastifyInstance, getAccessToken?: () => st
 
   function submitForm(url: string, fields: Record<string, string>) {
     const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-    return inject({ method: 'POST', url, headers, body: new URLSearchParams(fields).toString() });
+    return injectRequest({ method: 'POST', url, headers, body: new URLSearchParams(fields).toString() });
   }
 
-  return { request, inject, submitForm };
+  return { request: sendRequest, inject: injectRequest, submitForm };
 }
 
 /** Signs a new access token for each request, so the client still works after the clock advances. */

@@ -72,7 +72,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     return lines.join('\n');
   }
 
-  async function close() {
+  async function closeServer() {
     await app.close();
     await Promise.all([dropDatabase(), rm(dataDirectory, { recursive: true, force: true })]);
   }
@@ -93,6 +93,6 @@ export async function createTestServer(options: TestServerOptions = {}) {
     runDueJobs,
     runCronJob,
     runAdminCommand,
-    close,
+    close: closeServer,
   };
 }

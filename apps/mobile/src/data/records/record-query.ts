@@ -20,16 +20,16 @@ export function createRecordQuery<Data>(
   let cache: { changeCount: number; result: RecordQueryResult<Data> } | null = null;
   let notifySubscriber: (() => void) | null = null;
 
-  function retry(): void {
+  function retryRead(): void {
     cache = null;
     notifySubscriber?.();
   }
 
   function readResult(): RecordQueryResult<Data> {
     try {
-      return { isError: false, data: read(recordStore), retry };
+      return { isError: false, data: read(recordStore), retry: retryRead };
     } catch {
-      return { isError: true, data: undefined, retry };
+      return { isError: true, data: undefined, retry: retryRead };
     }
   }
 

@@ -17,7 +17,7 @@ function createEngine({ onRequest = () => {}, onStepBefore = () => {} } = {}) {
       onRun();
     },
   });
-  async function request(_route, { body }) {
+  async function handleRequest(_route, { body }) {
     calls.push(body.records ? 'push' : 'pull');
     await onRequest(body);
     if (!body.records) return { syncEpoch: 'epoch', records: [], removedRecords: [], cursor: {}, hasMore: false };
@@ -27,7 +27,7 @@ function createEngine({ onRequest = () => {}, onStepBefore = () => {} } = {}) {
   const engine = createSyncEngine({
     recordStore,
     storage,
-    apiClient: { request },
+    apiClient: { request: handleRequest },
     stepsBeforeRecords: [createStep('before', onStepBefore)],
     stepsAfterRecords: [createStep('after')],
   });

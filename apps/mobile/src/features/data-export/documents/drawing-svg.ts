@@ -1,6 +1,6 @@
 import { decodeDrawing, getPointBounds } from '@wellness/domain';
 import { DRAWING_CROP_MARGIN, getStrokePath, STYLE_BY_TOOL } from '../../attachments/stroke-path';
-import { markup, type Markup } from './markup';
+import { renderMarkup, type Markup } from './markup';
 
 /** Returns null when bytes is not a drawing. */
 export function renderDrawingSvg(bytes: Uint8Array): Markup | null {
@@ -13,8 +13,8 @@ export function renderDrawingSvg(bytes: Uint8Array): Markup | null {
   const [width, height] = [right - left, bottom - top];
   const paths = strokes.map((stroke) => {
     const { opacity } = STYLE_BY_TOOL[stroke.tool];
-    return markup`<path d="${getStrokePath(stroke)}" fill="${stroke.color}" fill-opacity="${opacity}"/>`;
+    return renderMarkup`<path d="${getStrokePath(stroke)}" fill="${stroke.color}" fill-opacity="${opacity}"/>`;
   });
-  return markup`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
+  return renderMarkup`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
     viewBox="${left} ${top} ${width} ${height}">${paths}</svg>`;
 }

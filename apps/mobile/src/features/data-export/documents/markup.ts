@@ -13,6 +13,6 @@ function serializeValue(value: MarkupValue): string {
 }
 
 /** A template tag that escapes every value except other Markup, so that the user's text always stays text. */
-export function markup(strings: TemplateStringsArray, ...values: MarkupValue[]): Markup {
+export function renderMarkup(strings: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   return { source: strings.map((text, index) => text + serializeValue(values[index])).join('') };
 }

@@ -12,7 +12,7 @@ import { PDF_PAGE, PDF_PAGE_CSS_WIDTH } from '../../../ports/data-export-ports';
 import { colorsByScheme, moodColors, paperColors } from '../../../ui/colors';
 import { getHandwritingStyle, listScripts, splitScriptRuns } from '../../../ui/handwriting';
 import { FONT_FAMILIES } from '../../../ui/typography';
-import { markup, type Markup } from './markup';
+import { renderMarkup, type Markup } from './markup';
 
 export const DOCUMENT_NAMESPACES = ['data-export', 'common', 'screenings', 'safety-plan'] as const;
 
@@ -46,9 +46,9 @@ export function renderHandwriting(text: string, font: HandwritingFont): Markup {
   const runs = splitScriptRuns(text).map((run) => {
     const { fontFamily, fontSize } = getHandwritingStyle(run.script, font, 1);
     const style = `font-family: ${fontFamily}, sans-serif; font-size: ${(fontSize / baseSize).toFixed(2)}em`;
-    return markup`<span class="script-run" style="${style}">${run.text}</span>`;
+    return renderMarkup`<span class="script-run" style="${style}">${run.text}</span>`;
   });
-  return markup`${runs}`;
+  return renderMarkup`${runs}`;
 }
 
 function createBaseCss(scripts: readonly Script[]): string {
@@ -93,7 +93,7 @@ export async function renderDocument(context: DocumentContext, content: Document
     ...[...new Set(content.moods)].map((mood) => createMoodCss(context, mood)),
   ]);
   const styleSheet: Markup = { source: [...assetRules, createBaseCss(scripts), content.css].join('\n') };
-  return markup`<!DOCTYPE html>
+  return renderMarkup`<!DOCTYPE html>
     <html lang="${context.language}">
       <head>
         <meta charset="utf-8">

@@ -4,7 +4,7 @@ import { getSeededRotation } from '../../../ui/seeded-style';
 import { formatDuration } from '../../attachments/format-duration';
 import { encodePhotoUrl } from '../../attachments/photo-url';
 import { renderDrawingSvg } from '../documents/drawing-svg';
-import { markup, type Markup } from '../documents/markup';
+import { renderMarkup, type Markup } from '../documents/markup';
 import { renderHandwriting, type DocumentContext } from '../documents/render-document';
 
 const WAVEFORM_HEIGHT = { min: 3, max: 22 };
@@ -13,15 +13,15 @@ function renderVoiceClip({ t }: DocumentContext, { durationMs, waveform }: Voice
   const maxLevel = Math.max(...waveform, 1);
   const bars = waveform.map((level) => {
     const height = Math.max(WAVEFORM_HEIGHT.min, Math.round((level / maxLevel) * WAVEFORM_HEIGHT.max));
-    return markup`<i style="height: ${height}px"></i>`;
+    return renderMarkup`<i style="height: ${height}px"></i>`;
   });
-  return markup`<div class="voice">${t('journal.voiceClip', { duration: formatDuration(durationMs) })} ${bars}</div>`;
+  return renderMarkup`<div class="voice">${t('journal.voiceClip', { duration: formatDuration(durationMs) })} ${bars}</div>`;
 }
 
 function renderPhoto({ id, caption }: PhotoAttachment, bytes: Bytes, font: HandwritingFont): Markup {
   // Base64 needs no escaping, and scanning megabytes of it is slow.
   const url: Markup = { source: encodePhotoUrl(bytes) };
-  return markup`<figure style="transform: rotate(${getSeededRotation(id)}deg)">
+  return renderMarkup`<figure style="transform: rotate(${getSeededRotation(id)}deg)">
     <img alt="" src="${url}">
     <figcaption class="handwriting">${renderHandwriting(caption, font)}</figcaption>
   </figure>`;
@@ -36,5 +36,5 @@ export function renderAttachment(
 ): Markup {
   if (attachment.kind === 'voice') return renderVoiceClip(context, attachment);
   const image = bytes && (attachment.kind === 'photo' ? renderPhoto(attachment, bytes, font) : renderDrawingSvg(bytes));
-  return image ?? markup`<div class="missing">${context.t(`journal.missing.${attachment.kind}`)}</div>`;
+  return image ?? renderMarkup`<div class="missing">${context.t(`journal.missing.${attachment.kind}`)}</div>`;
 }

@@ -3,7 +3,7 @@ import type { LocalRecord } from '../../../data/records/record-reader';
 import type { Bytes } from '../../../ports/attachments-ports';
 import { getSeededRotation } from '../../../ui/seeded-style';
 import { getRecordEntry, getWrittenText, type JournalRecord } from '../../journal/journal-records';
-import { markup, type Markup } from '../documents/markup';
+import { renderMarkup, type Markup } from '../documents/markup';
 import { formatDateRange, renderDocument, renderHandwriting, type DocumentContext } from '../documents/render-document';
 import { renderAttachment } from './attachment-html';
 import { createJournalCss } from './journal-css';
@@ -21,7 +21,7 @@ interface JournalContent {
 function renderCover(context: DocumentContext, { range, records }: JournalContent, coverUrl: string): Markup {
   const { t, displayName } = context;
   const isLongName = countGraphemes(displayName) > SHORT_NAME_MAX_GRAPHEME_COUNT;
-  return markup`<div class="cover">
+  return renderMarkup`<div class="cover">
     <img alt="" src="${coverUrl}">
     <div class="cover-label"><div>
       <h1 class="handwriting ${isLongName && 'long-name'}">${renderHandwriting(displayName, 'quick')}</h1>
@@ -33,11 +33,11 @@ function renderCover(context: DocumentContext, { range, records }: JournalConten
 
 function renderParagraphs({ body, font }: JournalEntry): Markup[] {
   return listTextBlocks(body).map(({ spans, listDepth, listMarker }) => {
-    const marker = listMarker && markup`<span class="list-marker">${listMarker}</span>`;
+    const marker = listMarker && renderMarkup`<span class="list-marker">${listMarker}</span>`;
     const content = spans.map(
-      ({ text, marks }) => markup`<span class="${marks.join(' ')}">${renderHandwriting(text, font)}</span>`,
+      ({ text, marks }) => renderMarkup`<span class="${marks.join(' ')}">${renderHandwriting(text, font)}</span>`,
     );
-    return markup`<p style="--depth: ${listDepth}">${marker}${content}</p>`;
+    return renderMarkup`<p style="--depth: ${listDepth}">${marker}${content}</p>`;
   });
 }
 
@@ -47,7 +47,7 @@ function renderHeader(
   labels: string[] = [],
 ): Markup {
   const favoriteLabels = getRecordEntry(record).isFavorite ? [t('journal.favorite')] : [];
-  return markup`<header>
+  return renderMarkup`<header>
     <h3>${formatLocalDate(record.localDate, 'weekdayDayMonth')}</h3>
     <div class="detail">${[formatTime(record.createdAt), ...labels, ...favoriteLabels].join(' · ')}</div>
   </header>`;
@@ -56,7 +56,7 @@ function renderHeader(
 function renderCheckIn(context: DocumentContext, record: LocalRecord<'check_in'>, attachments: Markup): Markup {
   const { mood, tags, note } = record.data.moodEntry;
   const labels = [context.t(`common:moods.${mood}`), ...tags.map((tag) => context.t(`common:moodTags.${tag}`))];
-  return markup`<article class="check-in ${mood}">
+  return renderMarkup`<article class="check-in ${mood}">
     <div class="mood-image"></div>
     <div>
       ${renderHeader(context, record, labels)}
@@ -67,8 +67,8 @@ function renderCheckIn(context: DocumentContext, record: LocalRecord<'check_in'>
 }
 
 function renderEntryText({ id, data }: LocalRecord<'journal_entry'>): Markup {
-  if (data.supporterName === null) return markup`<div class="handwriting">${renderParagraphs(data)}</div>`;
-  return markup`<div class="sticky-note" style="transform: rotate(${getSeededRotation(id, 2)}deg)">
+  if (data.supporterName === null) return renderMarkup`<div class="handwriting">${renderParagraphs(data)}</div>`;
+  return renderMarkup`<div class="sticky-note" style="transform: rotate(${getSeededRotation(id, 2)}deg)">
     <div class="handwriting">
       ${renderParagraphs(data)}
       <p class="signature">${renderHandwriting(data.supporterName, data.font)}</p>
@@ -85,12 +85,12 @@ function renderRecord(
   const items = entry.attachments.map((item) =>
     renderAttachment(context, item, bytesByAttachmentId.get(item.id), entry.font),
   );
-  const attachments = markup`<div class="attachments">${items}</div>`;
+  const attachments = renderMarkup`<div class="attachments">${items}</div>`;
   if (record.type === 'check_in') return renderCheckIn(context, record, attachments);
   const promptText = context.getPromptText(entry.promptId);
-  return markup`<article class="page ${entry.paper}">
+  return renderMarkup`<article class="page ${entry.paper}">
     ${renderHeader(context, record)}
-    ${promptText && markup`<p class="prompt display">${promptText}</p>`}
+    ${promptText && renderMarkup`<p class="prompt display">${promptText}</p>`}
     ${renderEntryText(record)}
     ${attachments}
   </article>`;
@@ -100,8 +100,8 @@ export async function renderJournalHtml(context: DocumentContext, content: Journ
   const { records } = content;
   const sections = records.map((record, index) => {
     const isNewMonth = record.localDate.slice(0, 7) !== records[index - 1]?.localDate.slice(0, 7);
-    return markup`<section class="${getWrittenText(record).length >= LONG_ENTRY_MIN_LENGTH && 'long-entry'}">
-      ${isNewMonth && markup`<h2>${context.formatLocalDate(record.localDate, 'monthYear')}</h2>`}
+    return renderMarkup`<section class="${getWrittenText(record).length >= LONG_ENTRY_MIN_LENGTH && 'long-entry'}">
+      ${isNewMonth && renderMarkup`<h2>${context.formatLocalDate(record.localDate, 'monthYear')}</h2>`}
       ${renderRecord(context, record, content)}
     </section>`;
   });
@@ -109,7 +109,7 @@ export async function renderJournalHtml(context: DocumentContext, content: Journ
   return renderDocument(context, {
     title: context.t('common:tabs.journal'),
     css: createJournalCss(),
-    body: markup`${renderCover(context, content, await context.loadArtworkUrl('journalCover'))}${sections}`,
+    body: renderMarkup`${renderCover(context, content, await context.loadArtworkUrl('journalCover'))}${sections}`,
     userText: [
       context.displayName,
       ...records.map(getWrittenText),

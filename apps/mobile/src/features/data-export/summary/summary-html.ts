@@ -11,7 +11,7 @@ import {
   type ScreeningResult,
   type ScreeningTool,
 } from '@wellness/domain';
-import { markup, type Markup } from '../documents/markup';
+import { renderMarkup, type Markup } from '../documents/markup';
 import { formatDateRange, renderDocument, renderHandwriting, type DocumentContext } from '../documents/render-document';
 import { SUMMARY_CSS } from './summary-css';
 
@@ -38,7 +38,7 @@ export interface SummaryContent {
 }
 
 function renderSection(title: string, detail: string, content: Markup): Markup {
-  return markup`<section>
+  return renderMarkup`<section>
     <div class="section-heading"><h2>${title}</h2><span class="detail">${detail}</span></div>
     ${content}
   </section>`;
@@ -48,7 +48,7 @@ function renderMoods(context: DocumentContext, { range, moods }: NonNullable<Sum
   const { t, formatNumber } = context;
   const tiles = MOODS.map((mood) => {
     const count = moods.filter((value) => value === mood).length;
-    return markup`<div class="${mood}">
+    return renderMarkup`<div class="${mood}">
       <div class="mood-image"></div>
       <div class="display">${formatNumber(count)}</div>
       <div class="detail">${t(`common:moods.${mood}`)}</div>
@@ -58,7 +58,7 @@ function renderMoods(context: DocumentContext, { range, moods }: NonNullable<Sum
   return renderSection(
     t('page.moods', { count: moods.length }),
     formatDateRange(context, range),
-    markup`<div class="moods">${tiles}</div>`,
+    renderMarkup`<div class="moods">${tiles}</div>`,
   );
 }
 
@@ -68,9 +68,9 @@ function renderScreeningRow(
 ): Markup {
   const cells = Array.from({ length: SUMMARY_RESULT_COUNT_PER_TOOL }, (_, index) => {
     const result = results.at(-1 - index);
-    if (result === undefined) return markup`<td></td>`;
+    if (result === undefined) return renderMarkup`<td></td>`;
     const { score, band } = result.data;
-    return markup`<td>
+    return renderMarkup`<td>
       <span class="display">${score}</span> ${band === 'none' ? t('page.noRiskAnswer') : t(`screenings:bands.${band}`)}
       <div class="detail">${formatLocalDate(result.localDate, 'dayMonthYear')}</div>
     </td>`;
@@ -78,7 +78,7 @@ function renderScreeningRow(
   const topic = t(`screenings:tools.${tool}.name`);
   const scale =
     tool === 'cssrs' ? t('page.riskTier') : t('page.scale', { topic, maxScore: getMaxScreeningScore(tool) });
-  return markup`<tr><th scope="row"><div class="display">${instrumentName}</div><div class="detail">${scale}</div></th>${cells}</tr>`;
+  return renderMarkup`<tr><th scope="row"><div class="display">${instrumentName}</div><div class="detail">${scale}</div></th>${cells}</tr>`;
 }
 
 function listPlanSections(plan: SafetyPlan | null) {
@@ -95,27 +95,27 @@ export function renderSummaryHtml(context: DocumentContext, content: SummaryCont
   const rows = screenings.map((history) => renderScreeningRow(context, history));
   const planSections = listPlanSections(content.safetyPlan);
   const planCells = planSections.map(
-    (section) => markup`<div>
+    (section) => renderMarkup`<div>
       <h3>${t(`safety-plan:sections.${section.name}.title`)}</h3>
       ${section.text}
-      ${section.omittedCount > 0 && markup`<span class="detail">${t('page.more', { count: section.omittedCount })}</span>`}
+      ${section.omittedCount > 0 && renderMarkup`<span class="detail">${t('page.more', { count: section.omittedCount })}</span>`}
     </div>`,
   );
   const planText = planSections.map(({ text }) => text).join('');
   const userText = [name, message, planText].join(' ');
   const size = planText.length + rows.length * SCREENING_ROW_SIZE + message.length * MESSAGE_CHARACTER_SIZE;
   const isDense = size > DENSE_PAGE_MIN_SIZE;
-  const messageParagraph = markup`<p class="message handwriting">${renderHandwriting(message, 'neat')}</p>`;
+  const messageParagraph = renderMarkup`<p class="message handwriting">${renderHandwriting(message, 'neat')}</p>`;
 
-  const body = markup`<main class="${isDense && 'dense'}">
+  const body = renderMarkup`<main class="${isDense && 'dense'}">
     <header><div>
       <h1>${t('page.title')}</h1>
       <p>${[name, formatLocalDate(today, 'dayMonthYear')].filter(Boolean).join(' · ')}</p>
     </div></header>
     ${message !== '' && renderSection(t('page.message'), '', messageParagraph)}
     ${checkIns && renderMoods(context, checkIns)}
-    ${rows.length > 0 && renderSection(t('page.screenings'), t('page.newestFirst'), markup`<table>${rows}</table>`)}
-    ${planCells.length > 0 && renderSection(t('page.safetyPlan'), '', markup`<div class="plan">${planCells}</div>`)}
+    ${rows.length > 0 && renderSection(t('page.screenings'), t('page.newestFirst'), renderMarkup`<table>${rows}</table>`)}
+    ${planCells.length > 0 && renderSection(t('page.safetyPlan'), '', renderMarkup`<div class="plan">${planCells}</div>`)}
     <footer class="detail">${t('page.footer', { appName: t('common:appName') })}</footer>
   </main>`;
   return renderDocument(context, {
