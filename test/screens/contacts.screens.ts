@@ -38,6 +38,7 @@ export const screens: ScreenDefinition[] = [
         prepare: ({ page }) => page.getByText('Automatic alerts are paused').waitFor(),
       },
       'auto-alert': createFilledState('/contacts', ({ page }) => page.getByRole('switch', { checked: false }).click()),
+      edit: createFilledState('/contacts', ({ page }) => page.getByRole('button', { name: 'Edit Kabir' }).click()),
       remove: createFilledState('/contacts', async ({ page }) => {
         await page.getByRole('button', { name: 'Edit Kabir' }).click();
         await page.getByRole('button', { name: 'Remove this person' }).click();

@@ -14,7 +14,7 @@ const SAMPLE_PLAN = {
   distractions: [],
   supportPeople: [{ id: 'kabir', text: 'Kabir', phoneNumber: '9876540827' }],
   professionals: createItems('Ms Rao, college counsellor'),
-  environmentSteps: createItems('Stay near other people'),
+  environmentSteps: createItems('Sit in the kitchen with Paati'),
   reasonsForLiving: [
     ...createItems('Bruno waiting at the gate'),
     { id: 'note', text: 'You explained optics to me three times and never once sighed.', authorName: 'Riya' },

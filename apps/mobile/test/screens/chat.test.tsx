@@ -61,7 +61,7 @@ describe('chat', () => {
     await fireEvent.changeText(screen.getByLabelText('Message'), 'I took an overdose');
 
     await pressButton('Send');
-    await pressButton(/Call now/);
+    await pressButton(/^Emergency services · India/);
 
     expect(dialer.dialedNumbers).toEqual(['112']);
   });

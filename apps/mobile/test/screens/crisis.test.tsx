@@ -47,7 +47,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('crisis screen', () => {
   it('dials the hotline signed out and offline', async () => {
     const { ports } = await renderApp('/help', { account: null });
-    await pressButton(/Call now/);
+    await pressButton(/^Tele-MANAS · India/);
     expect(ports.dialer.dialedNumbers).toEqual(['14416']);
   });
 
@@ -70,7 +70,7 @@ describe('crisis screen', () => {
   it('offers the next line after no answer', async () => {
     const { ports } = await renderApp('/help');
     await pressButton('No answer? Try another number');
-    await pressButton(/Call now/);
+    await pressButton(/^Child Helpline · India/);
     expect(ports.dialer.dialedNumbers).toEqual(['1098']);
   });
 
@@ -83,9 +83,9 @@ describe('crisis screen', () => {
   });
 
   it('keeps each number in the details on the line of its noun', async () => {
-    await renderApp('/help', { account: null });
+    await renderApp('/help/hotlines', { account: null });
     const options = { normalizer: (text) => text };
-    expect(screen.getByText('24\u00A0hours\u00A0· 20\u00A0languages', options)).toBeOnTheScreen();
+    expect(screen.getAllByText('24\u00A0hours\u00A0· 20\u00A0languages', options)).toHaveLength(2);
   });
 
   it('offers no composer 29 seconds past due', async () => {

@@ -76,6 +76,14 @@ export function ContactsScreen() {
     setForm({ contactId, isVisible: true });
   }
 
+  if (query.isError && query.data === undefined) {
+    return (
+      <Screen title={t('title')}>
+        <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       // A title that moves below the header would stack on the page heading.
@@ -92,11 +100,7 @@ export function ContactsScreen() {
       }
     >
       <PageHeading variant={isWindowShort ? 'title' : 'display'} title={t('heading')} message={t('intro')} />
-      {query.data ? (
-        <ContactListView {...query.data} onEdit={openForm} />
-      ) : (
-        <MissingListView query={query} errorTitle={t('loadFailed')} skeleton={<ContactListSkeleton />} />
-      )}
+      {query.data ? <ContactListView {...query.data} onEdit={openForm} /> : <ContactListSkeleton />}
       <ContactFormSheet
         key={form.contactId}
         {...form}

@@ -13,6 +13,7 @@ import { Column, Row } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { StickyNote } from '../../ui/sticky-note';
 import { Text } from '../../ui/text';
+import { ThemeOverride } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from '../hotlines/launch-failure-card';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
@@ -103,11 +104,13 @@ export function PlanView({ plan, onEdit, cardColor = 'surfaceRaised' }: PlanView
       {SAFETY_PLAN_STEPS.map((step, index) => (
         <Card key={step} color={cardColor} style={styles.card}>
           <SectionTitle section={step} onEdit={onEdit}>
-            <Diamond size={36} color={getSectionTint(step)}>
-              <Text variant="label" weight="bold" maxScale={1.3}>
-                {index + 1}
-              </Text>
-            </Diamond>
+            <ThemeOverride colorScheme="light">
+              <Diamond size={36} color={getSectionTint(step)}>
+                <Text variant="label" weight="bold" maxScale={1.3}>
+                  {index + 1}
+                </Text>
+              </Diamond>
+            </ThemeOverride>
           </SectionTitle>
           <List>
             {plan[step].length === 0 && (
@@ -131,6 +134,6 @@ const styles = StyleSheet.create({
   note: { marginVertical: spacing.sm },
   reason: { marginBottom: spacing.sm },
   titleRow: { minHeight: layout.minTouchTarget },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   textItem: { paddingVertical: 10 },
 });

@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
@@ -29,6 +30,7 @@ function SafetyPlanContent() {
   const { plan, isEmpty, isError, retry } = useSafetyPlan();
   const { emergencyNumber } = useHotlines();
   const canEdit = useCanEditSafetyPlan();
+  const isWindowShort = useIsWindowShort();
 
   if (isError) return <PlanReadError onRetry={retry} />;
   if (isEmpty) {
@@ -37,7 +39,13 @@ function SafetyPlanContent() {
         backgroundColor="crisisBackground"
         footer={canEdit && <Button label={t('empty.action')} onPress={() => openEditor()} />}
       >
-        <StateView kind="empty" artwork={STEPPING_STONES_ARTWORK} title={t('empty.title')} message={t('empty.message')}>
+        <StateView
+          isCompact={isWindowShort}
+          kind="empty"
+          artwork={STEPPING_STONES_ARTWORK}
+          title={t('empty.title')}
+          message={t('empty.message')}
+        >
           <HotlineCard color="surfaceRaised" title={t('hotlineTitle')} link={null} />
         </StateView>
         {canEdit && <PlanRevisions />}

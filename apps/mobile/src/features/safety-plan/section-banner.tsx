@@ -19,7 +19,7 @@ const ARTWORK_BY_SECTION: Record<SafetyPlanSection, Artwork> = {
   reasonsForLiving: artworks.emptyTrends,
 };
 
-/** Names section with the title and tint that it has in the finished plan. */
+/** Names section with the title that it has in the finished plan. */
 export function SectionBanner({ section }: { section: SafetyPlanSection }) {
   const { t } = useTranslation('safety-plan');
   return (

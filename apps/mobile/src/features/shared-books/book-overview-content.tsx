@@ -70,8 +70,9 @@ export function BookOverviewContent({ query }: { query: UseQueryResult<BookOverv
     <>
       {query.isRefetchError && <Notice icon={CloudSlashIcon} message={t('outdated')} />}
       <MovedWritingNotice />
+      {books.length > 0 && <BookGrid books={books} />}
       <RequestedBookList requestedBooks={requestedBooks} />
-      {books.length > 0 ? <BookGrid books={books} /> : <NoBooksView />}
+      {books.length === 0 && <NoBooksView />}
       <RecentPages books={books} />
       {role === 'youth' ? <IconLine icon={LockSimpleIcon}>{t('privacy')}</IconLine> : <OwnWriting />}
       <BlockedPeopleList blockedPeople={blockedPeople} />

@@ -4,10 +4,12 @@ import { ChoiceMark } from '../../ui/choice';
 import { Column, Row } from '../../ui/layout';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { BookCover } from './book-cover';
 
 export function CoverPicker({ value, onChange }: { value: BookCoverName; onChange: (cover: BookCoverName) => void }) {
   const { t } = useTranslation('shared-books');
+  const coverWidth = useIsNarrowWindow() ? 46 : 58;
   return (
     <Column>
       <Text variant="label">{t('form.cover')}</Text>
@@ -22,7 +24,7 @@ export function CoverPicker({ value, onChange }: { value: BookCoverName; onChang
             onPress={() => onChange(cover)}
           >
             <Column align="center">
-              <BookCover cover={cover} width={54} />
+              <BookCover cover={cover} width={coverWidth} />
               <ChoiceMark isSelected={cover === value} />
             </Column>
           </PressableScale>

@@ -1,5 +1,6 @@
 import type { JoinRequest } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
@@ -7,6 +8,7 @@ import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { useApproveJoinRequest, useDiscardJoinRequest } from './use-books';
 
 export function JoinRequestCard({ bookId, request }: { bookId: string; request: JoinRequest }) {
@@ -17,13 +19,15 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
   const ids = { bookId, userId: request.id };
   const error = approval.error ?? refusal.error;
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         avatarName={request.name}
         title={t('request.title', { name: request.name })}
         description={t('request.description', { name: request.inviteName })}
       />
-      <Text variant="bodySmall">{t('request.caution')}</Text>
+      <Text variant="bodySmall" style={styles.caution}>
+        {t('request.caution')}
+      </Text>
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
       <ButtonRow>
         <Button
@@ -45,3 +49,8 @@ export function JoinRequestCard({ bookId, request }: { bookId: string; request: 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
+  caution: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+});

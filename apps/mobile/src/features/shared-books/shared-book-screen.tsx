@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { PencilSimpleLineIcon } from 'phosphor-react-native/src/icons/PencilSimpleLine';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAccountServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { Column, Grid } from '../../ui/layout';
@@ -52,7 +53,12 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
             onPress={openReader}
           />
           {book.isWritable && (
-            <Button icon={PencilSimpleLineIcon} label={t('book.write')} onPress={() => openNewEntry(book.id)} />
+            <Button
+              icon={PencilSimpleLineIcon}
+              label={t('book.write')}
+              onPress={() => openNewEntry(book.id)}
+              style={styles.writeButton}
+            />
           )}
         </Grid>
       }
@@ -104,3 +110,8 @@ export function SharedBookScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Matches the height of the bordered button beside it.
+  writeButton: { flexGrow: 1 },
+});

@@ -2,11 +2,11 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { useClearNotifications } from '../notifications/use-notifications';
 import { useEntitlements } from '../premium/use-entitlements';
+import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { BookFormSheet } from './book-form-sheet';
 import { BookOverviewContent } from './book-overview-content';
 import { useAddOnAction } from './use-add-on-action';
@@ -21,23 +21,19 @@ export function SharedBooksScreen() {
   const [isCreating, setIsCreating] = useState(false);
   useClearNotifications('shared_entry');
 
+  const isLoaded = query.data !== undefined && !isLoading;
+  const isAddOnOffered = isLoaded && !hasSharedJournals && addOnAction !== undefined;
+
   function renderFooter() {
-    if (query.data === undefined || isLoading) return undefined;
-    if (hasSharedJournals) return <Button icon={PlusIcon} label={t('start')} onPress={() => setIsCreating(true)} />;
-    if (addOnAction === undefined) return undefined;
-    return (
-      <>
-        <Text variant="bodySmall" color="textSecondary" align="center">
-          {t('addOn.message')}
-        </Text>
-        <Button variant="secondary" {...addOnAction} />
-      </>
-    );
+    if (isAddOnOffered) return <Button variant="secondary" {...addOnAction} />;
+    if (!isLoaded || !hasSharedJournals) return undefined;
+    return <Button icon={PlusIcon} label={t('start')} onPress={() => setIsCreating(true)} />;
   }
 
   return (
     <Screen title={t('title')} {...refreshProps} footer={renderFooter()}>
       <BookOverviewContent query={query} />
+      {isAddOnOffered && <Notice message={t('addOn.message')} />}
       {isCreating && <BookFormSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { SharedBook } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
+import { NO_BREAK_SPACE } from '../../ui/line-breaks';
 import { useBook } from '../journal/use-journal-records';
 
 export function useBookSummary({ id, members }: SharedBook): string {

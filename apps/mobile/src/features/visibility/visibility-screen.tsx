@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
 import { Illustration } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
@@ -44,7 +45,8 @@ export function VisibilityScreen() {
   const { isLargeText } = useTheme();
   const refreshProps = usePullToRefresh();
   return (
-    <Screen title={t('title')} {...refreshProps}>
+    <Screen {...refreshProps}>
+      <PageHeading title={t('title')} />
       <Card color="successContainer">
         <Row gap="md">
           {!isLargeText && <Illustration artwork={artworks.emptyPermission} width={100} />}
