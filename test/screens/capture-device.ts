@@ -1,9 +1,11 @@
-import type { Browser, CDPSession, Page } from '@playwright/test';
+import type { Browser, CDPSession, ElementHandle, Page } from '@playwright/test';
 import { createDevice } from '../support/device.ts';
 import { collectUncaughtErrors } from '../support/fixtures.ts';
 
 /** Covers the longest transition, and a layout that measures text before it positions it. */
 const LAYOUT_DELAY_MS = 500;
+/** The top inset, the header row and a gap. */
+const CONTENT_TOP = 120;
 const MIN_HIDDEN_HEIGHT = 40;
 const MAX_FULL_LENGTH_HEIGHT = 3400;
 
@@ -35,6 +37,17 @@ export async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(waitForAssets);
   await page.evaluate(reflowTruncatedText);
+}
+
+export async function scrollBelowHeader(page: Page, anchor: ElementHandle<HTMLElement | SVGElement>): Promise<void> {
+  await anchor.evaluate((element, contentTop) => {
+    // A scroll view starts below the header, or behind it on a screen with a hero.
+    element.style.scrollMarginTop = '0';
+    element.scrollIntoView();
+    element.style.scrollMarginTop = `${Math.max(contentTop - element.getBoundingClientRect().top, 0)}px`;
+    element.scrollIntoView();
+  }, CONTENT_TOP);
+  await waitForLayout(page);
 }
 
 /** Runs in the page. Returns how far the content at the centre of the screen, or of its sheet, can scroll. */

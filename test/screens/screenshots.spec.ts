@@ -5,7 +5,13 @@ import { DEVICE_OPTIONS, openApp } from '../support/device.ts';
 import { listSeriousViolations, listSmallTargets } from './audits/accessibility.ts';
 import { listFallbackFonts } from './audits/fonts.ts';
 import { listTextFaults } from './audits/text.ts';
-import { captureFullLength, createCaptureDevice, waitForLayout, type CaptureDevice } from './capture-device.ts';
+import {
+  captureFullLength,
+  createCaptureDevice,
+  scrollBelowHeader,
+  waitForLayout,
+  type CaptureDevice,
+} from './capture-device.ts';
 import { loadScreenDefinitions, type ScreenState } from './screen-definition.ts';
 import { applyVariant, VARIANTS, type VariantName } from './variants.ts';
 
@@ -68,7 +74,7 @@ for (const screen of screens) {
         await applyVariant(page, devTools, variant);
         await screen.showVariant?.({ page, session }, VARIANTS[variant].language);
         await waitForLayout(page);
-        await anchor?.evaluate((element) => element.scrollIntoView());
+        if (anchor) await scrollBelowHeader(page, anchor);
         const fileName = `${screen.name}.${stateName}.${variant}.png`;
         await page.screenshot({ path: `screenshots/${fileName}` });
         for (const fault of await listFaults(device, variant)) {
