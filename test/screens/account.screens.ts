@@ -48,6 +48,12 @@ export const screens: ScreenDefinition[] = [
       default: createSettingsState(waitForSettings),
       parent: createSettingsState(waitForSettings, { role: 'parent', displayName: 'Anita' }),
       name: createSettingsState((page) => openSheet(page, /^Change your name/)),
+      'name-unsaved': createSettingsState(async (page) => {
+        await openSheet(page, /^Change your name/);
+        await page.getByRole('textbox').fill('Meeru');
+        await page.getByRole('button', { name: 'Dismiss' }).click();
+        await page.getByRole('heading', { name: 'Close without saving?' }).waitFor();
+      }),
       language: createSettingsState((page) => openSheet(page, /^Language/)),
       'sign-out': createSettingsState((page) => openSheet(page, /^Sign out/)),
       'sign-out-unsynced': {

@@ -55,6 +55,13 @@ describe('reminders', () => {
     await waitFor(() => expect(listTriggers(app)[0]).toEqual({ type: 'daily', hour: 7, minute: 45 }));
   });
 
+  it('returns to the list when the time picker is dismissed', async () => {
+    await enableBothReminders();
+    await fireEvent.press(screen.getByRole('button', { name: /^Morning time/ }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+    expect(await screen.findByRole('switch', { name: /Morning reminder/ })).toBeChecked();
+  });
+
   it('cancels only the reminder that is switched off', async () => {
     const app = await enableBothReminders();
     await toggleSwitch(/Morning reminder/);

@@ -18,8 +18,12 @@ export function ImportCounts({ counts }: { counts: [kind: keyof typeof TINT_BY_K
       {counts.map(([kind, count]) => (
         <Card key={kind} color={count === 0 ? 'surface' : TINT_BY_KIND[kind]} style={styles.tile}>
           <View accessible style={isLargeText && styles.row}>
-            <Text variant="title">{formatNumber(count)}</Text>
-            <Text variant="caption">{t(`counts.${kind}`)}</Text>
+            <Text variant="title" align="center">
+              {formatNumber(count)}
+            </Text>
+            <Text variant="caption" align="center">
+              {t(`counts.${kind}`)}
+            </Text>
           </View>
         </Card>
       ))}
@@ -28,6 +32,12 @@ export function ImportCounts({ counts }: { counts: [kind: keyof typeof TINT_BY_K
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: spacing.md, paddingRight: spacing.xxs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
 });

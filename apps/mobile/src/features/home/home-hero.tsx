@@ -14,8 +14,7 @@ import { DailyAffirmation } from '../affirmations/daily-affirmation';
 
 /** A longer name would take more than two lines beside the help button. */
 const HEADER_NAME_MAX_GRAPHEME_COUNT = 16;
-/** In a narrower window, the affirmation's caption reaches the birds and palm trees. So does its translation. */
-const MIN_WINDOW_WIDTH_FOR_LOW_CAPTION = 375;
+const NARROW_WINDOW_WIDTH = 375;
 
 function Greeting({ timeOfDay, name }: { timeOfDay: TimeOfDay; name: string }) {
   const { t } = useTranslation('home');
@@ -34,8 +33,12 @@ function Greeting({ timeOfDay, name }: { timeOfDay: TimeOfDay; name: string }) {
 export function HomeHero({ timeOfDay }: { timeOfDay: TimeOfDay }) {
   const { isLargeText, script } = useTheme();
   const { displayName } = useAccount();
-  const isCaptionWide = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LOW_CAPTION || script !== 'latin';
-  const isGreetingInHeader = !isLargeText && countGraphemes(displayName) <= HEADER_NAME_MAX_GRAPHEME_COUNT;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isGreetingLong =
+    countGraphemes(displayName) > HEADER_NAME_MAX_GRAPHEME_COUNT || (isNarrow && script === 'tamil');
+  const isGreetingInHeader = !isLargeText && !isGreetingLong;
+  // A wide caption would reach the birds and the palm trees.
+  const isCaptionWide = isNarrow || script !== 'latin';
   const greeting = <Greeting timeOfDay={timeOfDay} name={displayName} />;
   return (
     <Scene name={timeOfDay}>

@@ -67,7 +67,7 @@ export function CheckInEditor(target: CheckInTarget) {
     return <MoodPickerStep localDate={form.time?.localDate} onSelect={selectMood} onClose={closeEditor} />;
 
   const journalHint = (
-    <Text variant="caption" color="textSecondary" align="center">
+    <Text variant="caption" color="textSecondary" align="center" style={styles.journalHint}>
       {t(isNew ? 'form.addsPage' : 'form.changesPage')}
     </Text>
   );
@@ -104,4 +104,5 @@ export function CheckInEditor(target: CheckInTarget) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0 },
+  journalHint: { marginTop: 'auto' },
 });

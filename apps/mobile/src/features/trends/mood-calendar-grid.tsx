@@ -28,7 +28,7 @@ function DayCell({ localDate, trends }: { localDate: LocalDate; trends: MoodTren
 
 function WeekdayLabel({ localDate }: { localDate: LocalDate }) {
   return (
-    <Text {...LABEL_PROPS} align="center" style={styles.column}>
+    <Text {...LABEL_PROPS} align="center" style={styles.labelColumn}>
       {useFormatters().formatLocalDate(localDate, 'narrowWeekday')}
     </Text>
   );
@@ -65,7 +65,7 @@ function WeekColumns({ weeks, trends }: WeekGridProps) {
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.column} />
+        <View style={styles.labelColumn} />
         {[...new Set(monthOfEachWeek)].map((month) => {
           const weekCount = monthOfEachWeek.filter((weekMonth) => weekMonth === month).length;
           return (
@@ -98,6 +98,7 @@ export function MoodCalendarGrid({ trends, dayCount }: { trends: MoodTrends; day
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
+  labelColumn: { flex: 1, minWidth: 28 },
   cell: {
     aspectRatio: 1,
     alignItems: 'center',
