@@ -23,7 +23,9 @@ export function ArtworkBanner({ title, message, caption, artwork, tint, action }
     <Card color={tint} style={styles.card}>
       <Column gap="xs" align="flex-start" justify="center" style={styles.text}>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}
-        <Text variant="heading">{title}</Text>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
         {message !== undefined && <Text variant="bodySmall">{message}</Text>}
         {action && <Button size="small" {...action} />}
       </Column>

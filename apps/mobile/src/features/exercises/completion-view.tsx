@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { shapes, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { useCurrentFilter } from './use-current-filter';
 import { useLocalWrite } from './use-local-write';
 
@@ -41,8 +42,9 @@ interface MoodChoicesProps {
 function MoodChoices({ size, value, onChange }: MoodChoicesProps) {
   const { t } = useTranslation(['exercises', 'common']);
   const { colors, colorScheme, script } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <View role="radiogroup" aria-label={t('completion.question')}>
+    <View role="radiogroup" aria-label={t('completion.question')} style={isNarrowWindow && styles.narrowMoods}>
       <Grid columnCount={4} largeTextColumnCount={4} gap="xxs">
         {MOODS.map((mood) => (
           <PressableScale
@@ -130,6 +132,8 @@ export function CompletionView({ durationMs, onRetryRecord, onRestart }: Complet
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
+  // The longest label needs a quarter of the whole window.
+  narrowMoods: { marginHorizontal: -18 },
   mood: {
     ...shapes.card,
     alignItems: 'center',

@@ -21,7 +21,7 @@ function ExerciseRow({ exercise }: { exercise: Exercise }) {
     <PressableCard label={null} onPress={() => openExercise(exercise.id)} style={styles.row}>
       {!isLargeText && (
         <View style={[styles.thumbnail, { backgroundColor: colors[exercise.category] }]}>
-          <Illustration artwork={getExerciseArtwork(exercise)} width={100} />
+          <Illustration artwork={getExerciseArtwork(exercise)} width="100%" />
         </View>
       )}
       <Column gap="xxs" justify="center" style={styles.text}>
@@ -64,6 +64,6 @@ export function ExerciseSections(filter: Pick<ExerciseFilter, 'category' | 'maxM
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 0, minHeight: 96, padding: 0 },
-  thumbnail: { justifyContent: 'flex-end', paddingHorizontal: spacing.xs },
+  thumbnail: { width: '30%', maxWidth: 108, justifyContent: 'flex-end', paddingHorizontal: spacing.xs },
   text: { flex: 1, paddingVertical: spacing.md, paddingHorizontal: 14 },
 });

@@ -9,7 +9,7 @@ import { layout, shapes } from '../../../ui/tokens';
 const FULL_GRID_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const SMALL_GRID_OFFSETS = [-2, -1, 0, 1, 2];
 const TILE_COLORS = ['cream', 'coral', 'marigold', 'teal', 'pink'] as const;
-const MAX_TILE_SIZE = 48;
+const MAX_TILE_SIZE = 54;
 const GRID_PADDING = 6;
 const EMPTY_TILE_SIZE = 8;
 
