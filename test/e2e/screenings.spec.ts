@@ -1,5 +1,5 @@
 import { createAccount, createSecondSession } from '../support/dev-api.ts';
-import { openApp, openPath, setAirplaneMode } from '../support/device.ts';
+import { openApp, openPath, setAirplaneMode, setDeviceValues } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectAccessibleText } from './support/accessibility-tree.ts';
 import { addContact, CRISIS_HEADING } from './support/crisis.ts';
@@ -39,6 +39,17 @@ test.describe('screenings', { tag: '@screenings' }, () => {
 
     await openApp(secondPage, { session: await createSecondSession(session), path: '/screenings/history' });
     await expect(secondPage.getByRole('button', { name: '80 of 100' })).toBeVisible();
+  });
+
+  test('More answers replaces Next until the last answer is in view', async ({ page }) => {
+    await openApp(page, { session: await createAccount(), path: '/screenings/who5' });
+    await startScreening(page);
+    await setDeviceValues(page, { textScale: 2 });
+    await expect(page.getByRole('button', { name: 'Next' })).toBeHidden();
+
+    await page.getByRole('button', { name: 'More answers' }).click();
+    await expect(page.getByRole('radio', { name: 'At no time' })).toBeInViewport();
+    await expect(page.getByRole('button', { name: 'Next' })).toBeVisible();
   });
 
   test('closing the PHQ-9 with a risk answer selected opens help', async ({ page }) => {

@@ -36,7 +36,7 @@ function openPhq9Draft(item9Answer: number | null) {
 
 async function openPhq9Item9(storedAnswer: number | null = null) {
   const app = await openPhq9Draft(storedAnswer);
-  await pressButton('Carry on where I stopped');
+  await pressButton('Carry on');
   return app;
 }
 
@@ -52,7 +52,7 @@ describe('questionnaire', () => {
     await unmount();
 
     await renderApp('/screenings/gad7', { ports, account: null });
-    await pressButton('Carry on where I stopped');
+    await pressButton('Carry on');
     await pressButton('Back');
     expect(screen.getByRole('radio', { name: 'Several days' })).toBeChecked();
   });
@@ -151,6 +151,11 @@ describe('results', () => {
     expect(
       screen.getByLabelText('WHO-5 scores, oldest first. 25 December: 40, Low. 8 January: 80, Fair to good.'),
     ).toBeOnTheScreen();
+  });
+
+  it('offers a history filter only for tools that have a result', async () => {
+    await renderApp('/screenings/history', { prepare: saveResults });
+    expect(screen.getByRole('radio')).toHaveAccessibleName('Well-being');
   });
 
   it('deletes only the open result', async () => {

@@ -1,4 +1,3 @@
-import { SCREENING_TOOLS } from '@wellness/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/records/use-records';
@@ -47,7 +46,7 @@ export function HistoryScreen() {
   }
 
   const { tool } = latestRecord.data;
-  const completedTools = SCREENING_TOOLS.filter((value) => records.some(({ data }) => data.tool === value));
+  const completedTools = [...new Set(records.map(({ data }) => data.tool).reverse())];
 
   return (
     <Screen
@@ -64,6 +63,7 @@ export function HistoryScreen() {
         ListHeaderComponent={
           <Column gap="xl">
             <ChipGroup
+              isScrollable
               label={t('history.filter')}
               options={completedTools.map((value) => ({ value, label: t(`tools.${value}.name`) }))}
               value={tool}

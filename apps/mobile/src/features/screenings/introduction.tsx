@@ -78,9 +78,9 @@ export function Introduction({ tool, onStart }: IntroductionProps) {
         <Notice message={t('introduction.draft', { date: formatLocalDate(draft.startDate, 'dayMonth') })} />
       )}
       <Column gap="md">
+        <IconLine icon={LockSimpleIcon}>{t('introduction.privacy')}</IconLine>
         <IconLine icon={ClockIcon}>{t('introduction.duration', { count: minuteCount })}</IconLine>
         <IconLine icon={ClipboardTextIcon}>{t('introduction.notDiagnosis')}</IconLine>
-        <IconLine icon={LockSimpleIcon}>{t('introduction.privacy')}</IconLine>
         {language !== 'en' && <IconLine icon={TranslateIcon}>{t('introduction.language')}</IconLine>}
       </Column>
       <InstrumentNotice tool={tool} />

@@ -6,7 +6,9 @@ import { useAnnouncement } from '../../ui/announce';
 import { Card } from '../../ui/card';
 import { RadioGroup } from '../../ui/choice';
 import { Column } from '../../ui/layout';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { INSTRUMENTS } from './instruments';
 import { useItemText } from './use-item-text';
@@ -26,14 +28,18 @@ interface QuestionProps {
 /** Shrinks to keep every answer in view, because a hidden answer is chosen less often and biases the score. */
 export function Question({ tool, itemIndex, questionNumber, isHeightLimited, answer, onAnswer }: QuestionProps) {
   const { t } = useTranslation('screenings');
+  const { isLargeText } = useTheme();
+  const isWindowShort = useIsWindowShort();
   const { getInstructionText, getQuestionText, getAnswerText } = useItemText(tool);
   const { itemCount, answerValues } = SCREENING_FORMATS[tool];
   const instruction = getInstructionText(itemIndex);
   const question = getQuestionText(itemIndex);
   const isLong = question.wording.length > SHORT_QUESTION_MAX_LENGTH;
+  const isYesOrNo = answerValues.length === 2;
   const hasManyAnswers = answerValues.length > MAX_FULL_SIZE_ANSWER_COUNT;
+  const isTextTall = isLong || isLargeText || (isWindowShort && question.readingAid !== undefined);
   const isCompact = isHeightLimited || isLong;
-  const isDense = isHeightLimited && (isLong || hasManyAnswers);
+  const isDense = isHeightLimited && !isYesOrNo && (isTextTall || hasManyAnswers);
   const compactVariant = isDense ? 'heading' : 'title';
   const position = t(tool === 'cssrs' ? 'question.openPosition' : 'question.position', {
     number: questionNumber,
@@ -82,7 +88,7 @@ export function Question({ tool, itemIndex, questionNumber, isHeightLimited, ans
         options={options}
         value={answer}
         onChange={onAnswer}
-        isCompact={hasManyAnswers || (isCompact && tool !== 'cssrs')}
+        isCompact={hasManyAnswers || (isCompact && !isYesOrNo)}
         isDense={isDense}
       />
     </Column>

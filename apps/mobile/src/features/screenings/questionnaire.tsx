@@ -25,6 +25,7 @@ export function Questionnaire(props: QuestionnaireOptions) {
   const isHeightLimited = useIsHeightLimited() || hasSaveFailed;
   const scrollViewRef = useRef<ScreenScrollHandle>(null);
   const [isEndVisible, setIsEndVisible] = useState(true);
+  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd();
   useAnnouncement(hasRiskAnswer ? t('question.helpTitle') : null);
 
   const nextAction = {
@@ -35,12 +36,17 @@ export function Questionnaire(props: QuestionnaireOptions) {
   const footer = (
     <>
       {hasSaveFailed && <Notice kind="error" message={t('question.saveFailed')} />}
-      {hasRiskAnswer && isHeightLimited && <HotlineCallButton categories={RISK_CATEGORIES} />}
+      {hasRiskAnswer && isHeightLimited && (
+        // The button covers the last answers when it appears, or follows them in a footer that large text unpinned.
+        <Column onLayout={answer === null ? undefined : scrollToEnd}>
+          <HotlineCallButton categories={RISK_CATEGORIES} />
+        </Column>
+      )}
       {isHeightLimited ? (
         <CompactQuestionFooter
           onBack={actions.showPreviousItem}
           nextAction={nextAction}
-          onShowMoreAnswers={isEndVisible ? null : () => scrollViewRef.current?.scrollToEnd()}
+          onShowMoreAnswers={isEndVisible ? null : scrollToEnd}
         />
       ) : (
         <QuestionFooter onBack={actions.showPreviousItem} nextAction={nextAction} />

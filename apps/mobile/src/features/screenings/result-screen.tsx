@@ -8,6 +8,7 @@ import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { useTheme } from '../../ui/theme';
@@ -22,9 +23,13 @@ import { ResultsErrorView } from './results-error-view';
 import { listScoresUntil, toScoredResult, type ResultRecord } from './score-history';
 import { ScoredResultView } from './scored-result-view';
 
+/** In a shorter window, an Indic headline and message push the helpline card out of view. */
+const INDIC_RESULT_MIN_HEIGHT = 620;
+
 function ResultDetails({ record }: { record: ResultRecord }) {
   const { t } = useTranslation(['screenings', 'common']);
-  const { isLargeText } = useTheme();
+  const { isLargeText, script } = useTheme();
+  const isWindowShort = useIsWindowShort(INDIC_RESULT_MIN_HEIGHT);
   // An unreadable earlier result hides the chart, but not this result and its advice.
   const { data: records = [] } = useRecords('screening_result');
   const { tool, answers } = record.data;
@@ -32,8 +37,8 @@ function ResultDetails({ record }: { record: ResultRecord }) {
   const hasRiskAnswer = getScreeningSeverity(tool, answers) !== null;
   const hasCallButton =
     result === null || getBandGuidance(result.tool, result.band.name, hasRiskAnswer).kind === 'support';
-  // Large text pushes the helpline card out of view.
-  const isCallPinned = hasCallButton && isLargeText;
+  const isHelplineCardHidden = isLargeText || (isWindowShort && script !== 'latin');
+  const isCallPinned = hasCallButton && isHelplineCardHidden;
   const hotlineCategories = tool === 'cssrs' || hasRiskAnswer ? RISK_CATEGORIES : [];
 
   const nextAction =

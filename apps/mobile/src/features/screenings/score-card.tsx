@@ -21,12 +21,12 @@ interface ScoreCardProps {
 export function ScoreCard({ result, explanation }: ScoreCardProps) {
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
-  const { script, fontScale } = useTheme();
+  const { fontScale } = useTheme();
   const { tool, localDate, score, band } = result;
   const isProminent = explanation !== undefined;
   const bandName = t(`bands.${band.name}`);
   // iOS takes a line's height from its first character, and some languages put the larger score last.
-  const scoreLineHeight = getTypeStyle('display', script, fontScale).lineHeight;
+  const scoreLineHeight = getTypeStyle('display', 'latin', fontScale).lineHeight;
 
   return (
     <Card color={isProminent ? 'breathing' : 'surface'} style={styles.card}>
@@ -43,7 +43,7 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
               t={t}
               i18nKey="result.score"
               values={{ score, maxScore: getMaxScreeningScore(tool) }}
-              components={{ score: <Text variant="display" /> }}
+              components={{ score: <Text variant="display" script="latin" /> }}
             />
           </Text>
         </Row>

@@ -8,10 +8,12 @@ import { SectionHeader } from '../../ui/headings';
 import { LaneChart } from '../../ui/lane-chart';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { INSTRUMENTS } from './instruments';
 import type { ScoredResult } from './score-history';
 
 const MAX_POINT_COUNT = 5;
+const NARROW_MAX_POINT_COUNT = 4;
 const MARKER_SIZE = 30;
 const LANE_HEIGHT = 34;
 const MIN_CHART_HEIGHT = 112;
@@ -35,10 +37,11 @@ export function ScoreChart({ results, action }: { results: ScoredResult[]; actio
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
   const today = useToday();
+  const maxPointCount = useIsNarrowWindow() ? NARROW_MAX_POINT_COUNT : MAX_POINT_COUNT;
   const latest = results.at(-1);
   if (latest === undefined) return null;
 
-  const recentResults = results.slice(-MAX_POINT_COUNT);
+  const recentResults = results.slice(-maxPointCount);
   const bands = SCORE_BANDS[latest.tool];
   const pointDescriptions = recentResults.map(({ localDate, score, band }) =>
     t('chart.point', { date: formatLocalDate(localDate, 'dayMonth'), score, band: t(`bands.${band.name}`) }),
