@@ -7,6 +7,8 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, shapes, spacing } from './tokens';
 
+const BORDER_WIDTH = 1.5;
+
 interface ButtonColors {
   foreground: ColorName;
   background?: ColorName;
@@ -78,7 +80,7 @@ export function Button({
         styles.button,
         styles[variant === 'link' ? 'link' : size],
         currentBackground && { backgroundColor: colors[currentBackground] },
-        border && { borderWidth: 1.5, borderColor: colors[border] },
+        border && [styles.outlined, { borderColor: colors[border] }],
         style,
       ]}
     >
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: spacing.sm,
   },
+  outlined: { borderWidth: BORDER_WIDTH, paddingVertical: spacing.sm - BORDER_WIDTH },
   regular: { minHeight: layout.buttonHeight, paddingHorizontal: spacing.xl },
   small: { minHeight: layout.minTouchTarget, paddingHorizontal: spacing.lg },
   link: { minHeight: layout.minTouchTarget, minWidth: layout.minTouchTarget },

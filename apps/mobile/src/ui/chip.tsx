@@ -52,7 +52,7 @@ export function Chip({
           isSelected && { backgroundColor: colors.primary },
         ]}
       >
-        {ChipIcon && <ChipIcon size={16 * iconScale} weight="bold" color={foregroundColor} />}
+        {ChipIcon && <ChipIcon size={16 * iconScale} weight="bold" color={foregroundColor} style={styles.icon} />}
         <Text variant="label" script={script} color={foregroundColor} style={styles.label}>
           {label}
         </Text>
@@ -158,6 +158,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', columnGap: spacing.sm, rowGap: spacing.xs },
   wrap: { flexWrap: 'wrap' },

@@ -11,6 +11,7 @@ import { getMonthStart, listCalendarWeeks } from './calendar-grid';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { layout } from './tokens';
 import { useFirstWeekday } from './use-first-weekday';
 
 export interface MonthCalendarProps {
@@ -116,7 +117,7 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Extends into the screen padding, so that seven 44-point targets fit a 320-point screen.
-  grid: { marginHorizontal: -14 },
+  // On a 320-point screen, seven touch targets extend into the screen padding.
+  grid: { alignSelf: 'center', width: '100%', minWidth: 7 * layout.minTouchTarget },
   week: { flexDirection: 'row' },
 });

@@ -14,7 +14,14 @@ import { listScripts, splitScriptRuns } from './handwriting';
 import { HeadingRefContext } from './heading-focus';
 import { ContentHiddenContext } from './screen-visibility';
 import { useTheme } from './theme';
-import { FONT_FAMILIES, getTypeStyle, type FontWeight, type TextVariant, type TypeStyle } from './typography';
+import {
+  FONT_FAMILIES,
+  getLatinStyleInKannada,
+  getTypeStyle,
+  type FontWeight,
+  type TextVariant,
+  type TypeStyle,
+} from './typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -57,14 +64,15 @@ export function Text({
   const liveRegion = textProps['aria-live'];
 
   function getScriptStyle(runScript: Script): TypeStyle {
+    if (runScript === 'latin' && textScript === 'kannada') return getLatinStyleInKannada(getScriptStyle('kannada'));
     const typeStyle = getTypeStyle(variant, runScript, theme.fontScale, maxScale);
     return weight ? { ...typeStyle, fontFamily: FONT_FAMILIES[runScript][weight] } : typeStyle;
   }
 
   function renderChild(child: ReactNode): ReactNode {
     if (typeof child !== 'string') return child;
-    // Every font covers Latin.
-    const isCovered = listScripts(child).every((childScript) => childScript === 'latin' || childScript === textScript);
+    const coveredScripts: Script[] = textScript === 'kannada' ? [textScript] : [textScript, 'latin'];
+    const isCovered = listScripts(child).every((childScript) => coveredScripts.includes(childScript));
     return isCovered ? child : <ScriptRuns text={child} getStyle={getScriptStyle} />;
   }
 

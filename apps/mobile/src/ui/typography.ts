@@ -112,3 +112,8 @@ export function getTypeStyle(variant: TextVariant, script: Script, fontScale: nu
     lineHeight: Math.round(lineHeight * multiplier),
   };
 }
+
+/** Noto Sans Kannada has regular Latin letters in every weight, so they are set in the same weight of Figtree. */
+export function getLatinStyleInKannada(kannadaStyle: TypeStyle): TypeStyle {
+  return { ...kannadaStyle, fontFamily: kannadaStyle.fontFamily.replace('NotoSansKannada', 'Figtree') };
+}

@@ -1,6 +1,6 @@
 import { SCRIPT_BY_LANGUAGE } from '@wellness/domain';
 import { describe, expect, it } from 'vitest';
-import { getTypeStyle } from '../../../src/ui/typography';
+import { getLatinStyleInKannada, getTypeStyle } from '../../../src/ui/typography';
 
 const SCRIPTS = [...new Set(Object.values(SCRIPT_BY_LANGUAGE))];
 
@@ -27,5 +27,15 @@ describe('getTypeStyle', () => {
 
   it('uses the Latin display font for numerals in another script', () => {
     expect(getTypeStyle('numeral', 'tamil', 1).fontFamily).toBe('YoungSerif_400Regular');
+  });
+});
+
+describe('getLatinStyleInKannada', () => {
+  it('keeps the size and weight of a Kannada title in Figtree', () => {
+    expect(getLatinStyleInKannada(getTypeStyle('title', 'kannada', 1))).toEqual({
+      fontFamily: 'Figtree_700Bold',
+      fontSize: 19,
+      lineHeight: 29,
+    });
   });
 });
