@@ -90,9 +90,9 @@ describe('visitInTimeSlices', () => {
   afterEach(() => vi.restoreAllMocks());
 
   /** Each item takes 5 ms. */
-  function visitSlowItems(events, abortSignal) {
+  function visitSlowItems(events, abortSignal, options) {
     vi.spyOn(performance, 'now').mockImplementation(() => events.length * 5);
-    return visitInTimeSlices(['a', 'b', 'c'], abortSignal, (item) => events.push(item));
+    return visitInTimeSlices(['a', 'b', 'c'], abortSignal, (item) => events.push(item), options);
   }
 
   it('lets a waiting event run after 8 ms of work', async () => {
@@ -100,6 +100,13 @@ describe('visitInTimeSlices', () => {
     setTimeout(() => events.push('tap'), 0);
     await visitSlowItems(events, signal);
     expect(events).toEqual(['a', 'b', 'tap', 'c']);
+  });
+
+  it('yields only after a multiple of itemsPerClockRead items', async () => {
+    const events = [];
+    setTimeout(() => events.push('tap'), 0);
+    await visitSlowItems(events, signal, { itemsPerClockRead: 3 });
+    expect(events).toEqual(['a', 'b', 'c']);
   });
 
   it('stops after the current slice when aborted', async () => {

@@ -68,9 +68,11 @@ export async function findMatchingKeys(
   signal: AbortSignal,
 ): Promise<RecordKey[]> {
   const keys: RecordKey[] = [];
-  await visitInTimeSlices(documents, signal, (document) => {
-    const isCandidate = document.filters.includes(filter) && (mood === null || document.mood === mood);
+  function addKeyIfMatching(document: SearchDocument): void {
+    const isCandidate =
+      (filter === 'all' || document.filters.includes(filter)) && (mood === null || document.mood === mood);
     if (isCandidate && terms.every((term) => document.normalizedText.includes(term))) keys.push(document.key);
-  });
+  }
+  await visitInTimeSlices(documents, signal, addKeyIfMatching, { itemsPerClockRead: 32 });
   return keys;
 }
