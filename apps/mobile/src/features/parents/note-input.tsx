@@ -16,7 +16,8 @@ export function NoteInput({ maxGraphemeCount, ...inputProps }: TextInputProps & 
 }
 
 const styles = StyleSheet.create({
-  note: { marginVertical: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-1deg' }] },
+  // A larger angle would push the corners of a long note off the screen.
+  note: { marginVertical: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-0.6deg' }] },
   // Slanted glyphs extend past the end of a line.
   input: { minHeight: 3 * HANDWRITING_LINE_HEIGHT, paddingRight: spacing.sm },
 });

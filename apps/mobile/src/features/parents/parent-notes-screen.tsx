@@ -21,6 +21,7 @@ import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { Switch } from '../../ui/switch';
 import { spacing } from '../../ui/tokens';
+import { useHasArtworkSpace } from '../auth/step-illustration';
 import { MissingListView } from '../contacts/list-states';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { useClearNotifications } from '../notifications/use-notifications';
@@ -55,6 +56,7 @@ function NoteList({ query, onDelete }: NoteListProps) {
   const getErrorMessage = useErrorMessage();
   const olderQuery = useOlderParentNotes(query.data?.nextCursor ?? null);
   const refreshProps = usePullToRefresh();
+  const hasArtworkSpace = useHasArtworkSpace();
   const [isRevealed, setIsRevealed] = useState(false);
   const pages = query.data ? [query.data, ...(olderQuery.data?.pages ?? [])] : [];
   const notes = pages.flatMap((page) => page.notes);
@@ -77,6 +79,7 @@ function NoteList({ query, onDelete }: NoteListProps) {
     return (
       <StateView
         kind="empty"
+        isCompact={!hasArtworkSpace}
         artwork={artworks.emptyPermission}
         title={t('notes.mutedTitle')}
         message={t('notes.mutedMessage')}

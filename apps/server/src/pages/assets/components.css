@@ -211,7 +211,8 @@ ol.list li::before,
   border-radius: 4px;
   background: var(--accent-container);
   box-shadow: 0 4px 10px rgb(28 43 45 / 14%);
-  transform: rotate(-1deg);
+  /* A rotation would push the corners of a long note off the screen. */
+  transform: skewY(-1deg);
 }
 
 .sticky-note::before {

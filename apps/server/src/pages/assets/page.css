@@ -91,7 +91,7 @@ a {
 }
 
 .hero.message {
-  margin: 8vh 0 24px;
+  margin-top: clamp(0px, 24vh - 136px, 68px);
 }
 
 h1 + .hero {
