@@ -16,16 +16,17 @@ export type ScreenNavigation = 'back' | 'close' | 'none';
 
 /** Compares the unwrapped width of title with the free width of the header row. */
 export function useTitleLayout(title: string | undefined) {
-  const { fontScale } = useTheme();
-  const measurementKey = `${fontScale}:${title}`;
-  const [measurement, setMeasurement] = useState({ key: '', width: 0 });
+  const { script, fontScale } = useTheme();
+  const measurementKey = `${script}:${fontScale}:${title}`;
+  // Widths are stored by key, so a late layout event of the previous title cannot replace the current width.
+  const [widthByKey, setWidthByKey] = useState<Record<string, number>>({});
   const [slotWidth, setSlotWidth] = useState(Infinity);
   return {
     measurementKey,
-    isOverflowing: measurement.key === measurementKey && measurement.width > slotWidth,
+    isOverflowing: (widthByKey[measurementKey] ?? 0) > slotWidth,
     onSlotLayout: (event: LayoutChangeEvent) => setSlotWidth(event.nativeEvent.layout.width),
-    onTitleLayout: (event: LayoutChangeEvent) =>
-      setMeasurement({ key: measurementKey, width: event.nativeEvent.layout.width }),
+    onTitleLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+      setWidthByKey((widths) => ({ ...widths, [measurementKey]: layout.width })),
   };
 }
 
