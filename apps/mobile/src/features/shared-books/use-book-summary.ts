@@ -7,5 +7,7 @@ export function useBookSummary({ id, members }: SharedBook): string {
   const { t } = useTranslation('shared-books');
   const pages = useBook(id).data?.pages;
   const peopleText = t('peopleCount', { count: members.length });
-  return pages ? `${peopleText} · ${t('pageCount', { count: pages.length })}` : peopleText;
+  if (pages === undefined) return peopleText;
+  const pagesText = t('pageCount', { count: pages.length }).replaceAll(' ', NO_BREAK_SPACE);
+  return `${peopleText} · ${pagesText}`;
 }
