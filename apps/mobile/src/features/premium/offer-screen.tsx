@@ -63,7 +63,7 @@ function PausedOfferScreen({ onEnterSchoolCode }: OfferScreenProps) {
 
 function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, children }: OfferScreenProps) {
   const { t } = useTranslation(['premium', 'common']);
-  const { colorScheme, script } = useTheme();
+  const { script } = useTheme();
   const windowHeight = useWindowDimensions().height;
   const hasHero = windowHeight >= MIN_WINDOW_HEIGHT_FOR_HERO;
   const heroHeight = useSafeAreaInsets().top + windowHeight * HERO_HEIGHT_FRACTION;
@@ -83,8 +83,7 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
     <Screen
       title={hasHero ? title : undefined}
       navigation="close"
-      hero={hasHero && <Scene name={colorScheme === 'dark' ? 'night' : 'compact'} height={heroHeight} />}
-      heroColorScheme={colorScheme}
+      hero={hasHero && <Scene name="compact" height={heroHeight} />}
       scrollResetKey={`${offer.phase}/${isAwaitingApproval}`}
       contentStyle={styles.content}
       footer={

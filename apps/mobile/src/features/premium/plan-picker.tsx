@@ -28,7 +28,8 @@ export function PlanPicker({ offer, plans }: { offer: Offer; plans: Plans }) {
 
   return (
     <Column>
-      {offer.phase === 'trial' && <SectionHeader title={t('plans.afterTrial')} />}
+      {plans.isAwaitingApproval && <SectionHeader title={t('plans.whilePending')} />}
+      {offer.phase === 'trial' && !plans.isAwaitingApproval && <SectionHeader title={t('plans.afterTrial')} />}
       {(offer.canStartTrial || hasProducts) && (
         <Column role="radiogroup" aria-label={t('plans.label')}>
           {offer.canStartTrial && (
