@@ -86,18 +86,20 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
           />
           <GraphemeCounter text={text} limit={NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
         </StickyNote>
-        <Column gap="xs">
-          <Text variant="label">{t('note.openingsTitle')}</Text>
-          <Row wrap>
-            {SUPPORTER_NOTE_OPENINGS.map((opening) => (
-              <Chip
-                key={opening}
-                label={t(`note.openings.${opening}.label`)}
-                onPress={() => setText(appendNoteOpening(text, t(`note.openings.${opening}.text`)))}
-              />
-            ))}
-          </Row>
-        </Column>
+        {sendError === null && (
+          <Column gap="xs">
+            <Text variant="label">{t('note.openingsTitle')}</Text>
+            <Row wrap>
+              {SUPPORTER_NOTE_OPENINGS.map((opening) => (
+                <Chip
+                  key={opening}
+                  label={t(`note.openings.${opening}.label`)}
+                  onPress={() => setText(appendNoteOpening(text, t(`note.openings.${opening}.text`)))}
+                />
+              ))}
+            </Row>
+          </Column>
+        )}
       </Screen>
       <ConfirmSheet
         isDestructive

@@ -34,11 +34,11 @@ const SHORT_NOTE_MAX_LENGTH = 140;
 
 function StatusBadge({ isKept }: { isKept: boolean }) {
   const { t } = useTranslation('supporters');
-  const { iconScale } = useTheme();
+  const { isLargeText } = useTheme();
   const StatusIcon = isKept ? CheckIcon : HourglassMediumIcon;
   return (
     <Row gap="xs" style={styles.badge}>
-      <StatusIcon size={16 * iconScale} weight="bold" color={paperColors.textSecondary} />
+      {!isLargeText && <StatusIcon size={16} weight="bold" color={paperColors.textSecondary} />}
       <Text variant="label" style={styles.badgeText}>
         {t(isKept ? 'review.kept' : 'waiting.title')}
       </Text>
