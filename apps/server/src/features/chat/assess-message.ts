@@ -18,6 +18,7 @@ import type { Conversation } from '../../ports/ai-model.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { decryptMessage, listRowsBeforeMessage, type MessageRow } from './message-repository.ts';
 import { findTrigger, getTriggerMatch, type Trigger } from './safety/triggers.ts';
+import { detectCombinedWarningSigns } from './safety/warning-signs.ts';
 
 const HISTORY_MESSAGE_COUNT = 8;
 const MINOR_HISTORY_MS = 12 * HOUR_MS;
@@ -65,7 +66,11 @@ export async function assessMessage(
     isExamSeason: isNearOwnExam || isExamSeason({ countryCode: account.countryCode, today, examDates: [] }),
   };
   const trigger = findTrigger(text);
-  const crisisMatch = mergeCrisisMatches([detectCrisis(text, season), getTriggerMatch(trigger)]);
+  const crisisMatch = mergeCrisisMatches([
+    detectCrisis(text, season),
+    getTriggerMatch(trigger),
+    detectCombinedWarningSigns(text, history, now),
+  ]);
   return { id, text, history, previousRow: rows[0], ...season, trigger, crisisMatch, classifierStatus: 'not_called' };
 }
 
