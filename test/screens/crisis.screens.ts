@@ -109,6 +109,8 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await saveMoodNote(page, 'I feel so hopeless');
           await page.getByRole('button', { name: 'More ways to get help' }).waitFor();
+          await page.getByText('Saved to your journal').waitFor();
+          await page.getByText('Saved to your journal').waitFor({ state: 'detached' });
         },
       },
       'next-screen': {

@@ -6,17 +6,19 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { SaveAffirmationButton } from './save-affirmation-button';
 import { useDailyAffirmation } from './use-daily-affirmation';
 
-/** For the sky of a Scene. It stays beside the kite, or above it with large text. */
+/** For the sky of a Scene. It stays beside the kite, or above it where a word would not fit. */
 export function DailyAffirmation({ isLink = true }: { isLink?: boolean }) {
   const { t } = useTranslation('affirmations');
   const affirmation = useDailyAffirmation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, script } = useTheme();
+  const isFullWidth = (useIsNarrowWindow() && script !== 'latin') || isLargeText;
   const text = <Text variant="title">{affirmation.text}</Text>;
   return (
-    <View style={isLargeText ? styles.aboveKite : styles.besideKite}>
+    <View style={isFullWidth ? styles.aboveKite : styles.besideKite}>
       {isLink ? (
         <PressableScale
           label={createAccessibleName(affirmation.text, t('open'))}

@@ -24,8 +24,8 @@ export function ChatWelcome({ onSelectStarter }: { onSelectStarter: (text: strin
   const { t } = useTranslation('chat');
   const { colors, script } = useTheme();
   const isWindowShort = useIsWindowShort();
-  // The taller lines of Indic scripts need the height of the mark to show every starter.
-  const hasMark = !isWindowShort && script === 'latin';
+  // Tamil's longer text needs the height of the mark to show every starter.
+  const hasMark = !isWindowShort && script !== 'tamil';
   return (
     <>
       <AiDisclosure />

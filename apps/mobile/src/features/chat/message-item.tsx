@@ -12,7 +12,7 @@ import { openExercise } from '../exercises/open-exercise';
 import { useOpenEditorWithText } from '../journal-editor/use-open-editor-with-text';
 import { useDayLabel } from '../mood/use-day-label';
 import { CompanionMark } from './companion-mark';
-import { CompletedReply, FailedReply, StreamingReply } from './reply-content';
+import { CompletedReply, FailedReply, REPLY_MARK_SIZE, StreamingReply } from './reply-content';
 import type { PendingReply } from './use-send-message';
 
 interface MessageItemProps {
@@ -66,7 +66,7 @@ export function MessageItem(props: MessageItemProps) {
       </View>
       <Row align="flex-start">
         <View accessible role="img" aria-label={t('title')}>
-          <CompanionMark size={32} />
+          <CompanionMark size={REPLY_MARK_SIZE} />
         </View>
         <Column style={styles.reply}>
           <Reply {...props} />

@@ -14,7 +14,10 @@ import { layout, motion, spacing } from '../../ui/tokens';
 import { ExerciseCard } from '../exercises/exercise-card';
 import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { GeneratingIndicator } from './generating-indicator';
+
+export const REPLY_MARK_SIZE = 32;
 
 const FADE_IN = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
@@ -74,11 +77,16 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
   const { t } = useTranslation('chat');
   const { text, exerciseId, riskCategories, isAiGenerated, fixedReplyId } = reply;
   const actionSize = layout.minTouchTarget * Math.max(1, useTheme().iconScale);
+  const isNarrowWindow = useIsNarrowWindow();
   const hasHotline = isLatest && riskCategories.length > 0;
   return (
     <>
       <Text selectable>{text}</Text>
-      {exerciseId !== null && <ExerciseCard exerciseId={exerciseId} />}
+      {exerciseId !== null && (
+        <View style={isNarrowWindow && styles.fullWidthCard}>
+          <ExerciseCard exerciseId={exerciseId} />
+        </View>
+      )}
       {hasHotline && isAiGenerated && (
         <Text variant="bodySmall" color="textSecondary">
           {t('message.riskReminder')}
@@ -116,5 +124,6 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'flex-start' },
+  fullWidthCard: { marginLeft: -(REPLY_MARK_SIZE + spacing.sm) },
   actions: { flexDirection: 'row', marginTop: -spacing.sm, marginLeft: -spacing.md, opacity: 0.65 },
 });

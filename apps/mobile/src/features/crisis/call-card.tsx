@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   artwork: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   description: { paddingHorizontal: spacing.xs },
   nameBesideArtwork: { marginRight: ARTWORK_WIDTH * 0.6 },
-  action: { ...shapes.button, minHeight: 66, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  action: { ...shapes.button, minHeight: 66, padding: spacing.sm },
   actionLabel: { flexShrink: 1 },
 });

@@ -5,11 +5,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
+import { Diamond } from '../../ui/diamond';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useOverlayStore } from '../../ui/overlay-store';
 import { useIsWindowShort } from '../../ui/progress-screen';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from '../hotlines/launch-failure-card';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
@@ -29,6 +31,7 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
   const { name, phoneNumber, isEmergency } = usePrimaryHotline(categories);
   const { dialNumber, failedTarget } = useLauncher();
+  const { colors, isLargeText } = useTheme();
   const isWindowShort = useIsWindowShort();
 
   useEffect(() => () => reserveHeight(0), []);
@@ -38,7 +41,13 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
       <Card color="successContainer" style={styles.card}>
         <View style={styles.row}>
           <ListRow
-            icon={PhoneIcon}
+            leading={
+              !isLargeText && (
+                <Diamond size={40} color="call">
+                  <PhoneIcon size={20} weight="fill" color={colors.onCall} />
+                </Diamond>
+              )
+            }
             title={t('callHotline', { name, number: phoneNumber })}
             description={isWindowShort || isEmergency ? undefined : t('heading')}
             trailing={null}
@@ -53,6 +62,6 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.md },
   row: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/button';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { LaunchFailureCard } from './launch-failure-card';
 import { useCallOptions } from './use-hotlines';
 import { useLauncher } from './use-launcher';
@@ -21,8 +22,10 @@ export function HotlineCallButton({ categories, isEmergency = false, size, style
   const options = useCallOptions(categories);
   const { name, phoneNumber } = options.find((option) => option.isEmergency === isEmergency) ?? options[0];
   const { dialNumber, failedTarget } = useLauncher();
+  const { isLargeText, script } = useTheme();
+  const hasTwoLines = (useIsNarrowWindow() && script !== 'latin') || isLargeText;
   // Without the line break, a label of two lines can break inside name or phoneNumber.
-  const number = useTheme().isLargeText ? `\n${phoneNumber}` : phoneNumber;
+  const number = hasTwoLines ? `\n${phoneNumber}` : phoneNumber;
   return (
     <>
       <Button

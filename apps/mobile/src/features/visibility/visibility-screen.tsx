@@ -12,9 +12,9 @@ import { Illustration } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
 import { MissingListView } from '../contacts/list-states';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AudienceCard, EmptyAudienceRow } from './audience-card';
@@ -42,14 +42,14 @@ function AudienceList() {
 
 export function VisibilityScreen() {
   const { t } = useTranslation('visibility');
-  const { isLargeText } = useTheme();
+  const isWindowShort = useIsWindowShort();
   const refreshProps = usePullToRefresh();
   return (
     <Screen {...refreshProps}>
       <PageHeading title={t('title')} />
       <Card color="successContainer">
         <Row gap="md">
-          {!isLargeText && <Illustration artwork={artworks.emptyPermission} width={100} />}
+          {!isWindowShort && <Illustration artwork={artworks.emptyPermission} width={100} />}
           <Column gap="xxs" style={styles.summary}>
             <Text role="heading" variant="heading">
               {t('private.title')}
