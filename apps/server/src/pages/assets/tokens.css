@@ -53,6 +53,12 @@
   --font-weight-heading: 700;
 }
 
+/* With their Marathi shaping rules, Eczar and Noto Sans Devanagari leave conjuncts such as र्ड and ट्र unjoined. */
+[lang='mr'] {
+  -webkit-locale: 'hi';
+  font-language-override: 'HIN';
+}
+
 :root:lang(ta) {
   --font-script: 'Noto Sans Tamil';
   --font-size-h1: calc(1rem + 6px);
