@@ -17,6 +17,7 @@ import { useTheme } from './theme';
 import {
   FONT_FAMILIES,
   getLatinStyleInKannada,
+  getStyleForMarathiDevice,
   getTypeStyle,
   type FontWeight,
   type TextVariant,
@@ -66,7 +67,8 @@ export function Text({
   function getScriptStyle(runScript: Script): TypeStyle {
     if (runScript === 'latin' && textScript === 'kannada') return getLatinStyleInKannada(getScriptStyle('kannada'));
     const typeStyle = getTypeStyle(variant, runScript, theme.fontScale, maxScale);
-    return weight ? { ...typeStyle, fontFamily: FONT_FAMILIES[runScript][weight] } : typeStyle;
+    if (weight) return { ...typeStyle, fontFamily: FONT_FAMILIES[runScript][weight] };
+    return theme.isMarathiDevice ? getStyleForMarathiDevice(typeStyle) : typeStyle;
   }
 
   function renderChild(child: ReactNode): ReactNode {

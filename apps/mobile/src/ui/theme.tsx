@@ -1,4 +1,5 @@
 import type { Script } from '@wellness/domain';
+import { useLocales } from 'expo-localization';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';
@@ -21,6 +22,8 @@ interface Theme {
   iconScale: number;
   /** True when fontScale is above 130%. Grids and side-by-side layouts then become one column. */
   isLargeText: boolean;
+  /** True when Marathi is one of the phone's languages, whichever language the app shows. */
+  isMarathiDevice: boolean;
 }
 
 const ThemeContext = createContext<Theme | null>(null);
@@ -35,6 +38,7 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ colorScheme, script, textScale = 1, children }: ThemeProviderProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale * textScale, MAX_FONT_SCALE);
+  const isMarathiDevice = useLocales().some(({ languageCode }) => languageCode === 'mr');
   const theme = useMemo(
     () => ({
       colorScheme,
@@ -43,8 +47,9 @@ export function ThemeProvider({ colorScheme, script, textScale = 1, children }: 
       fontScale,
       iconScale: Math.sqrt(fontScale),
       isLargeText: fontScale > LARGE_TEXT_THRESHOLD,
+      isMarathiDevice,
     }),
-    [colorScheme, script, fontScale],
+    [colorScheme, script, fontScale, isMarathiDevice],
   );
   return (
     <ThemeContext value={theme}>

@@ -117,3 +117,9 @@ export function getTypeStyle(variant: TextVariant, script: Script, fontScale: nu
 export function getLatinStyleInKannada(kannadaStyle: TypeStyle): TypeStyle {
   return { ...kannadaStyle, fontFamily: kannadaStyle.fontFamily.replace('NotoSansKannada', 'Figtree') };
 }
+
+/** A phone shapes text for its own languages, and Eczar forms no conjuncts when shaped as Marathi. */
+export function getStyleForMarathiDevice(style: TypeStyle): TypeStyle {
+  const { display, bold } = FONT_FAMILIES.devanagari;
+  return style.fontFamily === display ? { ...style, fontFamily: bold } : style;
+}

@@ -1,6 +1,6 @@
 import { SCRIPT_BY_LANGUAGE } from '@wellness/domain';
 import { describe, expect, it } from 'vitest';
-import { getLatinStyleInKannada, getTypeStyle } from '../../../src/ui/typography';
+import { getLatinStyleInKannada, getStyleForMarathiDevice, getTypeStyle } from '../../../src/ui/typography';
 
 const SCRIPTS = [...new Set(Object.values(SCRIPT_BY_LANGUAGE))];
 
@@ -37,5 +37,13 @@ describe('getLatinStyleInKannada', () => {
       fontSize: 19,
       lineHeight: 29,
     });
+  });
+});
+
+describe('getStyleForMarathiDevice', () => {
+  it('sets a Devanagari title in Noto Sans', () => {
+    expect(getStyleForMarathiDevice(getTypeStyle('title', 'devanagari', 1)).fontFamily).toBe(
+      'NotoSansDevanagari_700Bold',
+    );
   });
 });
