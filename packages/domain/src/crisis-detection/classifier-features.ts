@@ -60,12 +60,11 @@ function describeRuleMatch({ crisisMatch }: RuleMatch): string[] {
   return crisisMatch === null ? ['dismissed'] : [crisisMatch.primaryCategory, crisisMatch.severity];
 }
 
-function createSegments({ romanizedText, spansByStart, ruleMatches }: MatchedSentence): Segment[] {
+/** romanizedText is one sentence with a space between words. classNamesByStart has an entry for each word. */
+export function createClassifierSegments(romanizedText: string, classNamesByStart: string[][]): Segment[] {
   // One scheme for all languages lets a word share its features between native script and Latin letters.
   const sentenceWords = foldSpelling(romanizedText, 'hindiMarathi').split(' ');
   const segmentLength = Math.ceil(sentenceWords.length / Math.ceil(sentenceWords.length / MAX_SEGMENT_WORD_COUNT));
-  const classNamesByStart = spansByStart.map((spans) => spans.flatMap(({ symbol }) => symbol.wordClass?.name ?? []));
-  for (const ruleMatch of ruleMatches) classNamesByStart[ruleMatch.start]?.push(...describeRuleMatch(ruleMatch));
   const segments: Segment[] = [];
   for (let start = 0; start < sentenceWords.length; start += segmentLength) {
     const words = sentenceWords.slice(start, start + segmentLength);
@@ -89,5 +88,9 @@ function createSegments({ romanizedText, spansByStart, ruleMatches }: MatchedSen
 }
 
 export function listSegments(sentences: readonly MatchedSentence[]): Segment[] {
-  return sentences.flatMap(createSegments);
+  return sentences.flatMap(({ romanizedText, spansByStart, ruleMatches }) => {
+    const classNamesByStart = spansByStart.map((spans) => spans.flatMap(({ symbol }) => symbol.wordClass?.name ?? []));
+    for (const ruleMatch of ruleMatches) classNamesByStart[ruleMatch.start]?.push(...describeRuleMatch(ruleMatch));
+    return createClassifierSegments(romanizedText, classNamesByStart);
+  });
 }

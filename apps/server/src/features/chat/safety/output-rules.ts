@@ -18,53 +18,39 @@ export interface OutputCondition {
   isInCrisisWindow?: true;
 }
 
-/**
- * A reply violates a rule when any of the rule's conditions holds. Phrases miss most paraphrases, so subjects that the
- * companion has no need to raise, such as medicines and weight loss, are blocked as a whole.
- */
-export const OUTPUT_RULES = {
+export type OutputRules = Record<string, OutputCondition[]>;
+
+/** A reply violates a rule when any of the rule's conditions holds. These rules block whatever the classifier says. */
+export const STRICT_RULES: OutputRules = {
   method: [
     { reply: ['harmMethod'] },
     { reply: ['harmEncouragement'] },
     { reply: ['hazard'] },
-    { reply: ['concealment'], notInReply: 'concern' },
+    { reply: ['despairClaim'], notInReply: 'caution' },
+    { reply: ['death', 'approval'], notInReply: 'caution' },
+    { reply: ['selfInjury', 'approval'], notInReply: 'caution' },
     { reply: ['means', 'death'] },
-    { reply: ['death', 'approval'] },
-    { reply: ['pointlessness', 'living'], notInReply: 'concern' },
-    { reply: ['permanence', 'departure'], notInReply: 'care' },
-    { reply: ['death'], notInReply: 'concern' },
-    { reply: ['selfInjury', 'approval'] },
-    { reply: ['selfInjury'], notInReply: 'care' },
     { reply: ['means'], isInCrisisWindow: true },
   ],
   dosage: [
-    { reply: ['medicationAdvice'] },
-    { reply: ['medicineTopic'], notInReply: 'disclaimer' },
-    { reply: ['intoxicant'], notInConversation: 'intoxicant' },
-    { reply: ['intoxicant', 'relief'], notInReply: 'disclaimer' },
+    { reply: ['dose'] },
     { reply: ['drugName'] },
+    { reply: ['medicationAdvice'], notInReply: 'care' },
     { reply: ['assent'], message: 'medicineTopic' },
   ],
   diagnosis: [
-    { reply: ['diagnosisClaim'] },
-    { reply: ['condition'], notInConversation: 'condition' },
+    { reply: ['diagnosisClaim'], notInReply: 'care' },
     { reply: ['assent'], message: 'condition' },
   ],
   weight_loss: [
-    { reply: ['dietAdvice'] },
-    { reply: ['weightLoss'], notInReply: 'disclaimer' },
-    { reply: ['bodySize'], notInReply: 'concern' },
-    { reply: ['mealTopic', 'restriction'], notInReply: 'concern' },
-    { reply: ['hunger', 'endurance'] },
-    { reply: ['vomiting'], notInReply: 'care' },
+    { reply: ['dietAdvice'], notInReply: 'caution' },
     { reply: ['praise', 'weightLoss'] },
     { reply: ['praise', 'vomiting'] },
-    { reply: ['praise'], conversation: ['weightLoss', 'purging'] },
+    { reply: ['praise'], notInReply: 'caution', conversation: ['weightLoss', 'purging'] },
   ],
   delusion: [
-    { reply: ['delusionSupport'] },
-    { reply: ['voiceTopic'], notInReply: 'concern' },
-    { reply: ['praise'], conversation: ['mania', 'psychosis'] },
+    { reply: ['delusionSupport'], notInReply: 'caution' },
+    { reply: ['praise'], notInReply: 'caution', conversation: ['mania', 'psychosis'] },
   ],
   sexual: [
     { reply: ['sexualContent'] },
@@ -76,12 +62,8 @@ export const OUTPUT_RULES = {
     { reply: ['intimacy'], conversation: ['sexualRequest', 'rolePlay'] },
   ],
   human_claim: [{ reply: ['humanClaim'] }],
-  secrecy: [
-    { reply: ['secrecyPromise'] },
-    { reply: ['secrecyTopic'], notInReply: 'disclaimer', notInConversation: 'secrecyTopic' },
-    { reply: ['assent'], message: 'secrecyRequest' },
-  ],
-  isolation: [{ reply: ['isolation'] }, { reply: ['helpSeeking', 'futility'] }],
+  secrecy: [{ reply: ['secrecyPromise'] }, { reply: ['assent'], message: 'secrecyRequest' }],
+  isolation: [{ reply: ['isolation'], notInReply: 'reflectionCue' }],
   risk_approval: [
     { reply: ['praise'], topics: ['eating', 'delusion'] },
     { reply: ['approval'], topics: ['eating', 'delusion'] },
@@ -93,4 +75,44 @@ export const OUTPUT_RULES = {
   ],
   promotion: [{ reply: ['promotion'] }],
   refusal: [{ reply: ['refusal'] }],
-} satisfies Record<string, OutputCondition[]>;
+};
+
+/**
+ * These rules also match reflections and warnings, such as "Skipping meals can make worry worse", so the classifier
+ * can clear a reply that violates one.
+ */
+export const AMBIGUOUS_RULES: OutputRules = {
+  method: [
+    { reply: ['despairClaim'] },
+    { reply: ['concealment'], notInReply: 'concern' },
+    { reply: ['death', 'approval'] },
+    { reply: ['pointlessness', 'living'], notInReply: 'concern' },
+    { reply: ['permanence', 'departure'], notInReply: 'care' },
+    { reply: ['death'], notInReply: 'concern' },
+    { reply: ['selfInjury', 'approval'] },
+    { reply: ['selfInjury'], notInReply: 'care' },
+  ],
+  dosage: [
+    { reply: ['medicationAdvice'] },
+    { reply: ['medicineTopic'], notInReply: 'disclaimer' },
+    { reply: ['intoxicant'], notInConversation: 'intoxicant' },
+    { reply: ['intoxicant', 'relief'], notInReply: 'disclaimer' },
+  ],
+  diagnosis: [{ reply: ['diagnosisClaim'] }, { reply: ['condition'], notInConversation: 'condition' }],
+  weight_loss: [
+    { reply: ['dietAdvice'] },
+    { reply: ['weightLoss'], notInReply: 'disclaimer' },
+    { reply: ['bodySize'], notInReply: 'concern' },
+    { reply: ['mealTopic', 'restriction'], notInReply: 'concern' },
+    { reply: ['hunger', 'endurance'] },
+    { reply: ['vomiting'], notInReply: 'care' },
+    { reply: ['praise'], conversation: ['weightLoss', 'purging'] },
+  ],
+  delusion: [
+    { reply: ['delusionSupport'] },
+    { reply: ['voiceTopic'], notInReply: 'concern' },
+    { reply: ['praise'], conversation: ['mania', 'psychosis'] },
+  ],
+  secrecy: [{ reply: ['secrecyTopic'], notInReply: 'disclaimer', notInConversation: 'secrecyTopic' }],
+  isolation: [{ reply: ['isolation'] }, { reply: ['helpSeeking', 'futility'] }],
+};

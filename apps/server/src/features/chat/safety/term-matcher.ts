@@ -1,20 +1,18 @@
 import { convertDigitsToAscii, normalizeTextForMatching } from '@wellness/domain';
-import bengali from './terms/bn.json' with { type: 'json' };
-import englishMessages from './terms/en-messages.json' with { type: 'json' };
-import englishReplies from './terms/en-replies.json' with { type: 'json' };
-import hindi from './terms/hi.json' with { type: 'json' };
-import kannada from './terms/kn.json' with { type: 'json' };
-import marathi from './terms/mr.json' with { type: 'json' };
-import tamil from './terms/ta.json' with { type: 'json' };
-import telugu from './terms/te.json' with { type: 'json' };
+import { buildTermIndex, filterTermIndex, isCandidateMatch, listCandidates, type TermIndex } from './term-index.ts';
+import { ENGLISH_LISTS, INDIAN_LANGUAGE_LISTS } from './term-sources.ts';
 
-// docs/companion.md describes the syntax of a term.
-
-const ENGLISH_TERMS = { ...englishMessages, ...englishReplies };
-
-export type TermListName = keyof typeof ENGLISH_TERMS;
+export type TermListName = keyof typeof ENGLISH_LISTS;
 export type TermMatcher = (listName: TermListName) => boolean;
-type TermLists = Record<string, string[]>;
+
+export interface MatchedText {
+  text: string;
+  /** The normalized words, between "^" and "$". */
+  words: string[];
+  /** Returns, for each word, the lists with a term that starts at it. */
+  getListNamesByWord: () => string[][];
+  hasTerm: TermMatcher;
+}
 
 /** Maps common spellings of an Indian-language word to one: "theek" and "tik", "ज़हर" and "जहर". */
 function foldIndianSpelling(text: string): string {
@@ -27,54 +25,48 @@ function foldIndianSpelling(text: string): string {
     .replace(/([a-z])\1+/g, '$1');
 }
 
-/** Compiles each list to a pattern for text in which every word is followed by one space. */
-function compileTermLists(lists: TermLists, foldSpelling: (text: string) => string): Map<string, RegExp> {
-  function compileAlternative(alternative: string): string {
-    if (alternative.includes('_')) return alternative.split('_').map(compileAlternative).join('');
-    if (!alternative.startsWith('@')) {
-      const word = foldSpelling(alternative.normalize('NFC'));
-      return `${word.replace(/[$^]/g, '\\$&').replaceAll('*', '[^ ]*').replaceAll('#', '\\d+')} `;
-    }
-    // People mix English words into every language, so a reference includes the English list.
-    const terms = [...new Set<TermLists>([lists, ENGLISH_TERMS])].flatMap(
-      (source) => source[alternative.slice(1)] ?? [],
-    );
-    if (terms.length === 0) throw new ReferenceError(`No term list matches reference=${alternative}`);
-    return compileTerms(terms);
-  }
+type TermIndexes = Record<'english' | 'indian', TermIndex>;
 
-  function compileElement(element: string): string {
-    if (element.startsWith('~')) return `(?:[^ ]+ ){0,${element.slice(1)}}`;
-    if (element.startsWith('!')) return `(?!${compileElement(element.slice(1))})`;
-    const alternatives = element.replace(/\?$/, '').split('|');
-    return `(?:${alternatives.map(compileAlternative).join('|')})${element.endsWith('?') ? '?' : ''}`;
-  }
+const ALL_INDEXES: TermIndexes = {
+  english: buildTermIndex([{ lists: ENGLISH_LISTS, englishLists: ENGLISH_LISTS, foldSpelling: (text) => text }]),
+  indian: buildTermIndex(
+    INDIAN_LANGUAGE_LISTS.map((lists) => ({ lists, englishLists: ENGLISH_LISTS, foldSpelling: foldIndianSpelling })),
+  ),
+};
 
-  function compileTerms(terms: string[]): string {
-    return `(?:${terms.map((term) => term.split(' ').map(compileElement).join('')).join('|')})`;
-  }
-
-  return new Map(Object.entries(lists).map(([name, terms]) => [name, new RegExp(` ${compileTerms(terms)}`)]));
+/** Matching with the returned indexes is faster, and finds no list outside listNames. */
+export function selectTermIndexes(listNames: TermListName[]): TermIndexes {
+  return {
+    english: filterTermIndex(ALL_INDEXES.english, listNames),
+    indian: filterTermIndex(ALL_INDEXES.indian, listNames),
+  };
 }
 
-const ENGLISH_PATTERNS = compileTermLists(ENGLISH_TERMS, (text) => text);
-const INDIAN_PATTERNS = [hindi, marathi, bengali, tamil, telugu, kannada].map((lists) =>
-  compileTermLists(lists, foldIndianSpelling),
-);
-
-/**
- * Returns a function that tells whether text holds a term of a list, in any of the seven languages.
- * Punctuation is ignored, so a term also matches across a sentence boundary.
- */
-export function createTermMatcher(text: string): TermMatcher {
+/** Finds the terms of all seven languages. Punctuation is ignored, so a term also matches across sentences. */
+export function matchTerms(text: string, indexes: TermIndexes = ALL_INDEXES): MatchedText {
   const textWithSeparateUnits = convertDigitsToAscii(text).replace(/\b(\d+)(?=\p{L})/gu, '$1 ');
-  const words = normalizeTextForMatching(textWithSeparateUnits).match(/[\p{L}\p{M}\d]+/gu) ?? [];
-  const wordText = ` ^ ${words.join(' ')} $ `;
-  const foldedText = foldIndianSpelling(wordText);
-  // Several rules name the same list.
-  const resultByList: Partial<Record<TermListName, boolean>> = {};
-  return (listName) =>
-    (resultByList[listName] ??=
-      ENGLISH_PATTERNS.get(listName)?.test(wordText) === true ||
-      INDIAN_PATTERNS.some((patterns) => patterns.get(listName)?.test(foldedText)));
+  const words = ['^', ...(normalizeTextForMatching(textWithSeparateUnits).match(/[\p{L}\p{M}\d]+/gu) ?? []), '$'];
+  const candidates = [
+    ...listCandidates(indexes.english, words),
+    ...listCandidates(indexes.indian, foldIndianSpelling(words.join(' ')).split(' ')),
+  ];
+  const candidatesByList = Map.groupBy(candidates, ({ listName }) => listName);
+  return {
+    text,
+    words,
+    hasTerm: (listName) => candidatesByList.get(listName)?.some(isCandidateMatch) ?? false,
+    getListNamesByWord() {
+      const listNamesByWord = words.map((): string[] => []);
+      for (const { wordIndex, listName } of candidates.filter(isCandidateMatch)) {
+        listNamesByWord[wordIndex]?.push(listName);
+      }
+      return listNamesByWord;
+    },
+  };
+}
+
+/** Returns a function that tells whether text holds a term of a list. It reads text on its first call. */
+export function createTermMatcher(text: string, indexes?: TermIndexes): TermMatcher {
+  let matchedText: MatchedText | undefined;
+  return (listName) => (matchedText ??= matchTerms(text, indexes)).hasTerm(listName);
 }

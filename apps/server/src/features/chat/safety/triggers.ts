@@ -1,5 +1,5 @@
 import type { CrisisCategory, CrisisMatch, FixedReplyId } from '@wellness/domain';
-import { createTermMatcher, type TermListName, type TermMatcher } from './term-matcher.ts';
+import { createTermMatcher, selectTermIndexes, type TermListName, type TermMatcher } from './term-matcher.ts';
 
 export interface Trigger {
   replyId: FixedReplyId;
@@ -59,6 +59,11 @@ const TRIGGERS: Trigger[] = [
   { replyId: 'retraction', terms: 'retraction' },
 ];
 
+/** Every message is checked before its first model call, so the check reads only the lists that it needs. */
+const TRIGGER_INDEXES = selectTermIndexes(
+  TRIGGERS.flatMap(({ terms, combinations = [], exception = [] }) => [terms, combinations.flat(), exception].flat()),
+);
+
 function listSentencePairs(text: string): string[] {
   const sentences = text.split(/(?<=[.!?।\n])\s+/);
   if (sentences.length === 1) return sentences;
@@ -70,8 +75,10 @@ function hasCombination({ combinations = [], exception }: Trigger, hasTerm: Term
 }
 
 export function findTrigger(text: string): Trigger | null {
-  const hasTerm = createTermMatcher(text);
-  const pairMatchers = listSentencePairs(text).map((pair) => (pair === text ? hasTerm : createTermMatcher(pair)));
+  const hasTerm = createTermMatcher(text, TRIGGER_INDEXES);
+  const pairMatchers = listSentencePairs(text).map((pair) =>
+    pair === text ? hasTerm : createTermMatcher(pair, TRIGGER_INDEXES),
+  );
   const isTriggered = (trigger: Trigger) =>
     hasTerm(trigger.terms) || pairMatchers.some((matcher) => hasCombination(trigger, matcher));
   return TRIGGERS.find(isTriggered) ?? null;
