@@ -72,6 +72,6 @@ test('Home follows a results date that the user enters', { tag: '@exercises' }, 
   await page.getByLabel(/Saturday.*\b9\b/).click();
   await pressButtons(page, 'Save', 'Back');
 
-  await expect(page.getByRole('button', { name: 'Boards, Tomorrow' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Boards, .*, Tomorrow$/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Results day' })).toBeVisible();
 });

@@ -44,6 +44,7 @@ test.describe('screenings', { tag: '@screenings' }, () => {
   test('More answers replaces Next until the last answer is in view', async ({ page }) => {
     await openApp(page, { session: await createAccount(), path: '/screenings/who5' });
     await startScreening(page);
+    await page.setViewportSize({ width: 390, height: 667 });
     await setDeviceValues(page, { textScale: 2 });
     await expect(page.getByRole('button', { name: 'Next' })).toBeHidden();
 
