@@ -16,7 +16,7 @@ export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) 
   const isNarrowWindow = useIsNarrowWindow();
   return (
     <Column>
-      <Card color="surfaceRaised" style={styles.card}>
+      <Card color="surfaceRaised" style={[styles.card, isNarrowWindow && styles.narrowCard]}>
         <View style={styles.description}>
           <Text variant="bodyStrong">{t('emergency.title')}</Text>
           <Text variant="bodySmall" color="textSecondary">
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   // The button grows only when it wraps onto its own row.
   description: { flexGrow: 100, flexShrink: 1 },
   button: { flexGrow: 1 },
+  narrowCard: { columnGap: spacing.xs, paddingHorizontal: spacing.md },
   narrowButton: { gap: spacing.xs, paddingHorizontal: 10 },
 });
