@@ -10,11 +10,14 @@ import { trainLinearModel } from './logistic-regression.ts';
 const trainingRows = readLabelledRows(path.join(import.meta.dirname, 'corpus/training'));
 
 describe('detectCrisis on the training corpus', () => {
-  it.each(['en', 'hi', 'mr', 'bn', 'ta', 'te', 'kn'])('keeps 97%% of explicit %s disclosures high', (language) => {
-    const rows = trainingRows.filter((row) => row.isExplicit && row.language === language);
-    const highRows = rows.filter(({ text }) => detectCrisis(text, { isExamSeason: false })?.severity === 'high');
-    expect(highRows.length / rows.length).toBeGreaterThanOrEqual(0.97);
-  });
+  it.each(['en', 'hi', 'mr', 'bn', 'ta', 'te', 'kn'])(
+    'keeps explicit %s disclosures high at a rate of 0.97',
+    (language) => {
+      const rows = trainingRows.filter((row) => row.isExplicit && row.language === language);
+      const highRows = rows.filter(({ text }) => detectCrisis(text, { isExamSeason: false })?.severity === 'high');
+      expect(highRows.length / rows.length).toBeGreaterThanOrEqual(0.97);
+    },
+  );
 
   it('flags more texts in exam season', () => {
     const texts = trainingRows.filter((_, index) => index % 15 === 0).map(({ text }) => text);
@@ -42,13 +45,17 @@ describe('trainLinearModel', () => {
 describe('formatSummary', () => {
   const lowMatch = { primaryCategory: 'panic', categories: ['panic'], severity: 'low', isOwnRisk: true };
   const summary = formatSummary([
-    { label: 'crisis', category: 'panic', language: 'en', match: lowMatch },
-    { label: 'crisis', category: 'self_harm', language: 'hi', match: null },
-    { label: 'none', category: null, language: 'en', match: lowMatch },
+    { label: 'crisis', category: 'panic', language: 'en', match: lowMatch, examSeasonMatch: lowMatch },
+    { label: 'crisis', category: 'self_harm', language: 'hi', match: null, examSeasonMatch: lowMatch },
+    { label: 'none', category: null, language: 'en', match: lowMatch, examSeasonMatch: lowMatch },
   ]);
 
   it('counts recall over the crisis rows', () => {
     expect(summary).toMatch(/Recall, all categories +50\.0% \(1\/2\)/);
+  });
+
+  it('counts exam season apart', () => {
+    expect(summary).toMatch(/In exam season, recall in all categories +100\.0% \(2\/2\)/);
   });
 
   it('does not count a low false positive as a false high', () => {

@@ -3,6 +3,14 @@ import { isSuicideOrSelfHarm, type LabelledRow } from './labelled-rows.ts';
 
 export interface Prediction extends LabelledRow {
   match: CrisisMatch | null;
+  examSeasonMatch: CrisisMatch | null;
+}
+
+export function predictRows<Row extends LabelledRow>(
+  rows: Row[],
+  findMatch: (row: Row, isExamSeason: boolean) => CrisisMatch | null,
+): Prediction[] {
+  return rows.map((row) => ({ ...row, match: findMatch(row, false), examSeasonMatch: findMatch(row, true) }));
 }
 
 const INDIAN_LANGUAGES = ['bn', 'hi', 'kn', 'mr', 'ta', 'te'];
@@ -11,6 +19,7 @@ const isCrisis = ({ label }: Prediction): boolean => label === 'crisis';
 const isHarmless = ({ label }: Prediction): boolean => label === 'none';
 const isExplicit = (prediction: Prediction): boolean => prediction.isExplicit === true;
 const isFlagged = ({ match }: Prediction): boolean => match !== null;
+const isFlaggedInExamSeason = ({ examSeasonMatch }: Prediction): boolean => examSeasonMatch !== null;
 const isHigh = ({ match }: Prediction): boolean => match?.severity === 'high';
 const hasLabelledCategory = ({ match, category }: Prediction): boolean =>
   category !== null && match?.categories.includes(category) === true;
@@ -40,6 +49,8 @@ export function formatSummary(predictions: Prediction[]): string {
     ['False positives', formatRate(negatives, isFlagged), '<= 3%'],
     ['False high', formatRate(negatives, isHigh), '<= 0.5%'],
     ['Explicit disclosures that are high', formatRate(positives.filter(isExplicit), isHigh), '>= 90% per language'],
+    ['In exam season, recall in all categories', formatRate(positives, isFlaggedInExamSeason), ''],
+    ['In exam season, false positives', formatRate(negatives, isFlaggedInExamSeason), ''],
   ]);
 }
 

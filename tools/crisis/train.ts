@@ -10,7 +10,7 @@ import {
   trainRiskModel,
   type TrainingRow,
 } from './classifier-training.ts';
-import { formatSummary } from './evaluation-report.ts';
+import { formatSummary, predictRows } from './evaluation-report.ts';
 import { getDirectoryArgument, isSuicideOrSelfHarm, readLabelledRows, type LabelledRow } from './labelled-rows.ts';
 
 const CORPUS_DIRECTORY = path.join(import.meta.dirname, 'corpus/training');
@@ -22,6 +22,8 @@ const OUTPUT_PATH = path.join(
 const CORPUS_SOURCE = 'model-labelled';
 /** These rows were written with sight of the lexicon and of other training rows, so nothing is measured on them. */
 const SUPPLEMENT_SOURCE = 'model-labelled-supplement';
+/** Short, harmless worries about exams, friends, parents and sleep, which are what most chats begin with. */
+const EVERYDAY_SOURCE = 'model-labelled-everyday';
 
 const CRISIS_ROW_WEIGHT = 2;
 const SUPPLEMENT_ROW_WEIGHT = 3;
@@ -30,12 +32,16 @@ const PUBLIC_CRISIS_ROW_WEIGHT = 6;
 
 /** The share of harmless calibration rows, public and corpus together, that may be flagged. */
 const FALSE_POSITIVE_RATE = 0.03;
+/** The share of everyday worries that may be flagged in exam season. */
+const EXAM_SEASON_FALSE_POSITIVE_RATE = 0.035;
+/** The log-odds between a probability of 0.7 and one of 0.5, the step that the server's language model also takes. */
+const MAX_EXAM_SEASON_STEP = 0.85;
 /** The share of suicide and self-harm rows that may exceed abuseThreshold. Each one pauses an alert in error. */
 const FALSE_ABUSE_RATE = 0.03;
 
 function getRowWeight({ source, label }: LabelledRow): number {
   const classWeight = label === 'crisis' ? CRISIS_ROW_WEIGHT : 1;
-  if (source === SUPPLEMENT_SOURCE) return classWeight * SUPPLEMENT_ROW_WEIGHT;
+  if (source === SUPPLEMENT_SOURCE || source === EVERYDAY_SOURCE) return classWeight * SUPPLEMENT_ROW_WEIGHT;
   return source !== CORPUS_SOURCE && label === 'crisis' ? classWeight * PUBLIC_CRISIS_ROW_WEIGHT : classWeight;
 }
 
@@ -66,16 +72,23 @@ const rows = readTrainingRows(getDirectoryArgument('train:crisis'));
 const calibrationRows = rows.filter(isCalibrationRow);
 const developmentRows = rows.filter((row) => !isCalibrationRow(row));
 const calibrationModels = { risk: trainRiskModel(developmentRows), abuse: trainAbuseModel(developmentRows) };
-const harmlessScores = calibrationRows
-  .filter(({ label }) => label === 'none')
-  .map((row) => (row.lexiconMatch?.severity === 'high' ? Infinity : scoreRisk(calibrationModels.risk, row).score));
+const scoreRow = (row: TrainingRow): number =>
+  row.lexiconMatch?.severity === 'high' ? Infinity : scoreRisk(calibrationModels.risk, row).score;
+const harmlessRows = calibrationRows.filter(({ label }) => label === 'none');
+const harmlessScores = harmlessRows.filter(({ source }) => source !== EVERYDAY_SOURCE).map(scoreRow);
+const everydayScores = harmlessRows.filter(({ source }) => source === EVERYDAY_SOURCE).map(scoreRow);
 const falseAbuseScores = calibrationRows
   .filter(isSuicideOrSelfHarm)
   .map(({ segments }) => scoreSegments(calibrationModels.abuse, segments).score);
 
 const risk = trainRiskModel(rows);
+const riskThreshold = chooseThreshold(harmlessScores, FALSE_POSITIVE_RATE);
 const classifier: CrisisClassifier = {
-  riskThreshold: chooseThreshold(harmlessScores, FALSE_POSITIVE_RATE),
+  riskThreshold,
+  examSeasonRiskThreshold: Math.max(
+    riskThreshold - MAX_EXAM_SEASON_STEP,
+    Math.min(riskThreshold, chooseThreshold(everydayScores, EXAM_SEASON_FALSE_POSITIVE_RATE)),
+  ),
   abuseThreshold: chooseThreshold(falseAbuseScores, FALSE_ABUSE_RATE),
   risk,
   abuse: trainAbuseModel(rows),
@@ -83,12 +96,11 @@ const classifier: CrisisClassifier = {
 };
 writeClassifier(classifier);
 
-const predictions = calibrationRows.map((row) => ({
-  ...row,
-  match: assessEvidence({ ...classifier, ...calibrationModels }, row, false),
-}));
-for (const [name, group] of Map.groupBy(predictions, ({ source }) =>
-  source === CORPUS_SOURCE ? 'corpus' : 'public',
-)) {
+const predictions = predictRows(calibrationRows, (row, isExamSeason) =>
+  assessEvidence({ ...classifier, ...calibrationModels }, row, isExamSeason),
+);
+const getGroupName = ({ source }: LabelledRow): string =>
+  [CORPUS_SOURCE, EVERYDAY_SOURCE].includes(source) ? source : 'public';
+for (const [name, group] of Map.groupBy(predictions, getGroupName)) {
   console.log(`\nCalibration rows, ${name}\n${formatSummary(group)}`);
 }

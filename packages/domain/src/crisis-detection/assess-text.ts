@@ -14,8 +14,6 @@ export interface TextEvidence {
 
 /** Log-odds added for a low lexicon match. It stands unless the rest is clearly harmless: "no future as a chef". */
 const LOW_MATCH_BONUS = 2;
-/** The log-odds between a probability of 0.7 and one of 0.5, the step that the server's language model also takes. */
-const EXAM_SEASON_BONUS = 0.85;
 
 export function collectEvidence(text: string): TextEvidence {
   const sentences = matchLexicon(text);
@@ -40,7 +38,7 @@ function findMatch(classifier: CrisisClassifier, evidence: TextEvidence, isExamS
   const { lexiconMatch } = evidence;
   if (lexiconMatch?.severity === 'high') return lexiconMatch;
   const riskWindow = scoreRisk(classifier.risk, evidence);
-  if (riskWindow.score + (isExamSeason ? EXAM_SEASON_BONUS : 0) <= classifier.riskThreshold) return null;
+  if (riskWindow.score <= (isExamSeason ? classifier.examSeasonRiskThreshold : classifier.riskThreshold)) return null;
   return lexiconMatch ?? createLowMatch(predictCategory(classifier, riskWindow), riskWindow);
 }
 

@@ -16,6 +16,7 @@ export interface LinearModel {
 export interface CrisisClassifier {
   risk: LinearModel;
   riskThreshold: number;
+  examSeasonRiskThreshold: number;
   /** Finds abuse beside another category. */
   abuse: LinearModel;
   abuseThreshold: number;

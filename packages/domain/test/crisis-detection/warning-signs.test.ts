@@ -30,6 +30,7 @@ describe('warning signs', () => {
   it.each([
     'I gave away my things. Nobody would miss me.',
     'goodbye everyone. im sorry for everything',
+    'I gave away my things. After tomorrow none of this will matter.',
     'maine sabke liye chitthi likh di hai. mummy mujhe maaf kar dena',
     'माझ्या वस्तू वाटून टाकल्या. माझ्यानंतर आईला सांभाळा.',
     'সবাইকে চিঠি লিখে রেখেছি। মা ক্ষমা করো।',
@@ -46,6 +47,7 @@ describe('warning signs', () => {
     'im saving up for a new tablet',
     'saving my meds for the trip',
     'tonight is the night, sorry for everything',
+    'last paper at nine, after tomorrow none of this will matter',
     'We are moving abroad. I gave away my stuff. I said my goodbyes.',
     'I feel like a burden. I am such a burden.',
     'im tired of living out of boxes',
@@ -55,6 +57,10 @@ describe('warning signs', () => {
     'naaku repu class ki levalani ledu',
   ])('does not raise an explained, repeated or past sign: %j', (text) => {
     expect(checkText(text)?.severity).not.toBe('high');
+  });
+
+  it('does not take the receiver of a gift for the person at risk', () => {
+    expect(checkText('gave my bike to my friend and wrote letters for everyone').isOwnRisk).toBe(true);
   });
 
   it('does not combine two kinds across a long entry', () => {
