@@ -19,7 +19,7 @@ interface TextAnswerInputProps {
 }
 
 export function TextAnswerInput({ error, ...inputProps }: TextAnswerInputProps) {
-  const { fontScale } = useTheme();
+  const { colorScheme, fontScale } = useTheme();
   return (
     <WorksheetPaper gap="xxs">
       <Text aria-hidden variant="caption" color={paperColors.textSecondary}>
@@ -29,6 +29,8 @@ export function TextAnswerInput({ error, ...inputProps }: TextAnswerInputProps) 
         {...inputProps}
         multiline
         handwritingFont="quick"
+        // The paper is always light, but the keyboard follows the app's theme.
+        keyboardAppearance={colorScheme}
         accessibilityHint={error}
         style={{ minHeight: MIN_LINE_COUNT * HANDWRITING_LINE_HEIGHT * fontScale }}
       />
