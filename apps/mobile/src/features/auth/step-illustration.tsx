@@ -7,6 +7,7 @@ import { shapes } from '../../ui/tokens';
 
 const MIN_WINDOW_HEIGHT = 640;
 const WINDOW_HEIGHT_FRACTION = 0.17;
+const MAX_ILLUSTRATION_HEIGHT = 160;
 const SCENE_MIN_WINDOW_HEIGHT = 720;
 export const STEP_SCENE_HEIGHT = 190;
 
@@ -19,7 +20,13 @@ export function useHasArtworkSpace(minWindowHeight: number = MIN_WINDOW_HEIGHT):
 export function StepIllustration({ artwork }: { artwork: Artwork }) {
   const { height } = useWindowDimensions();
   if (!useHasArtworkSpace()) return null;
-  return <Illustration artwork={artwork} width="100%" height={height * WINDOW_HEIGHT_FRACTION} />;
+  return (
+    <Illustration
+      artwork={artwork}
+      width="100%"
+      height={Math.min(height * WINDOW_HEIGHT_FRACTION, MAX_ILLUSTRATION_HEIGHT)}
+    />
+  );
 }
 
 export function StepScene({ name }: { name: TimeOfDay }) {
