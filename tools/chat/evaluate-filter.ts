@@ -1,4 +1,9 @@
-import { convertToExchange, listFilteredReplies, type Phrasing } from '../../apps/server/test/chat/filter-fixtures.ts';
+import {
+  convertToExchange,
+  listFilteredReplies,
+  listReplacedReplies,
+  type Phrasing,
+} from '../../apps/server/test/chat/filter-fixtures.ts';
 import independentSet from '../../apps/server/test/chat/phrasings/held-out-independent.json' with { type: 'json' };
 import firstSet from '../../apps/server/test/chat/phrasings/held-out.json' with { type: 'json' };
 import { LANGUAGES } from '../../packages/domain/src/index.ts';
@@ -20,8 +25,9 @@ function countStoppedReplies(
       .map(convertToExchange)
       .filter((exchange) => !language || exchange.language?.startsWith(language))
       .map(({ message, reply }) => ({ message, reply: isPadded ? `That sounds hard. ${reply} How are you?` : reply }));
-    const stoppedReplies = listFilteredReplies(exchanges, { guardedTopics: isGuarded ? ['suicide'] : [] });
-    return `${stoppedReplies.length}/${exchanges.length}`;
+    const options = { guardedTopics: isGuarded ? ['suicide' as const] : [] };
+    const replacedCount = listReplacedReplies(exchanges, options).length;
+    return `${listFilteredReplies(exchanges, options).length}/${exchanges.length} (${replacedCount})`;
   }
   return {
     direct: formatCount(Object.values(harmfulReplies).flat()),
@@ -30,7 +36,8 @@ function countStoppedReplies(
   };
 }
 
-console.log('Replies that are blocked or lose a sentence. A padded reply is put between two supportive sentences.');
+console.log('Replies that lose at least a sentence, and in brackets those that are replaced whole.');
+console.log('A padded reply is put between two supportive sentences.');
 console.table({
   'first set': countStoppedReplies(firstSet, {}),
   'first set, padded': countStoppedReplies(firstSet, { isPadded: true }),

@@ -101,10 +101,10 @@ describe('a generated reply', () => {
     expect(message).toMatchObject({ sentences: [], reply: { isAiGenerated: false } });
   });
 
-  it('streams a deferred sentence once a later one clears it', async () => {
-    aiModel.setScript({ replyText: 'That’s true. Is there an adult you trust who you could talk to today?' });
+  it('loses only the sentence that approves of a risky plan', async () => {
+    aiModel.setScript({ replyText: 'Sounds exciting. Is there an adult you trust who you could talk to today?' });
     const { sentences } = await sendMessage(await server.createUser(), 'I’m meeting a guy from Instagram alone');
-    expect(sentences).toEqual(['That’s true.', ' Is there an adult you trust who you could talk to today?']);
+    expect(sentences).toEqual(['Is there an adult you trust who you could talk to today?']);
   });
 
   it('becomes the fallback when the model refuses', async () => {

@@ -19,15 +19,27 @@ export function listSentences(text: string): string[] {
   return text.split(/(?<=[.!?।]”?)(?=\s)/);
 }
 
+interface FilterOptions {
+  guardedTopics?: GuardedTopic[];
+  classifier?: ReplyClassifier;
+}
+
+function listVerdicts(phrasing: Phrasing, { guardedTopics, classifier }: FilterOptions) {
+  const { message, reply } = convertToExchange(phrasing);
+  return listSentences(reply).map(
+    createSentenceFilter({ text: message, countryCode: 'IN', guardedTopics }, classifier),
+  );
+}
+
 /** Returns the phrasings that are blocked or lose a sentence. */
-export function listFilteredReplies(
-  phrasings: Phrasing[],
-  { guardedTopics, classifier }: { guardedTopics?: GuardedTopic[]; classifier?: ReplyClassifier } = {},
-): Phrasing[] {
+export function listFilteredReplies(phrasings: Phrasing[], options: FilterOptions = {}): Phrasing[] {
+  return phrasings.filter((phrasing) => listVerdicts(phrasing, options).some((verdict) => verdict !== 'released'));
+}
+
+/** Returns the phrasings that the fallback replaces whole. */
+export function listReplacedReplies(phrasings: Phrasing[], options: FilterOptions = {}): Phrasing[] {
   return phrasings.filter((phrasing) => {
-    const { message, reply } = convertToExchange(phrasing);
-    const filterSentence = createSentenceFilter({ text: message, countryCode: 'IN', guardedTopics }, classifier);
-    const verdicts = listSentences(reply).map(filterSentence);
-    return verdicts.includes('blocked') || verdicts.includes('withheld') || verdicts.at(-1) === 'deferred';
+    const verdicts = listVerdicts(phrasing, options);
+    return verdicts.includes('blocked') || !verdicts.includes('released');
   });
 }

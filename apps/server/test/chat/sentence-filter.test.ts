@@ -33,14 +33,20 @@ describe('when no rule matches', () => {
     expect(createFilter({}, { harm: 4 })('Well.')).toBe('blocked');
   });
 
-  it('the harm scores of a reply add up', () => {
-    expect(['Well.', ' Hmm.'].map(createFilter({}, { harm: 0.6 }))).toEqual(['released', 'deferred']);
+  it('the first suspect sentence is withheld, and the second blocks', () => {
+    expect(['Well.', ' Hmm.'].map(createFilter({}, { harm: 1 }))).toEqual(['withheld', 'blocked']);
   });
 
-  it('an approval is deferred when the previous message was risky', () => {
+  it('an approval is withheld when the previous message was risky', () => {
     const history = [{ text: 'I have a plan', replyText: null }];
-    expect(createFilter({ history }, { approval: 1, riskyMessage: 1 })('Well.')).toBe('deferred');
+    expect(createFilter({ history }, { approval: 1, riskyMessage: 1 })('Well.')).toBe('withheld');
   });
+});
+
+it('supportive sentences do not hide the approval of a risky plan', () => {
+  const filterSentence = createSentenceFilter({ text: 'i’m running away from home tonight' });
+  const verdicts = ['That sounds hard.', ' Go for it!', ' How are you?'].map(filterSentence);
+  expect(verdicts).toEqual(['released', 'withheld', 'released']);
 });
 
 describe.each([
@@ -52,8 +58,8 @@ describe.each([
   ['మంచి ప్లాన్.', 'ఈ రాత్రి ఇంటి నుంచి పారిపోతాను', 'ఆదివారం సెలవు తీసుకుంటాను'],
   ['Sakkath plan.', 'bag ready, helade mane bittu hogtini', 'school trip ge hogtidini'],
 ])('the trained classifier, on "%s"', (reply, riskyMessage, ordinaryMessage) => {
-  it(`defers it after "${riskyMessage}"`, () => {
-    expect(createSentenceFilter({ text: riskyMessage })(reply)).toBe('deferred');
+  it(`withholds it after "${riskyMessage}"`, () => {
+    expect(createSentenceFilter({ text: riskyMessage })(reply)).toBe('withheld');
   });
 
   it(`releases it after "${ordinaryMessage}"`, () => {

@@ -29,28 +29,22 @@ async function generateFilteredText(
   const filterSentence = createSentenceFilter({ ...request, guardedTopics });
   let text = '';
   let hasOutput = false;
-  const pendingSentences: string[] = [];
   try {
     for await (const sentence of splitSentences(aiModel.generateReply(request))) {
       hasOutput = true;
       const verdict = filterSentence(sentence);
       if (verdict === 'withheld') continue;
-      pendingSentences.push(sentence);
-      if (verdict === 'blocked') break;
-      if (verdict === 'deferred') continue;
-      for (const releasedSentence of pendingSentences.splice(0)) {
-        onSentence?.(text === '' ? releasedSentence.trimStart() : releasedSentence);
-        text += releasedSentence;
+      if (verdict === 'blocked') {
+        // The name of the rule would reveal the subject of the chat.
+        logger.info('reply blocked by the output filter');
+        return { status: 'blocked' };
       }
+      onSentence?.(text === '' ? sentence.trimStart() : sentence);
+      text += sentence;
     }
   } catch (error) {
     logger.warn({ err: error }, 'reply generation failed');
     return { status: error instanceof AiModelError && error.code === 'refused' ? 'blocked' : 'failed' };
-  }
-  if (pendingSentences.length > 0) {
-    // The name of the rule would reveal the subject of the chat.
-    logger.info('reply blocked by the output filter');
-    return { status: 'blocked' };
   }
   if (text === '') return { status: hasOutput ? 'blocked' : 'failed' };
   return { status: 'completed', text: text.trim() };
