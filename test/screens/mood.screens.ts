@@ -4,6 +4,11 @@ import { openPath } from '../support/device.ts';
 import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
 
+const LONG_NOTE =
+  'Kabir took my notes again without asking, and then told everyone that I had lost them. I spent the whole lunch ' +
+  'break searching, missed the bus, and got told off at home for being late. Nobody asked what had happened. I keep ' +
+  'thinking of what I should have said to him, and it only makes it worse.';
+
 const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function fillCheckIn(page: Page, moodName = 'Anxious') {
@@ -49,7 +54,8 @@ export const screens: ScreenDefinition[] = [
         path: '/check-in',
         async prepare({ page }) {
           await clickButton(page, 'Angry');
-          await page.getByRole('textbox', { name: 'Note' }).fill('He read my messages again and laughed. '.repeat(8));
+          await page.getByRole('textbox', { name: 'Note' }).fill(LONG_NOTE);
+          await page.getByText('Too long').scrollIntoViewIfNeeded();
         },
       },
       draft: {
