@@ -103,7 +103,7 @@ test('book and calendar show 3 November in Berlin, Honolulu and Auckland', TAGS,
     await openJournal(page, '/book', [createEntryInput('entry', '2026-11-20', 'Backdated')]);
     await pressButton(page, 'More for this page');
     await pressButton(page, 'Change the date');
-    await page.getByRole('radio', { name: /\b3 November/ }).click();
+    await page.getByRole('radio', { name: /\b3\sNovember/ }).click();
     await expect(page.getByRole('heading', { name: 'Tuesday 3' })).toBeVisible();
     await pressButton(page, 'Jump to a date');
     await expect(page.getByRole('radio', { name: 'has pages' })).toHaveAccessibleName(/\b3 November/);

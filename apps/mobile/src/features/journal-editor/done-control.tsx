@@ -14,16 +14,17 @@ import type { EditorSession } from './editor-session';
 /** In Indic scripts the text does not fit between Done and the help button, so an icon replaces it. */
 function DraftStoredLabel() {
   const { t } = useTranslation('journal-editor');
-  const { script } = useTheme();
+  const { script, colors, colorScheme } = useTheme();
+  const color = colorScheme === 'dark' ? colors.textSecondary : paperColors.textSecondary;
   if (script !== 'latin') {
     return (
       <View accessible role="img" aria-label={t('draftStored')}>
-        <CheckCircleIcon size={20} color={paperColors.textSecondary} />
+        <CheckCircleIcon size={20} color={color} />
       </View>
     );
   }
   return (
-    <Text variant="caption" color={paperColors.textSecondary} maxScale={1} numberOfLines={1} style={styles.status}>
+    <Text variant="caption" color={color} maxScale={1} numberOfLines={1} style={styles.status}>
       {t('draftStored')}
     </Text>
   );
