@@ -27,19 +27,15 @@ export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResul
     onPress: () => router.dismissTo(`/screenings/history?tool=${tool}`),
   };
   const hasTrend = history.length > 1;
-  const trend = hasTrend ? (
-    <ScoreChart results={history} action={historyAction} />
-  ) : (
-    <Notice icon={ChartLineIcon} message={t('chart.first')} action={historyAction} />
-  );
+  const chart = hasTrend && <ScoreChart results={history} action={historyAction} />;
 
   if (kind === 'explanation') {
     return (
       <>
         <ScoreCard result={result} explanation={t(`explanations.${textKey}`)} />
-        {hasTrend && trend}
+        {chart}
         <NextSteps stepNames={[tool, 'talk']} />
-        {!hasTrend && trend}
+        {!hasTrend && <Notice icon={ChartLineIcon} message={t('chart.first')} action={historyAction} />}
       </>
     );
   }
@@ -57,7 +53,7 @@ export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResul
         <ScoreCard result={result} />
       </Column>
       <NextSteps stepNames={['talk', hasRiskAnswer ? 'safetyPlan' : tool]} />
-      {trend}
+      {chart}
     </>
   );
 }
