@@ -37,7 +37,10 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
   useEffect(() => () => reserveHeight(0), []);
 
   return (
-    <Column onLayout={(event) => reserveHeight(event.nativeEvent.layout.height + spacing.xs)}>
+    <Column
+      style={isLargeText && styles.belowTallHeader}
+      onLayout={(event) => reserveHeight(event.nativeEvent.layout.height + spacing.xs)}
+    >
       <Card color="successContainer" style={styles.card}>
         <View style={styles.row}>
           <ListRow
@@ -63,5 +66,6 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.md },
+  belowTallHeader: { paddingTop: spacing.md },
   row: { flex: 1 },
 });
