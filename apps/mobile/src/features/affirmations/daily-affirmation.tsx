@@ -6,7 +6,7 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { SaveAffirmationButton } from './save-affirmation-button';
 import { useDailyAffirmation } from './use-daily-affirmation';
 

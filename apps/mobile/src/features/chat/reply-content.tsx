@@ -11,10 +11,10 @@ import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, motion, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { ExerciseCard } from '../exercises/exercise-card';
 import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 import { GeneratingIndicator } from './generating-indicator';
 
 export const REPLY_MARK_SIZE = 32;

@@ -16,7 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { shapes, spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { useCurrentFilter } from './use-current-filter';
 import { useLocalWrite } from './use-local-write';
 

@@ -6,7 +6,7 @@ import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { LaunchFailureCard } from './launch-failure-card';
 import { useLauncher } from './use-launcher';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/button';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { LaunchFailureCard } from './launch-failure-card';
 import { useCallOptions } from './use-hotlines';
 import { useLauncher } from './use-launcher';

@@ -8,7 +8,7 @@ import { paperColors } from '../../ui/colors';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import type { EditorSession } from './editor-session';
 
 /** In Indic scripts the text does not fit between Done and the help button, so an icon replaces it. */

@@ -11,8 +11,8 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { radii, shadows, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { PaperBackground } from '../journal/paper-background';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
 
 /** The four faces differ in Latin letters only, so the sample is not translated. */
 const FONT_SAMPLE = 'Hello';

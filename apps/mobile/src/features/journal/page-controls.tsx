@@ -15,12 +15,12 @@ import { IconButton } from '../../ui/icon-button';
 import { PressableScale } from '../../ui/pressable-scale';
 import { useTheme } from '../../ui/theme';
 import { layout, radii, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { PinNoteButton } from '../safety-plan/pin-note-button';
 import { useIsBookReadOnly } from '../shared-books/use-books';
 import { RecordSyncLabel } from '../sync/record-sync-label';
 import { openRecordEditor } from './journal-navigation';
 import { getRecordEntry, toggleFavorite, type Book, type JournalRecord } from './journal-records';
-import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useJournalWrite } from './use-journal-records';
 
 interface PageActions extends Pick<Book, 'revisedRecordIds'> {

@@ -13,7 +13,7 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import leaves from './leaves.svg';
 import { TINT_BY_PROMPT_THEME } from './prompt-tints';
 import { useAgeGroup } from './use-age-group';

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../ui/headings';
 import { LaneChart } from '../../ui/lane-chart';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { INSTRUMENTS } from './instruments';
 import type { ScoredResult } from './score-history';
 

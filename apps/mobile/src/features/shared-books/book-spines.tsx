@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { layout, spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { openSharedBook } from './book-navigation';
 import { APPEARANCE_BY_COVER, COVER_TEXT_COLOR } from './cover-appearance';
 

@@ -4,7 +4,7 @@ import { ChoiceMark } from '../../ui/choice';
 import { Column, Row } from '../../ui/layout';
 import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
-import { useIsNarrowWindow } from '../journal/use-is-narrow-window';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { BookCover } from './book-cover';
 
 export function CoverPicker({ value, onChange }: { value: BookCoverName; onChange: (cover: BookCoverName) => void }) {

@@ -8,8 +8,8 @@ import { PressableScale } from '../../../ui/pressable-scale';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 import { getYear } from '../calendar/get-year';
-import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 /** Stays on one line, so that the book keeps its height from page to page. */
 export function MonthButton({ localDate, onPress }: { localDate: LocalDate; onPress: () => void }) {

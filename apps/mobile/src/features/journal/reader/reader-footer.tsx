@@ -9,8 +9,8 @@ import { useAnnouncement } from '../../../ui/announce';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 import type { TurnDirection } from '../page-curl/curl-geometry';
-import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 interface ReaderFooterProps {
   pageIndex: number;

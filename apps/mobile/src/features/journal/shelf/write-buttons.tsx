@@ -9,9 +9,9 @@ import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 import { useMicrophoneDenial } from '../../attachments/use-microphone-denial';
 import { openNewEntry } from '../journal-navigation';
-import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 const TOOLS = [
   { tool: 'voice', icon: MicrophoneIcon },
