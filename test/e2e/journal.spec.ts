@@ -106,7 +106,7 @@ test('book and calendar show 3 November in Berlin, Honolulu and Auckland', TAGS,
     await page.getByRole('radio', { name: /\b3\sNovember/ }).click();
     await expect(page.getByRole('heading', { name: 'Tuesday 3' })).toBeVisible();
     await pressButton(page, 'Jump to a date');
-    await expect(page.getByRole('radio', { name: 'has pages' })).toHaveAccessibleName(/\b3 November/);
+    await expect(page.getByRole('radio', { name: 'has pages' })).toHaveAccessibleName(/\b3\sNovember/);
     await page.close();
   }
 });
