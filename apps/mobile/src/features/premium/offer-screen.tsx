@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { Notice } from '../../ui/notice';
 import { useIsWindowShort } from '../../ui/progress-screen';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
+import type { ScreenScrollHandle } from '../../ui/screen-scroll-view';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { StepIllustration } from '../auth/step-illustration';
@@ -29,6 +30,7 @@ import { usePlans } from './use-plans';
 
 /** The fraction of the window's height that the hero covers below the top inset. */
 const HERO_HEIGHT_FRACTION = 0.21;
+const MAX_HERO_HEIGHT = 180;
 /** In a shorter window, the hero would push every plan below the footer. */
 const MIN_WINDOW_HEIGHT_FOR_HERO = 640;
 const MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS = 800;
@@ -66,7 +68,7 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
   const { script } = useTheme();
   const windowHeight = useWindowDimensions().height;
   const hasHero = windowHeight >= MIN_WINDOW_HEIGHT_FOR_HERO;
-  const heroHeight = useSafeAreaInsets().top + windowHeight * HERO_HEIGHT_FRACTION;
+  const heroHeight = useSafeAreaInsets().top + Math.min(MAX_HERO_HEIGHT, windowHeight * HERO_HEIGHT_FRACTION);
   // In other scripts the links take two rows.
   const areLinksPinned = !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS) && script === 'latin';
   const getErrorMessage = useErrorMessage();
@@ -78,6 +80,13 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
   useAnnouncement(isAwaitingApproval ? t('purchase.pendingMessage') : null);
   const isEntitled = offer.activeGrants.length > 0;
   const links = <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />;
+  const scrollViewRef = useRef<ScreenScrollHandle>(null);
+  const hasPurchaseError = checkout.purchaseErrorMessage !== null;
+
+  // The error makes the footer taller. Scrolling keeps the plans above it.
+  useEffect(() => {
+    if (hasPurchaseError) scrollViewRef.current?.scrollToEnd();
+  }, [hasPurchaseError]);
 
   return (
     <Screen
@@ -85,6 +94,7 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
       navigation="close"
       hero={hasHero && <Scene name="compact" height={heroHeight} />}
       scrollResetKey={`${offer.phase}/${isAwaitingApproval}`}
+      scrollViewRef={scrollViewRef}
       contentStyle={styles.content}
       footer={
         <>

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
+import { GuaranteeCard } from './guarantee-card';
 import { OfferScreen } from './offer-screen';
 import { OfferSummary, type Benefit } from './offer-summary';
 import { SharedJournalsRow } from './premium-rows';
@@ -47,10 +48,10 @@ function PremiumOfferScreen() {
             title={t(`premium.headings.${offer.phase}.title`)}
             message={t(`premium.headings.${offer.phase}.message`)}
             benefits={hasChat ? [CHAT_BENEFIT, ...OTHER_BENEFITS] : [...OTHER_BENEFITS, CHAT_RESTRICTION]}
-            guaranteeKey={offer.activeGrants.length === 0 ? 'premium.alwaysFree' : undefined}
           />
         }
       >
+        {offer.activeGrants.length === 0 && <GuaranteeCard textKey="premium.alwaysFree" />}
         {hasAddOnRow && <SharedJournalsRow />}
       </OfferScreen>
       <SchoolCodeSheet isVisible={isSchoolCodeVisible} onClose={() => setIsSchoolCodeVisible(false)} />

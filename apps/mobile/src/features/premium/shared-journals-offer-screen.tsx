@@ -3,6 +3,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
+import { GuaranteeCard } from './guarantee-card';
 import { OfferScreen } from './offer-screen';
 import { OfferSummary, type Benefit } from './offer-summary';
 import { useEntitlementStatus } from './use-entitlements';
@@ -26,16 +27,15 @@ export function SharedJournalsOfferScreen() {
       title={t('sharedJournals.title')}
       declineLabel={t('common:actions.notNow')}
       summary={
-        <>
-          <OfferSummary
-            title={t(`sharedJournals.headings.${phase}.title`)}
-            message={t(`sharedJournals.headings.${phase}.message`)}
-            benefits={BENEFITS}
-            guaranteeKey="sharedJournals.afterLapse"
-          />
-          {isUnavailable && <Notice message={t('sharedJournals.unavailable')} />}
-        </>
+        <OfferSummary
+          title={t(`sharedJournals.headings.${phase}.title`)}
+          message={t(`sharedJournals.headings.${phase}.message`)}
+          benefits={BENEFITS}
+        />
       }
-    />
+    >
+      {isUnavailable && <Notice message={t('sharedJournals.unavailable')} />}
+      <GuaranteeCard textKey="sharedJournals.afterLapse" />
+    </OfferScreen>
   );
 }
