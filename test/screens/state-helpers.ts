@@ -67,7 +67,7 @@ export async function selectPageLanguage({ page }: StateContext, language: Langu
   const menuButton = page.locator('.language-menu summary');
   if (language === 'en' || !(await menuButton.isVisible())) return;
   await menuButton.click();
-  await page.getByRole('link', { name: NATIVE_NAME_BY_LANGUAGE[language] }).click();
+  await page.locator('.language-menu nav').getByText(NATIVE_NAME_BY_LANGUAGE[language]).click();
   await page.locator(`html[lang=${language}]`).waitFor();
 }
 

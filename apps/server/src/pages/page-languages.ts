@@ -10,9 +10,8 @@ export function getPageLanguage({ body, query, headers }: FastifyRequest, stored
   return [...requestedLanguages, storedLanguage, ...browserLanguages].find(isLanguage) ?? 'en';
 }
 
-/** Links to the requested page in each language. Empty for a POST, whose form a link would discard. */
-export function listLanguageLinks({ method, query }: FastifyRequest): { code: Language; name: string; href: string }[] {
-  if (method === 'POST') return [];
+/** Links to the requested page in each language. */
+export function listLanguageLinks({ query }: FastifyRequest): { code: Language; name: string; href: string }[] {
   return LANGUAGES.map((code) => ({
     code,
     name: NATIVE_NAME_BY_LANGUAGE[code],

@@ -15,6 +15,8 @@ export interface Page {
   /** The template reads these fields, and title, from `it`. */
   data: object;
   statusCode?: number;
+  /** The language menu submits this form with a selectedLanguage field, so that its typed text is kept. */
+  languageFormId?: string;
 }
 
 export type PageResult = Page | { redirectPath: string };
@@ -40,12 +42,22 @@ export function createMessagePage({
 function sendPage(
   translator: Translator,
   reply: FastifyReply,
-  { templatePath, language, title, data, statusCode = 200 }: Page,
+  { templatePath, language, title, data, statusCode = 200, languageFormId }: Page,
 ): FastifyReply {
   const contentHtml = renderTemplate(templatePath, { title, ...data });
   const t = translator.getFixedT(language, 'common');
-  const languageLinks = listLanguageLinks(reply.request);
-  const html = renderTemplate('pages/layout', { t, language, languageLinks, title, contentHtml, appName: APP_NAME });
+  // After a POST, a link would discard the submitted form.
+  const hasLanguageMenu = reply.request.method !== 'POST' || languageFormId !== undefined;
+  const languageLinks = hasLanguageMenu ? listLanguageLinks(reply.request) : [];
+  const html = renderTemplate('pages/layout', {
+    t,
+    language,
+    languageLinks,
+    languageFormId,
+    title,
+    contentHtml,
+    appName: APP_NAME,
+  });
   return reply.code(statusCode).type('text/html; charset=utf-8').send(html);
 }
 

@@ -137,6 +137,23 @@ describe('note page', () => {
     expect(await listNotes(owner)).toEqual([]);
   });
 
+  it('submits the note form from the language menu', async () => {
+    const { body } = await getPage((await createInvite(await server.createUser())).path);
+    expect(body).toMatch(/form="note-form" name="selectedLanguage" value="ta".*<form id="note-form"/s);
+  });
+
+  it('keeps the text when the language changes', async () => {
+    const { path } = await createInvite(await server.createUser());
+    const { body } = await postForm(path, { text: 'Hi.', selectedLanguage: 'ta' });
+    expect(body).toMatch(/<html lang="ta">.*>Hi\.<\/textarea>/s);
+  });
+
+  it('sends nothing when the language changes', async () => {
+    const owner = await server.createUser();
+    await postForm((await createInvite(owner)).path, { text: 'Hi.', selectedLanguage: 'ta' });
+    expect(await listNotes(owner)).toEqual([]);
+  });
+
   it('reads the same after the owner rejects the note and removes the invite', async () => {
     const owner = await server.createUser();
     const { invite, noteId } = await createWaitingNote(owner);

@@ -18,6 +18,8 @@ import { createUnusableInvitePage } from '../invites/invite-page.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
 import { previewNoteLink, submitSupporterNote } from './supporter-note-service.ts';
 
+const NOTE_FORM_ID = 'note-form';
+
 interface NoteForm {
   text: string;
   language: Language;
@@ -25,6 +27,8 @@ interface NoteForm {
   inviterName: string;
   /** Set by a suggestion's button, which adds its text and sends nothing. */
   opening?: string;
+  /** Set by a button of the language menu, which sends nothing either. */
+  selectedLanguage?: Language;
 }
 
 const noteFormSchema = Joi.object<NoteForm, true>({
@@ -34,6 +38,7 @@ const noteFormSchema = Joi.object<NoteForm, true>({
   opening: Joi.string()
     .valid(...SUPPORTER_NOTE_OPENINGS)
     .optional(),
+  selectedLanguage: languageSchema.optional(),
 });
 
 function getErrorMessage(translator: Translator, language: Language, code: ErrorCode): string {
@@ -50,7 +55,8 @@ function createNotePage(translator: Translator, form: NoteForm, errorMessage?: s
     templatePath: 'features/supporters/note',
     language: form.language,
     title: t('note.title', { name: form.inviterName }),
-    data: { t, form, errorMessage, openings: SUPPORTER_NOTE_OPENINGS },
+    data: { t, form, formId: NOTE_FORM_ID, errorMessage, openings: SUPPORTER_NOTE_OPENINGS },
+    languageFormId: NOTE_FORM_ID,
   };
 }
 
@@ -73,7 +79,8 @@ export function registerNotePages(app: FastifyInstance, context: ServerContext):
     params: linkParamsSchema,
     body: noteFormSchema,
     async handler({ params, body: form, request, reply }) {
-      const { language, inviterName: name } = form;
+      const { language, selectedLanguage, inviterName: name } = form;
+      if (selectedLanguage !== undefined) return createNotePage(translator, { ...form, language: selectedLanguage });
       const t = translator.getFixedT(language, 'invite-message');
       if (form.opening !== undefined) {
         const text = appendNoteOpening(form.text, t(`note.openings.${form.opening}.text`));
