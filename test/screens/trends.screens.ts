@@ -7,7 +7,7 @@ import { DEVICE_OPTIONS } from '../support/device.ts';
 import { saveRecords } from '../support/records.ts';
 import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
 
 const path = '/trends';
 
@@ -55,6 +55,14 @@ export const screens: ScreenDefinition[] = [
       '30-days-rich': createRangeState(30, { ...RICH_DATA, saveData: saveSampleCheckIn }),
       '7-days-rich': createRangeState(7, { ...RICH_DATA, saveData: saveAnxiousWeek }),
       '90-days-rich': createRangeState(90, RICH_DATA),
+      'day-list': {
+        account: { entitlements: ['premium'], hasHistory: true },
+        path,
+        async prepare({ page }) {
+          await page.getByRole('radio', { name: '90 days' }).click();
+          await clickToShow(page, 'button', 'List your check-ins day by day', 'Your last 90 days');
+        },
+      },
       '7-days-one-entry': createRangeState(7, ONE_ENTRY),
       '30-days-one-entry': createRangeState(30, ONE_ENTRY),
       '90-days-one-entry': createRangeState(90, ONE_ENTRY),

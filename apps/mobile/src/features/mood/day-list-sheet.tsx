@@ -7,10 +7,9 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { moodColors } from '../../ui/colors';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
-import { List } from '../../ui/list-row';
+import { ListSheet } from '../../ui/list-sheet';
 import { MoodCharacter } from '../../ui/mood-character';
 import { PressableScale } from '../../ui/pressable-scale';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, shapes, spacing } from '../../ui/tokens';
@@ -66,7 +65,7 @@ export function DayListSheet({ title, days, isVisible, onClose }: DayListSheetPr
   function renderDay({ localDate, records }: CheckInDay) {
     const dayLabel = getDayLabel(localDate);
     return (
-      <Row key={localDate} style={styles.day}>
+      <Row style={styles.day}>
         <Column gap="xs" style={styles.dayContent}>
           <Text variant="label">{dayLabel}</Text>
           <Row wrap gap="xs">
@@ -95,9 +94,15 @@ export function DayListSheet({ title, days, isVisible, onClose }: DayListSheetPr
   }
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={title} message={t('week.sheetMessage')}>
-      <List>{days.map(renderDay).reverse()}</List>
-    </Sheet>
+    <ListSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={title}
+      message={t('week.sheetMessage')}
+      data={[...days].reverse()}
+      keyExtractor={({ localDate }) => localDate}
+      renderItem={({ item }) => renderDay(item)}
+    />
   );
 }
 
