@@ -1,14 +1,13 @@
 import { RECORD_TYPES } from '@wellness/domain';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { RecordStore } from '../../data/records/record-store';
 import { useRecordQuery } from '../../data/records/use-record-query';
-import { useAccountServices } from '../../data/services-context';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { findIndexedFile, isFileUnsynced } from '../attachments/file-index';
+import { useFileSyncStatus } from '../attachments/use-file-sync-status';
 import { ICON_BY_SYNC_STATUS } from './sync-status-icons';
 
 const ICON_SIZE = 16;
@@ -25,14 +24,11 @@ export function RecordSyncLabel({ recordId, attachments = [] }: RecordSyncLabelP
   const { colors } = useTheme();
   const readStatus = useCallback((store: RecordStore) => store.findKey(recordId)?.syncStatus, [recordId]);
   const { data: recordStatus } = useRecordQuery(RECORD_TYPES, readStatus);
-  const { accountValues } = useAccountServices();
-  const hasUnsyncedFile = useSyncExternalStore(accountValues.subscribe, () =>
-    attachments.some(({ id }) => isFileUnsynced(findIndexedFile(accountValues, id))),
-  );
+  const fileStatus = useFileSyncStatus(attachments, recordStatus === 'synced');
   if (recordStatus === undefined) return null;
 
-  const status = recordStatus === 'synced' && hasUnsyncedFile ? 'pending' : recordStatus;
-  const StatusIcon = ICON_BY_SYNC_STATUS[status];
+  const status = recordStatus === 'synced' ? fileStatus : recordStatus;
+  const StatusIcon = ICON_BY_SYNC_STATUS[status === 'unconfirmed' ? 'synced' : status];
   const color = status === 'rejected' ? 'error' : 'textSecondary';
   return (
     <Row gap="xs" align="center">
