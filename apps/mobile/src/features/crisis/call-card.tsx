@@ -28,6 +28,7 @@ export function CallCard({ name, phoneNumber, details, isCompact }: CallCardProp
   const countryCode = useHotlineCountryCode();
   const { dialNumber, failedTarget } = useLauncher();
   const isShortNumber = phoneNumber.length <= SHORT_NUMBER_MAX_LENGTH;
+  const fullNumberVariant = isShortNumber ? 'numeral' : 'display';
   const isNumberInButton = isCompact && isShortNumber;
   const isWindowWide = useWindowDimensions().width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARTWORK;
   const hasArtwork = isWindowWide && isShortNumber && !isCompact;
@@ -46,7 +47,7 @@ export function CallCard({ name, phoneNumber, details, isCompact }: CallCardProp
             {t('nameAndCountry', { name, country: t(`places:countries.${countryCode}`) })}
           </Text>
           {!isNumberInButton && (
-            <Text variant={isShortNumber ? 'numeral' : 'display'} script="latin" color="onCall" maxScale={1.2}>
+            <Text variant={isCompact ? 'title' : fullNumberVariant} script="latin" color="onCall">
               {phoneNumber}
             </Text>
           )}

@@ -13,10 +13,12 @@ export interface CallSectionProps {
   match: CrisisMatch | null;
   isCompact: boolean;
   /** Shown below the call card, so that their height never moves it. */
-  children: ReactNode;
+  alerts: ReactNode;
+  /** The heading's message. It is shown only when isCompact is true. */
+  message: ReactNode;
 }
 
-export function CallSection({ match, isCompact, children }: CallSectionProps) {
+export function CallSection({ match, isCompact, alerts, message }: CallSectionProps) {
   const { t } = useTranslation('crisis');
   const { emergencyNumber } = useHotlines();
   const options = useCallOptions(match?.categories);
@@ -35,14 +37,15 @@ export function CallSection({ match, isCompact, children }: CallSectionProps) {
     <Button variant="link" label={t('noAnswer')} onPress={showNextOption} style={styles.link} />
   );
 
+  // An alert's countdown must be in view, so it precedes the emergency card when there may be no room for both.
   return (
     <>
       {isEmergencyFirst && emergencyCard}
       <CallCard key={option.phoneNumber} {...option} isCompact={isCompact} />
-      {!isCompact && nextOptionLink}
-      {children}
-      {isCompact && nextOptionLink}
+      {isCompact ? alerts : nextOptionLink}
       {!isEmergencyFirst && emergencyCard}
+      {isCompact && message}
+      {isCompact ? nextOptionLink : alerts}
     </>
   );
 }

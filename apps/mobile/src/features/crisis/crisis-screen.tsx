@@ -49,14 +49,17 @@ export function CrisisScreen() {
         message={isCompact ? undefined : message}
       />
       <Column>
-        <Section key={countryChoice.value} match={match} isCompact={isCompact}>
-          {canShowAlerts && <AlertPanel match={match} />}
-          {isCompact && (
+        <Section
+          key={countryChoice.value}
+          match={match}
+          isCompact={isCompact}
+          alerts={canShowAlerts && <AlertPanel match={match} />}
+          message={
             <Text variant="bodySmall" color="textSecondary" align="center" style={styles.message}>
               {message}
             </Text>
-          )}
-        </Section>
+          }
+        />
         {canShowPersonalHelp ? <PersonalHelpOptions match={match} /> : <HelpOptions match={match} />}
       </Column>
       <Column gap="xxs" style={styles.footnote}>

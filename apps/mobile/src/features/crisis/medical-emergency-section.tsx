@@ -11,14 +11,15 @@ export function isMedicalEmergency(match: CrisisMatch | null): boolean {
 }
 
 /** The emergency number is the main action, because a helpline is no substitute for an ambulance. */
-export function MedicalEmergencySection({ isCompact, children }: CallSectionProps) {
+export function MedicalEmergencySection({ isCompact, alerts, message }: CallSectionProps) {
   const { t } = useTranslation('hotlines');
   const emergencyOption = useEmergencyOption();
   const hasOpenHotline = !usePrimaryHotline().isEmergency;
   return (
     <>
       <CallCard {...emergencyOption} isCompact={isCompact} />
-      {children}
+      {alerts}
+      {isCompact && message}
       {hasOpenHotline && <HotlineCard color="surfaceRaised" title={t('heading')} link={null} />}
     </>
   );
