@@ -19,8 +19,6 @@ const CHARACTER_TO_TILE_RATIO = 0.74;
 /** The height of everything on the screen except the tiles: a fixed part, and text that scales with the font. */
 const FIXED_CONTENT_HEIGHT = 170;
 const TEXT_CONTENT_HEIGHT = 180;
-/** Above this, most labels would shrink to fit their tile, each to a different size. */
-const LABEL_MAX_SCALE = 1.35;
 
 /** The tiles shrink with the window and the text size, so that no mood is hidden behind a scroll. */
 export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
@@ -48,13 +46,7 @@ export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
               <Diamond size={tileSize} color={moodColors[mood].container[colorScheme]}>
                 <MoodCharacter mood={mood} size={tileSize * CHARACTER_TO_TILE_RATIO} />
               </Diamond>
-              <Text
-                variant={labelVariant}
-                align="center"
-                maxScale={LABEL_MAX_SCALE}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <Text variant={labelVariant} align="center" numberOfLines={1} adjustsFontSizeToFit>
                 {t(`moods.${mood}`)}
               </Text>
             </PressableScale>

@@ -47,7 +47,7 @@ function DayColumn({ day, isToday }: { day: CheckInDay; isToday: boolean }) {
       <View style={[styles.character, { width: size, height: size }]}>
         {mood ? <MoodCharacter mood={mood} size={size} /> : <EmptyDayMark size={size} isToday={isToday} />}
       </View>
-      <Text variant="caption" weight="bold" color={isToday ? 'textPrimary' : 'textSecondary'} maxScale={1.5}>
+      <Text variant="caption" weight="bold" color={isToday ? 'textPrimary' : 'textSecondary'}>
         {formatLocalDate(day.localDate, 'narrowWeekday')}
       </Text>
     </Column>

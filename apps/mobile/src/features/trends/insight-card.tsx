@@ -63,7 +63,7 @@ export function InsightCard({ insight }: { insight: MoodInsight }) {
         const { count, total } = insight[sampleName];
         return (
           <Column key={sampleName} gap="xs">
-            <Row wrap gap="xs" justify="space-between">
+            <Row wrap gap="xs" justify="space-between" style={isLargeText && styles.stacked}>
               <Text variant="bodySmall">{text[sampleName]}</Text>
               <Text variant="label">{t(proportionKey, { moodCount: count, total })}</Text>
             </Row>
@@ -78,4 +78,5 @@ export function InsightCard({ insight }: { insight: MoodInsight }) {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });
