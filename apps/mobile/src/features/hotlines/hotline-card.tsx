@@ -19,6 +19,8 @@ interface HotlineCardProps {
   categories?: readonly CrisisCategory[];
   /** Replaces the link to all helplines. Null removes it. */
   link?: ButtonProps | null;
+  /** False when the screen pins its own call button. */
+  hasCallButton?: boolean;
   onDismiss?: () => void;
   /** The default has too little contrast on crisisBackground. */
   color?: 'successContainer' | 'surfaceRaised';
@@ -29,6 +31,7 @@ export function HotlineCard({
   message,
   categories,
   link,
+  hasCallButton = true,
   onDismiss,
   color = 'successContainer',
 }: HotlineCardProps) {
@@ -55,7 +58,7 @@ export function HotlineCard({
           </Text>
         )}
       </Column>
-      <HotlineCallButton categories={categories} />
+      {hasCallButton && <HotlineCallButton categories={categories} />}
       {link !== null && (
         <Button
           variant="link"
