@@ -55,7 +55,7 @@ export const screens: ScreenDefinition[] = [
       },
       paused: createState('four-seven-eight', ['Start', 'Pause']),
       'voice-failed': {
-        ...createState('long-exhale', ['Start'], (page) => page.getByText('couldn’t speak').waitFor()),
+        ...createState('long-exhale', ['Start'], (page) => page.getByText('voice guide couldn’t play').waitFor()),
         settings: { speechResult: 'failed' },
       },
     },

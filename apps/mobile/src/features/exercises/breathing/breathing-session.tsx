@@ -25,7 +25,7 @@ import { useCueHaptics } from '../player/use-cue-haptics';
 import { formatRemainingTime } from '../player/use-elapsed-time';
 import { useGuidedTimeline } from '../player/use-guided-timeline';
 import { useSpokenCue, type Voice } from '../player/use-voice';
-import { VoiceButton } from '../player/voice-controls';
+import { VoiceButton, VoiceFailureNotice } from '../player/voice-controls';
 import { useExerciseText } from '../use-exercise-text';
 import { useLocalWrite } from '../use-local-write';
 import { PhaseLabels } from './phase-labels';
@@ -62,7 +62,7 @@ export function BreathingSession({ exercise, cycle, cycleCount, voice, onComplet
   const { t } = useTranslation('exercises');
   const getText = useExerciseText(exercise.id);
   const runWrite = useLocalWrite();
-  const trackSize = useTrackSize(RESERVED_HEIGHT);
+  const trackSize = useTrackSize(RESERVED_HEIGHT, voice.hasFailed);
   const isWindowShort = useIsWindowShort();
   const isReduceMotionEnabled = useReduceMotion();
   const [hasVibration, setHasVibration] = useDeviceValue(VIBRATION_SETTING);
@@ -112,6 +112,7 @@ export function BreathingSession({ exercise, cycle, cycleCount, voice, onComplet
         />
       }
     >
+      <VoiceFailureNotice voice={voice} />
       <KiteTrack size={trackSize} fraction={kiteFraction} phaseCount={phaseCount}>
         <BreathingShape size={trackSize * SHAPE_TO_TRACK_RATIO} phases={phases} timeline={timeline} />
       </KiteTrack>

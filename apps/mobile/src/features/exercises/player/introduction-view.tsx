@@ -1,17 +1,20 @@
 import type { Exercise } from '@wellness/domain';
+import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button';
 import { PageHeading } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { useIsWindowShort } from '../../../ui/progress-screen';
 import { Screen } from '../../../ui/screen';
+import type { ScreenScrollHandle } from '../../../ui/screen-scroll-view';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
-import { spacing } from '../../../ui/tokens';
+import { layout, spacing } from '../../../ui/tokens';
 import { getExerciseArtwork } from '../exercise-artwork';
 import { TintedHero } from '../tinted-hero';
 import { useExerciseText } from '../use-exercise-text';
@@ -30,6 +33,8 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
   const { colorScheme } = useTheme();
   const getText = useExerciseText(exercise.id);
   const isWindowShort = useIsWindowShort();
+  const scrollViewRef = useRef<ScreenScrollHandle>(null);
+  const [isEndVisible, setIsEndVisible] = useState(true);
   const { category, minutes, caution, player } = exercise;
   const hasManyOptions = player === 'breathing' || player === 'timer';
   return (
@@ -37,6 +42,8 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
       title={getText('title')}
       navigation="close"
       contentStyle={styles.content}
+      scrollViewRef={scrollViewRef}
+      onEndVisibleChange={setIsEndVisible}
       heroColorScheme={colorScheme}
       hero={
         <TintedHero
@@ -46,13 +53,24 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
         />
       }
       footer={
-        <Button
-          label={startLabel ?? t('start')}
-          icon={PlayIcon}
-          iconWeight="fill"
-          disabled={!canStart}
-          onPress={onStart}
-        />
+        <Row>
+          <Button
+            label={startLabel ?? t('start')}
+            icon={PlayIcon}
+            iconWeight="fill"
+            disabled={!canStart}
+            onPress={onStart}
+            style={styles.startButton}
+          />
+          {!isEndVisible && (
+            <IconButton
+              icon={ArrowDownIcon}
+              label={t('controls.showRest')}
+              size={layout.buttonHeight}
+              onPress={() => scrollViewRef.current?.scrollToEnd()}
+            />
+          )}
+        </Row>
       }
     >
       <Column gap="xs">
@@ -69,4 +87,5 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
+  startButton: { flex: 1 },
 });

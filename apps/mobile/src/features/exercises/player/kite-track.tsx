@@ -32,12 +32,15 @@ interface ReservedHeight {
   text: number;
 }
 
-/** Returns the largest size that leaves reservedHeight of the safe area for other content. */
-export function useTrackSize(reservedHeight: ReservedHeight): number {
+const NOTICE_HEIGHT: ReservedHeight = { fixed: 48, text: 20 };
+
+/** Returns the largest size that leaves reservedHeight of the safe area free, plus a one-line Notice if hasNotice. */
+export function useTrackSize(reservedHeight: ReservedHeight, hasNotice = false): number {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const { fontScale } = useTheme();
-  const freeHeight = height - top - bottom - reservedHeight.fixed - reservedHeight.text * fontScale;
+  const scaleHeight = ({ fixed, text }: ReservedHeight) => fixed + text * fontScale;
+  const freeHeight = height - top - bottom - scaleHeight(reservedHeight) - (hasNotice ? scaleHeight(NOTICE_HEIGHT) : 0);
   return Math.max(MIN_TRACK_SIZE, Math.min(MAX_TRACK_SIZE, width - 2 * layout.screenPadding, freeHeight));
 }
 

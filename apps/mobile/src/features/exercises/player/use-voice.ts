@@ -1,12 +1,10 @@
 import type { Exercise } from '@wellness/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/services-context';
 import { useLanguage } from '../../../data/values/use-locale';
 import { useDeviceValue } from '../../../data/values/use-stored-value';
 import { defineValue } from '../../../data/values/value-store';
 import { useAnnouncement } from '../../../ui/announce';
-import { showToast } from '../../../ui/toast';
 import { useLocalWrite } from '../use-local-write';
 import { useIsPlayerActive } from './use-is-player-active';
 
@@ -14,24 +12,28 @@ const VOICE_SETTING = defineValue('exercises/isVoiceEnabled', true);
 
 export interface Voice {
   isEnabled: boolean;
+  /** True from a speech failure until the user turns the voice on again. */
+  hasFailed: boolean;
   setIsEnabled: (isEnabled: boolean) => void;
   handleFailure: () => void;
 }
 
 export function useVoice({ startsMuted = false }: Exercise): Voice {
-  const { t } = useTranslation('exercises');
   const runWrite = useLocalWrite();
   const [storedChoice, storeChoice] = useDeviceValue(VOICE_SETTING);
   const [isEnabled, setIsEnabled] = useState(storedChoice && !startsMuted);
+  const [hasFailed, setHasFailed] = useState(false);
   return {
     isEnabled,
+    hasFailed,
     setIsEnabled(choice) {
       setIsEnabled(choice);
+      setHasFailed(false);
       runWrite(() => storeChoice(choice));
     },
     handleFailure() {
       setIsEnabled(false);
-      showToast({ kind: 'info', message: t('controls.voiceFailed') });
+      setHasFailed(true);
     },
   };
 }

@@ -1,7 +1,9 @@
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/icon-button';
+import { Notice } from '../../../ui/notice';
 import { Switch } from '../../../ui/switch';
 import type { Voice } from './use-voice';
 
@@ -16,6 +18,16 @@ export function VoiceButton({ voice: { isEnabled, setIsEnabled } }: { voice: Voi
   );
 }
 
+export function VoiceFailureNotice({ voice }: { voice: Voice }) {
+  const { t } = useTranslation('exercises');
+  if (!voice.hasFailed) return null;
+  return (
+    <View style={styles.notice}>
+      <Notice isAnnounced icon={SpeakerSlashIcon} message={t('controls.voiceFailed')} />
+    </View>
+  );
+}
+
 export function VoiceSwitch({ voice }: { voice: Voice }) {
   const { t } = useTranslation('exercises');
   return (
@@ -27,3 +39,7 @@ export function VoiceSwitch({ voice }: { voice: Voice }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { alignSelf: 'stretch' },
+});

@@ -12,7 +12,7 @@ import { PlayerCaption } from '../player/player-controls';
 import { RatingScale } from '../player/rating-scale';
 import { TintedPlayerScreen } from '../player/tinted-player-screen';
 import { useSpokenCue } from '../player/use-voice';
-import { VoiceButton } from '../player/voice-controls';
+import { VoiceButton, VoiceFailureNotice } from '../player/voice-controls';
 import { useExerciseText } from '../use-exercise-text';
 import { CountdownPuzzle } from './countdown-puzzle';
 import { LeafStream } from './leaf-stream';
@@ -98,6 +98,7 @@ export function InteractiveStepView({
         </>
       }
     >
+      <VoiceFailureNotice voice={voice} />
       <Column>
         {tapCount !== undefined && (
           <Text variant="numeral" align="center">

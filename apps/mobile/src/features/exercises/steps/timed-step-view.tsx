@@ -18,7 +18,7 @@ import { useCueHaptics } from '../player/use-cue-haptics';
 import { formatRemainingTime } from '../player/use-elapsed-time';
 import { useGuidedTimeline } from '../player/use-guided-timeline';
 import { useSpokenCue } from '../player/use-voice';
-import { VoiceButton } from '../player/voice-controls';
+import { VoiceButton, VoiceFailureNotice } from '../player/voice-controls';
 import { useExerciseText } from '../use-exercise-text';
 import type { StepProps } from './step-props';
 
@@ -31,7 +31,7 @@ const ARTWORK_TO_TRACK_RATIO = 0.6;
 export function TimedStepView({ exercise, step, progress, voice, onNext }: StepProps<TimedStep>) {
   const { t } = useTranslation('exercises');
   const getText = useExerciseText(exercise.id);
-  const trackSize = useTrackSize(useIsWindowShort() ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT);
+  const trackSize = useTrackSize(useIsWindowShort() ? COMPACT_RESERVED_HEIGHT : RESERVED_HEIGHT, voice.hasFailed);
   const isReduceMotionEnabled = useReduceMotion();
   const phases = listStepPhases(step);
   const timeline = useGuidedTimeline(phases, onNext, { continuesWhenHidden: step.continuesWhenHidden });
@@ -64,6 +64,7 @@ export function TimedStepView({ exercise, step, progress, voice, onNext }: StepP
         />
       }
     >
+      <VoiceFailureNotice voice={voice} />
       <Column style={styles.captions}>
         <Text role="heading" variant="display" align="center">
           {isRunning ? title : t('controls.paused')}
