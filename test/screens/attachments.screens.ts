@@ -22,6 +22,13 @@ async function saveAndRead(page: Page) {
   await page.getByRole('button', { name: 'Open photo 1' }).waitFor();
 }
 
+async function openPhotoViewer(page: Page) {
+  await startPageWithPhotos(page, 3);
+  await saveAndRead(page);
+  await page.getByRole('button', { name: 'Open photo 1' }).click();
+  await page.getByRole('heading', { name: '1 of 3' }).waitFor();
+}
+
 /** Opens a page whose files are on neither this phone nor the server. */
 async function openPageWithoutFiles(page: Page, expectedText: string) {
   const createFile = () => ({ id: randomUUID(), byteCount: 1, sha256: '0'.repeat(64) });
@@ -77,13 +84,12 @@ export const screens: ScreenDefinition[] = [
     name: 'photo-viewer',
     route: '(active)/book',
     states: {
-      default: {
+      default: { path: '/write', prepare: ({ page }) => openPhotoViewer(page) },
+      zoomed: {
         path: '/write',
         async prepare({ page }) {
-          await startPageWithPhotos(page, 3);
-          await saveAndRead(page);
-          await page.getByRole('button', { name: 'Open photo 1' }).click();
-          await page.getByRole('heading', { name: '1 of 3' }).waitFor();
+          await openPhotoViewer(page);
+          for (const name of ['Zoom in', 'See more to the left', 'See more to the left']) await pressButton(page, name);
         },
       },
     },

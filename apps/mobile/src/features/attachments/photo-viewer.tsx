@@ -1,9 +1,6 @@
 import type { HandwritingFont, PhotoAttachment } from '@wellness/domain';
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,12 +11,12 @@ import { HandwritingText } from '../../ui/handwriting-text';
 import { HeaderRow } from '../../ui/header-row';
 import { HelpButton } from '../../ui/help-button';
 import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
 import { useIsScreenVisible } from '../../ui/screen-visibility';
 import { Text } from '../../ui/text';
 import { ThemeOverride } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import type { AttachmentOwner } from './attachment-files';
+import { PhotoControls } from './photo-controls';
 import { PhotoImage } from './photo-image';
 import { ZoomableView, type ZoomHandle } from './zoomable-view';
 
@@ -36,13 +33,13 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
   const { t } = useTranslation('attachments');
   const insets = useSafeAreaInsets();
   const zoomRef = useRef<ZoomHandle>(null);
+  const [isZoomed, setIsZoomed] = useState(false);
   // A native modal would cover the crisis screen and the app lock.
   const isScreenVisible = useIsScreenVisible();
   const photo = photos[index];
   if (!photo || !isScreenVisible) return null;
 
   const title = t('photo.position', { number: index + 1, total: photos.length });
-  const hasSeveralPhotos = photos.length > 1;
   const showAdjacentPhoto = (step: number) => onIndexChange((index + step + photos.length) % photos.length);
 
   return (
@@ -56,26 +53,20 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
             </Text>
           </HeaderRow>
           <View accessible role="img" aria-label={photo.caption || title} style={styles.fill}>
-            <ZoomableView key={photo.id} ref={zoomRef} onSwipe={showAdjacentPhoto}>
+            <ZoomableView key={photo.id} ref={zoomRef} onZoomChange={setIsZoomed} onSwipe={showAdjacentPhoto}>
               <PhotoImage owner={owner} photo={photo} contentFit="contain" />
             </ZoomableView>
           </View>
           <HandwritingText font={font} color="textPrimary" style={styles.caption}>
             {photo.caption}
           </HandwritingText>
-          <Row gap="xxxl" justify="center" style={styles.controls}>
-            {hasSeveralPhotos && (
-              <IconButton icon={CaretLeftIcon} label={t('photo.previous')} onPress={() => showAdjacentPhoto(-1)} />
-            )}
-            <IconButton
-              icon={MagnifyingGlassPlusIcon}
-              label={t('photo.zoom')}
-              onPress={() => zoomRef.current?.toggleZoom()}
-            />
-            {hasSeveralPhotos && (
-              <IconButton icon={CaretRightIcon} label={t('photo.next')} onPress={() => showAdjacentPhoto(1)} />
-            )}
-          </Row>
+          <PhotoControls
+            isZoomed={isZoomed}
+            hasSeveralPhotos={photos.length > 1}
+            onToggleZoom={() => zoomRef.current?.toggleZoom()}
+            onPan={(directionX, directionY) => zoomRef.current?.panView(directionX, directionY)}
+            onStep={showAdjacentPhoto}
+          />
           <HelpButton />
         </GestureHandlerRootView>
       </ThemeOverride>
@@ -86,6 +77,5 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
 const styles = StyleSheet.create({
   viewer: { flex: 1, gap: spacing.sm, backgroundColor: colorsByScheme.dark.background },
   fill: { flex: 1 },
-  controls: { padding: spacing.md },
   caption: { minHeight: HANDWRITING_LINE_HEIGHT, paddingHorizontal: spacing.xl, textAlign: 'center' },
 });

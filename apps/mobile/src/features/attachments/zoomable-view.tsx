@@ -7,19 +7,31 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 60;
+/** The fraction of the frame that one panView call moves. */
+const PAN_STEP_FRACTION = 0.25;
 
 export interface ZoomHandle {
   toggleZoom: () => void;
+  /** Each direction is -1, 0 or 1. A positive one shows more of the right or bottom of the content. */
+  panView: (directionX: number, directionY: number) => void;
 }
 
 interface ZoomableViewProps {
   ref: Ref<ZoomHandle>;
+  onZoomChange: (isZoomed: boolean) => void;
   /** Called for a horizontal swipe while not zoomed: 1 for the next item, -1 for the previous. */
   onSwipe: (step: number) => void;
   children: ReactNode;
@@ -32,7 +44,7 @@ function clampOffset(offset: number, length: number, scale: number): number {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-export function ZoomableView({ ref, onSwipe, children }: ZoomableViewProps) {
+export function ZoomableView({ ref, onZoomChange, onSwipe, children }: ZoomableViewProps) {
   const size = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -43,7 +55,23 @@ export function ZoomableView({ ref, onSwipe, children }: ZoomableViewProps) {
     scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
   }
 
-  useImperativeHandle(ref, () => ({ toggleZoom }));
+  function stepOffset(offset: SharedValue<number>, length: number, direction: number): void {
+    const visibleOffset = clampOffset(offset.get(), length, scale.get());
+    offset.set(withTiming(clampOffset(visibleOffset - direction * length * PAN_STEP_FRACTION, length, scale.get())));
+  }
+
+  function panView(directionX: number, directionY: number): void {
+    stepOffset(offsetX, size.get().width, directionX);
+    stepOffset(offsetY, size.get().height, directionY);
+  }
+
+  useImperativeHandle(ref, () => ({ toggleZoom, panView }));
+  useAnimatedReaction(
+    () => scale.get() > 1,
+    (isZoomed, wasZoomed) => {
+      if (isZoomed !== wasZoomed) scheduleOnRN(onZoomChange, isZoomed);
+    },
+  );
 
   const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange }) => {
