@@ -1,4 +1,6 @@
+import { BOOK_REPORT_REASONS } from '@wellness/domain';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { useState } from 'react';
@@ -6,13 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAccount } from '../../data/services-context';
 import { Button } from '../../ui/button';
+import { RadioGroup } from '../../ui/choice';
+import { IconLine } from '../../ui/icon-line';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { showToast } from '../../ui/toast';
-import { ReportForm } from './report-form';
 import { useAuthorName } from './use-author-name';
 import { useRemoveMember, useSetBlock, useStoredBook, useStoredOverview } from './use-books';
+import { useReportForm } from './use-report-form';
 
 interface MemberSheetProps {
   bookId: string;
@@ -39,6 +43,13 @@ export function MemberSheet({ bookId, userId, entryId, onClose }: MemberSheetPro
     onClose();
     showToast({ message });
   }
+
+  const report = useReportForm({
+    bookId,
+    reportedUserId: userId,
+    entryId: entryId ?? null,
+    onSent: () => closeWithToast(t('report.done')),
+  });
 
   function confirmAction(action: 'block' | 'remove') {
     const options = { onSuccess: () => closeWithToast(t(`member.${action}.done`, { name })) };
@@ -78,15 +89,32 @@ export function MemberSheet({ bookId, userId, entryId, onClose }: MemberSheetPro
     );
   }
   if (step === 'report') {
-    const message = t(entryId ? 'report.pageMessage' : 'report.personMessage', { name });
     return (
-      <Sheet isVisible onClose={onClose} title={t('report.title')} message={message}>
-        <ReportForm
-          bookId={bookId}
-          reportedUserId={userId}
-          entryId={entryId ?? null}
-          onSent={() => closeWithToast(t('report.done'))}
+      <Sheet
+        isVisible
+        onClose={onClose}
+        title={t('report.title')}
+        message={t(entryId ? 'report.pageMessage' : 'report.personMessage', { name })}
+        footer={
+          <>
+            {report.error && <Notice kind="error" message={getErrorMessage(report.error)} />}
+            <Button
+              label={t('report.send')}
+              disabled={report.selectedReason === null}
+              loading={report.isPending}
+              onPress={report.sendReport}
+            />
+          </>
+        }
+      >
+        <RadioGroup
+          isCompact
+          label={t('report.title')}
+          options={BOOK_REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
+          value={report.selectedReason}
+          onChange={report.setSelectedReason}
         />
+        <IconLine icon={LifebuoyIcon}>{t('report.notUrgent')}</IconLine>
       </Sheet>
     );
   }
