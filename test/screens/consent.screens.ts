@@ -13,6 +13,7 @@ import {
 import { TAMIL_CHILD_NAME, TAMIL_CONSENT_TEXT } from '../e2e/support/tamil-text.ts';
 import { callApi, createAccount, generateEmail } from '../support/dev-api.ts';
 import { setAirplaneMode } from '../support/device.ts';
+import { expectCallButtonInView } from './call-button.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import {
   clickToShow,
@@ -127,6 +128,7 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'parent-approval',
     route: '(pending)/parent-approval',
+    showVariant: expectCallButtonInView,
     states: {
       waiting: createPendingState(requestFromAnita, 'One yes to go'),
       'not-asked': { account, path: '/parent-approval', prepare: waitForText('One more step') },
