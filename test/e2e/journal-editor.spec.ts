@@ -5,6 +5,7 @@ import { openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
   addDrawing,
+  addPhotos,
   getPageText,
   pickFiles,
   pressButton,
@@ -83,6 +84,42 @@ test.describe('the editor', { tag: '@journal' }, () => {
     await expect(secondPage.getByText('everything', { exact: true })).toHaveCSS('font-weight', '700');
     expect(new Set(expectedHashes).size).toBe(6);
     await expect.poll(() => downloadedHashes.sort()).toEqual(expectedHashes);
+  });
+
+  test('says on a second device that only the words are backed up while a photo is not uploaded', async ({
+    page,
+    secondPage,
+  }) => {
+    const session = await createAccount();
+    await openApp(page, { session, path: '/write' });
+    await page.route('**/v1/attachments/*', (route) => route.abort());
+    await addPhotos(page, 1);
+    await Promise.all([page.waitForRequest((request) => request.method() === 'PUT'), savePage(page)]);
+
+    await openApp(secondPage, { session: await createSecondSession(session), path: '/book' });
+    await secondPage.getByText('Still on the phone it was added on.').waitFor();
+    await expect(secondPage.getByText('Words backed up')).toBeVisible();
+  });
+
+  test('says on a second device that an uploaded voice clip is backed up before it is played', async ({
+    page,
+    secondPage,
+  }) => {
+    const session = await createAccount();
+    await openApp(page, { session, path: '/write', settings: { isAirplaneMode: true } });
+    await recordVoiceClip(page);
+    await savePage(page);
+    await reconnectAndSync(page);
+
+    await openApp(secondPage, { session: await createSecondSession(session), path: '/book' });
+    await expect(secondPage.getByText('Backed up', { exact: true })).toBeVisible();
+  });
+
+  test('shows Redo without scrolling at a width of 320', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openApp(page, { session: await createAccount(), path: '/write' });
+    await pressButton(page, 'More formatting');
+    await expect(page.getByRole('button', { name: 'Redo' })).toBeInViewport({ ratio: 1 });
   });
 
   test('uploads a camera photo upright, downscaled and without its location', async ({ page }) => {

@@ -40,6 +40,8 @@ const TOOLBAR_MARGIN = spacing.md;
 /** The main toolbar always has its tools, and then as many of the first COMMANDS as fit. */
 const TOOL_COUNT = 6;
 const MAX_MAIN_COMMAND_COUNT = 2;
+/** Undo and Redo, the last of COMMANDS. */
+const HISTORY_COMMAND_COUNT = 2;
 
 interface EditorToolbarsProps {
   tools: EditorTools;
@@ -54,6 +56,10 @@ export function EditorToolbars({ tools, commandState, areOptionsOpen, onToggleOp
   const [isExpanded, setIsExpanded] = useState(false);
   const itemCount = countFittingToolbarItems(useWindowDimensions().width - 2 * TOOLBAR_MARGIN);
   const mainCommandCount = clamp(itemCount - TOOL_COUNT, 0, MAX_MAIN_COMMAND_COUNT);
+  const isFormattingOpen = isExpanded && commandState !== null;
+  // When the formatting toolbar has no room for Undo and Redo, they replace the two microphone tools.
+  const isHistoryInMainToolbar = isFormattingOpen && COMMANDS.length - mainCommandCount > itemCount;
+  const formattingEndIndex = COMMANDS.length - (isHistoryInMainToolbar ? HISTORY_COMMAND_COUNT : 0);
 
   const commandButtons =
     commandState &&
@@ -73,9 +79,9 @@ export function EditorToolbars({ tools, commandState, areOptionsOpen, onToggleOp
 
   return (
     <Column style={styles.toolbars}>
-      {commandButtons && isExpanded && (
+      {isFormattingOpen && (
         <Toolbar label={t('toolbar.formatting')} color="surface">
-          {commandButtons.slice(mainCommandCount)}
+          {commandButtons?.slice(mainCommandCount, formattingEndIndex)}
         </Toolbar>
       )}
       <ThemeOverride colorScheme="dark">
@@ -92,7 +98,8 @@ export function EditorToolbars({ tools, commandState, areOptionsOpen, onToggleOp
           )}
           <ToolbarButton icon={ScribbleLoopIcon} label={t('toolbar.draw')} onPress={() => void tools.startDrawing()} />
           <ToolbarButton icon={ImageIcon} label={t('toolbar.photo')} onPress={tools.startPhotoPick} />
-          {tools.dictation.isAvailable && (
+          {commandButtons?.slice(formattingEndIndex)}
+          {tools.dictation.isAvailable && !isHistoryInMainToolbar && (
             <>
               <ToolbarButton icon={WaveformIcon} label={t('toolbar.voice')} onPress={tools.startVoiceClip} />
               <ToolbarButton icon={MicrophoneIcon} label={t('toolbar.dictate')} onPress={tools.startDictation} />
