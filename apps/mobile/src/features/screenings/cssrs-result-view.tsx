@@ -10,7 +10,7 @@ import { NextSteps } from './next-steps';
 import type { ResultRecord } from './score-history';
 
 /** Gives advice only. It names no risk level, and never tells the user that they are safe. */
-export function CssrsResultView({ record }: { record: ResultRecord }) {
+export function CssrsResultView({ record, hasCallButton }: { record: ResultRecord; hasCallButton: boolean }) {
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
   const tier = getCssrsTier(record.data.answers);
@@ -30,6 +30,7 @@ export function CssrsResultView({ record }: { record: ResultRecord }) {
         title={t(`safetyResult.${tier}.helpTitle`)}
         message={t(`safetyResult.${tier}.helpMessage`)}
         categories={RISK_CATEGORIES}
+        hasCallButton={hasCallButton}
       />
       <NextSteps stepNames={tier === 'none' ? ['talk', 'safetyPlan'] : ['help', 'safetyPlan', 'talk']} />
     </>

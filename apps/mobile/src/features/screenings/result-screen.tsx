@@ -35,21 +35,19 @@ function ResultDetails({ record }: { record: ResultRecord }) {
   const { tool, answers } = record.data;
   const result = toScoredResult(record);
   const hasRiskAnswer = getScreeningSeverity(tool, answers) !== null;
-  const hasCallButton =
+  const hasHelpline =
     result === null || getBandGuidance(result.tool, result.band.name, hasRiskAnswer).kind === 'support';
   const isHelplineCardHidden = isLargeText || (isWindowShort && script !== 'latin');
-  const isCallPinned = hasCallButton && isHelplineCardHidden;
+  const isCallPinned = hasHelpline && isHelplineCardHidden;
+  // With large text, Screen may move the footer to the end of the content, so the card keeps its own button.
+  const hasCallInCard = !isCallPinned || isLargeText;
   const hotlineCategories = tool === 'cssrs' || hasRiskAnswer ? RISK_CATEGORIES : [];
 
   const nextAction =
     tool === 'phq9' && hasRiskAnswer ? (
       <Button label={t('result.offerSafetyCheck')} onPress={() => router.push('/screenings/cssrs')} />
     ) : (
-      <Button
-        variant={hasCallButton ? 'secondary' : 'primary'}
-        label={t('common:actions.done')}
-        onPress={navigateBack}
-      />
+      <Button variant={hasHelpline ? 'secondary' : 'primary'} label={t('common:actions.done')} onPress={navigateBack} />
     );
 
   return (
@@ -59,9 +57,14 @@ function ResultDetails({ record }: { record: ResultRecord }) {
       footer={isCallPinned ? <HotlineCallButton categories={hotlineCategories} /> : nextAction}
     >
       {result === null ? (
-        <CssrsResultView record={record} />
+        <CssrsResultView record={record} hasCallButton={hasCallInCard} />
       ) : (
-        <ScoredResultView result={result} history={listScoresUntil(records, record)} hasRiskAnswer={hasRiskAnswer} />
+        <ScoredResultView
+          result={result}
+          history={listScoresUntil(records, record)}
+          hasRiskAnswer={hasRiskAnswer}
+          hasCallButton={hasCallInCard}
+        />
       )}
       {isCallPinned && nextAction}
       <Column gap="xxs">

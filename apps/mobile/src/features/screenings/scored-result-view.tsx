@@ -16,9 +16,10 @@ interface ScoredResultViewProps {
   result: ScoredResult;
   history: ScoredResult[];
   hasRiskAnswer: boolean;
+  hasCallButton: boolean;
 }
 
-export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResultViewProps) {
+export function ScoredResultView({ result, history, hasRiskAnswer, hasCallButton }: ScoredResultViewProps) {
   const { t } = useTranslation('screenings');
   const { tool, band } = result;
   const { kind, textKey } = getBandGuidance(tool, band.name, hasRiskAnswer);
@@ -48,6 +49,7 @@ export function ScoredResultView({ result, history, hasRiskAnswer }: ScoredResul
           title={t('result.supportTitle')}
           message={t('result.supportMessage')}
           categories={hasRiskAnswer ? RISK_CATEGORIES : []}
+          hasCallButton={hasCallButton}
           link={null}
         />
         <ScoreCard result={result} />
