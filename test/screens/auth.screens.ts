@@ -126,7 +126,7 @@ export const screens: ScreenDefinition[] = [
     route: '(signed-out)/no-account',
     states: {
       default: createSignedOutState('/', async (page) => {
-        await signIn(page, 'mira@example.test');
+        await signIn(page, 'meera.ramachandran@example.test');
         await waitForHeading(page, 'No account here yet');
       }),
     },

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
 import { Illustration } from '../../ui/illustration';
+import { insertEmailLineBreak } from '../../ui/line-breaks';
 import { Screen } from '../../ui/screen';
 import { useAuthFlow } from './auth-flow';
 import globeSource from './globe.svg';
@@ -48,7 +49,7 @@ export function NoAccountScreen() {
       {hasArtworkSpace && <Illustration artwork={GLOBE_ARTWORK} width="100%" height={200} />}
       <PageHeading title={t('noAccount.title')} message={t('noAccount.message')} align="center" />
       <Card>
-        <IconLine icon={EnvelopeSimpleIcon}>{sentCode.email}</IconLine>
+        <IconLine icon={EnvelopeSimpleIcon}>{insertEmailLineBreak(sentCode.email)}</IconLine>
         <IconLine icon={MapPinIcon}>{t(`places:markets.${country}`)}</IconLine>
       </Card>
     </Screen>
