@@ -62,7 +62,7 @@ export function EntryAttachments({ record }: { record: AttachmentOwner & { data:
         </View>
       )}
       {clip && (
-        <View style={styles.clip}>
+        <View style={!isLargeText && styles.clip}>
           <VoiceClipPlayer key={clip.id} owner={record} clip={clip} />
         </View>
       )}

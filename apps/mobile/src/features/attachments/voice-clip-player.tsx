@@ -53,7 +53,7 @@ export function VoiceClipPlayer({ owner, clip }: { owner: AttachmentOwner; clip:
         {isLoading ? (
           <ActivityIndicator aria-label={t('loading')} color={colors.textPrimary} style={styles.time} />
         ) : (
-          <Text variant="label" maxScale={1.4} style={styles.time}>
+          <Text variant="label" style={styles.time}>
             {formatDuration(positionMs > 0 ? positionMs : clip.durationMs)}
           </Text>
         )}

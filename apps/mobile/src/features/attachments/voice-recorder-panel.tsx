@@ -40,10 +40,10 @@ export function VoiceRecorderPanel({
           {t(isPaused ? 'recorder.paused' : 'recorder.recording')}
         </Text>
         <Row align="baseline">
-          <Text role="timer" variant="displayLarge" maxScale={1.3}>
+          <Text role="timer" variant="displayLarge">
             {formatDuration(durationMs)}
           </Text>
-          <Text maxScale={1.3}>{t('recorder.limit', { duration: formatDuration(VOICE_CLIP_MAX_DURATION_MS) })}</Text>
+          <Text>{t('recorder.limit', { duration: formatDuration(VOICE_CLIP_MAX_DURATION_MS) })}</Text>
         </Row>
       </Column>
       <WaveformBars

@@ -12,13 +12,14 @@ import { useStoredBook } from '../shared-books/use-books';
 export function PageAudience({ bookId }: { bookId: string | null }) {
   const { t } = useTranslation(['journal-editor', 'shared-books']);
   const book = useStoredBook(bookId);
-  const { colors } = useTheme();
+  const { colors, iconScale, isLargeText } = useTheme();
   const isShared = bookId !== null;
   const AudienceIcon = isShared ? UsersIcon : LockSimpleIcon;
+  const backgroundColor = isShared ? colors.accentContainer : colors.surface;
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: isShared ? colors.accentContainer : colors.surface }]}>
-      <AudienceIcon size={14} weight="bold" color={colors.textPrimary} />
-      <Text variant="caption" weight="semibold" maxScale={1.3} style={styles.text}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor, maxWidth: isLargeText ? '100%' : '55%' }]}>
+      <AudienceIcon size={14 * iconScale} weight="bold" color={colors.textPrimary} />
+      <Text variant="caption" weight="semibold" style={styles.text}>
         {book ? t('shared-books:audience', { title: book.title }) : t(isShared ? 'audience.book' : 'audience.personal')}
       </Text>
     </Row>
@@ -26,6 +27,6 @@ export function PageAudience({ bookId }: { bookId: string | null }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '55%', paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.full },
+  badge: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.full },
   text: { flexShrink: 1 },
 });

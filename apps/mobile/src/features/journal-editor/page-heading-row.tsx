@@ -19,24 +19,27 @@ import type { EditorTools } from './use-editor-tools';
 /** The page's date, which opens the calendar, and its audience. */
 export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: EditorTools }) {
   const { t } = useTranslation('journal-editor');
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { localDate, bookId, entry } = draft;
   const isCurrentYear = getYear(localDate) === getYear(useToday());
   const fullDateStyle = isCurrentYear ? 'dayMonth' : 'dayMonthYear';
-  const date = useFormatters().formatLocalDate(localDate, tools.isKeyboardVisible ? 'dayShortMonth' : fullDateStyle);
+  const isDateShort = tools.isKeyboardVisible || (isLargeText && isCurrentYear);
+  const date = useFormatters().formatLocalDate(localDate, isDateShort ? 'dayShortMonth' : fullDateStyle);
   return (
     <Row style={[styles.row, { paddingLeft: getTextPadding(entry.paper, entry.font, 1).paddingLeft }]}>
-      <PressableScale
-        label={t('date.change', { date })}
-        onPress={() => tools.openSheet({ name: 'date' })}
-        style={styles.date}
-      >
-        <Text variant="heading" maxScale={1.2} style={styles.dateText}>
-          {date}
-        </Text>
-        <CaretDownIcon size={14} weight="bold" color={colors.textPrimary} />
-      </PressableScale>
-      <PageAudience bookId={bookId} />
+      <Row wrap={isLargeText} style={styles.details}>
+        <PressableScale
+          label={t('date.change', { date })}
+          onPress={() => tools.openSheet({ name: 'date' })}
+          style={styles.date}
+        >
+          <Text variant="heading" style={styles.dateText}>
+            {date}
+          </Text>
+          <CaretDownIcon size={14} weight="bold" color={colors.textPrimary} />
+        </PressableScale>
+        <PageAudience bookId={bookId} />
+      </Row>
       {tools.isKeyboardVisible && (
         <IconButton icon={CaretLineDownIcon} variant="plain" label={t('hideKeyboard')} onPress={tools.hideKeyboard} />
       )}
@@ -46,6 +49,14 @@ export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: Edi
 
 const styles = StyleSheet.create({
   row: { paddingRight: spacing.lg },
-  date: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: layout.minTouchTarget },
+  details: { flex: 1, rowGap: 0 },
+  date: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: layout.minTouchTarget,
+  },
   dateText: { flexShrink: 1 },
 });

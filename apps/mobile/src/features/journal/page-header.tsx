@@ -21,7 +21,7 @@ export function PageHeader({ localDate, detail, trailing, children }: PageHeader
     <Column gap="md" style={styles.header}>
       <Row wrap gap="xxs" align="flex-start" justify="flex-end">
         <View style={styles.title}>
-          <Text role="heading" variant="heading" maxScale={1.5}>
+          <Text role="heading" variant="heading">
             {formatLocalDate(localDate, 'weekdayDay')}
           </Text>
           <Text variant="caption" color={paperColors.textSecondary}>

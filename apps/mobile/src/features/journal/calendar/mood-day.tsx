@@ -48,7 +48,6 @@ export function MoodDay({ moods, label, dayText, isSelected, isToday, isMarked, 
         variant="caption"
         weight={isMarked || isSelected ? 'bold' : 'medium'}
         color={isMarked || isSelected ? 'textPrimary' : 'textSecondary'}
-        maxScale={1.4}
         style={disabled && styles.disabled}
       >
         {dayText}

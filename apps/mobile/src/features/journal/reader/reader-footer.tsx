@@ -29,38 +29,45 @@ export function ReaderFooter({ pageIndex, pageCount, isReadOnly, onTurn, onShowL
   const position = t('reader.position', { number: formatNumber(pageIndex + 1), total: formatNumber(pageCount) });
   useAnnouncement(position);
 
+  const positionText = (
+    <Text variant="label" align="center">
+      {position}
+    </Text>
+  );
+
   return (
-    <View style={styles.footer}>
-      <IconButton
-        icon={CaretLeftIcon}
-        label={t('reader.previous')}
-        disabled={pageIndex === 0}
-        onPress={() => onTurn(-1)}
-      />
-      <IconButton variant="plain" icon={ListMagnifyingGlassIcon} label={t('reader.showList')} onPress={onShowList} />
-      <View style={styles.position}>
-        <Text variant="label" align="center" maxScale={1.4}>
-          {position}
-        </Text>
-        {hasHint && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('reader.hint')}
-          </Text>
-        )}
+    <View>
+      {isLargeText && positionText}
+      <View style={styles.footer}>
+        <IconButton
+          icon={CaretLeftIcon}
+          label={t('reader.previous')}
+          disabled={pageIndex === 0}
+          onPress={() => onTurn(-1)}
+        />
+        <IconButton variant="plain" icon={ListMagnifyingGlassIcon} label={t('reader.showList')} onPress={onShowList} />
+        <View style={styles.position}>
+          {!isLargeText && positionText}
+          {hasHint && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('reader.hint')}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          variant="plain"
+          icon={NotePencilIcon}
+          label={t('writePage')}
+          disabled={isReadOnly}
+          onPress={onWrite}
+        />
+        <IconButton
+          icon={CaretRightIcon}
+          label={t('reader.next')}
+          disabled={pageIndex === pageCount - 1}
+          onPress={() => onTurn(1)}
+        />
       </View>
-      <IconButton
-        variant="plain"
-        icon={NotePencilIcon}
-        label={t('writePage')}
-        disabled={isReadOnly}
-        onPress={onWrite}
-      />
-      <IconButton
-        icon={CaretRightIcon}
-        label={t('reader.next')}
-        disabled={pageIndex === pageCount - 1}
-        onPress={() => onTurn(1)}
-      />
     </View>
   );
 }
