@@ -170,7 +170,7 @@ describe('a parent', () => {
     await offerContact();
     await Promise.all([acceptOffer(child), deleteNewestNote(child), muteNotes(child)]);
     expect(await parent.request('GET /v1/children')).toEqual({
-      children: [{ id: child.userId, name: 'Meera', hasConsent: true, offeredPhoneNumber: '+919876543210' }],
+      children: [{ id: child.userId, name: 'Meera', hasConsent: true, offeredPhoneNumber: '+91 98765 43210' }],
     });
   });
 

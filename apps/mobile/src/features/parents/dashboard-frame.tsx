@@ -10,6 +10,8 @@ import { IconButton } from '../../ui/icon-button';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { NotificationList } from '../notifications/notification-list';
 import { SharedBooksRow } from '../shared-books/shared-books-row';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
@@ -25,10 +27,13 @@ export function DashboardFrame({ isOutdated = false, footer, children }: Dashboa
   const { t } = useTranslation(['parents', 'consent-message']);
   const { displayName } = useAccount();
   const refreshProps = usePullToRefresh();
+  const { isLargeText } = useTheme();
+  // A title that does not fit in the header row would move down, directly above the greeting.
+  const hasTitleSpace = !useIsNarrowWindow() && !isLargeText;
 
   return (
     <Screen
-      title={t('dashboard.title')}
+      title={hasTitleSpace ? t('dashboard.title') : undefined}
       navigation="none"
       headerLeading={
         <IconButton icon={GearSixIcon} label={t('dashboard.settings')} onPress={() => router.push('/settings')} />

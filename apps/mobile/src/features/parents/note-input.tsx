@@ -19,5 +19,5 @@ const styles = StyleSheet.create({
   // A larger angle would push the corners of a long note off the screen.
   note: { marginVertical: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-0.6deg' }] },
   // Slanted glyphs extend past the end of a line.
-  input: { minHeight: 3 * HANDWRITING_LINE_HEIGHT, paddingRight: spacing.sm },
+  input: { minHeight: 2 * HANDWRITING_LINE_HEIGHT, paddingRight: spacing.sm },
 });

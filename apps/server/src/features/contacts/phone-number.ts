@@ -1,5 +1,5 @@
 import { getDialString, type CountryCode } from '@wellness/domain';
-import { parsePhoneNumberFromString, type NumberType } from 'libphonenumber-js/max';
+import { parsePhoneNumberFromString, parsePhoneNumberWithError, type NumberType } from 'libphonenumber-js/max';
 import { AppError } from '../../app-error.ts';
 
 /** North American numbers do not reveal whether they are mobile. */
@@ -13,4 +13,9 @@ export function requireMobileNumber(typedText: string, countryCode: CountryCode)
     throw new AppError('phone_number_not_mobile', 'phoneNumber is not a mobile number');
   }
   return phoneNumber.number;
+}
+
+/** Groups the digits of an E.164 number for display. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return parsePhoneNumberWithError(phoneNumber).formatInternational();
 }

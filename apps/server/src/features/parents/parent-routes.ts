@@ -5,7 +5,7 @@ import type { Caller } from '../../http/route-access.ts';
 import { registerRoute } from '../../http/routes.ts';
 import { typedInputSchema, uuidSchema } from '../../http/schemas.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { requireMobileNumber } from '../contacts/phone-number.ts';
+import { formatPhoneNumber, requireMobileNumber } from '../contacts/phone-number.ts';
 import { assertLinkApproved, listChildren, runParentTransaction, setChildConsent } from './children-service.ts';
 import { saveContactOffer, withdrawContactOffer } from './contact-offer-service.ts';
 import { sendParentNote } from './parent-note-service.ts';
@@ -17,7 +17,11 @@ const childParamsSchema = Joi.object<{ childId: string }, true>({ childId: uuidS
 /** The routes of the parent's dashboard. */
 export function registerParentRoutes(app: FastifyInstance, context: ServerContext): void {
   async function getChildList(parent: Caller): Promise<LinkedChildList> {
-    return { children: await listChildren(context, parent) };
+    const children = (await listChildren(context, parent)).map(({ offeredPhoneNumber, ...child }) => ({
+      ...child,
+      offeredPhoneNumber: offeredPhoneNumber && formatPhoneNumber(offeredPhoneNumber),
+    }));
+    return { children };
   }
 
   registerRoute(app, 'GET /v1/children', { access: PARENT_ACCESS, handler: ({ caller }) => getChildList(caller) });
