@@ -189,7 +189,12 @@ export const screens: ScreenDefinition[] = [
     route: null,
     showVariant: selectPageLanguage,
     states: {
-      writing: createPageState(({ page }) => typeNote(page), addSibling),
+      default: createPageState(waitForText('Rohan'), addSibling),
+      writing: createPageState(({ page }) => typeNote(page)),
+      'language-changed': createPageState(async (context) => {
+        await typeNote(context.page);
+        await selectPageLanguage(context, 'hi');
+      }),
       sent: createPageState(({ page }) => submitNote(page, 'Sent.')),
       'too-long': createPageState(submitLongNote),
       guide: createPageState(async ({ page }) => {

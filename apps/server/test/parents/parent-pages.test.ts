@@ -82,6 +82,25 @@ describe('the parent page', () => {
     expect(await getHtml(headers.location)).toContain('<html lang="ta">');
   });
 
+  it('keeps a typed note when its language changes', async () => {
+    const { submitNote } = await createFamilyWithPage();
+    const { body } = await submitNote('Chai at five?', { selectedLanguage: 'ta' });
+    expect(body).toContain('<html lang="ta">');
+    expect(body).toContain('>Chai at five?</textarea>');
+  });
+
+  it('sends no note when its language changes', async () => {
+    const { child, submitNote } = await createFamilyWithPage();
+    await submitNote('Chai at five?', { selectedLanguage: 'ta' });
+    expect(await listNoteTexts(child)).toEqual([]);
+  });
+
+  it('reopens in the selected language when no note is typed', async () => {
+    const { child, path, submitNote } = await createFamilyWithPage();
+    const { headers } = await submitNote('', { selectedLanguage: 'ta' });
+    expect(headers.location).toBe(`${path}?childId=${child.userId}&language=ta`);
+  });
+
   it('reports an error in the language of the form', async () => {
     const { childPath } = await createFamilyWithPage();
     expect((await submitForm(`${childPath}/note`, { language: 'ta' })).body).toContain('<html lang="ta">');

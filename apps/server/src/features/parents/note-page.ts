@@ -18,12 +18,16 @@ import { sendParentNote } from './parent-note-service.ts';
 import { childPageParamsSchema, getChildPagePaths, type ChildPageParams } from './parent-page-access.ts';
 import { resolveParentPageLink } from './parent-page-links.ts';
 
+export const NOTE_FORM_ID = 'note-form';
+
 interface NoteForm extends ParentNoteInput {
   language: Language;
   /** Present when the form has a PIN field. */
   pin?: string;
   /** Set by a suggestion's button, which adds its text and sends nothing. */
   opening?: string;
+  /** Set by a button of the language menu, which sends nothing either. */
+  selectedLanguage?: Language;
 }
 
 const noteFormSchema = Joi.object<NoteForm, true>({
@@ -34,6 +38,7 @@ const noteFormSchema = Joi.object<NoteForm, true>({
   opening: Joi.string()
     .valid(...PARENT_NOTE_OPENINGS)
     .optional(),
+  selectedLanguage: languageSchema.optional(),
 });
 
 /** The page shows the first key that exists. */
@@ -58,12 +63,19 @@ function createNotePage(
   const data = {
     t,
     form,
+    formId: NOTE_FORM_ID,
     errorText: errorCode && t(listErrorTextKeys(errorCode)),
     hasPin: form.pin !== undefined || errorCode === 'pin_required',
     paths: getChildPagePaths(params, form.language),
     openings: PARENT_NOTE_OPENINGS,
   };
-  return { templatePath: 'features/parents/note', language: form.language, title: t('note.title'), data };
+  return {
+    templatePath: 'features/parents/note',
+    language: form.language,
+    title: t('note.title'),
+    data,
+    languageFormId: NOTE_FORM_ID,
+  };
 }
 
 export function registerNotePage(app: FastifyInstance, context: ServerContext): void {
@@ -72,6 +84,12 @@ export function registerNotePage(app: FastifyInstance, context: ServerContext): 
     params: childPageParamsSchema,
     body: noteFormSchema,
     async handler({ params, body: form, request, reply }) {
+      const { selectedLanguage } = form;
+      if (selectedLanguage !== undefined) {
+        return form.text === ''
+          ? { redirectPath: getChildPagePaths(params, selectedLanguage).overview }
+          : createNotePage(context, params, { ...form, language: selectedLanguage });
+      }
       if (form.opening !== undefined) {
         const t = context.translator.getFixedT(form.language, 'consent-message');
         const text = appendNoteOpening(form.text, t(`note.openings.${form.opening}.text`));

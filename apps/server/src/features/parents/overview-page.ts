@@ -6,6 +6,7 @@ import { uuidSchema } from '../../http/schemas.ts';
 import { registerPageRoute } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
+import { NOTE_FORM_ID } from './note-page.ts';
 import { getChildPagePaths, respondToParent } from './parent-page-access.ts';
 
 const TEXT_KEY_BY_OUTCOME = {
@@ -36,6 +37,7 @@ export function registerOverviewPage(app: FastifyInstance, context: ServerContex
           templatePath: 'features/parents/overview',
           language,
           title: t('dashboard.greeting', { name: parent.displayName }),
+          languageFormId: child?.hasConsent ? NOTE_FORM_ID : undefined,
           data: {
             t,
             children,
@@ -44,6 +46,7 @@ export function registerOverviewPage(app: FastifyInstance, context: ServerContex
             outcomeText: query.outcome && t(TEXT_KEY_BY_OUTCOME[query.outcome]),
             paths: child && getChildPagePaths({ token, childId: child.id }, language),
             form: { id: randomUUID(), text: '', language },
+            formId: NOTE_FORM_ID,
             openings: PARENT_NOTE_OPENINGS,
             guideSteps: ALERT_GUIDE_STEPS,
           },
