@@ -1,5 +1,9 @@
 /* The width is in em, so this matches a phone whose browser has a large font size. */
 @media (max-width: 18em) {
+  .brand img {
+    display: block;
+  }
+
   .brand span {
     display: none;
   }

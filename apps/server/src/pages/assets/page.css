@@ -60,6 +60,13 @@ a {
   border-radius: 10px;
 }
 
+/* The app name needs the icon's width to fit on two lines. */
+@media (max-width: 359px) {
+  .brand img {
+    display: none;
+  }
+}
+
 .help-link {
   display: flex;
   flex: none;
