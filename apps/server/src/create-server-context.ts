@@ -4,6 +4,7 @@ import { createDatabase, createPool } from './database/connection.ts';
 import { createContentCipher } from './database/content-cipher.ts';
 import { createJobs, createPgBoss } from './database/jobs.ts';
 import { createRateLimiter } from './database/rate-limiter.ts';
+import { detectMessageRisk } from './features/chat/message-risk.ts';
 import { createNotifier } from './features/notifications/notifier.ts';
 import { createEntitlements } from './features/premium/entitlements.ts';
 import type { ServerContext, ServerPorts } from './server-context.ts';
@@ -32,6 +33,7 @@ export function createServerContext(
     translator: createTranslator(),
     notifier: createNotifier(clock),
     entitlements: createEntitlements(clock),
+    detectMessageRisk,
     ...ports,
   };
 }

@@ -2,7 +2,6 @@ import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
 import { destination } from 'pino';
-import { createAiModel } from './adapters/ai-model/create-ai-model.ts';
 import { createAttachmentStore } from './adapters/attachment-store/create-attachment-store.ts';
 import { createMailer } from './adapters/mailer/create-mailer.ts';
 import { createPurchaseVerifier } from './adapters/purchase-verifier/create-purchase-verifier.ts';
@@ -16,6 +15,7 @@ import { verifyMasterKeys } from './database/master-keys.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createLogger } from './logger.ts';
 import { buildMetricsServer } from './metrics/metrics-server.ts';
+import { startAiModelThread, startRiskDetectorThread } from './threads/chat-threads.ts';
 
 /** Below the 30 seconds after which container platforms send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -44,7 +44,8 @@ await runEntryPoint(async () => {
     clock: systemClock,
     logger: createLogger(config.logLevel, destination(LOG_BUFFERING)),
     mailer: createMailer(process.env),
-    aiModel: createAiModel(process.env),
+    aiModel: startAiModelThread(process.env),
+    detectMessageRisk: startRiskDetectorThread(),
     smsSender: createSmsSender(process.env),
     attachmentStore: createAttachmentStore(process.env),
     purchaseVerifier: createPurchaseVerifier(process.env),

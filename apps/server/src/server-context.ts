@@ -7,6 +7,7 @@ import type { ContentCipher } from './database/content-cipher.ts';
 import type { Database } from './database/database.ts';
 import type { Jobs } from './database/jobs.ts';
 import type { RateLimiter } from './database/rate-limiter.ts';
+import type { MessageRiskDetector } from './features/chat/message-risk.ts';
 import type { AiModel } from './ports/ai-model.ts';
 import type { AttachmentStore } from './ports/attachment-store.ts';
 import type { Entitlements } from './ports/entitlements.ts';
@@ -26,10 +27,12 @@ export interface ServerPorts {
   smsSender: SmsSender;
   attachmentStore: AttachmentStore;
   purchaseVerifier: PurchaseVerifier;
+  /** By default the detector runs on the calling thread. */
+  detectMessageRisk?: MessageRiskDetector;
 }
 
 /** A feature's register function receives all of it. Services declare their part with Pick. */
-export interface ServerContext extends ServerPorts {
+export interface ServerContext extends Required<ServerPorts> {
   region: Region;
   /** The origin in links, with no trailing slash. */
   publicUrl: string;

@@ -26,14 +26,18 @@ function canRetryWithoutHistory(error: unknown, { history }: Conversation): bool
   return error instanceof AiModelError && error.code === 'context_overflow' && history.length > 0;
 }
 
-export function createAiModel(environment: Environment, timeouts: typeof DEFAULT_TIMEOUTS = DEFAULT_TIMEOUTS): AiModel {
-  const variables = readVariables<AiModelVariables>(environment, {
+export function readAiModelVariables(environment: Environment): AiModelVariables {
+  return readVariables<AiModelVariables>(environment, {
     // Without a baseURL, the client would send users' chat to OpenAI's hosted API.
     AI_MODEL_URL: httpsUrlSchema,
     AI_MODEL_NAME: Joi.string().optional().default('default'),
     // The client requires a key even for a server that checks none.
     AI_MODEL_API_KEY: Joi.string().optional().default('none'),
   });
+}
+
+export function createAiModel(environment: Environment, timeouts: typeof DEFAULT_TIMEOUTS = DEFAULT_TIMEOUTS): AiModel {
+  const variables = readAiModelVariables(environment);
   const client = new OpenAI({
     baseURL: variables.AI_MODEL_URL,
     apiKey: variables.AI_MODEL_API_KEY,

@@ -1,7 +1,6 @@
 import {
   ADULT_AGE,
   convertClassificationToMatch,
-  detectCrisis,
   getAccountAge,
   getLocalDate,
   HOUR_MS,
@@ -17,13 +16,14 @@ import type { Caller } from '../../http/route-access.ts';
 import type { Conversation } from '../../ports/ai-model.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { decryptMessage, listRowsBeforeMessage, type MessageRow } from './message-repository.ts';
-import { findTrigger, getTriggerMatch, type Trigger } from './safety/triggers.ts';
-import { detectCombinedWarningSigns } from './safety/warning-signs.ts';
+import type { Trigger } from './safety/triggers.ts';
 
 const HISTORY_MESSAGE_COUNT = 8;
 const MINOR_HISTORY_MS = 12 * HOUR_MS;
 /** Far above typing speed. It bounds the model calls of a script, with or without Premium. */
 const SEND_RATE_LIMIT: RateLimit = { name: 'chat-messages', maxCount: 60, windowMs: MINUTE_MS };
+
+type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'rateLimiter' | 'detectMessageRisk'>;
 
 export interface Assessment {
   id: string;
@@ -44,7 +44,7 @@ export function getConversation({ history, text }: Assessment): Conversation {
 
 /** Loads the history and runs the checks that need no model. */
 export async function assessMessage(
-  { database, clock, rateLimiter }: Pick<ServerContext, 'database' | 'clock' | 'rateLimiter'>,
+  { database, clock, rateLimiter, detectMessageRisk }: Dependencies,
   caller: Caller,
   { id, text, isNearOwnExam }: ChatMessageInput,
 ): Promise<Assessment> {
@@ -65,12 +65,7 @@ export async function assessMessage(
   const season = {
     isExamSeason: isNearOwnExam || isExamSeason({ countryCode: account.countryCode, today, examDates: [] }),
   };
-  const trigger = findTrigger(text);
-  const crisisMatch = mergeCrisisMatches([
-    detectCrisis(text, season),
-    getTriggerMatch(trigger),
-    detectCombinedWarningSigns(text, history, now),
-  ]);
+  const { trigger, crisisMatch } = await detectMessageRisk({ text, history, ...season, now });
   return { id, text, history, previousRow: rows[0], ...season, trigger, crisisMatch, classifierStatus: 'not_called' };
 }
 
