@@ -15,7 +15,7 @@ import { verifyMasterKeys } from './database/master-keys.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createLogger } from './logger.ts';
 import { buildMetricsServer } from './metrics/metrics-server.ts';
-import { startAiModelThread, startRiskDetectorThread } from './threads/chat-threads.ts';
+import { startAiModelThread, startRiskDetectorThread } from './adapters/threads/chat-threads.ts';
 
 /** Below the 30 seconds after which container platforms send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { afterAll, describe, expect, it } from 'vitest';
 import { AiModelError } from '../../src/ports/ai-model.ts';
-import { startAiModelThread, startRiskDetectorThread } from '../../src/threads/chat-threads.ts';
+import { startAiModelThread, startRiskDetectorThread } from '../../src/adapters/threads/chat-threads.ts';
 import { endCompletion, startModelServerMock, writeChunk } from './model-server-mock.ts';
 
 let respond;

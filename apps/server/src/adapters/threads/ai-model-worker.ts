@@ -1,7 +1,7 @@
 import { workerData } from 'node:worker_threads';
-import { createAiModel } from '../adapters/ai-model/create-ai-model.ts';
-import type { Environment } from '../config/environment.ts';
-import type { AiModel, Conversation, ReplyRequest } from '../ports/ai-model.ts';
+import { createAiModel } from '../ai-model/create-ai-model.ts';
+import type { Environment } from '../../config/environment.ts';
+import type { AiModel, Conversation, ReplyRequest } from '../../ports/ai-model.ts';
 import { serveThreadCalls } from './thread-calls.ts';
 
 const aiModel = createAiModel(workerData as Environment);

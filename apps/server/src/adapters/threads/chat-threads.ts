@@ -1,7 +1,7 @@
-import { readAiModelVariables } from '../adapters/ai-model/create-ai-model.ts';
-import type { Environment } from '../config/environment.ts';
-import type { MessageRiskDetector } from '../features/chat/message-risk.ts';
-import { AiModelError, type AiModel } from '../ports/ai-model.ts';
+import { readAiModelVariables } from '../ai-model/create-ai-model.ts';
+import type { Environment } from '../../config/environment.ts';
+import type { MessageRiskDetector } from '../../features/chat/message-risk.ts';
+import { AiModelError, type AiModel } from '../../ports/ai-model.ts';
 import type { AiModelFunctions } from './ai-model-worker.ts';
 import { startThread } from './thread-calls.ts';
 
