@@ -77,6 +77,7 @@ async function attachMedia(page) {
   await recordVoiceClip(page);
   await pressButton(page, 'Done');
   await page.getByRole('button', { name: 'Edit this page' }).waitFor();
+  await page.getByText('Page saved').waitFor({ state: 'hidden' });
 }
 
 function trashSamples(page) {

@@ -80,6 +80,7 @@ export function DrawingScreen({ initialStrokes, onChange, headerLeading, audienc
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  // Without zIndex, the footer's background clips the canvas's shadow.
+  content: { zIndex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   spacer: { flex: 1 },
 });

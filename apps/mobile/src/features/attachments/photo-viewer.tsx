@@ -47,7 +47,7 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
       <ThemeOverride colorScheme="dark">
         <GestureHandlerRootView style={[styles.viewer, { paddingBottom: insets.bottom }]}>
           <HeaderRow>
-            <IconButton icon={XIcon} label={t('photo.close')} onPress={onClose} />
+            <IconButton icon={XIcon} label={t('photo.close')} onPress={onClose} style={styles.close} />
             <Text role="heading" variant="heading" maxScale={1.2} style={styles.fill}>
               {title}
             </Text>
@@ -77,5 +77,6 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
 const styles = StyleSheet.create({
   viewer: { flex: 1, gap: spacing.sm, backgroundColor: colorsByScheme.dark.background },
   fill: { flex: 1 },
+  close: { marginLeft: -spacing.xs },
   caption: { minHeight: HANDWRITING_LINE_HEIGHT, paddingHorizontal: spacing.xl, textAlign: 'center' },
 });

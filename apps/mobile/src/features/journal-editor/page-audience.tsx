@@ -17,7 +17,10 @@ export function PageAudience({ bookId }: { bookId: string | null }) {
   const AudienceIcon = isShared ? UsersIcon : LockSimpleIcon;
   const backgroundColor = isShared ? colors.accentContainer : colors.surface;
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor, maxWidth: isLargeText ? '100%' : '55%' }]}>
+    <Row
+      gap={isLargeText ? 'sm' : 'xs'}
+      style={[styles.badge, { backgroundColor, maxWidth: isLargeText ? '100%' : '55%' }]}
+    >
       <AudienceIcon size={14 * iconScale} weight="bold" color={colors.textPrimary} />
       <Text variant="caption" weight="semibold" style={styles.text}>
         {book ? t('shared-books:audience', { title: book.title }) : t(isShared ? 'audience.book' : 'audience.personal')}

@@ -27,7 +27,7 @@ export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: Edi
   const date = useFormatters().formatLocalDate(localDate, isDateShort ? 'dayShortMonth' : fullDateStyle);
   return (
     <Row style={[styles.row, { paddingLeft: getTextPadding(entry.paper, entry.font, 1).paddingLeft }]}>
-      <Row wrap={isLargeText} style={styles.details}>
+      <Row wrap={isLargeText} style={[styles.details, isLargeText && styles.largeDetails]}>
         <PressableScale
           label={t('date.change', { date })}
           onPress={() => tools.openSheet({ name: 'date' })}
@@ -49,7 +49,8 @@ export function PageHeadingRow({ draft, tools }: { draft: EntryDraft; tools: Edi
 
 const styles = StyleSheet.create({
   row: { paddingRight: spacing.lg },
-  details: { flex: 1, rowGap: 0 },
+  details: { flex: 1 },
+  largeDetails: { rowGap: 0, paddingVertical: spacing.sm },
   date: {
     flexGrow: 1,
     flexShrink: 1,

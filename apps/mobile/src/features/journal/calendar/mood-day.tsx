@@ -26,7 +26,7 @@ export function MoodDay({ moods, label, dayText, isSelected, isToday, isMarked, 
   function renderMarker() {
     if (lastMood) return <MoodCharacter mood={lastMood} size={MARKER_SIZE} />;
     if (isMarked) return <IconDiamond icon={BookOpenIcon} size={MARKER_SIZE} />;
-    return <Diamond size={disabled ? 8 : MARKER_SIZE} color="surface" />;
+    return <Diamond size={disabled ? 8 : MARKER_SIZE} color={isSelected ? 'background' : 'surface'} />;
   }
 
   return (

@@ -46,14 +46,16 @@ export function ReaderFooter({ pageIndex, pageCount, isReadOnly, onTurn, onShowL
           onPress={() => onTurn(-1)}
         />
         <IconButton variant="plain" icon={ListMagnifyingGlassIcon} label={t('reader.showList')} onPress={onShowList} />
-        <View style={styles.position}>
-          {!isLargeText && positionText}
-          {hasHint && (
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('reader.hint')}
-            </Text>
-          )}
-        </View>
+        {!isLargeText && (
+          <View style={styles.position}>
+            {positionText}
+            {hasHint && (
+              <Text variant="caption" color="textSecondary" align="center">
+                {t('reader.hint')}
+              </Text>
+            )}
+          </View>
+        )}
         <IconButton
           variant="plain"
           icon={NotePencilIcon}
@@ -73,6 +75,6 @@ export function ReaderFooter({ pageIndex, pageCount, isReadOnly, onTurn, onShowL
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center' },
+  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   position: { flex: 1 },
 });
