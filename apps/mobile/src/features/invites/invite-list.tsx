@@ -1,11 +1,13 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { SectionHeader } from '../../ui/headings';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { spacing } from '../../ui/tokens';
 import { MissingListView } from '../contacts/list-states';
 import { useInviteStatusText } from './use-invite-status-text';
 import { useRevokeInvite, type useInvites } from './use-invites';
@@ -44,6 +46,7 @@ export function InviteList({ query, bookId, onSelect }: InviteListProps) {
               icon={XIcon}
               label={t('list.remove', { name })}
               onPress={() => revocation.mutate(id)}
+              style={styles.removeButton}
             />
           );
           return <ListRow key={id} {...row} trailing={removeButton} />;
@@ -52,3 +55,6 @@ export function InviteList({ query, bookId, onSelect }: InviteListProps) {
     </Column>
   );
 }
+
+// The margin aligns the icon with the chevrons of the other rows.
+const styles = StyleSheet.create({ removeButton: { marginRight: -spacing.md } });

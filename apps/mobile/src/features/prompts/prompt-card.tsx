@@ -18,9 +18,14 @@ interface PromptCardProps {
   onPress: () => void;
 }
 
+/** Joins the last two words of text with a no-break space when both are short, so that neither is alone on a line. */
+function joinLastWords(text: string): string {
+  return text.replace(/( \S{1,8}) (\S{1,8})$/, '$1\u00A0$2');
+}
+
 export function PromptCard({ prompt, ageGroup, rotationDegrees, onPress }: PromptCardProps) {
   const { t } = useTranslation('prompts');
-  const { colors, iconScale } = useTheme();
+  const { colors, iconScale, isLargeText } = useTheme();
   const text = t(`texts.${prompt.name}`);
   const theme = t(`themes.${prompt.theme}`);
   const otherAgeCaption = t(ageGroup === '13-17' ? 'picker.forOlder' : 'picker.forYounger', { theme });
@@ -36,7 +41,7 @@ export function PromptCard({ prompt, ageGroup, rotationDegrees, onPress }: Promp
           </Text>
           <ArrowUpRightIcon size={18 * iconScale} weight="bold" color={colors.textPrimary} />
         </Row>
-        <Text variant="title">{text}</Text>
+        <Text variant="title">{isLargeText ? text : joinLastWords(text)}</Text>
       </Card>
     </PressableScale>
   );
