@@ -68,14 +68,14 @@ test('sending again after a lost response stores one message', { tag: '@chat' },
   await openApp(page, { session, path: '/chat' });
   await page.getByText('What’s on your mind?').waitFor();
   await page.route(CHAT_API_PATTERN, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await page.getByRole('button', { name: 'Exams are getting to me' }).click();
+  await page.getByRole('button', { name: 'Exams are really getting to me' }).click();
   await expect(page.getByText('Not sent. Your message is still here.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Report this reply' })).toBeVisible();
   await expect(page.getByText('19 of 20 free messages left today')).toBeVisible();
-  expect(await listStoredMessages(session)).toMatchObject([{ text: 'Exams are getting to me' }]);
+  expect(await listStoredMessages(session)).toMatchObject([{ text: 'Exams are really getting to me' }]);
 });
 
 test('offline text is checked on the phone and moves to the journal', { tag: '@chat' }, async ({ page }) => {

@@ -64,6 +64,11 @@ function createGeneratedAffirmations() {
   }));
 }
 
+function saveAffirmation(page: Page, itemId: string, text: string | null = null) {
+  const data = { kind: 'affirmation', itemId, text };
+  return saveRecords(page, [{ type: 'saved_item', id: `saved.affirmation.${itemId}`, data }]);
+}
+
 const openAboutSheet = (page: Page) => clickToShow(page, 'button', 'AI companion', 'About the companion');
 
 export const screens: ScreenDefinition[] = [
@@ -156,15 +161,9 @@ export const screens: ScreenDefinition[] = [
         async prepare({ page }) {
           await page.getByRole('checkbox', { name: 'Calm' }).click();
           await page.getByRole('checkbox', { name: 'Study' }).click();
-          const items = [
-            { kind: 'affirmation', itemId: 'rest.1', text: null },
-            { kind: 'affirmation', itemId: 'study.2027-01-05.en', text: 'I can learn this one line at a time.' },
-          ];
-          await saveRecords(
-            page,
-            items.map((data) => ({ type: 'saved_item', id: `saved.affirmation.${data.itemId}`, data })),
-          );
-          await page.getByText('Written by AI').waitFor();
+          await saveAffirmation(page, 'rest.1');
+          await saveAffirmation(page, 'study.1');
+          await page.getByText('The rest can wait').last().waitFor();
         },
       },
       empty: { path: '/affirmations', prepare: waitForText('Keep the ones that help') },
@@ -175,7 +174,11 @@ export const screens: ScreenDefinition[] = [
           );
           return '/affirmations';
         },
-        prepare: ({ page }) => page.getByText('Today’s affirmation, by AI').filter({ visible: true }).waitFor(),
+        async prepare({ page }) {
+          await page.getByText('Today’s affirmation, by AI').filter({ visible: true }).waitFor();
+          await saveAffirmation(page, 'study.2027-01-05.en', 'I can learn this one line at a time.');
+          await page.getByText('Written by AI').waitFor();
+        },
       },
       home: {
         path: '/',

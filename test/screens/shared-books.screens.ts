@@ -92,6 +92,7 @@ export const screens: ScreenDefinition[] = [
           await callApi(owner, `DELETE /v1/books/${bookId}/members/${session.account.id}`);
           await setAirplaneMode(page, false);
           await clickToShow(page, 'button', 'See my shared books', 'A page moved to your own journal');
+          await page.getByText('Page saved').waitFor({ state: 'detached' });
         },
       },
       ...createRequestStates({ path: '/shared-books' }, '**/v1/books'),

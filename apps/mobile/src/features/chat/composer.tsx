@@ -20,7 +20,6 @@ import { useDictation } from '../journal-editor/use-dictation';
 import { joinWords, type DraftStore } from './draft-store';
 
 const COUNTER_MIN_LENGTH = 0.9 * CHAT_MESSAGE_MAX_GRAPHEME_COUNT;
-const INPUT_PADDING = 10;
 const MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER = 360;
 
 interface ComposerProps {
@@ -34,7 +33,10 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   const { t } = useTranslation('chat');
   const { colors, script, fontScale } = useTheme();
   const maxLineCount = useIsWindowShort() ? 3 : 5;
-  const maxHeight = maxLineCount * getTypeStyle('body', script, fontScale).lineHeight + 2 * INPUT_PADDING;
+  const { lineHeight } = getTypeStyle('body', script, fontScale);
+  // Centres one line of text on the buttons.
+  const paddingVertical = Math.max(0, (layout.minTouchTarget - lineHeight) / 2);
+  const maxHeight = maxLineCount * lineHeight + 2 * paddingVertical;
   const isNarrow = useWindowDimensions().width / fontScale < MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER;
   const { draft, setText, appendText } = useStore(draftStore);
   const dictation = useDictation({ onText: appendText });
@@ -63,7 +65,7 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
       <View style={[styles.frame, { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong }]}>
         <View style={[styles.inputArea, { maxHeight }]}>
           {/* This invisible copy sets the height, so the input also shrinks when its text is cleared. */}
-          <Text aria-hidden style={[styles.input, styles.measuredText]}>
+          <Text aria-hidden style={[styles.measuredText, { paddingVertical }]}>
             {`${text || placeholder} `}
           </Text>
           <TextInput
@@ -74,7 +76,7 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
             // An edit would copy the unfinished phrase into the draft, which then receives it again.
             readOnly={partialText !== ''}
             onChangeText={setText}
-            style={[StyleSheet.absoluteFill, styles.input]}
+            style={[StyleSheet.absoluteFill, { paddingVertical }]}
           />
         </View>
         {isListening && (
@@ -119,6 +121,5 @@ const styles = StyleSheet.create({
     borderRadius: layout.inputHeight / 2,
   },
   inputArea: { flex: 1, minHeight: layout.minTouchTarget, overflow: 'hidden' },
-  input: { paddingVertical: INPUT_PADDING },
   measuredText: { opacity: 0 },
 });

@@ -15,6 +15,7 @@ import { Notice } from '../../ui/notice';
 import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
+import { useTheme } from '../../ui/theme';
 import { ContactOfferCard } from '../parents/contact-offer-card';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AlertPreview } from './alert-preview';
@@ -67,6 +68,7 @@ export function ContactsScreen() {
   const query = useContacts();
   const refreshProps = usePullToRefresh();
   const isWindowShort = useIsWindowShort();
+  const { isLargeText } = useTheme();
   // A dismissed form stays mounted, so reopening it shows what was typed.
   const [form, setForm] = useState(() => ({ contactId: random.generateId(), isVisible: false }));
   const editedContact = query.data?.contacts.find(({ id }) => id === form.contactId);
@@ -87,7 +89,7 @@ export function ContactsScreen() {
   return (
     <Screen
       // A title that moves below the header would stack on the page heading.
-      title={isWindowShort ? undefined : t('title')}
+      title={isWindowShort || isLargeText ? undefined : t('title')}
       {...refreshProps}
       footer={
         canAdd && (

@@ -2,12 +2,14 @@ import type { ContactAlert, EmergencyContact } from '@wellness/domain';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
+import { useTheme } from '../../ui/theme';
 import { LaunchFailureCard } from '../hotlines/launch-failure-card';
 import { useLauncher } from '../hotlines/use-launcher';
 import { AlertStatus } from './alert-status';
@@ -27,6 +29,7 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
   const getErrorMessage = useErrorMessage();
   const { random } = useServices();
   const { dialNumber, failedTarget } = useLauncher();
+  const { isLargeText } = useTheme();
   const request = useSendManualAlert();
   const canSend = canUseServer && currentAlert?.status !== 'scheduled';
 
@@ -49,7 +52,11 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
         }
       />
       <LaunchFailureCard target={failedTarget} />
-      {currentAlert && <AlertStatus isAnnounced={request.isSuccess} alert={currentAlert} serverTime={serverTime} />}
+      {currentAlert && (
+        <View style={!isLargeText && styles.status}>
+          <AlertStatus isAnnounced={request.isSuccess} alert={currentAlert} serverTime={serverTime} />
+        </View>
+      )}
       {request.isError && <Notice kind="error" message={getErrorMessage(request.error)} />}
       {canSend && (
         <Button
@@ -65,3 +72,8 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the text with the contact's name. With large text, the row has no icon.
+  status: { paddingLeft: 10 },
+});

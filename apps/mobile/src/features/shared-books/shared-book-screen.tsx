@@ -12,6 +12,7 @@ import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { MissingListView } from '../contacts/list-states';
 import { DraftRecoveryCard } from '../journal-editor/draft-recovery-card';
 import { openNewEntry } from '../journal/journal-navigation';
@@ -31,6 +32,7 @@ import { useBookOverview } from './use-books';
 function BookDetailScreen({ book }: { book: SharedBook }) {
   const { t } = useTranslation('shared-books');
   const isOwner = useAccountServices().userId === book.ownerId;
+  const { isLargeText } = useTheme();
   const summary = useBookSummary(book);
   const addOnAction = useAddOnAction();
   const refreshProps = usePullToRefresh();
@@ -42,7 +44,8 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
 
   return (
     <Screen
-      title={t(`book.types.${book.type}`)}
+      // The title on the cover does not scale.
+      title={isLargeText ? book.title : t(`book.types.${book.type}`)}
       {...refreshProps}
       footer={
         <Grid columnCount={buttonCount} largeTextColumnCount={buttonCount}>
