@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useScrollToEndOnError } from '../../ui/use-scroll-to-end-on-error';
 import { CheckInFields } from './check-in-fields';
 import type { CheckInRecord, CheckInTarget } from './check-in-form';
 import { CheckInTimeChips } from './check-in-time-chips';
@@ -29,6 +30,7 @@ export function CheckInEditor(target: CheckInTarget) {
   const isCompact = useIsCheckInCompact();
   const { form, hasChanges, recoveredDraft, changeForm, discardDraft, removeDraft } = useCheckInForm(target);
   const { mutate: saveCheckIn, isError } = useSaveCheckIn(target);
+  const scrollViewRef = useScrollToEndOnError(isError);
   const confirmSave = useSaveConfirmation();
   const checkNote = useNoteCrisisCheck(record, recoveredDraft?.note ?? '');
   const [hasReturnedToPicker, setHasReturnedToPicker] = useState(false);
@@ -78,6 +80,7 @@ export function CheckInEditor(target: CheckInTarget) {
       onBack={handleBack}
       hero={<MoodHero mood={mood} onChange={selectMood} />}
       heroColorScheme={colorScheme}
+      scrollViewRef={scrollViewRef}
       contentStyle={styles.content}
       footer={
         <>

@@ -15,7 +15,8 @@ import { motion, radii, spacing } from '../../ui/tokens';
 import { MoodCarousel } from './mood-carousel';
 import { useIsCheckInCompact } from './use-is-check-in-compact';
 
-const MAX_CHARACTER_SIZE = 176;
+/** The character stops growing at this window height. */
+const MAX_WINDOW_HEIGHT = 840;
 const CHARACTER_WINDOW_FRACTION = 0.21;
 const COMPACT_CHARACTER_WINDOW_FRACTION = 0.17;
 /** Relative to the character. */
@@ -47,7 +48,7 @@ const BACKGROUND_ANIMATION = createScaleAnimation(0.08);
 
 export function useHeroCharacterSize(): number {
   const windowFraction = useIsCheckInCompact() ? COMPACT_CHARACTER_WINDOW_FRACTION : CHARACTER_WINDOW_FRACTION;
-  return Math.min(MAX_CHARACTER_SIZE, useWindowDimensions().height * windowFraction);
+  return Math.floor(Math.min(MAX_WINDOW_HEIGHT, useWindowDimensions().height) * windowFraction);
 }
 
 /** Grows from behind the character until its color fills the hero. */

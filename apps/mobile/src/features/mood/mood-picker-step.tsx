@@ -10,7 +10,6 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { MoodList } from './mood-list';
 import { MoodPicker } from './mood-picker';
 
 const COMPACT_WINDOW_HEIGHT = 760;
@@ -41,7 +40,7 @@ export function MoodPickerStep({ localDate, onSelect, onClose }: MoodPickerStepP
             : t('picker.message')}
         </Text>
       </Column>
-      {isLargeText ? <MoodList onSelect={onSelect} /> : <MoodPicker onSelect={onSelect} />}
+      <MoodPicker onSelect={onSelect} />
       <Column align="center">
         <IconLine icon={LockSimpleIcon}>{t('picker.privacy')}</IconLine>
       </Column>

@@ -9,6 +9,7 @@ import { PressableScale } from '../../ui/pressable-scale';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
+import { MoodList } from './mood-list';
 
 const MOOD_ROWS = [MOODS.slice(0, 3), MOODS.slice(3, 5), MOODS.slice(5)];
 const COLUMN_COUNT = 3;
@@ -21,7 +22,7 @@ const FIXED_CONTENT_HEIGHT = 170;
 const TEXT_CONTENT_HEIGHT = 180;
 
 /** The tiles shrink with the window and the text size, so that no mood is hidden behind a scroll. */
-export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
+function MoodGrid({ onSelect }: { onSelect: (mood: Mood) => void }) {
   const { t } = useTranslation('common');
   const { colorScheme, fontScale, script } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -55,6 +56,10 @@ export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
       ))}
     </Column>
   );
+}
+
+export function MoodPicker({ onSelect }: { onSelect: (mood: Mood) => void }) {
+  return useTheme().isLargeText ? <MoodList onSelect={onSelect} /> : <MoodGrid onSelect={onSelect} />;
 }
 
 const styles = StyleSheet.create({

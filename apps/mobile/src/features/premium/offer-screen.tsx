@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,9 +12,9 @@ import { Notice } from '../../ui/notice';
 import { useIsWindowShort } from '../../ui/progress-screen';
 import { Scene } from '../../ui/scene';
 import { Screen } from '../../ui/screen';
-import type { ScreenScrollHandle } from '../../ui/screen-scroll-view';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useScrollToEndOnError } from '../../ui/use-scroll-to-end-on-error';
 import { StepIllustration } from '../auth/step-illustration';
 import { useIsInCrisisWindow } from '../crisis/use-crisis-window';
 import { HotlineCard } from '../hotlines/hotline-card';
@@ -80,13 +80,7 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
   useAnnouncement(isAwaitingApproval ? t('purchase.pendingMessage') : null);
   const isEntitled = offer.activeGrants.length > 0;
   const links = <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />;
-  const scrollViewRef = useRef<ScreenScrollHandle>(null);
-  const hasPurchaseError = checkout.purchaseErrorMessage !== null;
-
-  // The error makes the footer taller. Scrolling keeps the plans above it.
-  useEffect(() => {
-    if (hasPurchaseError) scrollViewRef.current?.scrollToEnd();
-  }, [hasPurchaseError]);
+  const scrollViewRef = useScrollToEndOnError(checkout.purchaseErrorMessage !== null);
 
   return (
     <Screen
