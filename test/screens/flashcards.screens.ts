@@ -1,4 +1,5 @@
 import { saveRecords } from '../support/records.ts';
+import { restartWithFailingKeyList } from '../support/storage-failure.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 
 const SAVED_CARDS = ['waves', 'smallStep'].map((itemId) => ({
@@ -39,6 +40,15 @@ export const screens: ScreenDefinition[] = [
     states: {
       default: { path: '/flashcards/saved', prepare: ({ page }) => saveRecords(page, SAVED_CARDS) },
       empty: { path: '/flashcards/saved', prepare: ({ page }) => page.getByText('Keep the ones that help').waitFor() },
+      error: {
+        path: '/flashcards/saved',
+        settings: { isAirplaneMode: true },
+        async prepare({ page }) {
+          await page.getByText('Keep the ones that help').waitFor();
+          await restartWithFailingKeyList(page);
+          await page.getByText('We couldn’t open your saved cards').waitFor();
+        },
+      },
     },
   },
 ];

@@ -13,3 +13,16 @@ export async function failStorage(page: Page, methodName: 'getItem' | 'setItem',
     [methodName, keyPart],
   );
 }
+
+/** Restarts the app. Until the next restart, the preview's storage throws when it lists its keys. */
+export async function restartWithFailingKeyList(page: Page): Promise<void> {
+  const initScript = await page.addInitScript(() => {
+    const listKeys = Object.keys;
+    Object.keys = (object: object) => {
+      if (object === localStorage) throw new Error('listKeys failed');
+      return listKeys(object);
+    };
+  });
+  await page.reload();
+  await initScript.dispose();
+}
