@@ -22,7 +22,7 @@ test.describe('screenings', { tag: '@screenings' }, () => {
       await expectAccessibleText(page, '15–19 is a score range');
 
       await openPath(page, '/screenings/history');
-      await expect(page.getByRole('button', { name: '18 of 27 · Moderately severe (15–19)' })).toBeVisible();
+      await expect(page.getByRole('button', { name: '18 of 27 · Moderately severe (15–\u206019)' })).toBeVisible();
     },
   );
 

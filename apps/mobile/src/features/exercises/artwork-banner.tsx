@@ -27,7 +27,7 @@ export function ArtworkBanner({ title, message, caption, artwork, tint, action }
           {title}
         </Text>
         {message !== undefined && <Text variant="bodySmall">{message}</Text>}
-        {action && <Button size="small" {...action} />}
+        {action && <Button size="small" {...action} style={styles.action} />}
       </Column>
       {!isLargeText && <Illustration artwork={artwork} width="42%" style={styles.artwork} />}
     </Card>
@@ -37,5 +37,6 @@ export function ArtworkBanner({ title, message, caption, artwork, tint, action }
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   text: { flex: 1 },
+  action: { marginTop: spacing.xs },
   artwork: { alignSelf: 'flex-end', marginRight: -spacing.sm, marginBottom: -spacing.lg },
 });

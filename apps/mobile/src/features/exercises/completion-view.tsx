@@ -25,7 +25,7 @@ const MOOD_SIZE = 68;
 const COMPACT_MOOD_SIZE = 56;
 const INLINE_MOOD_SIZE = 44;
 const TALL_WINDOW_MIN_HEIGHT = 780;
-const SCENE_WINDOW_FRACTION = 0.34;
+const SCENE_WINDOW_FRACTION = 0.35;
 
 interface CompletionViewProps {
   durationMs: number;
@@ -112,7 +112,7 @@ export function CompletionView({ durationMs, onRetryRecord, onRestart }: Complet
       hero={hasScene && <Scene name={isDark ? 'night' : timeOfDay} height={windowHeight * SCENE_WINDOW_FRACTION} />}
       colorScheme={isDark ? 'dark' : undefined}
       heroColorScheme={isDark ? 'dark' : 'light'}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, !hasTitle && styles.compactContent]}
       footer={
         <>
           <Button label={t('common:actions.done')} onPress={() => saveMoodThen(navigateBack)} />
@@ -141,6 +141,7 @@ export function CompletionView({ durationMs, onRetryRecord, onRestart }: Complet
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
+  compactContent: { gap: spacing.md },
   // The longest label needs a quarter of the whole window.
   narrowMoods: { marginHorizontal: -18 },
   mood: {

@@ -6,7 +6,7 @@ import { Illustration, type Artwork } from '../../ui/illustration';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 
-const WINDOW_FRACTION_BY_SIZE = { small: 0.14, regular: 0.18, large: 0.25 };
+const WINDOW_FRACTION_BY_SIZE = { small: 0.12, regular: 0.18, large: 0.25 };
 const HALO_COLOR_BY_SCHEME = { light: `${artworkColors.cream}55`, dark: `${artworkColors.cream}24` } as const;
 
 interface TintedHeroProps {

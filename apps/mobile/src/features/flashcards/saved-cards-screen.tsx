@@ -1,5 +1,6 @@
 import type { Flashcard } from '@wellness/domain';
 import { router } from 'expo-router';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/screen';
@@ -23,7 +24,7 @@ export function SavedCardsScreen() {
           kind="error"
           title={t('saved.errorTitle')}
           message={t('saved.errorMessage')}
-          action={{ label: t('common:actions.retry'), onPress: retry }}
+          action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: retry }}
         />
       ) : (
         <StateView

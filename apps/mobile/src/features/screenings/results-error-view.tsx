@@ -1,3 +1,4 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
 import { StateView } from '../../ui/state-view';
 
@@ -8,7 +9,7 @@ export function ResultsErrorView({ onRetry }: { onRetry: () => void }) {
       kind="error"
       title={t('history.errorTitle')}
       message={t('history.errorMessage')}
-      action={{ label: t('common:actions.retry'), onPress: onRetry }}
+      action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: onRetry }}
     />
   );
 }

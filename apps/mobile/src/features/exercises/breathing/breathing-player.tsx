@@ -11,6 +11,8 @@ import { View } from 'react-native';
 import { useAccountValue } from '../../../data/values/use-stored-value';
 import { defineValue } from '../../../data/values/value-store';
 import { Switch } from '../../../ui/switch';
+import { useTheme } from '../../../ui/theme';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 import { IntroductionView } from '../player/introduction-view';
 import { LabelledSegments, MinuteSegments } from '../player/option-segments';
 import type { PlayerProps } from '../player/player-props';
@@ -30,6 +32,8 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
   const [options, setOptions] = useAccountValue(OPTIONS_SETTING);
   const [minutes, setMinutes] = useState(exercise.minutes);
   const [hasStarted, setHasStarted] = useState(false);
+  const { fontScale, script } = useTheme();
+  const isLabelInline = !useIsNarrowWindow() && script === 'latin' && fontScale <= 1;
   const updateOptions = (change: Partial<BreathingOptions>) => runWrite(() => setOptions({ ...options, ...change }));
 
   if (hasStarted) {
@@ -62,6 +66,7 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
       {exercise.fixedCycleCount === undefined && (
         <MinuteSegments
           label={t('breathing.length')}
+          isLabelInline={isLabelInline}
           minuteOptions={MINUTE_OPTIONS}
           value={minutes}
           onChange={setMinutes}
@@ -69,6 +74,7 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
       )}
       <LabelledSegments
         label={t('breathing.pace')}
+        isLabelInline={isLabelInline}
         options={BREATHING_PACES.map((value) => ({ value, label: t(`breathing.paces.${value}`) }))}
         value={options.pace}
         onChange={(pace) => updateOptions({ pace })}

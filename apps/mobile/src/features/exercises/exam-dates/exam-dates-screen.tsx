@@ -1,3 +1,4 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function ExamDatesScreen() {
           kind="error"
           title={t('examDates.errorTitle')}
           message={t('examDates.errorMessage')}
-          action={{ label: t('common:actions.retry'), onPress: retry }}
+          action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: retry }}
         />
       </Screen>
     );

@@ -5,6 +5,7 @@ import {
   type ExerciseSession,
   type LocalDate,
 } from '@wellness/domain';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LocalRecord } from '../../../data/records/record-reader';
@@ -68,7 +69,7 @@ function DaySection({ date }: { date: LocalDate }) {
         <Notice
           kind="error"
           message={t('history.errorMessage')}
-          action={{ label: t('common:actions.retry'), onPress: retry }}
+          action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: retry }}
         />
       ) : (
         <List>
@@ -107,7 +108,11 @@ export function HistoryScreen() {
   const recentRecords = useRecords('exercise_session', { range: recentRange });
 
   if (keys.isError || recentRecords.isError) {
-    const action = { label: t('common:actions.retry'), onPress: keys.isError ? keys.retry : recentRecords.retry };
+    const action = {
+      label: t('common:actions.retry'),
+      icon: ArrowClockwiseIcon,
+      onPress: keys.isError ? keys.retry : recentRecords.retry,
+    };
     return (
       <Screen title={t('history.title')}>
         <StateView kind="error" title={t('history.errorTitle')} message={t('history.errorMessage')} action={action} />

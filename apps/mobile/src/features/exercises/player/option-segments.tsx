@@ -1,19 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../ui/layout';
 import type { OptionValue, SingleChoiceProps } from '../../../ui/option';
 import { Segments } from '../../../ui/segments';
 import { Text } from '../../../ui/text';
 
-export function LabelledSegments<Value extends OptionValue>(props: SingleChoiceProps<Value>) {
+type LabelledSegmentsProps<Value extends OptionValue> = SingleChoiceProps<Value> & { isLabelInline?: boolean };
+
+export function LabelledSegments<Value extends OptionValue>({ isLabelInline, ...props }: LabelledSegmentsProps<Value>) {
   return (
-    <Column gap="xs">
-      <Text variant="label">{props.label}</Text>
-      <Segments {...props} />
+    <Column gap="xs" style={isLabelInline && styles.inline}>
+      <Text variant="label" style={isLabelInline && styles.inlineLabel}>
+        {props.label}
+      </Text>
+      <View style={isLabelInline && styles.inlineSegments}>
+        <Segments {...props} />
+      </View>
     </Column>
   );
 }
 
-type MinuteSegmentsProps = Omit<SingleChoiceProps<number>, 'options'> & { minuteOptions: readonly number[] };
+type MinuteSegmentsProps = Omit<LabelledSegmentsProps<number>, 'options'> & { minuteOptions: readonly number[] };
 
 export function MinuteSegments({ minuteOptions, ...props }: MinuteSegmentsProps) {
   const { t } = useTranslation('exercises');
@@ -24,3 +31,9 @@ export function MinuteSegments({ minuteOptions, ...props }: MinuteSegmentsProps)
     />
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  inlineLabel: { minWidth: 60 },
+  inlineSegments: { flex: 1 },
+});
