@@ -1,3 +1,4 @@
+import type { Script } from '@wellness/domain';
 import { router } from 'expo-router';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
@@ -23,12 +24,13 @@ import { RequestStatus, RequestStatusSkeleton } from './request-status';
 import { useConsentOverview } from './use-consent';
 
 const HOTLINE_CARD_MIN_WINDOW_HEIGHT = 800;
+const COMPACT_SCRIPTS: Script[] = ['latin', 'devanagari'];
 
 /** True where the call button of a HotlineCard below the request status would need a scroll. */
 function useIsCallButtonPinned(): boolean {
   const { isLargeText, script } = useTheme();
   const { height } = useWindowDimensions();
-  return height < HOTLINE_CARD_MIN_WINDOW_HEIGHT || isLargeText || script !== 'latin';
+  return height < HOTLINE_CARD_MIN_WINDOW_HEIGHT || isLargeText || !COMPACT_SCRIPTS.includes(script);
 }
 
 /** The start screen of an account in the state pending_consent. */

@@ -9,6 +9,7 @@ import { ButtonRow } from '../../ui/button-row';
 import { Column } from '../../ui/layout';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { STEP_SCENE_HEIGHT, StepScene } from '../auth/step-illustration';
 import { ParentVisibilityLines } from './parent-visibility-lines';
 import { RequestPreviewSheet } from './request-preview-sheet';
@@ -67,6 +68,8 @@ export function RequestStatusSkeleton() {
 
 export function RequestStatus({ status, request }: { status: PendingStatus; request: ConsentRequest | null }) {
   const { t } = useTranslation('consent');
+  // With large text, the visibility lines would push the actions out of view.
+  const { isLargeText } = useTheme();
   return (
     <Column gap="lg">
       <StepScene name={SCENE_BY_STATUS[status]} />
@@ -83,8 +86,9 @@ export function RequestStatus({ status, request }: { status: PendingStatus; requ
           />
         </Text>
       </Column>
-      <ParentVisibilityLines />
+      {!isLargeText && <ParentVisibilityLines />}
       {request ? <RequestActions request={request} /> : <Button label={t('ask')} onPress={openRequestForm} />}
+      {isLargeText && <ParentVisibilityLines />}
     </Column>
   );
 }
