@@ -6,9 +6,11 @@ import { useAccount, useAccountServices, useServices } from '../../data/services
 import { useFormatters } from '../../i18n/use-formatters';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
+import { PageHeading } from '../../ui/headings';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
+import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { usePinConfirmation } from '../app-lock/use-pin-confirmation';
 import { useHasArtworkSpace } from '../auth/step-illustration';
@@ -22,6 +24,7 @@ export function RestoreScreen() {
   const { apiClient } = useAccountServices();
   const { deletedAt, role } = useAccount();
   const { confirmWithPin, pinSheet } = usePinConfirmation();
+  const { isLargeText } = useTheme();
   const hasArtworkSpace = useHasArtworkSpace();
   const erasure = useAccountDeletion('erase');
   const signOut = useMutation({ mutationFn: () => sessionManager.signOut() });
@@ -35,6 +38,16 @@ export function RestoreScreen() {
 
   // After a restore, the navigator is about to leave this screen.
   if (deletedAt === null) return null;
+
+  const heading = {
+    title: t(role === 'youth' ? 'restore.youthTitle' : 'restore.adultTitle'),
+    message: t('restore.message', {
+      deletionDate: formatDate(deletedAt, 'dayMonth'),
+      deadline: formatDate(getRestoreDeadline(deletedAt), 'dayMonth'),
+    }),
+  };
+  const eraseAction = { label: t('erase.action'), loading: erasure.isPending, onPress: erasure.requestDeletion };
+  const parentNotice = role === 'parent' && <Notice message={t('restore.parentNote')} />;
   return (
     <Screen
       navigation="none"
@@ -50,19 +63,24 @@ export function RestoreScreen() {
         </>
       }
     >
-      <StateView
-        kind="empty"
-        isCompact={!hasArtworkSpace}
-        artwork={artworks.emptyTrends}
-        title={t(role === 'youth' ? 'restore.youthTitle' : 'restore.adultTitle')}
-        message={t('restore.message', {
-          deletionDate: formatDate(deletedAt, 'dayMonth'),
-          deadline: formatDate(getRestoreDeadline(deletedAt), 'dayMonth'),
-        })}
-        secondaryAction={{ label: t('erase.action'), loading: erasure.isPending, onPress: erasure.requestDeletion }}
-      >
-        {role === 'parent' && <Notice message={t('restore.parentNote')} />}
-      </StateView>
+      {/* With large text, the artwork of a StateView would push eraseAction behind the footer. */}
+      {isLargeText ? (
+        <>
+          <PageHeading {...heading} align="center" />
+          <Button variant="link" {...eraseAction} />
+          {parentNotice}
+        </>
+      ) : (
+        <StateView
+          kind="empty"
+          isCompact={!hasArtworkSpace}
+          artwork={artworks.emptyTrends}
+          {...heading}
+          secondaryAction={eraseAction}
+        >
+          {parentNotice}
+        </StateView>
+      )}
       {pinSheet}
       {erasure.confirmationSheet}
     </Screen>
