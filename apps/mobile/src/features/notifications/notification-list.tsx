@@ -22,7 +22,7 @@ function NotificationRow({ group, onRead }: { group: NotificationGroup; onRead: 
   }
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.row}>
       <View style={styles.link}>
         <ListRow title={title} icon={icon} tint={tint} trailing={false} onPress={openDestination} />
       </View>
@@ -50,6 +50,8 @@ export function NotificationList() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  card: { paddingVertical: spacing.xs },
+  // The touch target of the dismiss button extends into the card's padding.
+  row: { marginRight: -spacing.md },
   link: { flex: 1 },
 });
