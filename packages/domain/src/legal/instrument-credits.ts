@@ -10,7 +10,7 @@ export const CREDIT_BY_SCREENING_TOOL: Record<ScreeningTool, { name: string; not
   pss10: {
     name: 'PSS-10',
     notice:
-      'Perceived Stress Scale (PSS-10). Cohen, Kamarck and Mermelstein (1983); Cohen and Williamson (1988). © Sheldon Cohen.',
+      'Perceived Stress Scale (PSS-10). Cohen, Kamarck and Mermelstein (1983); Cohen and Williamson (1988). ©\u00A0Sheldon Cohen.',
   },
   who5: {
     name: 'WHO-5',

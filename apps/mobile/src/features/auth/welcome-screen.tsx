@@ -55,7 +55,7 @@ function Introduction() {
   }
   return (
     <>
-      <PageHeading variant={variant} title={t('welcome.title')} />
+      <PageHeading title={t('welcome.title')} />
       <Notice isAnnounced message={deletionMessage} />
     </>
   );

@@ -36,7 +36,7 @@ function ChildPanelSkeleton() {
     <SkeletonGroup>
       <Skeleton height={192} />
       <Skeleton height={20} width="60%" />
-      <Skeleton height={144} radius={4} />
+      <Skeleton height={112} radius={4} />
     </SkeletonGroup>
   );
 }
