@@ -15,10 +15,11 @@ import type { EditorSession } from './editor-session';
 function DraftStoredLabel() {
   const { t } = useTranslation('journal-editor');
   const { script, colors, colorScheme } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const color = colorScheme === 'dark' ? colors.textSecondary : paperColors.textSecondary;
   if (script !== 'latin') {
     return (
-      <View accessible role="img" aria-label={t('draftStored')}>
+      <View accessible role="img" aria-label={t('draftStored')} style={isNarrowWindow && styles.narrowIcon}>
         <CheckCircleIcon size={20} color={color} />
       </View>
     );
@@ -51,4 +52,5 @@ export function DoneControl({ session, onDone }: { session: EditorSession; onDon
 const styles = StyleSheet.create({
   done: { marginLeft: -spacing.xs },
   status: { flex: 1 },
+  narrowIcon: { marginLeft: -spacing.xs },
 });
