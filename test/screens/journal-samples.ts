@@ -13,9 +13,9 @@ function createList(type, ...texts) {
   return { type, content: texts.map((text) => ({ type: 'listItem', content: [createParagraph(text)] })) };
 }
 
-function createCheckInInput(time, mood, tags, note) {
-  const createdAt = `2027-01-06T${time}:00+05:30`;
-  return { type: 'check_in', localDate: '2027-01-06', createdAt, data: createCheckIn({ mood, tags, note }) };
+function createCheckInInput(time, mood, tags, note, localDate = '2027-01-06') {
+  const createdAt = `${localDate}T${time}:00+05:30`;
+  return { type: 'check_in', localDate, createdAt, data: createCheckIn({ mood, tags, note }) };
 }
 
 export const FORMATTED_ENTRY = createEntryInput('walk', '2027-01-07', '', {
@@ -85,4 +85,10 @@ export const TEXT_BY_SCRIPT = {
     'In our hostel, “how are you” is आप कैसे हैं in room one, எப்படி இருக்கீங்க in room two, ఎలా ఉన్నారు on the stairs, ಹೇಗಿದ್ದೀರಿ in the mess and কেমন আছ from the warden.\nThe answer is always “hungry”.',
 };
 
-export const SAMPLE_RECORDS = [FORMATTED_ENTRY, SUPPORTER_NOTE, ...CHECK_INS, ...Object.values(ENTRY_BY_PAPER)];
+export const SAMPLE_RECORDS = [
+  createCheckInInput('18:30', 'calm', [], '', '2027-01-07'),
+  FORMATTED_ENTRY,
+  SUPPORTER_NOTE,
+  ...CHECK_INS,
+  ...Object.values(ENTRY_BY_PAPER),
+];

@@ -79,6 +79,7 @@ export const screens: ScreenDefinition[] = [
     route: '(youth)/notes/[noteId]',
     states: {
       waiting: { path: notePath, prepare: waitForText('Keep this in your journal?') },
+      options: { path: notePath, prepare: ({ page }) => clickToShow(page, 'button', 'More options', 'Decide later') },
       kept: {
         path: notePath,
         hasMotion: true,

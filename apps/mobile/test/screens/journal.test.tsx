@@ -206,3 +206,31 @@ describe('the mood calendar', () => {
     expect(labels.map((label) => /\d+/.exec(label)[0])).toEqual(['6', '7', '8']);
   });
 });
+
+describe('the mood of a written page', () => {
+  function renderPage(checkInTime) {
+    const localDate = '2027-01-07';
+    const checkIn = createCheckIn({ mood: 'calm', tags: [], note: '' });
+    return renderJournal('/book?entryId=walk', [
+      { type: 'check_in', localDate, createdAt: `${localDate}T${checkInTime}:00.000Z`, data: checkIn },
+      {
+        type: 'journal_entry',
+        id: 'walk',
+        localDate,
+        createdAt: `${localDate}T12:00:00.000Z`,
+        data: createJournalEntry('A walk'),
+      },
+    ]);
+  }
+
+  it('comes from an earlier check-in of that day', async () => {
+    await renderPage('11:00');
+    expect(await screen.findByText(/ · Calm$/)).toBeOnTheScreen();
+  });
+
+  it('does not come from a later check-in', async () => {
+    await renderPage('13:00');
+    await screen.findByText('A walk');
+    expect(screen.queryByText(/ · Calm$/)).toBeNull();
+  });
+});

@@ -13,11 +13,13 @@ import { useAuthorName } from '../shared-books/use-author-name';
 import { PageSyncLabel, RecordButtons, RevisionsLink } from './page-controls';
 import { PageHeader } from './page-header';
 import { PaperPage } from './paper-page';
+import { usePageMood } from './use-page-mood';
 
 export function EntryPage({ record }: { record: LocalRecord<'journal_entry'> }) {
   const { formatTime } = useFormatters();
   const getPromptText = usePromptText();
   const authorName = useAuthorName()(record);
+  const mood = usePageMood(record);
   const time = formatTime(record.createdAt);
   const { body, font, paper, promptId } = record.data;
   const sections = useMemo(() => [{ key: 'body', body, font }], [body, font]);
@@ -31,6 +33,7 @@ export function EntryPage({ record }: { record: LocalRecord<'journal_entry'> }) 
         <PageHeader
           localDate={record.localDate}
           detail={authorName === null ? time : `${authorName} · ${time}`}
+          mood={mood}
           trailing={<RecordButtons record={record} />}
         >
           <RevisionsLink record={record} />

@@ -1,9 +1,11 @@
-import type { LocalDate } from '@wellness/domain';
+import type { LocalDate, Mood } from '@wellness/domain';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { paperColors } from '../../ui/colors';
 import { Column, Row } from '../../ui/layout';
+import { MoodCharacter } from '../../ui/mood-character';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { pagePadding } from './page-layout';
@@ -11,11 +13,13 @@ import { pagePadding } from './page-layout';
 interface PageHeaderProps {
   localDate: LocalDate;
   detail: string;
+  mood?: Mood;
   trailing?: ReactNode;
   children?: ReactNode;
 }
 
-export function PageHeader({ localDate, detail, trailing, children }: PageHeaderProps) {
+export function PageHeader({ localDate, detail, mood, trailing, children }: PageHeaderProps) {
+  const { t } = useTranslation('common');
   const { formatLocalDate } = useFormatters();
   return (
     <Column gap="md" style={styles.header}>
@@ -24,9 +28,12 @@ export function PageHeader({ localDate, detail, trailing, children }: PageHeader
           <Text role="heading" variant="heading">
             {formatLocalDate(localDate, 'weekdayDay')}
           </Text>
-          <Text variant="caption" color={paperColors.textSecondary}>
-            {detail}
-          </Text>
+          <Row gap="xs">
+            <Text variant="caption" color={paperColors.textSecondary} style={styles.detail}>
+              {mood ? `${detail} · ${t(`moods.${mood}`)}` : detail}
+            </Text>
+            {mood && <MoodCharacter mood={mood} size={24} isAnimated={false} />}
+          </Row>
         </View>
         {trailing}
       </Row>
@@ -37,5 +44,6 @@ export function PageHeader({ localDate, detail, trailing, children }: PageHeader
 
 const styles = StyleSheet.create({
   header: { ...pagePadding, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  detail: { flexShrink: 1 },
   title: { flexGrow: 1, maxWidth: '100%' },
 });

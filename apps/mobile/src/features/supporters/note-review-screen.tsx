@@ -27,6 +27,7 @@ import { pagePadding } from '../journal/page-layout';
 import { StickyNotePage } from '../journal/sticky-note-page';
 import { PinNoteButton } from '../safety-plan/pin-note-button';
 import { DeleteNoteSheet } from './delete-note-sheet';
+import { NoteOptionsButton } from './note-options-button';
 import { NoteSkeleton } from './note-skeleton';
 import { useKeepNote, useSupporterNote } from './use-supporter-notes';
 
@@ -103,12 +104,15 @@ function NoteReview({ note }: { note: SupporterNote }) {
           areButtonsPinned ? (
             buttons
           ) : (
-            <View>
-              <Text variant="label">{t('review.from', { name })}</Text>
-              <Text variant="caption" color="textSecondary">
-                {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
-              </Text>
-            </View>
+            <Row>
+              <View style={styles.sender}>
+                <Text variant="label">{t('review.from', { name })}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
+                </Text>
+              </View>
+              {!isKept && <NoteOptionsButton />}
+            </Row>
           )
         }
       >
@@ -151,5 +155,6 @@ const styles = StyleSheet.create({
     backgroundColor: paperColors.lined,
   },
   buttons: { paddingVertical: spacing.xs },
+  sender: { flex: 1 },
   badgeText: { flexShrink: 1 },
 });

@@ -69,7 +69,26 @@ select {
   forced-color-adjust: none;
 }
 
-:is(input, select, .field-error, .field-hint) + .button {
+.select-field {
+  position: relative;
+}
+
+.select-field select {
+  padding-right: 2.5em;
+  appearance: none;
+}
+
+.select-field::after {
+  content: '';
+  position: absolute;
+  inset: 0 16px 0 auto;
+  width: 1em;
+  background: currentColor;
+  mask: url('icon-caret.svg') center / contain no-repeat;
+  pointer-events: none;
+}
+
+:is(input, .select-field, .field-error, .field-hint) + .button {
   margin-top: 20px;
 }
 

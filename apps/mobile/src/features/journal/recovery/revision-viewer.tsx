@@ -57,7 +57,7 @@ export function RevisionViewer({ current, revisions }: RevisionViewerProps) {
       </Text>
       <ChipGroup
         variant="suggestion"
-        isScrollable
+        isScrollable={revisions.length > 1}
         label={t('revisions.title')}
         options={options}
         value={selected.id}
