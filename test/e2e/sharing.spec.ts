@@ -112,3 +112,16 @@ test('a removed member’s offline writing moves to their own journal', { tag: [
   await clickButton(page, 'Show me');
   await expect(page.getByText('Written on the train.')).toBeVisible();
 });
+
+test('a member reports a page', { tag: ['@shared-books'] }, async ({ page }) => {
+  const member = await createAccount();
+  await createFriendsBook(member);
+  await openApp(page, { session: member, path: '/shared-books' });
+  await clickButton(page, 'Riya wrote a page');
+  await clickButton(page, /^More/);
+  await clickButton(page, 'Report this page');
+  await page.getByRole('radio', { name: 'Bullying or threats' }).click();
+  await clickButton(page, 'Send report');
+
+  await expect(page.getByText('Report sent.')).toBeVisible();
+});
