@@ -6,8 +6,10 @@ import { Illustration, type Artwork } from './illustration';
 import { Column } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 const ARTWORK_HEIGHT = 88;
+const NARROW_ROW_ARTWORK_HEIGHT = 64;
 
 interface ArtworkTileProps {
   caption?: string;
@@ -23,19 +25,24 @@ interface ArtworkTileProps {
 export function ArtworkTile({ caption, title, summary, artwork, color, isWide = false, onPress }: ArtworkTileProps) {
   const { isLargeText } = useTheme();
   const isRow = isWide && !isLargeText;
+  const isNarrowRow = useIsNarrowWindow() && isRow;
   return (
     <PressableCard
       label={createAccessibleName(caption, title, summary)}
       color={color}
       onPress={onPress}
-      style={[styles.tile, isRow ? styles.row : styles.column]}
+      style={[styles.tile, isRow ? styles.row : styles.column, isNarrowRow && styles.narrowRow]}
     >
       <Column gap="xxs" style={isRow && styles.fill}>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}
         <Text variant="heading">{title}</Text>
         <Text variant="bodySmall">{summary}</Text>
       </Column>
-      <Illustration artwork={artwork} height={ARTWORK_HEIGHT} style={!isRow && styles.artwork} />
+      <Illustration
+        artwork={artwork}
+        height={isNarrowRow ? NARROW_ROW_ARTWORK_HEIGHT : ARTWORK_HEIGHT}
+        style={!isRow && styles.artwork}
+      />
     </PressableCard>
   );
 }
@@ -44,6 +51,7 @@ const styles = StyleSheet.create({
   tile: { padding: 14 },
   column: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: 8 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
+  narrowRow: { paddingVertical: 14 },
   fill: { flex: 1 },
   artwork: { alignSelf: 'flex-end' },
 });

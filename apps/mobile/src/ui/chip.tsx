@@ -29,7 +29,7 @@ export function Chip({
   script,
   role = isSelected === undefined ? 'button' : 'checkbox',
 }: ChipProps) {
-  const { colors, iconScale } = useTheme();
+  const { colors, iconScale, isLargeText } = useTheme();
   const ChipIcon = isSelected ? CheckIcon : icon;
   const foregroundColor = isSelected ? colors.onPrimary : colors.textPrimary;
 
@@ -45,6 +45,7 @@ export function Chip({
       <Animated.View
         style={[
           styles.chip,
+          isLargeText && styles.largeChip,
           { transitionProperty: 'backgroundColor', transitionDuration: motion.durationMs.fast },
           variant === 'filled'
             ? { backgroundColor: colors.surface }
@@ -158,6 +159,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
   },
+  // Scripts differ in line height, so the chips of a row grow to its tallest.
+  largeChip: { flexGrow: 1 },
   icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', columnGap: spacing.sm, rowGap: spacing.xs },

@@ -32,9 +32,12 @@ export function parseSearchTerms(query: string): string[] {
     .filter((term) => term !== '');
 }
 
+const UNPUNCTUATED_LINE_END_PATTERN = /([^\s.!?।…,:;]) *\n/g;
+
 /** Starts shortly before the first match. Whole words are marked, so that a highlight never splits a conjunct. */
 export function createSearchExcerpt(text: string, terms: readonly string[]): ExcerptSegment[] {
-  const words = text.split(/\s+/).filter((word) => word !== '');
+  const singleLineText = text.trim().replace(UNPUNCTUATED_LINE_END_PATTERN, '$1 · ');
+  const words = singleLineText.split(/\s+/).filter((word) => word !== '');
   const normalizedWords = terms.length === 0 ? [] : normalizeSearchText(words.join('\n')).split('\n');
   const matchFlags = normalizedWords.map((word) => terms.some((term) => word.includes(term)));
   const startIndex = Math.max(0, matchFlags.indexOf(true) - EXCERPT_LEADING_WORD_COUNT);

@@ -37,6 +37,12 @@ describe('parseSearchTerms', () => {
 });
 
 describe('createSearchExcerpt', () => {
+  it('separates lines that end without punctuation', () => {
+    expect(createSearchExcerpt('A good day.\nCall Nani\nOne chapter\n', [])[0].text).toBe(
+      'A good day. Call Nani · One chapter',
+    );
+  });
+
   it('starts four words before the first match', () => {
     expect(createSearchExcerpt('a b c d e f Optics g', ['optics'])).toEqual([
       { text: '…c d e f ', isMatch: false },

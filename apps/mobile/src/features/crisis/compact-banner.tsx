@@ -38,7 +38,7 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
 
   return (
     <Column
-      style={isLargeText && styles.belowTallHeader}
+      style={{ paddingTop: isLargeText ? spacing.md : spacing.xs }}
       onLayout={(event) => reserveHeight(event.nativeEvent.layout.height + spacing.xs)}
     >
       <Card color="successContainer" style={styles.card}>
@@ -66,6 +66,5 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.md },
-  belowTallHeader: { paddingTop: spacing.md },
   row: { flex: 1 },
 });

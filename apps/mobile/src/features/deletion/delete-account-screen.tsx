@@ -8,8 +8,8 @@ import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAccount } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { RadioGroup } from '../../ui/choice';
+import { FieldError } from '../../ui/field-frame';
 import { PageHeading } from '../../ui/headings';
-import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { DeletionEffects } from './deletion-effects';
 import { useAccountDeletion } from './use-account-deletion';
@@ -30,7 +30,7 @@ export function DeleteAccountScreen() {
     <Screen
       footer={
         <>
-          {error && <Notice kind="error" message={getErrorMessage(error)} />}
+          {error && <FieldError align="center" message={getErrorMessage(error)} />}
           <Button
             variant="destructive"
             label={t(`${mode}.action`)}

@@ -11,13 +11,13 @@ import { spacing } from '../../ui/tokens';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import type { EditorSession } from './editor-session';
 
-/** In Indic scripts the text does not fit between Done and the help button, so an icon replaces it. */
+/** Large or Indic text does not fit between Done and the help button, so an icon replaces it. */
 function DraftStoredLabel() {
   const { t } = useTranslation('journal-editor');
-  const { script, colors, colorScheme } = useTheme();
+  const { script, isLargeText, colors, colorScheme } = useTheme();
   const isNarrowWindow = useIsNarrowWindow();
   const color = colorScheme === 'dark' ? colors.textSecondary : paperColors.textSecondary;
-  if (script !== 'latin') {
+  if (script !== 'latin' || isLargeText) {
     return (
       <View accessible role="img" aria-label={t('draftStored')} style={isNarrowWindow && styles.narrowIcon}>
         <CheckCircleIcon size={20} color={color} />

@@ -26,9 +26,7 @@ export function MicrophoneProblemSheet({ problem, onClose }: MicrophoneProblemSh
     <Sheet
       isVisible
       onClose={onClose}
-      header={
-        <Illustration artwork={isDenied ? artworks.emptyPermission : artworks.emptyError} width="100%" height={160} />
-      }
+      header={<Illustration artwork={isDenied ? artworks.emptyPermission : artworks.emptyError} width={150} />}
       title={t(`microphoneProblems.${problem}.title`)}
       message={t(`microphoneProblems.${problem}.message`)}
       footer={

@@ -26,7 +26,7 @@ interface CheckInButtonProps {
 
 function CheckInButton({ record, dayLabel, onPress }: CheckInButtonProps) {
   const { t } = useTranslation(['mood', 'common']);
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { mood } = record.data.moodEntry;
   const moodName = t(`common:moods.${mood}`);
   const time = useFormatters().formatTime(record.createdAt);
@@ -34,7 +34,10 @@ function CheckInButton({ record, dayLabel, onPress }: CheckInButtonProps) {
     <PressableScale
       label={t('week.edit', { mood: moodName, day: dayLabel, time })}
       onPress={onPress}
-      style={[styles.checkIn, { backgroundColor: moodColors[mood].container[colorScheme] }]}
+      style={[
+        styles.checkIn,
+        { backgroundColor: moodColors[mood].container[colorScheme], borderColor: colors.divider },
+      ]}
     >
       <MoodCharacter mood={mood} size={30} />
       <Text variant="label">{moodName}</Text>
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
   dayContent: { flex: 1 },
   checkIn: {
     ...shapes.card,
+    borderWidth: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -44,7 +44,7 @@ export function PromptPickerScreen() {
 
   return (
     <Screen
-      title={t('picker.title', { count: JOURNAL_PROMPTS.length })}
+      title={t('picker.title', { count: themePrompts.length })}
       navigation="close"
       isScrollable={false}
       isPadded={false}

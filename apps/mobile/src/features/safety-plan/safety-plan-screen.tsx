@@ -63,7 +63,9 @@ function SafetyPlanContent() {
       {canEdit && <PlanRevisions />}
       <Column>
         <IconLine icon={LockSimpleIcon}>{t('privacy')}</IconLine>
-        <RecordSyncLabel recordId="safety_plan" />
+        <Column align="flex-end">
+          <RecordSyncLabel recordId="safety_plan" />
+        </Column>
       </Column>
     </Screen>
   );

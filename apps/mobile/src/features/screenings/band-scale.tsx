@@ -15,7 +15,7 @@ const MAX_LABEL_COUNT = 4;
 export function BandScale({ result: { tool, score, band } }: { result: ScoredResult }) {
   const { t } = useTranslation('screenings');
   const { colors, colorScheme, isLargeText, script } = useTheme();
-  const inactiveColor = colorScheme === 'dark' ? colors.background : colors.surfaceRaised;
+  const inactiveColor = colorScheme === 'dark' ? colors.divider : colors.surfaceRaised;
   const bands = SCORE_BANDS[tool];
   const hasRoomForLabels = bands.length <= MAX_LABEL_COUNT && script === 'latin' && !isLargeText;
   const outerBands = bands.filter((_, index) => index === 0 || index === bands.length - 1);

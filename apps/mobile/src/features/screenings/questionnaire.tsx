@@ -35,7 +35,9 @@ export function Questionnaire(props: QuestionnaireOptions) {
   };
   const footer = (
     <>
-      {hasSaveFailed && <Notice kind="error" message={t('question.saveFailed')} />}
+      {hasSaveFailed && (
+        <Notice kind="error" message={t(isLastItem ? 'question.saveFailed' : 'question.draftFailed')} />
+      )}
       {hasRiskAnswer && isHeightLimited && (
         // The button covers the last answers when it appears, or follows them in a footer that large text unpinned.
         <Column onLayout={answer === null ? undefined : scrollToEnd}>

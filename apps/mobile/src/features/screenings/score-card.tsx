@@ -29,7 +29,7 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
   const scoreLineHeight = getTypeStyle('display', 'latin', fontScale).lineHeight;
 
   return (
-    <Card color={isProminent ? 'breathing' : 'surface'} style={styles.card}>
+    <Card color={isProminent ? 'breathing' : 'surface'} style={isProminent && styles.prominentCard}>
       <View>
         <Text variant="caption">
           {t('result.source', { instrument: INSTRUMENTS[tool].name, date: formatLocalDate(localDate, 'dayMonth') })}
@@ -59,5 +59,5 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xl },
+  prominentCard: { padding: spacing.xl },
 });

@@ -86,36 +86,30 @@ function NoteReview({ note }: { note: SupporterNote }) {
       )}
     </>
   );
+  const senderRow = (
+    <Row>
+      <View style={styles.sender}>
+        <Text variant="label">{t('review.from', { name })}</Text>
+        <Text variant="caption" color={areButtonsPinned ? 'textPrimary' : 'textSecondary'}>
+          {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
+        </Text>
+      </View>
+      {!isKept && <NoteOptionsButton />}
+    </Row>
+  );
   const decision = (
     <Column>
       <Text role="heading" variant="heading">
         {t(isKept ? 'review.keptTitle' : 'review.question')}
       </Text>
       <Text variant="bodySmall">{isKept ? t('review.keptMessage') : t('review.privacy', { name })}</Text>
-      {!areButtonsPinned && <Column style={styles.buttons}>{buttons}</Column>}
+      <Column style={styles.buttons}>{areButtonsPinned ? senderRow : buttons}</Column>
     </Column>
   );
 
   return (
     <>
-      <OpenBookScreen
-        title={t('review.title')}
-        footer={
-          areButtonsPinned ? (
-            buttons
-          ) : (
-            <Row>
-              <View style={styles.sender}>
-                <Text variant="label">{t('review.from', { name })}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
-                </Text>
-              </View>
-              {!isKept && <NoteOptionsButton />}
-            </Row>
-          )
-        }
-      >
+      <OpenBookScreen title={t('review.title')} footer={areButtonsPinned ? buttons : senderRow}>
         <StickyNotePage
           seed={id}
           text={text}
