@@ -7,7 +7,7 @@ const LAYOUT_DELAY_MS = 500;
 /** The top inset, the header row and a gap. */
 const CONTENT_TOP = 120;
 const MIN_HIDDEN_HEIGHT = 40;
-const MAX_FULL_LENGTH_HEIGHT = 3400;
+const MAX_FULL_LENGTH_HEIGHT = 6000;
 
 export interface CaptureDevice {
   page: Page;
