@@ -13,6 +13,7 @@ import help from '../../assets/illustrations/help.svg';
 import journalCover from '../../assets/illustrations/journal-cover.svg';
 import mail from '../../assets/illustrations/mail.svg';
 import paperKraft from '../../assets/illustrations/paper-kraft.svg';
+import sunrise from '../../assets/illustrations/sunrise.svg';
 import type { Artwork } from './illustration';
 
 export const artworks = {
@@ -31,4 +32,5 @@ export const artworks = {
   journalCover: { source: journalCover, aspectRatio: 220 / 300 },
   mail: { source: mail, aspectRatio: 200 / 160 },
   paperKraft: { source: paperKraft, aspectRatio: 1 },
+  sunrise: { source: sunrise, aspectRatio: 200 / 160 },
 } satisfies Record<string, Artwork>;

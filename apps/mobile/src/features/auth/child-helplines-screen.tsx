@@ -24,7 +24,7 @@ export function ChildHelplinesScreen() {
   return (
     <Screen navigation="close" onBack={() => router.dismissTo('/welcome')} backgroundColor="crisisBackground">
       <Column gap="xxs">
-        <StepIllustration artwork={artworks.help} />
+        <StepIllustration artwork={artworks.sunrise} />
         <PageHeading title={t('childHelplines.title')} message={t('childHelplines.message')} align="center" />
       </Column>
       <HotlineDirectory {...listHotlines({ countryCode: countryChoice.value, age: CHILD_AGE, now })} />

@@ -11,6 +11,7 @@ import { IconLine } from '../../ui/icon-line';
 import { Illustration } from '../../ui/illustration';
 import { insertEmailLineBreak } from '../../ui/line-breaks';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
 import { useAuthFlow } from './auth-flow';
 import globeSource from './globe.svg';
 import { createProfileForm } from './profile-form';
@@ -24,7 +25,8 @@ export function NoAccountScreen() {
   const { sentCode, profileForm } = useAuthFlow();
   const deviceCountryCode = useCountryCode();
   const country = useSignInCountry();
-  const hasArtworkSpace = useHasArtworkSpace();
+  const { isLargeText } = useTheme();
+  const artworkHeight = useHasArtworkSpace() ? 200 : 88;
   if (sentCode === null) return <Redirect href="/sign-in" />;
 
   function startSignUp() {
@@ -46,7 +48,7 @@ export function NoAccountScreen() {
         </>
       }
     >
-      {hasArtworkSpace && <Illustration artwork={GLOBE_ARTWORK} width="100%" height={200} />}
+      {!isLargeText && <Illustration artwork={GLOBE_ARTWORK} width="100%" height={artworkHeight} />}
       <PageHeading title={t('noAccount.title')} message={t('noAccount.message')} align="center" />
       <Card>
         <IconLine icon={EnvelopeSimpleIcon}>{insertEmailLineBreak(sentCode.email)}</IconLine>

@@ -14,7 +14,7 @@ import { NumberedSection } from './numbered-section';
 const ARTWORK_BY_NOTICE = {
   privacy: lockArtworks.lockedJournal,
   terms: artworks.emptyJournal,
-  'crisis-protocol': artworks.help,
+  'crisis-protocol': artworks.sunrise,
 };
 
 export function NoticeView({ name }: { name: LegalNoticeName }) {

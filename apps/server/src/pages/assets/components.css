@@ -258,7 +258,12 @@ ol.list li::before,
   overflow-wrap: anywhere;
 }
 
+.credits .card {
+  margin: 4px 0 12px;
+}
+
 .credits dt {
+  font-size: var(--font-size-small);
   font-weight: 700;
 }
 
