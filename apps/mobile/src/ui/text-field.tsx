@@ -11,6 +11,7 @@ import { Text } from './text';
 import { TextInput, type TextInputProps, type TextInputRef } from './text-input';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
+import { getTypeStyle } from './typography';
 
 interface TextFieldProps extends TextInputProps {
   onChangeText: (text: string) => void;
@@ -39,7 +40,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation('ui');
-  const { colors, iconScale } = useTheme();
+  const { colors, iconScale, script, fontScale } = useTheme();
   const inputRef = useRef<TextInputRef>(null);
   const frameRef = useRef<HostInstance>(null);
   const setFocusedField = use(SetFocusedFieldContext);
@@ -88,7 +89,7 @@ export function TextField({
                 onBlur?.(event);
               }}
               style={[
-                multiline ? styles.multilineInput : styles.input,
+                multiline ? styles.multilineInput : { minHeight: getTypeStyle('body', script, fontScale).lineHeight },
                 isLabelExpanded && StyleSheet.absoluteFill,
                 style,
               ]}
@@ -113,6 +114,5 @@ const styles = StyleSheet.create({
   frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   content: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: 6 },
   multilineContent: { gap: spacing.xxs, paddingVertical: 10 },
-  input: { minHeight: 24 },
   multilineInput: { minHeight: 96 },
 });
