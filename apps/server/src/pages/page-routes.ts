@@ -24,6 +24,7 @@ export type PageResult = Page | { redirectPath: string };
 interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCode'> {
   body: string;
   link?: { label: string; path: string };
+  footnote?: string;
   /** The default depends on statusCode. */
   illustration?: 'empty-error' | 'empty-permission' | 'illustration-mail';
 }
@@ -32,11 +33,12 @@ interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCo
 export function createMessagePage({
   body,
   link,
+  footnote,
   statusCode = 200,
   illustration = statusCode >= 400 ? 'empty-error' : 'illustration-mail',
   ...page
 }: MessagePageOptions): Page {
-  return { ...page, statusCode, templatePath: 'pages/message', data: { body, link, illustration } };
+  return { ...page, statusCode, templatePath: 'pages/message', data: { body, link, footnote, illustration } };
 }
 
 function sendPage(

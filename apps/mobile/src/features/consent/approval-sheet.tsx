@@ -67,6 +67,11 @@ export function ApprovalSheet({ link, isSending, requestError, onApprove, ...she
         </>
       }
     >
+      <Card>
+        <Text variant="bodyStrong">{t(`approval.storage.title.${link.region}`)}</Text>
+        <IconLine icon={CloudIcon}>{t('approval.storage.server', { name })}</IconLine>
+        <IconLine icon={DeviceMobileIcon}>{t('approval.storage.phone')}</IconLine>
+      </Card>
       {link.isNameRequired && (
         <TextField
           label={t('approval.nameLabel', { name })}
@@ -78,11 +83,6 @@ export function ApprovalSheet({ link, isSending, requestError, onApprove, ...she
           autoCorrect={false}
         />
       )}
-      <Card>
-        <Text variant="bodyStrong">{t(`approval.storage.title.${link.region}`)}</Text>
-        <IconLine icon={CloudIcon}>{t('approval.storage.server', { name })}</IconLine>
-        <IconLine icon={DeviceMobileIcon}>{t('approval.storage.phone')}</IconLine>
-      </Card>
       <ValidatedField isInvalid={confirmationError !== null}>
         <Checkbox label={t('approval.confirmation')} isChecked={isAdultConfirmed} onChange={setIsAdultConfirmed} />
       </ValidatedField>

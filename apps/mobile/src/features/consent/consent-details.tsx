@@ -4,6 +4,7 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
@@ -20,15 +21,21 @@ const POINTS = [
 
 export function ConsentDetailsSkeleton() {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.skeleton}>
       <Column gap="md" align="center">
         <Skeleton height={132} width={132} radius={40} />
         <Skeleton height={28} width="75%" />
+        <Skeleton height={28} width="60%" />
         <Skeleton height={14} width="90%" />
+        <Skeleton height={14} width="80%" />
       </Column>
       {POINTS.map(({ key }) => (
         <Skeleton key={key} height={52} />
       ))}
+      <Column style={styles.skeletonActions}>
+        <Skeleton height={56} />
+        <Skeleton height={56} />
+      </Column>
     </SkeletonGroup>
   );
 }
@@ -68,3 +75,8 @@ export function ConsentDetails({ childName: name }: { childName: string }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1 },
+  skeletonActions: { marginTop: 'auto' },
+});

@@ -5,7 +5,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { DataSection } from '../account/data-section';
 import { SignOutSheet } from '../account/sign-out-sheet';
@@ -38,7 +39,7 @@ export function ParentApprovalScreen() {
   const { t } = useTranslation(['consent', 'account', 'hotlines']);
   const { formatDate } = useFormatters();
   const { isLargeText } = useTheme();
-  const hasProgressSpace = !useIsNarrowWindow() && !isLargeText;
+  const hasApprovalStepSpace = !useIsNarrowWindow() && !isLargeText;
   const isCallButtonPinned = useIsCallButtonPinned();
   const query = useConsentOverview();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -63,8 +64,13 @@ export function ParentApprovalScreen() {
       navigation="none"
       headerLeading={
         <>
-          <IconButton icon={GearSixIcon} label={t('account:settings.title')} onPress={() => router.push('/settings')} />
-          {purgeAt !== null && hasProgressSpace && <SignUpProgress stepName="code" hasApprovalStep />}
+          <IconButton
+            icon={GearSixIcon}
+            label={t('account:settings.title')}
+            onPress={() => router.push('/settings')}
+            style={styles.settingsButton}
+          />
+          {purgeAt !== null && <SignUpProgress stepName="code" hasApprovalStep={hasApprovalStepSpace} />}
         </>
       }
       footer={isCallButtonPinned && <HotlineCallButton />}
@@ -92,3 +98,7 @@ export function ParentApprovalScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  settingsButton: { marginLeft: -spacing.xs },
+});

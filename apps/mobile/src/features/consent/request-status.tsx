@@ -70,6 +70,8 @@ export function RequestStatus({ status, request }: { status: PendingStatus; requ
   const { t } = useTranslation('consent');
   // With large text, the visibility lines would push the actions out of view.
   const { isLargeText } = useTheme();
+  const isRefused = status === 'declined' || status === 'revoked';
+  const visibilityLines = !isRefused && <ParentVisibilityLines />;
   return (
     <Column gap="lg">
       <StepScene name={SCENE_BY_STATUS[status]} />
@@ -86,9 +88,9 @@ export function RequestStatus({ status, request }: { status: PendingStatus; requ
           />
         </Text>
       </Column>
-      {!isLargeText && <ParentVisibilityLines />}
+      {!isLargeText && visibilityLines}
       {request ? <RequestActions request={request} /> : <Button label={t('ask')} onPress={openRequestForm} />}
-      {isLargeText && <ParentVisibilityLines />}
+      {isLargeText && visibilityLines}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { LINK_ERROR_STATUS, type ConsentAnswer, type ErrorCode } from '@wellness/domain';
+import { LINK_ERROR_STATUS, type ConsentAnswer, type ErrorCode, type Language } from '@wellness/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { prepareErrorReply } from '../../http/error-handler.ts';
@@ -6,6 +6,7 @@ import { languageSchema, typedInputSchema } from '../../http/schemas.ts';
 import { getPageLanguage } from '../../pages/page-languages.ts';
 import { createMessagePage, registerPageRoute, type Page } from '../../pages/page-routes.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { displayNameSchema } from '../account/account-schemas.ts';
 import { linkParamsSchema } from '../links/link-tokens.ts';
 import { answerConsentRequest, previewConsentLink } from './consent-answer-service.ts';
 
@@ -25,6 +26,20 @@ const answerFormSchema = Joi.object<AnswerForm, true>({
   language: languageSchema,
 });
 
+/** The button and footnote below the outcome of a request. */
+function getNextStep(
+  context: ServerContext,
+  language: Language,
+  { mayHaveParentPage }: { mayHaveParentPage: boolean },
+) {
+  const t = context.translator.getFixedT(language, 'consent-message');
+  if (mayHaveParentPage) return { link: { label: t('parents:openPage'), path: `/parent?language=${language}` } };
+  return {
+    link: { label: t('approval.storage.link'), path: `/legal/privacy?language=${language}` },
+    footnote: t('result.closePage'),
+  };
+}
+
 /** The form of an open link, otherwise what happened to the link and what to do. */
 async function createConsentPage(
   context: ServerContext,
@@ -37,22 +52,25 @@ async function createConsentPage(
   const t = context.translator.getFixedT(language, 'consent-message');
 
   if (preview.errorCode !== null) {
-    const parentPageLink = { label: t('parents:openPage'), path: `/parent?language=${language}` };
+    const isUsed = preview.errorCode === 'link_used';
     return createMessagePage({
       language,
       statusCode: LINK_ERROR_STATUS[preview.errorCode],
       title: t(`linkErrors.${preview.errorCode}.title`),
       body: t(`linkErrors.${preview.errorCode}.body`),
-      ...(preview.errorCode === 'link_used' && { link: parentPageLink, illustration: 'illustration-mail' }),
+      illustration: isUsed ? 'illustration-mail' : 'empty-error',
+      ...getNextStep(context, language, { mayHaveParentPage: isUsed }),
     });
   }
 
+  // errorCode names only the first invalid field, and the form marks all of them.
+  const isNameInvalid = form.decision === 'approved' && displayNameSchema.validate(form.parentName).error !== undefined;
   return {
     templatePath: 'features/consent/approval',
     language,
     statusCode: form.statusCode,
     title: t('request.title', { name: preview.childName }),
-    data: { ...preview, t, language, form },
+    data: { ...preview, t, language, form, isNameInvalid },
   };
 }
 
@@ -78,6 +96,7 @@ export function registerConsentPages(app: FastifyInstance, context: ServerContex
           title: t(`result.${decision}.title`, { name }),
           body: t(`result.${decision}.body`, { name }),
           illustration: decision === 'approved' ? 'illustration-mail' : 'empty-permission',
+          ...getNextStep(context, language, { mayHaveParentPage: decision === 'approved' }),
         });
       } catch (error) {
         const errorCode = prepareErrorReply(error, request, reply).code;
