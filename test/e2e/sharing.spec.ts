@@ -11,7 +11,7 @@ function clickButton(page: Page, name: string | RegExp) {
 
 /** Starts on the invite form. Returns the URL that reaches the share sheet. */
 async function shareInvite(page: Page, name: string) {
-  await page.getByRole('textbox', { name: 'Who is it for?' }).fill(name);
+  await page.getByRole('textbox', { name: 'Their name' }).fill(name);
   await clickButton(page, 'Create the link');
   await clickButton(page, 'Share the link');
   return new URL(/http\S+/.exec(String(await listPreviewEvents(page, 'shareText')))![0]);

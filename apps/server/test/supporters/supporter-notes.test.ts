@@ -174,6 +174,15 @@ describe('note page', () => {
     expect((await getPage(invite.path)).body).toContain(expectedTitle);
   });
 
+  it('returns the text without a send button once the link is revoked', async () => {
+    const owner = await server.createUser();
+    const invite = await createInvite(owner);
+    await revokeInvite(owner, invite);
+    const { body } = await postForm(invite.path, { text: 'Well done.' });
+    expect(body).toContain('Well done.');
+    expect(body).not.toContain('Send note');
+  });
+
   it('explains a link from another region', async () => {
     expect((await getPage(`/invite/eu-${'0'.repeat(40)}`)).body).toContain('This link is for another country');
   });

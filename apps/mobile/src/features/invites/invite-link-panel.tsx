@@ -1,5 +1,6 @@
 import { APP_NAME, INVITE_VALIDITY_DAY_COUNT, SCRIPT_BY_LANGUAGE, type Invite } from '@wellness/domain';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useServices } from '../../data/services-context';
 import { useTranslationIn } from '../../i18n/use-translation-in';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SkeletonList } from '../../ui/skeleton';
@@ -22,6 +24,11 @@ interface InviteLinkPanelProps {
   onRevoked: () => void;
 }
 
+/** Removes the scheme, and replaces the token, which is wider than a line, with an ellipsis. */
+function abbreviateUrl(url: string): string {
+  return url.replace(/^https?:\/\//, '').replace(/[^/]+$/, '…');
+}
+
 export function InviteLinkPanel({ invite, onSharingChange, onRevoked }: InviteLinkPanelProps) {
   const { t } = useTranslation('invites');
   const translateMessage = useTranslationIn(invite.language, 'invite-message');
@@ -31,11 +38,15 @@ export function InviteLinkPanel({ invite, onSharingChange, onRevoked }: InviteLi
   const [outcome, setOutcome] = useState<'copied' | 'copyFailed' | 'shareFailed' | null>(null);
   if (translateMessage === null) return <SkeletonList rowCount={2} />;
 
-  const message = translateMessage(invite.bookId === null ? 'note.shareText' : 'join.shareText', {
-    url: invite.url,
-    dayCount: INVITE_VALIDITY_DAY_COUNT,
-    appName: APP_NAME,
-  });
+  const formatMessage = (url: string) =>
+    translateMessage(invite.bookId === null ? 'note.shareText' : 'join.shareText', {
+      url,
+      dayCount: INVITE_VALIDITY_DAY_COUNT,
+      appName: APP_NAME,
+    }).trim();
+  const message = formatMessage(invite.url);
+  // After a clipboard failure the user selects the text, which must then contain the full URL.
+  const isSelectable = outcome === 'copyFailed';
 
   async function shareMessage() {
     onSharingChange(true);
@@ -59,9 +70,10 @@ export function InviteLinkPanel({ invite, onSharingChange, onRevoked }: InviteLi
   return (
     <>
       <Card color="accentContainer">
-        <Text selectable variant="bodySmall" script={SCRIPT_BY_LANGUAGE[invite.language]}>
-          {message}
+        <Text selectable={isSelectable} variant="bodySmall" script={SCRIPT_BY_LANGUAGE[invite.language]}>
+          {isSelectable ? message : formatMessage('')}
         </Text>
+        {!isSelectable && <IconLine icon={LinkSimpleIcon}>{abbreviateUrl(invite.url)}</IconLine>}
       </Card>
       {outcome && (
         <Notice isAnnounced kind={outcome === 'copied' ? 'success' : 'info'} message={t(`link.${outcome}`)} />

@@ -1,17 +1,17 @@
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { PushPinSlashIcon } from 'phosphor-react-native/src/icons/PushPinSlash';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/button';
 import { useSafetyPlan } from './use-safety-plan';
 
-interface PinNoteButtonProps {
+interface PinNoteButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
   noteId: string;
   text: string;
   authorName: string;
 }
 
 /** Copies a supporter's note into the reasons to keep going, or removes the copy. */
-export function PinNoteButton({ noteId, text, authorName }: PinNoteButtonProps) {
+export function PinNoteButton({ noteId, text, authorName, size = 'small', style }: PinNoteButtonProps) {
   const { t } = useTranslation('safety-plan');
   const { plan, saveItem, removeItem } = useSafetyPlan();
   const isPinned = plan.reasonsForLiving.some(({ id }) => id === noteId);
@@ -24,10 +24,11 @@ export function PinNoteButton({ noteId, text, authorName }: PinNoteButtonProps) 
   return (
     <Button
       variant="secondary"
-      size="small"
+      size={size}
       icon={isPinned ? PushPinSlashIcon : PushPinIcon}
       label={t(isPinned ? 'unpinNote' : 'pinNote')}
       onPress={togglePin}
+      style={style}
     />
   );
 }

@@ -4,10 +4,13 @@ import {
   NOTE_MAX_GRAPHEME_COUNT,
   SUPPORTER_NOTE_OPENINGS,
 } from '@wellness/domain';
+import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useErrorMessage } from '../../data/api/use-error-message';
+import { useServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { paperColors } from '../../ui/colors';
@@ -17,12 +20,14 @@ import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
 import { Column, Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { StickyNote } from '../../ui/sticky-note';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
+import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
-import { useLinkErrorMessage } from '../invites/use-link-error-message';
+import { getLinkErrorCode } from '../invites/use-link-error-message';
 import { PaperBackground } from '../journal/paper-background';
 
 interface NoteFormProps {
@@ -34,18 +39,47 @@ interface NoteFormProps {
 }
 
 export function NoteForm({ inviterName: name, languageButton, isSending, sendError, onSend }: NoteFormProps) {
-  const { t } = useTranslation(['invite-message', 'supporters']);
-  const getErrorMessage = useLinkErrorMessage();
+  const { t } = useTranslation(['invite-message', 'supporters', 'invites']);
+  const getErrorMessage = useErrorMessage();
+  const { clipboard } = useServices();
+  const minLineCount = useIsWindowShort() ? 4 : 7;
   const [text, setText] = useState('');
   const [shouldShowError, setShouldShowError] = useState(false);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const textErrorCode = findSupporterNoteError(text);
+  const linkErrorCode = getLinkErrorCode(sendError);
   const hasText = text.trim() !== '';
   const requestExit = hasText ? () => setIsConfirmingExit(true) : navigateBack;
 
   function submitForm() {
     setShouldShowError(true);
     if (textErrorCode === null) onSend(text);
+  }
+
+  async function copyNote() {
+    if ((await clipboard.copyText(text)) === 'copied') showToast({ message: t('invites:link.copied') });
+    else showToast({ kind: 'error', message: t('invites:link.copyFailed') });
+  }
+
+  function renderFooter() {
+    if (linkErrorCode !== null) {
+      const message = t('note.linkUnusable', { title: t(`linkErrors.${linkErrorCode}.title`) });
+      return (
+        <>
+          <Notice kind="error" title={t('note.notSent')} message={message} />
+          <Button icon={CopyIcon} label={t('note.copy')} onPress={() => void copyNote()} />
+        </>
+      );
+    }
+    return (
+      <>
+        {shouldShowError && textErrorCode && <Notice kind="error" message={t(`errors.${textErrorCode}`)} />}
+        {sendError && !textErrorCode && (
+          <Notice kind="error" title={t('note.notSent')} message={getErrorMessage(sendError)} />
+        )}
+        <Button icon={PaperPlaneTiltIcon} label={t('note.send')} loading={isSending} onPress={submitForm} />
+      </>
+    );
   }
 
   return (
@@ -57,15 +91,7 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
         colorScheme="light"
         backgroundColor={paperColors.kraft}
         backdrop={<PaperBackground paper="kraft" />}
-        footer={
-          <>
-            {shouldShowError && textErrorCode && <Notice kind="error" message={t(`errors.${textErrorCode}`)} />}
-            {sendError && !textErrorCode && (
-              <Notice kind="error" title={t('note.notSent')} message={getErrorMessage(sendError)} />
-            )}
-            <Button icon={PaperPlaneTiltIcon} label={t('note.send')} loading={isSending} onPress={submitForm} />
-          </>
-        }
+        footer={renderFooter()}
       >
         <Column>
           <Text role="heading" variant="display">
@@ -82,7 +108,7 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
             placeholderTextColor={paperColors.textSecondary}
             value={text}
             onChangeText={setText}
-            style={styles.input}
+            style={{ minHeight: minLineCount * HANDWRITING_LINE_HEIGHT }}
           />
           <GraphemeCounter text={text} limit={NOTE_MAX_GRAPHEME_COUNT} color={paperColors.textSecondary} />
         </StickyNote>
@@ -123,5 +149,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     transform: [{ rotate: '-1.5deg' }],
   },
-  input: { minHeight: 7 * HANDWRITING_LINE_HEIGHT },
 });

@@ -1,6 +1,7 @@
 import type { SupporterNote } from '@wellness/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { useState } from 'react';
@@ -13,6 +14,7 @@ import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { paperColors } from '../../ui/colors';
 import { playHaptic } from '../../ui/haptics';
+import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
@@ -27,7 +29,7 @@ import { pagePadding } from '../journal/page-layout';
 import { StickyNotePage } from '../journal/sticky-note-page';
 import { PinNoteButton } from '../safety-plan/pin-note-button';
 import { DeleteNoteSheet } from './delete-note-sheet';
-import { NoteOptionsButton } from './note-options-button';
+import { NoteOptionsSheet } from './note-options-sheet';
 import { NoteSkeleton } from './note-skeleton';
 import { useKeepNote, useSupporterNote } from './use-supporter-notes';
 
@@ -38,7 +40,7 @@ function StatusBadge({ isKept }: { isKept: boolean }) {
   const { isLargeText } = useTheme();
   const StatusIcon = isKept ? CheckIcon : HourglassMediumIcon;
   return (
-    <Row gap="xs" style={styles.badge}>
+    <Row gap="xs" style={[styles.badge, isLargeText && styles.largeBadge]}>
       {!isLargeText && <StatusIcon size={16} weight="bold" color={paperColors.textSecondary} />}
       <Text variant="label" style={styles.badgeText}>
         {t(isKept ? 'review.kept' : 'waiting.title')}
@@ -53,11 +55,13 @@ function NoteReview({ note }: { note: SupporterNote }) {
   const getErrorMessage = useErrorMessage();
   const { mutate: keepNote, isPending, isSuccess: isKept, error } = useKeepNote(note.id);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const { id, text, authorName: name, createdAt } = note;
   const { isLargeText, script } = useTheme();
   // On a page that scrolls, the buttons would be out of view.
   const areButtonsPinned =
     useIsNarrowWindow() || isLargeText || script !== 'latin' || text.length > SHORT_NOTE_MAX_LENGTH;
+  const outlineStyle = !areButtonsPinned && styles.outlineOnPaper;
   useAnnouncement(isKept ? t('review.keptTitle') : null);
 
   const buttons = (
@@ -65,7 +69,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
       {error && <Notice kind="error" message={getErrorMessage(error)} />}
       {isKept ? (
         <>
-          <PinNoteButton noteId={id} text={text} authorName={name} />
+          <PinNoteButton noteId={id} text={text} authorName={name} size="regular" style={outlineStyle} />
           <Button label={t('common:actions.done')} onPress={navigateBack} />
         </>
       ) : (
@@ -81,6 +85,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
             label={t('review.remove')}
             disabled={isPending}
             onPress={() => setIsDeleting(true)}
+            style={outlineStyle}
           />
         </ButtonRow>
       )}
@@ -94,7 +99,9 @@ function NoteReview({ note }: { note: SupporterNote }) {
           {t('review.receivedAt', { date: formatDate(createdAt, 'dayMonth'), time: formatTime(createdAt) })}
         </Text>
       </View>
-      {!isKept && <NoteOptionsButton />}
+      {!isKept && (
+        <IconButton icon={DotsThreeIcon} label={t('options.title')} onPress={() => setAreOptionsVisible(true)} />
+      )}
     </Row>
   );
   const decision = (
@@ -119,6 +126,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
           footer={decision}
         />
       </OpenBookScreen>
+      <NoteOptionsSheet authorName={name} isVisible={areOptionsVisible} onClose={() => setAreOptionsVisible(false)} />
       {isDeleting && <DeleteNoteSheet note={note} onClose={() => setIsDeleting(false)} onDeleted={navigateBack} />}
     </>
   );
@@ -139,7 +147,7 @@ export function NoteReviewScreen() {
 const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
-    marginTop: spacing.xl,
+    marginTop: spacing.lg,
     marginBottom: spacing.sm,
     marginLeft: pagePadding.paddingLeft,
     marginRight: spacing.sm,
@@ -148,6 +156,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: paperColors.lined,
   },
+  largeBadge: { marginBottom: spacing.xl },
+  outlineOnPaper: { borderColor: paperColors.textSecondary },
   buttons: { paddingVertical: spacing.xs },
   sender: { flex: 1 },
   badgeText: { flexShrink: 1 },

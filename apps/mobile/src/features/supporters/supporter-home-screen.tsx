@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { NotificationList } from '../notifications/notification-list';
+import { useClearNotifications } from '../notifications/use-notifications';
 import { BookOverviewContent } from '../shared-books/book-overview-content';
 import { useBookOverview } from '../shared-books/use-books';
 
@@ -15,6 +16,8 @@ export function SupporterHomeScreen() {
   const { displayName } = useAccount();
   const query = useBookOverview();
   const refreshProps = usePullToRefresh();
+  // BookOverviewContent lists the new pages itself.
+  useClearNotifications('shared_entry');
   return (
     <Screen
       navigation="none"

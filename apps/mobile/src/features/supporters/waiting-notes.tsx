@@ -21,7 +21,7 @@ export function WaitingNotes({ notes }: { notes: SupporterNoteSummary[] }) {
         <Column gap="xl">
           <SectionHeader title={t('waiting.title')} />
           {notes.map((note) => (
-            <StickyNote key={note.id} seed={note.id} tapeColor="mint">
+            <StickyNote key={note.id} seed={note.id} variant="paper" tapeColor="mint">
               <Row gap="xs">
                 <View style={styles.link}>
                   <ListRow

@@ -43,19 +43,19 @@ const noteFormSchema = Joi.object<NoteForm, true>({
 
 function getErrorMessage(translator: Translator, language: Language, code: ErrorCode): string {
   const t = translator.getFixedT(language, 'invite-message');
-  if (code in LINK_ERROR_STATUS) {
-    return t('linkErrorMessage', { title: t(`linkErrors.${code}.title`), body: t(`linkErrors.${code}.body`) });
-  }
+  if (code in LINK_ERROR_STATUS) return t('note.linkUnusable', { title: t(`linkErrors.${code}.title`) });
   return t([`errors.${code}`, 'note.sendFailed']);
 }
 
-function createNotePage(translator: Translator, form: NoteForm, errorMessage?: string): Page {
+function createNotePage(translator: Translator, form: NoteForm, errorCode?: ErrorCode): Page {
   const t = translator.getFixedT(form.language, 'invite-message');
+  const errorMessage = errorCode && getErrorMessage(translator, form.language, errorCode);
+  const isLinkUsable = errorCode === undefined || !(errorCode in LINK_ERROR_STATUS);
   return {
     templatePath: 'features/supporters/note',
     language: form.language,
     title: t('note.title', { name: form.inviterName }),
-    data: { t, form, formId: NOTE_FORM_ID, errorMessage, openings: SUPPORTER_NOTE_OPENINGS },
+    data: { t, form, formId: NOTE_FORM_ID, errorMessage, isLinkUsable, openings: SUPPORTER_NOTE_OPENINGS },
     languageFormId: NOTE_FORM_ID,
   };
 }
@@ -90,8 +90,8 @@ export function registerNotePages(app: FastifyInstance, context: ServerContext):
         await submitSupporterNote(context, params.token, form.text);
         return createMessagePage({ language, title: t('note.sentTitle'), body: t('note.sentBody', { name }) });
       } catch (error) {
-        const errorMessage = getErrorMessage(translator, language, prepareErrorReply(error, request, reply).code);
-        return { ...createNotePage(translator, form, errorMessage), statusCode: reply.statusCode };
+        const { code } = prepareErrorReply(error, request, reply);
+        return { ...createNotePage(translator, form, code), statusCode: reply.statusCode };
       }
     },
   });

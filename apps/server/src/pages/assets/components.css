@@ -215,6 +215,15 @@ ol.list li::before,
   transform: skewY(-1deg);
 }
 
+/* Paper keeps its colors in dark mode. */
+.sticky-note.paper {
+  --text-primary: #24365e;
+  --text-secondary: #4f4536;
+  padding-top: 22px;
+  background: #ffe082;
+  color: var(--text-primary);
+}
+
 .sticky-note::before {
   content: '';
   position: absolute;
