@@ -212,7 +212,7 @@ export const screens: ScreenDefinition[] = [
     route: '(youth)/visibility',
     states: {
       people: { account, path: seedBeforePath('/visibility', seedSharing), prepare: waitForText('Appa') },
-      nobody: { path: '/visibility', prepare: waitForText('You share no book with anyone.') },
+      nobody: { path: '/visibility', prepare: waitForText('You aren’t sharing a book.') },
       ...createRequestStates({ path: '/visibility' }, '**/v1/books'),
     },
   },

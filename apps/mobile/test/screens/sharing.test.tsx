@@ -6,6 +6,7 @@ import { createSession } from '../support/create-session';
 import { renderApp } from '../support/render-app';
 
 const expiresAt = '2099-01-01T00:00:00.000Z';
+const LINK_TOKEN = `in-${'0'.repeat(40)}`;
 const INVITE = {
   id: 'i1',
   name: 'Paati',
@@ -60,8 +61,8 @@ describe('Who can see what', () => {
 
   it('does not call a group empty when it failed to load', async () => {
     await renderWithResponses('/visibility', { 'GET /v1/books': createErrorResponse('internal_error') });
-    await screen.findByText('This list didn’t load');
-    expect(screen.queryByText('You share no book with anyone.')).toBeNull();
+    await screen.findByText('Your list of people didn’t load');
+    expect(screen.queryByText(/You aren’t sharing a book/)).toBeNull();
   });
 });
 
@@ -79,6 +80,25 @@ describe('notes', () => {
     await fireEvent.press(await screen.findByText('Paati'));
     await pressButton('Share the link');
     await waitFor(() => expect(ports.linkSharer.sharedTexts).toEqual([expect.stringContaining(INVITE.url)]));
+  });
+
+  it('copies the full URL of an invite whose preview is abbreviated', async () => {
+    const { ports } = await renderWithResponses('/notes');
+    await fireEvent.press(await screen.findByText('Paati'));
+    await screen.findByText('in.test/invite/…');
+    await pressButton('Copy message');
+    await waitFor(() => expect(ports.clipboard.text).toContain('https://in.test/invite/1'));
+  });
+
+  it('offers to copy a note whose link was revoked while it was written', async () => {
+    const { ports } = await renderWithResponses(`/invite/${LINK_TOKEN}`, {
+      [`GET /v1/note-links/${LINK_TOKEN}`]: { errorCode: null, language: 'en', region: 'in', inviterName: 'Riya' },
+      [`POST /v1/note-links/${LINK_TOKEN}`]: createErrorResponse('link_revoked'),
+    });
+    await fireEvent.changeText(await screen.findByLabelText('Your note'), 'Well done.');
+    await pressButton('Send note');
+    await pressButton('Copy my note');
+    await waitFor(() => expect(ports.clipboard.text).toBe('Well done.'));
   });
 });
 

@@ -19,6 +19,7 @@ const ICON_BY_FAILURE = {
 };
 
 interface AttachmentPlaceholderProps {
+  kind?: 'photo' | 'drawing';
   /** Null while loading. */
   failure: AttachmentFailure | null;
   /** Omits the explanation, for a thumbnail. */
@@ -26,7 +27,7 @@ interface AttachmentPlaceholderProps {
 }
 
 /** Rendered instead of a photo or drawing that cannot be shown yet. */
-export function AttachmentPlaceholder({ failure, isCompact = false }: AttachmentPlaceholderProps) {
+export function AttachmentPlaceholder({ kind = 'photo', failure, isCompact = false }: AttachmentPlaceholderProps) {
   const { t } = useTranslation('attachments');
   const { colors } = useTheme();
   const FailureIcon = failure && ICON_BY_FAILURE[failure];
@@ -38,9 +39,14 @@ export function AttachmentPlaceholder({ failure, isCompact = false }: Attachment
         <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />
       )}
       {failure !== null && !isCompact && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t(`failures.${failure}`)}
-        </Text>
+        <View>
+          <Text variant="label" align="center">
+            {t(`${kind}.name`)}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t(`failures.${failure}`)}
+          </Text>
+        </View>
       )}
     </View>
   );

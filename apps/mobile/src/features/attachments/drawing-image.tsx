@@ -52,7 +52,7 @@ export function DrawingImage({ owner, drawing, isCompact = false }: DrawingImage
   if (strokes) return <CroppedStrokes strokes={strokes} isCompact={isCompact} />;
   return (
     <View style={isCompact ? styles.thumbnail : styles.placeholder}>
-      <AttachmentPlaceholder failure={error && getAttachmentFailure(error)} isCompact={isCompact} />
+      <AttachmentPlaceholder kind="drawing" failure={error && getAttachmentFailure(error)} isCompact={isCompact} />
     </View>
   );
 }

@@ -14,13 +14,15 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
-import leaves from './leaves.svg';
+import darkLeaves from './leaves-dark.svg';
+import lightLeaves from './leaves.svg';
 import { TINT_BY_PROMPT_THEME } from './prompt-tints';
 import { useAgeGroup } from './use-age-group';
 
 export function PromptOfDayCard() {
   const { t } = useTranslation('prompts');
-  const { colors, iconScale } = useTheme();
+  const { colors, colorScheme, iconScale } = useTheme();
+  const leaves = colorScheme === 'dark' ? darkLeaves : lightLeaves;
   const leavesWidth = useIsNarrowWindow() ? 60 : 76;
   const today = useToday();
   const [skipped, setSkipped] = useState({ localDate: today, count: 0 });

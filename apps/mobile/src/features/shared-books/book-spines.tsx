@@ -13,14 +13,21 @@ const SPINE_HEIGHTS = [236, 212];
 const TITLE_INSET = 72;
 
 export function BookSpines({ books }: { books: SharedBook[] }) {
-  const heights = useIsNarrowWindow() ? SPINE_HEIGHTS.slice(1) : SPINE_HEIGHTS;
-  return heights.map((height, index) => {
+  // A narrow shelf has no room for a tilted spine.
+  const isNarrowWindow = useIsNarrowWindow();
+  return SPINE_HEIGHTS.map((height, index) => {
     const book = books[index];
     if (book === undefined) return null;
     const backgroundColor = APPEARANCE_BY_COVER[book.cover].color;
     return (
       <PressableScale key={book.id} label={book.title} haptic="soft" onPress={() => openSharedBook(book.id)}>
-        <View style={[styles.spine, index > 0 && styles.tilted, { height, backgroundColor }]}>
+        <View
+          style={[
+            styles.spine,
+            isNarrowWindow ? styles.upright : index > 0 && styles.tilted,
+            { height, backgroundColor },
+          ]}
+        >
           <View style={styles.bands} />
           <View style={[styles.title, { width: height - TITLE_INSET }]}>
             <Text variant="heading" color={COVER_TEXT_COLOR} maxScale={1} numberOfLines={1}>
@@ -44,6 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: 5,
     backgroundImage: 'linear-gradient(to right, #00000024, #FFFFFF29 35%, #00000000 65%, #00000029)',
   },
+  upright: { marginLeft: spacing.xxs },
   tilted: { marginLeft: spacing.lg, transformOrigin: 'bottom left', transform: [{ rotate: '-4deg' }] },
   bands: {
     position: 'absolute',

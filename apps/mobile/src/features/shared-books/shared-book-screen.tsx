@@ -38,9 +38,14 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
   const refreshProps = usePullToRefresh();
   useClearNotifications('join_approval', book.id);
   useClearNotifications('shared_entry', book.id);
-  const coverWidth = useIsWindowShort() ? 124 : 164;
+  const isWindowShort = useIsWindowShort();
+  const coverWidth = isWindowShort ? 124 : 164;
   const buttonCount = book.isWritable ? 2 : 1;
   const openReader = () => router.push({ pathname: '/book', params: { bookId: book.id } });
+  // In a short window these precede the cover, which would push their buttons out of view.
+  const requestCards = book.joinRequests.map((request) => (
+    <JoinRequestCard key={request.id} bookId={book.id} request={request} />
+  ));
 
   return (
     <Screen
@@ -66,6 +71,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
         </Grid>
       }
     >
+      {isWindowShort && requestCards}
       <Column align="center" gap="md">
         <ClosedBook label={t('book.open', { title: book.title })} onOpen={openReader}>
           <BookCover cover={book.cover} title={book.title} width={coverWidth} />
@@ -83,9 +89,7 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
       )}
       <MovedWritingNotice />
       <DraftRecoveryCard bookId={book.id} />
-      {book.joinRequests.map((request) => (
-        <JoinRequestCard key={request.id} bookId={book.id} request={request} />
-      ))}
+      {!isWindowShort && requestCards}
       <BookMembers book={book} />
       <BookSettings book={book} />
     </Screen>
@@ -99,7 +103,7 @@ export function SharedBookScreen() {
   const book = query.data?.books.find(({ id }) => id === bookId);
   if (book) return <BookDetailScreen book={book} />;
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('book.title')}>
       {query.isSuccess && !query.isFetching ? (
         <StateView
           kind="empty"
@@ -108,7 +112,7 @@ export function SharedBookScreen() {
           action={{ label: t('book.seeBooks'), onPress: () => router.dismissTo('/shared-books') }}
         />
       ) : (
-        <MissingListView isFullScreen query={query} errorTitle={t('loadFailed')} skeleton={<BookSkeleton />} />
+        <MissingListView isFullScreen query={query} errorTitle={t('book.loadFailed')} skeleton={<BookSkeleton />} />
       )}
     </Screen>
   );
