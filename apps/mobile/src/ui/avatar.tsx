@@ -1,3 +1,4 @@
+import { getNameInitial } from '@wellness/domain';
 import { View } from 'react-native';
 import type { Tint } from './colors';
 import { Diamond } from './diamond';
@@ -6,10 +7,8 @@ import { getSeededTint } from './seeded-style';
 import { Text } from './text';
 import { ThemeOverride } from './theme';
 
-const INITIAL_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
-
 export function Avatar({ name, size = 48, tint = getSeededTint(name) }: { name: string; size?: number; tint?: Tint }) {
-  const initial = INITIAL_PATTERN.exec(name)?.[0].toUpperCase() ?? '';
+  const initial = getNameInitial(name);
   return (
     <View aria-hidden>
       <ThemeOverride colorScheme="light">

@@ -62,6 +62,16 @@ describe('the link to the parent page', () => {
     expect(knownResponse.body).toBe(unknownResponse.body);
   });
 
+  it('is not requested with an empty address', async () => {
+    const response = await submitForm('/parent', { email: '', language: 'en' });
+    expect(response.body).toContain('Please enter your email address.');
+  });
+
+  it('can be requested again with another address', async () => {
+    const response = await submitForm('/parent', { email: 'mistyped@example.test', language: 'en' });
+    expect(response.body).toContain('href="/parent?language=en"');
+  });
+
   it('is not mailed to an account that is no parent', async () => {
     const { email } = (await server.createUser()).account;
     await submitForm('/parent', { email, language: 'en' });

@@ -51,7 +51,8 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
   async function requestLink(request: FastifyRequest, email: string, language: Language): Promise<Page> {
     await requestParentPageLink(context, email, request.ip);
     const t = context.translator.getFixedT(language, 'parents');
-    return createMessagePage({ language, title: t('renewal.sentTitle'), body: t('renewal.sentBody') });
+    const link = { label: t('renewal.changeEmail'), path: `/parent?language=${language}` };
+    return createMessagePage({ language, title: t('renewal.sentTitle'), body: t('renewal.sentBody'), link });
   }
 
   registerPageRoute(app, context, 'GET /parent', {

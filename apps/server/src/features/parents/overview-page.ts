@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ALERT_GUIDE_STEPS, PARENT_NOTE_OPENINGS } from '@wellness/domain';
+import { ALERT_GUIDE_STEPS, getNameInitial, PARENT_NOTE_OPENINGS } from '@wellness/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { uuidSchema } from '../../http/schemas.ts';
@@ -42,6 +42,7 @@ export function registerOverviewPage(app: FastifyInstance, context: ServerContex
             t,
             children,
             child,
+            childInitial: child && getNameInitial(child.name),
             hasPin: parent.pinId !== null,
             outcomeText: query.outcome && t(TEXT_KEY_BY_OUTCOME[query.outcome]),
             paths: child && getChildPagePaths({ token, childId: child.id }, language),

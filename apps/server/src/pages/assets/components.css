@@ -47,8 +47,13 @@ summary::after {
   gap: 12px;
 }
 
-.person img {
+.avatar {
+  flex: none;
   width: 54px;
+  background: url('avatar.svg');
+  color: #1c2b2d;
+  font: var(--font-weight-heading) 21px/54px var(--font-display);
+  text-align: center;
 }
 
 .person :is(h2, p) {
@@ -207,7 +212,7 @@ ol.list li::before,
 .sticky-note {
   position: relative;
   margin: 24px 0 20px;
-  padding: 16px 12px 10px;
+  padding: 24px 12px 10px;
   border-radius: 4px;
   background: var(--accent-container);
   box-shadow: 0 4px 10px rgb(28 43 45 / 14%);
