@@ -90,6 +90,7 @@ export const screens: ScreenDefinition[] = [
         account: { hasHistory: true },
         path: '/export',
         prepare: ({ page }) => page.getByRole('radio', { name: /^My journal/ }).click(),
+        visibleText: 'To read or print',
       },
       'journal-ready': {
         account: { hasHistory: true },

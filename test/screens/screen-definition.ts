@@ -26,6 +26,8 @@ export interface ScreenState {
   prepare: (context: StateContext) => Promise<unknown>;
   /** English text whose element is scrolled to the top in every variant. */
   anchorText?: string;
+  /** English text whose element is scrolled into view only in the variants that would hide it. */
+  visibleText?: string;
 }
 
 export interface ScreenDefinition {

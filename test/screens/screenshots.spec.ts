@@ -12,6 +12,7 @@ import {
   waitForLayout,
   type CaptureDevice,
 } from './capture-device.ts';
+import { revealElement } from './reveal-element.ts';
 import { loadScreenDefinitions, type ScreenState } from './screen-definition.ts';
 import { applyVariant, VARIANTS, type VariantName } from './variants.ts';
 
@@ -68,6 +69,7 @@ for (const screen of screens) {
       await applyVariant(page, devTools, 'light');
       const session = await openState(page, state);
       const anchor = state.anchorText === undefined ? null : await page.getByText(state.anchorText).elementHandle();
+      const subject = state.visibleText === undefined ? null : await page.getByText(state.visibleText).elementHandle();
 
       const faults = new Set<string>();
       for (const variant of listVariants(stateIndex)) {
@@ -75,6 +77,7 @@ for (const screen of screens) {
         await screen.showVariant?.({ page, session }, VARIANTS[variant].language);
         await waitForLayout(page);
         if (anchor) await scrollBelowHeader(page, anchor);
+        if (subject) await revealElement(page, subject);
         const fileName = `${screen.name}.${stateName}.${variant}.png`;
         await page.screenshot({ path: `screenshots/${fileName}` });
         for (const fault of await listFaults(device, variant)) {
