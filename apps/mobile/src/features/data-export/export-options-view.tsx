@@ -76,7 +76,13 @@ export function ExportOptionsView({ options, error, onChange, onExport }: Export
       <StepIllustration artwork={exportArtwork} />
       <PageHeading align="center" title={t('heading')} message={t('message')} />
       {error && <Notice kind="error" message={error instanceof ApiError ? getErrorMessage(error) : t('failed')} />}
-      {!isOnline && <Notice icon={WifiSlashIcon} title={t('offline.title')} message={t('offline.message')} />}
+      {!isOnline && (
+        <Notice
+          icon={WifiSlashIcon}
+          title={t('offline.title')}
+          message={t(isYouth ? 'offline.youth' : 'offline.adult')}
+        />
+      )}
       <Column gap="md">
         {dates.length > 0 ? (
           <RadioGroup

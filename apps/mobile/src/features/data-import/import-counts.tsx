@@ -34,8 +34,9 @@ export function ImportCounts({ counts }: { counts: [kind: keyof typeof TINT_BY_K
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
   row: {
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'center',
     columnGap: spacing.md,
     paddingHorizontal: spacing.md,

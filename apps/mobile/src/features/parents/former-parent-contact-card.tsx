@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { ButtonRow } from '../../ui/button-row';
+import { Grid } from '../../ui/layout';
 import { ParentQuestionCard } from './parent-question-card';
 import { useParentLink, useResolveFormerParentContact } from './use-parent-link';
 
@@ -18,7 +18,7 @@ export function FormerParentContactCard() {
       message={t('formerContact.message')}
       error={error}
     >
-      <ButtonRow>
+      <Grid columnCount={2} gap="sm">
         {[true, false].map((shouldKeep) => (
           <Button
             key={String(shouldKeep)}
@@ -30,7 +30,7 @@ export function FormerParentContactCard() {
             onPress={() => resolveContact({ shouldKeep })}
           />
         ))}
-      </ButtonRow>
+      </Grid>
     </ParentQuestionCard>
   );
 }

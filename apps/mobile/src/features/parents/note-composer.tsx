@@ -1,4 +1,4 @@
-import { appendNoteOpening, NOTE_MAX_GRAPHEME_COUNT, PARENT_NOTE_OPENINGS } from '@wellness/domain';
+import { appendNoteOpening, countGraphemes, NOTE_MAX_GRAPHEME_COUNT, PARENT_NOTE_OPENINGS } from '@wellness/domain';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
@@ -38,10 +38,14 @@ export function NoteComposer({ form }: { form: NoteForm }) {
 }
 
 export function SendNoteFooter({ form, childName }: { form: NoteForm; childName: string }) {
-  const { t } = useTranslation('consent-message');
+  const { t } = useTranslation(['consent-message', 'ui']);
+  const length = countGraphemes(form.text);
+  const limit = NOTE_MAX_GRAPHEME_COUNT;
+  // A note over the limit pushes its own counter off the screen.
+  const errorTitle = length > limit ? t('ui:field.counterOverLimit', { length, limit }) : undefined;
   return (
     <>
-      {form.sendError !== null && <Notice kind="error" message={form.sendError} />}
+      {form.sendError !== null && <Notice kind="error" title={errorTitle} message={form.sendError} />}
       <Button
         icon={PaperPlaneTiltIcon}
         label={t('note.send', { name: childName })}

@@ -17,7 +17,7 @@ export function NoteInput({ maxGraphemeCount, ...inputProps }: TextInputProps & 
 
 const styles = StyleSheet.create({
   // A larger angle would push the corners of a long note off the screen.
-  note: { marginVertical: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-0.6deg' }] },
+  note: { marginTop: spacing.sm, marginBottom: spacing.xs, paddingTop: spacing.xl, transform: [{ rotate: '-0.6deg' }] },
   // Slanted glyphs extend past the end of a line.
   input: { minHeight: 2 * HANDWRITING_LINE_HEIGHT, paddingRight: spacing.sm },
 });

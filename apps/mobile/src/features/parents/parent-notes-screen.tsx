@@ -46,6 +46,19 @@ function MuteSection({ isMuted }: { isMuted: boolean }) {
   );
 }
 
+function HotlinesRow() {
+  const { t } = useTranslation('parents');
+  return (
+    <ListRow
+      icon={LifebuoyIcon}
+      tint="breathing"
+      title={t('notes.unsafe')}
+      description={t('notes.unsafeDescription')}
+      onPress={() => router.push('/help/hotlines')}
+    />
+  );
+}
+
 interface NoteListProps {
   query: ReturnType<typeof useParentNotes>;
   onDelete: (note: ParentNote) => void;
@@ -118,13 +131,7 @@ function NoteList({ query, onDelete }: NoteListProps) {
               />
             </>
           )}
-          <ListRow
-            icon={LifebuoyIcon}
-            tint="breathing"
-            title={t('notes.unsafe')}
-            description={t('notes.unsafeDescription')}
-            onPress={() => router.push('/help/hotlines')}
-          />
+          <HotlinesRow />
         </Column>
       }
       {...refreshProps}
@@ -153,6 +160,7 @@ export function ParentNotesScreen() {
     return (
       <Screen title={t('notes.title')}>
         <MissingListView isFullScreen query={query} errorTitle={t('notes.loadFailed')} />
+        <HotlinesRow />
       </Screen>
     );
   }

@@ -51,9 +51,10 @@ export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { gap: spacing.lg },
   page: {
     ...shadows.paper,
+    marginHorizontal: spacing.md,
     aspectRatio: PDF_PAGE.width / PDF_PAGE.height,
     borderRadius: radii.xs,
     overflow: 'hidden',

@@ -11,7 +11,9 @@ import { Button } from '../../../ui/button';
 import { PageHeading } from '../../../ui/headings';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
+import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
+import { useTheme } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { useDocumentContext } from '../documents/use-document-context';
 import { readSummaryRecords, selectSummaryRecords, SUMMARY_RECORD_TYPES, type SummaryPart } from './read-summary';
@@ -24,6 +26,7 @@ const MESSAGE_DRAFT = defineValue(`${DRAFT_KEY_PREFIX}summary`, '');
 export function SummaryScreen() {
   const { t } = useTranslation(['data-export', 'common']);
   const documentContext = useDocumentContext();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const query = useRecordQuery(
     SUMMARY_RECORD_TYPES,
@@ -56,15 +59,22 @@ export function SummaryScreen() {
   const name = parts.includes('name') ? documentContext.displayName : null;
   const hasContent = message.trim() !== '' || parts.some((part) => part !== 'name');
   const footer = (
-    <Button
-      label={t('summary.preview')}
-      disabled={!hasContent || countGraphemes(message) > SUMMARY_MESSAGE_MAX_GRAPHEME_COUNT}
-      loading={preview.isPending}
-      onPress={() => preview.mutate({ today, name, message, ...selectSummaryRecords(query.data, parts) })}
-    />
+    <>
+      {!hasContent && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('summary.contentRequired')}
+        </Text>
+      )}
+      <Button
+        label={t('summary.preview')}
+        disabled={!hasContent || countGraphemes(message) > SUMMARY_MESSAGE_MAX_GRAPHEME_COUNT}
+        loading={preview.isPending}
+        onPress={() => preview.mutate({ today, name, message, ...selectSummaryRecords(query.data, parts) })}
+      />
+    </>
   );
   return (
-    <Screen title={t('summary.title')} footer={footer}>
+    <Screen title={isLargeText ? undefined : t('summary.title')} footer={footer}>
       <PageHeading title={t('summary.heading')} message={t('summary.message')} />
       <TextField
         label={t('summary.messageLabel')}
