@@ -1,7 +1,7 @@
 import { MOODS, type Mood } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { moodColors } from '../../ui/colors';
+import { moodColors, type Color, type ColorScheme } from '../../ui/colors';
 import { Diamond } from '../../ui/diamond';
 import { Column, Row } from '../../ui/layout';
 import { MoodCharacter } from '../../ui/mood-character';
@@ -20,6 +20,12 @@ const CHARACTER_TO_TILE_RATIO = 0.74;
 /** The height of everything on the screen except the tiles: a fixed part, and text that scales with the font. */
 const FIXED_CONTENT_HEIGHT = 170;
 const TEXT_CONTENT_HEIGHT = 180;
+
+/** The dark tile is the mood's fill at 20% opacity, so that it stays visible on a sheet. */
+function getTileColor(mood: Mood, colorScheme: ColorScheme): Color {
+  const { fill, container } = moodColors[mood];
+  return colorScheme === 'dark' ? `${fill}33` : container.light;
+}
 
 /** The tiles shrink with the window and the text size, so that no mood is hidden behind a scroll. */
 function MoodGrid({ onSelect }: { onSelect: (mood: Mood) => void }) {
@@ -44,7 +50,7 @@ function MoodGrid({ onSelect }: { onSelect: (mood: Mood) => void }) {
               onPress={() => onSelect(mood)}
               style={[styles.tile, { width: cellWidth }]}
             >
-              <Diamond size={tileSize} color={moodColors[mood].container[colorScheme]}>
+              <Diamond size={tileSize} color={getTileColor(mood, colorScheme)}>
                 <MoodCharacter mood={mood} size={tileSize * CHARACTER_TO_TILE_RATIO} />
               </Diamond>
               <Text variant={labelVariant} align="center" numberOfLines={1} adjustsFontSizeToFit>
