@@ -33,7 +33,7 @@ function InlineHelp() {
       <ContentColumn style={styles.content}>
         <PageHeading variant={isWindowShort ? 'title' : 'display'} title={t('title')} />
         {!primaryHotline.isEmergency && <CallCard {...primaryHotline} isCompact={isCompact} />}
-        <HotlineDirectory {...hotlineList} />
+        <HotlineDirectory {...hotlineList} featuredPhoneNumber={primaryHotline.phoneNumber} />
         <SectionHeader title={t('changeCountry')} />
         <ChipGroup {...countryChoice} />
       </ContentColumn>

@@ -33,7 +33,7 @@ export function StorageFailureScreen() {
       <ConfirmSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        title={t('account:signOut.title')}
+        title={t('account:startAgain.title')}
         message={t('account:startAgain.message')}
         confirmLabel={t('account:signOut.action')}
         isDestructive

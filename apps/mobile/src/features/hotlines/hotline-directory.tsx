@@ -19,14 +19,22 @@ function HotlineSection({ title, hotlines }: { title: string; hotlines: Hotline[
   );
 }
 
-export function HotlineDirectory({ emergencyNumber, hotlines }: HotlineList) {
+interface HotlineDirectoryProps extends HotlineList {
+  /** A number that the screen already offers to call. Its row is omitted. */
+  featuredPhoneNumber?: string;
+}
+
+export function HotlineDirectory({ emergencyNumber, hotlines, featuredPhoneNumber }: HotlineDirectoryProps) {
   const { t } = useTranslation('hotlines');
   const openHotlines = hotlines.filter((hotline) => hotline.isOpen);
+  const listedHotlines = openHotlines.filter(
+    ({ channel, phoneNumber }) => channel !== 'call' || phoneNumber !== featuredPhoneNumber,
+  );
   return (
     <Column gap="xl">
       <EmergencyCard emergencyNumber={emergencyNumber} />
-      {openHotlines.length === 0 && <Notice message={t('noneOpen')} />}
-      <HotlineSection title={t('openNow')} hotlines={openHotlines} />
+      {openHotlines.length === 0 && <Notice color="surfaceRaised" message={t('noneOpen')} />}
+      <HotlineSection title={t('openNow')} hotlines={listedHotlines} />
       <HotlineSection title={t('otherTimes')} hotlines={hotlines.filter((hotline) => !hotline.isOpen)} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('hoursNote')}

@@ -25,7 +25,7 @@ const CHARACTER_WINDOW_FRACTION = 0.1;
 
 function EmptyDayMark({ size, isToday }: { size: number; isToday: boolean }) {
   const { colors } = useTheme();
-  if (!isToday) return <Diamond size={size * 0.6} color="overlay" />;
+  if (!isToday) return <Diamond size={size * 0.6} borderColor="borderStrong" />;
   return (
     <Diamond size={size * 0.85} color="primary">
       <PlusIcon size={size * 0.38} weight="bold" color={colors.onPrimary} />
