@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './announce';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
+import type { Color } from './colors';
 import type { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -22,12 +23,22 @@ interface NoticeProps {
   kind?: keyof typeof APPEARANCE_BY_KIND;
   title?: string;
   icon?: Icon;
+  /** Replaces the background color of kind. */
+  color?: Color;
   action?: ButtonProps;
   /** Defaults to true for an error. Set it for any other notice that reports the result of an action. */
   isAnnounced?: boolean;
 }
 
-export function Notice({ message, kind = 'info', title, icon, action, isAnnounced = kind === 'error' }: NoticeProps) {
+export function Notice({
+  message,
+  kind = 'info',
+  title,
+  icon,
+  color,
+  action,
+  isAnnounced = kind === 'error',
+}: NoticeProps) {
   const { colors, script, fontScale, iconScale } = useTheme();
   const appearance = APPEARANCE_BY_KIND[kind];
   const NoticeIcon = icon ?? appearance.icon;
@@ -35,7 +46,7 @@ export function Notice({ message, kind = 'info', title, icon, action, isAnnounce
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('\n') : null);
 
   return (
-    <Card role={isAnnounced ? liveRole : undefined} color={appearance.background} style={styles.notice}>
+    <Card role={isAnnounced ? liveRole : undefined} color={color ?? appearance.background} style={styles.notice}>
       <View style={[styles.icon, { height: getTypeStyle('bodySmall', script, fontScale).lineHeight }]}>
         <NoticeIcon size={22 * iconScale} weight="bold" color={colors[appearance.iconColor]} style={styles.glyph} />
       </View>

@@ -45,11 +45,12 @@ interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
+  color?: 'skeleton' | 'surfaceRaised';
 }
 
-export function Skeleton({ height, width = '100%', radius = radii.lg }: SkeletonProps) {
+export function Skeleton({ height, width = '100%', radius = radii.lg, color = 'skeleton' }: SkeletonProps) {
   const { colors } = useTheme();
-  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.skeleton }} />;
+  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors[color] }} />;
 }
 
 export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {
