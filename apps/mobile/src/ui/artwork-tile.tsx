@@ -31,7 +31,7 @@ export function ArtworkTile({ caption, title, summary, artwork, color, isWide = 
       label={createAccessibleName(caption, title, summary)}
       color={color}
       onPress={onPress}
-      style={[styles.tile, isRow ? styles.row : styles.column, isNarrowRow && styles.narrowRow]}
+      style={[styles.tile, isRow ? styles.row : styles.column]}
     >
       <Column gap="xxs" style={isRow && styles.fill}>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}
@@ -41,7 +41,7 @@ export function ArtworkTile({ caption, title, summary, artwork, color, isWide = 
       <Illustration
         artwork={artwork}
         height={isNarrowRow ? NARROW_ROW_ARTWORK_HEIGHT : ARTWORK_HEIGHT}
-        style={!isRow && styles.artwork}
+        style={isRow ? styles.rowArtwork : styles.columnArtwork}
       />
     </PressableCard>
   );
@@ -50,8 +50,8 @@ export function ArtworkTile({ caption, title, summary, artwork, color, isWide = 
 const styles = StyleSheet.create({
   tile: { padding: 14 },
   column: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
-  narrowRow: { paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  artwork: { alignSelf: 'flex-end' },
+  rowArtwork: { marginVertical: -2 },
+  columnArtwork: { alignSelf: 'flex-end' },
 });

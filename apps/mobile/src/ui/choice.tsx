@@ -10,6 +10,8 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, shapes, spacing } from './tokens';
 
+const MAX_FULL_GAP_OPTION_COUNT = 4;
+
 export function ChoiceMark({ isSelected, isOnPrimary = false }: { isSelected: boolean; isOnPrimary?: boolean }) {
   const { colors } = useTheme();
   const isInverted = isOnPrimary && colors.accent === colors.primary;
@@ -26,7 +28,7 @@ export function ChoiceMark({ isSelected, isOnPrimary = false }: { isSelected: bo
 
 interface RadioGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   isCompact?: boolean;
-  /** The smallest rows and gaps, for a list that must fit without scrolling. */
+  /** The smallest rows, for a list that must fit without scrolling. A long list also gets smaller gaps. */
   isDense?: boolean;
 }
 
@@ -40,7 +42,11 @@ export function RadioGroup<Value extends OptionValue>({
 }: RadioGroupProps<Value>) {
   const { colors } = useTheme();
   return (
-    <Column role="radiogroup" aria-label={label} gap={isDense ? 'xs' : 'sm'}>
+    <Column
+      role="radiogroup"
+      aria-label={label}
+      gap={isDense && options.length > MAX_FULL_GAP_OPTION_COUNT ? 'xs' : 'sm'}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -5,7 +5,7 @@ import { Diamond } from '../../ui/diamond';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { radii } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 import type { ScoredResult } from './score-history';
 
 const MARKER_SIZE = 28;
@@ -21,7 +21,7 @@ export function BandScale({ result: { tool, score, band } }: { result: ScoredRes
   const outerBands = bands.filter((_, index) => index === 0 || index === bands.length - 1);
 
   return (
-    <Column aria-hidden gap="xxs">
+    <Column aria-hidden gap="xxs" style={styles.scale}>
       <Row gap="xs" align="flex-start">
         {bands.map(({ name, minScore, maxScore }) => {
           const isCurrent = name === band.name;
@@ -60,6 +60,7 @@ export function BandScale({ result: { tool, score, band } }: { result: ScoredRes
 }
 
 const styles = StyleSheet.create({
+  scale: { marginBottom: spacing.xs },
   segment: { flex: 1 },
   track: { flexDirection: 'row', alignItems: 'center', height: MARKER_SIZE },
   bar: { position: 'absolute', left: 0, right: 0, height: 12, borderRadius: radii.full },

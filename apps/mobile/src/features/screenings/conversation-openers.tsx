@@ -21,7 +21,7 @@ const OPENERS = [
 export function ConversationOpeners() {
   const { t } = useTranslation('screenings');
   const { clipboard } = useServices();
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const [recipient, setRecipient] = useState<(typeof RECIPIENTS)[number]>('friend');
 
   async function copyOpener(text: string) {
@@ -51,7 +51,7 @@ export function ConversationOpeners() {
             <Text weight="medium" style={styles.text}>
               {text}
             </Text>
-            <CopyIcon size={20} color={colors.textPrimary} />
+            <CopyIcon size={20 * iconScale} color={colors.textPrimary} />
           </PressableCard>
         );
       })}

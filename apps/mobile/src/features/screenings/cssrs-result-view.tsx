@@ -14,6 +14,7 @@ export function CssrsResultView({ record, hasCallButton }: { record: ResultRecor
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
   const tier = getCssrsTier(record.data.answers);
+  const hasHelpStep = tier !== 'none';
 
   return (
     <>
@@ -31,8 +32,9 @@ export function CssrsResultView({ record, hasCallButton }: { record: ResultRecor
         message={t(`safetyResult.${tier}.helpMessage`)}
         categories={RISK_CATEGORIES}
         hasCallButton={hasCallButton}
+        link={hasHelpStep ? null : undefined}
       />
-      <NextSteps stepNames={tier === 'none' ? ['talk', 'safetyPlan'] : ['help', 'safetyPlan', 'talk']} />
+      <NextSteps stepNames={hasHelpStep ? ['help', 'safetyPlan', 'talk'] : ['talk', 'safetyPlan']} />
     </>
   );
 }

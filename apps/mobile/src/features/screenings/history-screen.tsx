@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRecords } from '../../data/records/use-records';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
@@ -10,6 +11,7 @@ import { ListDivider } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
+import { spacing } from '../../ui/tokens';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { HistoryRow } from './history-row';
 import { INSTRUMENTS } from './instruments';
@@ -61,7 +63,7 @@ export function HistoryScreen() {
         ItemSeparatorComponent={ListDivider}
         renderItem={({ item }) => <HistoryRow record={item} />}
         ListHeaderComponent={
-          <Column gap="xl">
+          <Column gap="xl" style={styles.header}>
             <ChipGroup
               isScrollable
               label={t('history.filter')}
@@ -77,3 +79,7 @@ export function HistoryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xs },
+});

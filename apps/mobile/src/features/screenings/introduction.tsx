@@ -40,7 +40,7 @@ export function Introduction({ tool, onStart }: IntroductionProps) {
   const [language] = useLanguage();
   const [draft] = useAccountValue(defineScreeningDraft(tool));
   const { artwork, color, minuteCount } = INSTRUMENTS[tool];
-  const artworkHeight = useIsWindowShort() ? COMPACT_ARTWORK_HEIGHT : ARTWORK_HEIGHT;
+  const artworkHeight = useIsWindowShort() || draft !== null ? COMPACT_ARTWORK_HEIGHT : ARTWORK_HEIGHT;
   const hasRiskAnswer = draft !== null && getScreeningSeverity(tool, draft.answers) !== null;
 
   function startNewDraft() {
@@ -75,7 +75,13 @@ export function Introduction({ tool, onStart }: IntroductionProps) {
       )}
       <PageHeading title={t(`tools.${tool}.heading`)} message={t(`tools.${tool}.description`)} />
       {draft !== null && (
-        <Notice message={t('introduction.draft', { date: formatLocalDate(draft.startDate, 'dayMonth') })} />
+        <Notice
+          message={
+            draft.startDate === today
+              ? t('introduction.draftToday')
+              : t('introduction.draft', { date: formatLocalDate(draft.startDate, 'dayMonth') })
+          }
+        />
       )}
       <Column gap="md">
         <IconLine icon={LockSimpleIcon}>{t('introduction.privacy')}</IconLine>

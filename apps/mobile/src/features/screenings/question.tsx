@@ -38,7 +38,7 @@ export function Question({ tool, itemIndex, questionNumber, isHeightLimited, ans
   const isYesOrNo = answerValues.length === 2;
   const hasManyAnswers = answerValues.length > MAX_FULL_SIZE_ANSWER_COUNT;
   const isTextTall = isLong || isLargeText || (isWindowShort && question.readingAid !== undefined);
-  const isCompact = isHeightLimited || isLong;
+  const isCompact = isHeightLimited || isLong || isYesOrNo;
   const isDense = isHeightLimited && !isYesOrNo && (isTextTall || hasManyAnswers);
   const compactVariant = isDense ? 'heading' : 'title';
   const position = t(tool === 'cssrs' ? 'question.openPosition' : 'question.position', {
@@ -53,8 +53,8 @@ export function Question({ tool, itemIndex, questionNumber, isHeightLimited, ans
   useAnnouncement(createAccessibleName(position, question.wording, question.readingAid));
 
   return (
-    <Column gap={isHeightLimited ? 'md' : 'lg'}>
-      <Column gap={isHeightLimited ? 'xs' : 'sm'} style={!isCompact && styles.prompt}>
+    <Column gap={isDense ? 'md' : 'lg'}>
+      <Column gap={isDense ? 'xs' : 'sm'} style={!isCompact && styles.prompt}>
         {!isDense && (
           <Text variant="label" weight="bold" color="link">
             {position}
@@ -66,6 +66,11 @@ export function Question({ tool, itemIndex, questionNumber, isHeightLimited, ans
           variant={isHeightLimited ? 'bodySmall' : 'body'}
           color="textSecondary"
         >
+          {isDense && (
+            <Text script="latin" variant="bodySmall" weight="bold" color="link">
+              {`${questionNumber} / ${itemCount} · `}
+            </Text>
+          )}
           {instruction.wording}
         </Text>
         <Text role="heading" script="latin" accessibilityLanguage="en" variant={isCompact ? compactVariant : 'display'}>
@@ -89,7 +94,7 @@ export function Question({ tool, itemIndex, questionNumber, isHeightLimited, ans
         value={answer}
         onChange={onAnswer}
         isCompact={hasManyAnswers || (isCompact && !isYesOrNo)}
-        isDense={isDense}
+        isDense={isDense && (isWindowShort || hasManyAnswers)}
       />
     </Column>
   );

@@ -22,7 +22,9 @@ export function Questionnaire(props: QuestionnaireOptions) {
   const { tool } = props;
   const { itemIndex, questionNumber, answer, isLastItem, hasRiskAnswer, hasSaveFailed, ...actions } =
     useQuestionnaire(props);
-  const isHeightLimited = useIsHeightLimited() || hasSaveFailed;
+  const isHeightLimited = useIsHeightLimited();
+  const isFooterCompact = isHeightLimited || hasSaveFailed;
+  const isHelplinePinned = hasRiskAnswer && isFooterCompact;
   const scrollViewRef = useRef<ScreenScrollHandle>(null);
   const [isEndVisible, setIsEndVisible] = useState(true);
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd();
@@ -38,13 +40,13 @@ export function Questionnaire(props: QuestionnaireOptions) {
       {hasSaveFailed && (
         <Notice kind="error" message={t(isLastItem ? 'question.saveFailed' : 'question.draftFailed')} />
       )}
-      {hasRiskAnswer && isHeightLimited && (
+      {isHelplinePinned && (
         // The button covers the last answers when it appears, or follows them in a footer that large text unpinned.
         <Column onLayout={answer === null ? undefined : scrollToEnd}>
           <HotlineCallButton categories={RISK_CATEGORIES} />
         </Column>
       )}
-      {isHeightLimited ? (
+      {isFooterCompact ? (
         <CompactQuestionFooter
           onBack={actions.showPreviousItem}
           nextAction={nextAction}
@@ -66,7 +68,7 @@ export function Questionnaire(props: QuestionnaireOptions) {
       scrollResetKey={itemIndex}
       scrollViewRef={scrollViewRef}
       onEndVisibleChange={setIsEndVisible}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isHelplinePinned && styles.contentAboveHelpline]}
     >
       <Question
         key={itemIndex}
@@ -77,7 +79,7 @@ export function Questionnaire(props: QuestionnaireOptions) {
         answer={answer}
         onAnswer={actions.selectAnswer}
       />
-      {hasRiskAnswer && !isHeightLimited && (
+      {hasRiskAnswer && !isHelplinePinned && (
         <Column justify="flex-end" style={styles.helpline}>
           <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
         </Column>
@@ -88,5 +90,6 @@ export function Questionnaire(props: QuestionnaireOptions) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  contentAboveHelpline: { paddingBottom: spacing.sm },
   helpline: { flexGrow: 1 },
 });

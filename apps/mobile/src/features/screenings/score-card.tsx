@@ -25,6 +25,8 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
   const { tool, localDate, score, band } = result;
   const isProminent = explanation !== undefined;
   const bandName = t(`bands.${band.name}`);
+  // The name of the 'adequate' band is already a range.
+  const title = isProminent && band.name !== 'adequate' ? t('result.bandRange', { band: bandName }) : bandName;
   // iOS takes a line's height from its first character, and some languages put the larger score last.
   const scoreLineHeight = getTypeStyle('display', 'latin', fontScale).lineHeight;
 
@@ -36,7 +38,7 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
         </Text>
         <Row wrap align="baseline" justify="space-between">
           <Text role="heading" variant={isProminent ? 'title' : 'heading'}>
-            {isProminent ? t('result.bandRange', { band: bandName }) : bandName}
+            {title}
           </Text>
           <Text style={{ lineHeight: scoreLineHeight }}>
             <Trans

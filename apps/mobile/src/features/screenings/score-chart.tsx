@@ -8,6 +8,7 @@ import { SectionHeader } from '../../ui/headings';
 import { LaneChart } from '../../ui/lane-chart';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { INSTRUMENTS } from './instruments';
 import type { ScoredResult } from './score-history';
@@ -37,7 +38,9 @@ export function ScoreChart({ results, action }: { results: ScoredResult[]; actio
   const { t } = useTranslation('screenings');
   const { formatLocalDate } = useFormatters();
   const today = useToday();
-  const maxPointCount = useIsNarrowWindow() ? NARROW_MAX_POINT_COUNT : MAX_POINT_COUNT;
+  const { isLargeText, script } = useTheme();
+  const hasWideLabels = isLargeText || script !== 'latin';
+  const maxPointCount = useIsNarrowWindow() || hasWideLabels ? NARROW_MAX_POINT_COUNT : MAX_POINT_COUNT;
   const latest = results.at(-1);
   if (latest === undefined) return null;
 

@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccountValue } from '../../data/values/use-stored-value';
 import { ArtworkTile } from '../../ui/artwork-tile';
+import { Button } from '../../ui/button';
 import { PageHeading, SectionHeader } from '../../ui/headings';
 import { Column, Grid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
 import { INSTRUMENTS } from './instruments';
 import { defineScreeningDraft } from './screening-draft';
 
@@ -29,14 +31,14 @@ function ScreeningTile({ tool, isWide }: { tool: ScreeningTool; isWide?: boolean
 /** Shows no score, because someone else may be looking at the phone. */
 export function ScreeningListScreen() {
   const { t } = useTranslation('screenings');
+  // With large text, a header action wraps onto its own line, where it reads as the heading of the tiles.
+  const { isLargeText } = useTheme();
+  const historyAction = { label: t('history.title'), onPress: () => router.push('/screenings/history') };
   return (
     <Screen title={t('title')}>
       <PageHeading title={t('list.heading')} message={t('list.message')} />
       <Column>
-        <SectionHeader
-          title={t('list.section')}
-          action={{ label: t('history.title'), onPress: () => router.push('/screenings/history') }}
-        />
+        <SectionHeader title={t('list.section')} action={isLargeText ? undefined : historyAction} />
         <Grid columnCount={2}>
           {SCREENING_TOOLS.filter((tool) => tool !== 'cssrs').map((tool) => (
             <ScreeningTile key={tool} tool={tool} />
@@ -44,6 +46,7 @@ export function ScreeningListScreen() {
         </Grid>
         <ScreeningTile tool="cssrs" isWide />
       </Column>
+      {isLargeText && <Button variant="secondary" {...historyAction} />}
     </Screen>
   );
 }

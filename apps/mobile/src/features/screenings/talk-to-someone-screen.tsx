@@ -3,6 +3,7 @@ import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { FootprintsIcon } from 'phosphor-react-native/src/icons/Footprints';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../ui/card';
 import { PageHeading, SectionHeader } from '../../ui/headings';
 import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
@@ -25,9 +26,10 @@ export function TalkToSomeoneScreen() {
   const isWindowShort = useIsWindowShort();
   return (
     <Screen title={t('talk.title')}>
-      <Illustration artwork={screeningArtworks.twoCups} width="100%" height={isWindowShort ? 88 : 150} />
+      <Card>
+        <Illustration artwork={screeningArtworks.twoCups} width="100%" height={isWindowShort ? 80 : 120} />
+      </Card>
       <PageHeading
-        align="center"
         variant={isWindowShort ? 'title' : 'display'}
         title={t('talk.heading')}
         message={t('talk.message')}
