@@ -10,6 +10,7 @@ import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
 import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
 
 const path = '/trends';
+const requestStates = createRequestStates({ path }, '**/v1/entitlements');
 
 function saveAnxiousWeek(page: Page) {
   const data = createCheckIn({ mood: 'anxious', tags: ['future'], note: '' });
@@ -74,7 +75,8 @@ export const screens: ScreenDefinition[] = [
         path: seedBeforePath(path, (session) => reportCrisisEvent(session, { severity: 'low' })),
         prepare: waitForText('Charts can wait'),
       },
-      ...createRequestStates({ path }, '**/v1/entitlements'),
+      ...requestStates,
+      error: { ...requestStates.error, prepare: waitForText('We couldn’t load your trends') },
       'read-error': {
         account: { entitlements: ['premium'] },
         path,

@@ -1,3 +1,4 @@
+import { countGraphemes } from '@wellness/domain';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { use, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,12 +50,13 @@ export function TextField({
 
   // An empty single-line field shows label at body size, with the input over it.
   const isLabelExpanded = !isLabelHidden && !multiline && !isFocused && value === '';
-  const isHighlighted = isFocused && !error;
+  const hasError = Boolean(error) || (maxGraphemeCount !== undefined && countGraphemes(value) > maxGraphemeCount);
+  const isHighlighted = isFocused && !hasError;
 
   return (
     <Column gap="xs">
       <Pressable ref={frameRef} accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
-        <FieldFrame isFocused={isFocused} hasError={Boolean(error)} style={styles.frame}>
+        <FieldFrame isFocused={isFocused} hasError={hasError} style={styles.frame}>
           {FieldIcon && <FieldIcon size={20 * iconScale} color={colors.textSecondary} />}
           <View style={[styles.content, multiline && styles.multilineContent]}>
             {!isLabelHidden && (

@@ -41,7 +41,7 @@ describe('mood trends', () => {
     const ports = createFakePorts();
     ports.api.setHandler('GET /v1/entitlements', () => Promise.reject(new TypeError('Network request failed')));
     await renderApp('/trends', { ports });
-    await screen.findByText('That got stuck');
+    await screen.findByText('You’re offline');
     expect(screen.queryByText('See Premium')).toBeNull();
   });
 });

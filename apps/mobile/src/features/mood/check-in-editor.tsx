@@ -16,7 +16,7 @@ import type { CheckInRecord, CheckInTarget } from './check-in-form';
 import { CheckInTimeChips } from './check-in-time-chips';
 import { DeleteCheckInButton } from './delete-check-in-button';
 import { DraftBanner } from './draft-banner';
-import { MoodHero } from './mood-hero';
+import { MoodHero, useHeroCharacterSize } from './mood-hero';
 import { MoodPickerStep } from './mood-picker-step';
 import { useCheckInForm } from './use-check-in-form';
 import { useIsCheckInCompact } from './use-is-check-in-compact';
@@ -27,11 +27,12 @@ export function CheckInEditor(target: CheckInTarget) {
   const { record } = target;
   const { t } = useTranslation('mood');
   const { colorScheme } = useTheme();
-  const isCompact = useIsCheckInCompact();
   const { form, hasChanges, recoveredDraft, changeForm, discardDraft, removeDraft } = useCheckInForm(target);
+  const isCompact = useIsCheckInCompact() || Boolean(recoveredDraft);
+  const characterSize = useHeroCharacterSize(isCompact);
   const { mutate: saveCheckIn, isError } = useSaveCheckIn(target);
   const scrollViewRef = useScrollToEndOnError(isError);
-  const confirmSave = useSaveConfirmation();
+  const confirmSave = useSaveConfirmation(characterSize);
   const checkNote = useNoteCrisisCheck(record, recoveredDraft?.note ?? '');
   const [hasReturnedToPicker, setHasReturnedToPicker] = useState(false);
   const isNew = record === null;
@@ -78,7 +79,7 @@ export function CheckInEditor(target: CheckInTarget) {
     <Screen
       navigation={isNew ? 'back' : 'close'}
       onBack={handleBack}
-      hero={<MoodHero mood={mood} onChange={selectMood} />}
+      hero={<MoodHero mood={mood} characterSize={characterSize} onChange={selectMood} />}
       heroColorScheme={colorScheme}
       scrollViewRef={scrollViewRef}
       contentStyle={styles.content}

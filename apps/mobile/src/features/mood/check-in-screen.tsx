@@ -1,10 +1,9 @@
 import { isLocalDate } from '@wellness/domain';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../data/records/use-records';
 import { useAccountValue } from '../../data/values/use-stored-value';
-import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { motion } from '../../ui/tokens';
@@ -40,7 +39,7 @@ export function CheckInScreen() {
           kind="empty"
           title={t('missing.title')}
           message={t('missing.message')}
-          action={{ label: t('common:actions.back'), onPress: navigateBack }}
+          action={{ label: t('missing.action'), onPress: () => router.replace('/check-in') }}
         />
       </Screen>
     );

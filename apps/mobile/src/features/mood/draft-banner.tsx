@@ -11,7 +11,7 @@ export function DraftBanner({ onDiscard }: { onDiscard: () => void }) {
   const { t } = useTranslation('mood');
   const { isLargeText } = useTheme();
   return (
-    <Card color="accentContainer" style={isLargeText ? styles.column : styles.row}>
+    <Card color="accentContainer" style={[styles.banner, isLargeText ? styles.column : styles.row]}>
       <Text variant="bodySmall" style={!isLargeText && styles.message}>
         {t('draft.message')}
       </Text>
@@ -21,6 +21,7 @@ export function DraftBanner({ onDiscard }: { onDiscard: () => void }) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
   column: { alignItems: 'flex-start', gap: 0, paddingBottom: spacing.sm },
   message: { flex: 1, paddingVertical: spacing.sm },

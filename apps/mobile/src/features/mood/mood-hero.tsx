@@ -13,7 +13,6 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { motion, radii, spacing } from '../../ui/tokens';
 import { MoodCarousel } from './mood-carousel';
-import { useIsCheckInCompact } from './use-is-check-in-compact';
 
 /** The character stops growing at this window height. */
 const MAX_WINDOW_HEIGHT = 840;
@@ -46,8 +45,8 @@ const LOOP_ANIMATION = {
 };
 const BACKGROUND_ANIMATION = createScaleAnimation(0.08);
 
-export function useHeroCharacterSize(): number {
-  const windowFraction = useIsCheckInCompact() ? COMPACT_CHARACTER_WINDOW_FRACTION : CHARACTER_WINDOW_FRACTION;
+export function useHeroCharacterSize(isCompact: boolean): number {
+  const windowFraction = isCompact ? COMPACT_CHARACTER_WINDOW_FRACTION : CHARACTER_WINDOW_FRACTION;
   return Math.floor(Math.min(MAX_WINDOW_HEIGHT, useWindowDimensions().height) * windowFraction);
 }
 
@@ -93,13 +92,13 @@ function GrowingCharacter(character: { mood: Mood; size: number }) {
 
 interface MoodHeroProps {
   mood: Mood;
+  characterSize: number;
   onChange: (mood: Mood) => void;
 }
 
-export function MoodHero({ mood, onChange }: MoodHeroProps) {
+export function MoodHero({ mood, characterSize, onChange }: MoodHeroProps) {
   const { t } = useTranslation(['mood', 'common']);
   const { colors } = useTheme();
-  const characterSize = useHeroCharacterSize();
   const isWindowShort = useIsWindowShort();
 
   return (

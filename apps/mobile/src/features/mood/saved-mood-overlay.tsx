@@ -7,22 +7,21 @@ import { create } from 'zustand';
 import { MoodCharacter } from '../../ui/mood-character';
 import { useReduceMotion } from '../../ui/reduce-motion';
 import { layout, motion } from '../../ui/tokens';
-import { useHeroCharacterSize } from './mood-hero';
 
 const TAB_ICON_SIZE = 24;
 /** From the top of the tab bar to the center of an icon. */
 const TAB_ICON_OFFSET = 24;
 const DURATION_MS = motion.durationMs.standard + motion.durationMs.slow;
 
-const useSavedMood = create<{ mood: Mood | null }>(() => ({ mood: null }));
+const useSavedMood = create<{ mood: Mood | null; size: number }>(() => ({ mood: null, size: 0 }));
 
-export function playSavedMoodAnimation(mood: Mood): void {
-  useSavedMood.setState({ mood });
+export function playSavedMoodAnimation(mood: Mood, size: number): void {
+  useSavedMood.setState({ mood, size });
 }
 
 /** Lies over the tabs, and shrinks the character of a saved check-in into the middle one, Journal. */
 export function SavedMoodOverlay() {
-  const mood = useSavedMood((state) => state.mood);
+  const { mood, size } = useSavedMood();
   const isReduceMotionEnabled = useReduceMotion();
 
   useEffect(() => {
@@ -31,12 +30,11 @@ export function SavedMoodOverlay() {
     return () => clearTimeout(timer);
   }, [mood]);
 
-  return mood === null || isReduceMotionEnabled ? null : <ShrinkingCharacter mood={mood} />;
+  return mood === null || isReduceMotionEnabled ? null : <ShrinkingCharacter mood={mood} size={size} />;
 }
 
-function ShrinkingCharacter({ mood }: { mood: Mood }) {
+function ShrinkingCharacter({ mood, size }: { mood: Mood; size: number }) {
   const insets = useSafeAreaInsets();
-  const size = useHeroCharacterSize();
   const startY = insets.top + layout.headerHeight;
   const endY = useWindowDimensions().height - insets.bottom - layout.tabBarHeight + TAB_ICON_OFFSET - size / 2;
   const progress = useSharedValue(0);

@@ -23,14 +23,14 @@ export function useSaveCheckIn({ recordId, record }: CheckInTarget) {
   });
 }
 
-export function useSaveConfirmation() {
+export function useSaveConfirmation(characterSize: number) {
   const { t } = useTranslation('mood');
   const isOnline = useIsOnline();
 
   return function confirmSave({ id, data }: CheckInRecord, isNew: boolean): void {
     playHaptic('success');
     if (!isNew) return showToast({ message: t('saved.changedMessage') });
-    playSavedMoodAnimation(data.moodEntry.mood);
+    playSavedMoodAnimation(data.moodEntry.mood, characterSize);
     showToast({
       kind: isOnline ? 'success' : 'offline',
       message: t(isOnline ? 'saved.message' : 'saved.offlineMessage'),

@@ -7,6 +7,7 @@ import { Illustration } from '../../ui/illustration';
 import { MOOD_ASSETS } from '../../ui/mood-assets';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { useFirstWeekday } from '../../ui/use-first-weekday';
 
 const LABEL_PROPS = { variant: 'caption', color: 'textSecondary', maxScale: 1.2, numberOfLines: 1 } as const;
@@ -19,8 +20,8 @@ function DayCell({ localDate, trends }: { localDate: LocalDate; trends: MoodTren
   return (
     <View style={styles.column}>
       <View style={[styles.cell, localDate === trends.range.to && { borderColor: colors.primary }]}>
-        {mood && <Illustration artwork={{ source: MOOD_ASSETS[mood].image, aspectRatio: 1 }} width="94%" />}
-        {records?.length === 0 && <Diamond size={10} color="border" />}
+        {mood && <Illustration artwork={{ source: MOOD_ASSETS[mood].image, aspectRatio: 1 }} width="88%" />}
+        {records?.length === 0 && <Diamond size={10} color="borderStrong" style={styles.emptyDay} />}
       </View>
     </View>
   );
@@ -42,7 +43,7 @@ interface WeekGridProps {
 function WeekRows({ weeks, trends }: WeekGridProps) {
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.header]}>
         {weeks[0]?.map((localDate) => (
           <WeekdayLabel key={localDate} localDate={localDate} />
         ))}
@@ -64,7 +65,7 @@ function WeekColumns({ weeks, trends }: WeekGridProps) {
   const monthOfEachWeek = listDatesOfWeekday(-1).map((localDate) => getMonthStart(localDate));
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.header]}>
         <View style={styles.labelColumn} />
         {[...new Set(monthOfEachWeek)].map((month) => {
           const weekCount = monthOfEachWeek.filter((weekMonth) => weekMonth === month).length;
@@ -97,6 +98,8 @@ export function MoodCalendarGrid({ trends, dayCount }: { trends: MoodTrends; day
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  header: { marginBottom: spacing.xs },
+  emptyDay: { opacity: 0.55 },
   column: { flex: 1 },
   labelColumn: { flex: 1, minWidth: 28 },
   cell: {

@@ -1,6 +1,8 @@
 import type { MoodTrends } from '@wellness/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colorsByScheme } from '../../ui/colors';
+import { Diamond } from '../../ui/diamond';
 import { Column, Grid } from '../../ui/layout';
 import { Scene } from '../../ui/scene';
 import { Text } from '../../ui/text';
@@ -9,7 +11,9 @@ import { layout, shapes, spacing } from '../../ui/tokens';
 import { ChartSection } from './chart-section';
 import { MoodCluster } from './mood-cluster';
 
-const CHARACTER_WIDTH_FRACTION = 0.12;
+const CHARACTER_WIDTH_FRACTION = 0.105;
+/** The diamond separates a warm-colored character from a warm sky. */
+const DIAMOND_SCALE = 1.35;
 
 type TimeOfDayDistribution = MoodTrends['timesOfDay'][number];
 
@@ -46,7 +50,11 @@ function TimeOfDayTile({ distribution, isWide }: { distribution: TimeOfDayDistri
           isAnimated={false}
           style={[styles.scene, isWide && styles.wideScene]}
         />
-        <MoodCluster moods={distribution.topMoods} size={size} />
+        {distribution.topMoods.length > 0 && (
+          <Diamond size={size * DIAMOND_SCALE} color={colorsByScheme.light.background}>
+            <MoodCluster moods={distribution.topMoods} size={size} />
+          </Diamond>
+        )}
       </View>
       <View>
         <Text variant="caption" color="textSecondary" align="center">

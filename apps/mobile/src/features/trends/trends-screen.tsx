@@ -4,7 +4,6 @@ import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwi
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../data/api/api-error';
-import { useErrorMessage } from '../../data/api/use-error-message';
 import type { RecordStore } from '../../data/records/record-store';
 import { useRecordQuery } from '../../data/records/use-record-query';
 import { useToday } from '../../data/use-current-time';
@@ -36,18 +35,17 @@ function TrendsSkeleton() {
 }
 
 interface TrendsErrorProps {
-  message: string;
   isOffline?: boolean;
   onRetry: () => void;
 }
 
-function TrendsError({ message, isOffline = false, onRetry }: TrendsErrorProps) {
+function TrendsError({ isOffline = false, onRetry }: TrendsErrorProps) {
   const { t } = useTranslation(['trends', 'common']);
   return (
     <StateView
       kind={isOffline ? 'offline' : 'error'}
-      title={t('error.title')}
-      message={message}
+      title={t(isOffline ? 'error.offlineTitle' : 'error.title')}
+      message={t(isOffline ? 'common:errors.network_unavailable' : 'error.message')}
       action={{ label: t('common:actions.retry'), icon: ArrowClockwiseIcon, onPress: onRetry }}
       secondaryAction={{ label: t('error.home'), onPress: () => router.dismissTo('/') }}
     />
@@ -62,7 +60,7 @@ function PremiumTrends() {
   const readHistory = useCallback((store: RecordStore) => readTrendHistory(store, today), [today]);
   const { data: history, isError, retry } = useRecordQuery(TREND_RECORD_TYPES, readHistory);
 
-  if (isError) return <TrendsError message={t('error.message')} onRetry={retry} />;
+  if (isError) return <TrendsError onRetry={retry} />;
   if (isFirstSyncPending) return <TrendsSkeleton />;
   return (
     <>
@@ -80,14 +78,13 @@ function PremiumTrends() {
 function TrendsContent() {
   const { hasPremium, isLoading } = useEntitlements();
   const { data: entitlementStatus, error, refetch } = useEntitlementStatus();
-  const getErrorMessage = useErrorMessage();
 
   if (hasPremium) return <PremiumTrends />;
   if (isLoading) return <TrendsSkeleton />;
   // The plan is unknown, and a paywall would be wrong for a subscriber.
   if (entitlementStatus === undefined) {
     const isOffline = hasErrorCode(error, 'network_unavailable');
-    return <TrendsError message={getErrorMessage(error)} isOffline={isOffline} onRetry={() => void refetch()} />;
+    return <TrendsError isOffline={isOffline} onRetry={() => void refetch()} />;
   }
   return <TrendsPaywall />;
 }
