@@ -24,6 +24,7 @@ export type PageResult = Page | { redirectPath: string };
 interface MessagePageOptions extends Pick<Page, 'language' | 'title' | 'statusCode'> {
   body: string;
   link?: { label: string; path: string };
+  /** For a page that needs no further action. With it, link is a text link instead of a button. */
   footnote?: string;
   /** The default depends on statusCode. */
   illustration?: 'empty-error' | 'empty-permission' | 'illustration-mail';

@@ -48,6 +48,17 @@ describe('the consent page', () => {
     expect(response).toMatchObject({ statusCode: 400, body: expect.stringContaining(`value="${ESCAPED_MARKUP}"`) });
   });
 
+  it('marks both fields when the name and the confirmation are missing', async () => {
+    const { path } = await createRequest();
+    const { body } = await submitForm(path, { decision: 'approved', language: 'en', parentName: '' });
+    expect(body.match(/aria-invalid="true"/g)).toHaveLength(2);
+  });
+
+  it('offers a new parent page link after an approval', async () => {
+    const { path } = await createRequest();
+    expect((await submitForm(path, APPROVAL_FORM)).body).toContain('href="/parent?language=en"');
+  });
+
   it('shows markup in the name of the child as text, as does the e-mail', async () => {
     const { path, parentEmail } = await createRequest({ displayName: MARKUP });
     for (const html of [(await getPage(path)).body, server.inbox.listMessages(parentEmail)[0].html]) {

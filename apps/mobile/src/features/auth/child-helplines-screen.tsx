@@ -6,7 +6,6 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { artworks } from '../../ui/artworks';
 import { PageHeading } from '../../ui/headings';
 import { IconLine } from '../../ui/icon-line';
-import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SelectField } from '../../ui/select-field';
 import { HotlineDirectory } from '../hotlines/hotline-directory';
@@ -23,10 +22,8 @@ export function ChildHelplinesScreen() {
   const countryChoice = useHotlineCountryChoice();
   return (
     <Screen navigation="close" onBack={() => router.dismissTo('/welcome')} backgroundColor="crisisBackground">
-      <Column gap="xxs">
-        <StepIllustration artwork={artworks.sunrise} />
-        <PageHeading title={t('childHelplines.title')} message={t('childHelplines.message')} align="center" />
-      </Column>
+      <StepIllustration artwork={artworks.sunrise} />
+      <PageHeading title={t('childHelplines.title')} message={t('childHelplines.message')} align="center" />
       <HotlineDirectory {...listHotlines({ countryCode: countryChoice.value, age: CHILD_AGE, now })} />
       <SelectField {...countryChoice} />
       <IconLine icon={LockKeyIcon}>{t('childHelplines.privacy')}</IconLine>

@@ -26,18 +26,9 @@ const answerFormSchema = Joi.object<AnswerForm, true>({
   language: languageSchema,
 });
 
-/** The button and footnote below the outcome of a request. */
-function getNextStep(
-  context: ServerContext,
-  language: Language,
-  { mayHaveParentPage }: { mayHaveParentPage: boolean },
-) {
-  const t = context.translator.getFixedT(language, 'consent-message');
-  if (mayHaveParentPage) return { link: { label: t('parents:openPage'), path: `/parent?language=${language}` } };
-  return {
-    link: { label: t('approval.storage.link'), path: `/legal/privacy?language=${language}` },
-    footnote: t('result.closePage'),
-  };
+function createPrivacyLink({ translator }: ServerContext, language: Language): { label: string; path: string } {
+  const t = translator.getFixedT(language, 'consent-message');
+  return { label: t('approval.storage.link'), path: `/legal/privacy?language=${language}` };
 }
 
 /** The form of an open link, otherwise what happened to the link and what to do. */
@@ -53,13 +44,15 @@ async function createConsentPage(
 
   if (preview.errorCode !== null) {
     const isUsed = preview.errorCode === 'link_used';
+    const parentPageLink = { label: t('parents:openPage'), path: `/parent?language=${language}` };
+    const privacyLink = createPrivacyLink(context, language);
     return createMessagePage({
       language,
       statusCode: LINK_ERROR_STATUS[preview.errorCode],
       title: t(`linkErrors.${preview.errorCode}.title`),
       body: t(`linkErrors.${preview.errorCode}.body`),
       illustration: isUsed ? 'illustration-mail' : 'empty-error',
-      ...getNextStep(context, language, { mayHaveParentPage: isUsed }),
+      ...(isUsed ? { link: parentPageLink } : { link: privacyLink, footnote: t('result.closePage') }),
     });
   }
 
@@ -91,12 +84,14 @@ export function registerConsentPages(app: FastifyInstance, context: ServerContex
       const t = context.translator.getFixedT(language, 'consent-message');
       try {
         const name = await answerConsentRequest(context, token, answer, 'email_link_in_browser');
+        const renewalLink = { label: t('parents:renewal.send'), path: `/parent?language=${language}` };
         return createMessagePage({
           language,
           title: t(`result.${decision}.title`, { name }),
           body: t(`result.${decision}.body`, { name }),
           illustration: decision === 'approved' ? 'illustration-mail' : 'empty-permission',
-          ...getNextStep(context, language, { mayHaveParentPage: decision === 'approved' }),
+          link: decision === 'approved' ? renewalLink : createPrivacyLink(context, language),
+          footnote: t('result.closePage'),
         });
       } catch (error) {
         const errorCode = prepareErrorReply(error, request, reply).code;
