@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: layout.chipHeight,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     paddingVertical: spacing.xs,
     borderRadius: radii.lg,
   },

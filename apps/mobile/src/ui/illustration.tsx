@@ -1,9 +1,12 @@
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from './theme';
 
 export interface Artwork {
   /** An imported .svg file. */
   source: number;
+  /** Replaces source in dark mode. */
+  darkSource?: number;
   aspectRatio: number;
 }
 
@@ -18,10 +21,12 @@ interface IllustrationProps {
 
 /** Decorative. The SVG is an asset outside the JavaScript bundle, and is drawn in one native view. */
 export function Illustration({ artwork, width, height, contentFit = 'contain', style }: IllustrationProps) {
+  const { colorScheme } = useTheme();
+  const source = colorScheme === 'dark' ? (artwork.darkSource ?? artwork.source) : artwork.source;
   const aspectRatio = width === undefined || height === undefined ? artwork.aspectRatio : undefined;
   return (
     <View aria-hidden style={[styles.frame, { width, height, aspectRatio }, style]}>
-      <Image source={artwork.source} accessibilityLabel="" contentFit={contentFit} style={StyleSheet.absoluteFill} />
+      <Image source={source} accessibilityLabel="" contentFit={contentFit} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

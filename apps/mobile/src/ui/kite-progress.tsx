@@ -9,9 +9,11 @@ import { useTheme } from './theme';
 import { motion } from './tokens';
 
 const KITE_SIZE = 34;
-const HORIZONTAL_INSET = 12;
-/** Where steps are closer than this, some markers are omitted so that none overlap. */
-const MIN_MARKER_SPACING = 14;
+const HORIZONTAL_INSET = 15;
+/** Where steps are closer than this, the line has fewer markers than steps. */
+const MIN_MARKER_SPACING = 15;
+/** A marker nearer than this to the kite's center would overlap the kite. */
+const KITE_CLEARANCE = 21;
 const WAVE_AMPLITUDE = 3.5;
 const WAVELENGTH = 130;
 const SAMPLE_COUNT = 48;
@@ -41,7 +43,7 @@ interface KiteProgressProps {
 
 export function KiteProgress({ step, stepCount, label, style }: KiteProgressProps) {
   const { t } = useTranslation('ui');
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const [width, setWidth] = useState(0);
   const intervalCount = Math.max(1, stepCount - 1);
   const fraction = (step - 1) / intervalCount;
@@ -51,12 +53,15 @@ export function KiteProgress({ step, stepCount, label, style }: KiteProgressProp
     return { transform: [{ translateX: x - KITE_SIZE / 2 }, { translateY: y - KITE_SIZE / 2 }, { rotate: '70deg' }] };
   });
 
-  const markerStride = Math.ceil((MIN_MARKER_SPACING * intervalCount) / (width - 2 * HORIZONTAL_INSET));
+  const lineLength = width - 2 * HORIZONTAL_INSET;
+  const markerIntervalCount = Math.max(1, Math.min(intervalCount, Math.floor(lineLength / MIN_MARKER_SPACING)));
+  const remainingColor = colorScheme === 'dark' ? colors.textSecondary : colors.borderStrong;
 
-  function renderStepMarker(index: number) {
-    if (index % markerStride !== 0) return null;
-    const { x, y } = getLinePoint(index / intervalCount, width);
-    if (index >= step - 1) return <Circle key={index} cx={x} cy={y} r={3} fill={colors.borderStrong} />;
+  function renderMarker(index: number) {
+    const markerFraction = index / markerIntervalCount;
+    if (Math.abs(markerFraction - fraction) * lineLength < KITE_CLEARANCE) return null;
+    const { x, y } = getLinePoint(markerFraction, width);
+    if (markerFraction > fraction) return <Circle key={index} cx={x} cy={y} r={3} fill={remainingColor} />;
     return (
       <Path
         key={index}
@@ -83,7 +88,7 @@ export function KiteProgress({ step, stepCount, label, style }: KiteProgressProp
             <Polyline
               points={formatLinePoints(fraction, 1, width)}
               fill="none"
-              stroke={colors.borderStrong}
+              stroke={remainingColor}
               strokeWidth={1.5}
               strokeDasharray="1.5 4"
               strokeLinecap="round"
@@ -95,7 +100,7 @@ export function KiteProgress({ step, stepCount, label, style }: KiteProgressProp
               strokeWidth={1.8}
               strokeLinecap="round"
             />
-            {Array.from({ length: stepCount }, (_, index) => renderStepMarker(index))}
+            {Array.from({ length: markerIntervalCount + 1 }, (_, index) => renderMarker(index))}
           </Svg>
           <Animated.View style={[styles.kite, kiteStyle]}>
             <Kite size={KITE_SIZE} />

@@ -29,7 +29,7 @@ export function ArtworkBanner({ title, message, caption, artwork, tint, action }
         {message !== undefined && <Text variant="bodySmall">{message}</Text>}
         {action && <Button size="small" {...action} style={styles.action} />}
       </Column>
-      {!isLargeText && <Illustration artwork={artwork} width="42%" style={styles.artwork} />}
+      {!isLargeText && <Illustration artwork={artwork} width="40%" style={styles.artwork} />}
     </Card>
   );
 }
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   text: { flex: 1 },
   action: { marginTop: spacing.xs },
-  artwork: { alignSelf: 'flex-end', marginRight: -spacing.sm, marginBottom: -spacing.lg },
+  artwork: { alignSelf: 'flex-end', marginBottom: -spacing.lg },
 });

@@ -1,8 +1,14 @@
 import type { Exercise, ExerciseCategory } from '@wellness/domain';
+import breathingDark from '../../../assets/illustrations/category-breathing-dark.svg';
+import cbtDark from '../../../assets/illustrations/category-cbt-dark.svg';
+import groundingDark from '../../../assets/illustrations/category-grounding-dark.svg';
+import relaxationDark from '../../../assets/illustrations/category-relaxation-dark.svg';
+import studyDark from '../../../assets/illustrations/category-study-dark.svg';
 import { artworks } from '../../ui/artworks';
 import type { Artwork } from '../../ui/illustration';
 import calendar from './artwork/calendar.svg';
 import chai from './artwork/chai.svg';
+import emptyCalendar from './artwork/empty-calendar.svg';
 import flowers from './artwork/flowers.svg';
 import kite from './artwork/kite.svg';
 import lotus from './artwork/lotus.svg';
@@ -17,13 +23,15 @@ import wave from './artwork/wave.svg';
 const ASPECT_RATIO = 200 / 160;
 
 export const CALENDAR_ARTWORK: Artwork = { source: calendar, aspectRatio: ASPECT_RATIO };
+export const EMPTY_CALENDAR_ARTWORK: Artwork = { source: emptyCalendar, aspectRatio: ASPECT_RATIO };
 
+/** The dark green of the light artwork has too little contrast with the dark tints. */
 export const ARTWORK_BY_CATEGORY: Record<ExerciseCategory, Artwork> = {
-  breathing: artworks.categoryBreathing,
-  grounding: artworks.categoryGrounding,
-  cbt: artworks.categoryCbt,
-  study: artworks.categoryStudy,
-  relaxation: artworks.categoryRelaxation,
+  breathing: { ...artworks.categoryBreathing, darkSource: breathingDark },
+  grounding: { ...artworks.categoryGrounding, darkSource: groundingDark },
+  cbt: { ...artworks.categoryCbt, darkSource: cbtDark },
+  study: { ...artworks.categoryStudy, darkSource: studyDark },
+  relaxation: { ...artworks.categoryRelaxation, darkSource: relaxationDark },
 };
 
 const SOURCE_BY_EXERCISE_ID: Record<string, number> = {

@@ -9,10 +9,12 @@ import { radii, spacing } from '../../ui/tokens';
 const WINDOW_FRACTION_BY_SIZE = { small: 0.12, regular: 0.18, large: 0.25 };
 const HALO_COLOR_BY_SCHEME = { light: `${artworkColors.cream}55`, dark: `${artworkColors.cream}24` } as const;
 
+export type HeroSize = keyof typeof WINDOW_FRACTION_BY_SIZE;
+
 interface TintedHeroProps {
   tint: Tint;
   artwork: Artwork;
-  size?: keyof typeof WINDOW_FRACTION_BY_SIZE;
+  size?: HeroSize;
 }
 
 /** For the hero prop of Screen. */

@@ -33,7 +33,7 @@ export interface FlipCardContent {
 
 export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact: boolean }) {
   const { t } = useTranslation('flashcards');
-  const { colors, isLargeText } = useTheme();
+  const { colors, iconScale, isLargeText } = useTheme();
   const [isFlipped, setIsFlipped] = useState(false);
   const { cardStyle, frontStyle, backStyle } = useFlipStyles(isFlipped);
   const { front, back } = card;
@@ -84,7 +84,7 @@ export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact
         </Animated.View>
       </Pressable>
       <PressableScale label={flipLabel} onPress={flipCard} style={styles.flipButton}>
-        <ArrowsClockwiseIcon size={18} weight="bold" color={colors.textPrimary} />
+        <ArrowsClockwiseIcon size={18 * iconScale} weight="bold" color={colors.textPrimary} />
         <Text variant="label" style={styles.fill}>
           {flipLabel}
         </Text>
@@ -103,5 +103,11 @@ const styles = StyleSheet.create({
   back: { ...shapes.card, marginLeft: '-100%', padding: spacing.xl },
   compactBack: { padding: spacing.md },
   artwork: { flexGrow: 1, minHeight: 56, maxHeight: 220, marginBottom: spacing.sm },
-  flipButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: layout.minTouchTarget },
+  flipButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.minTouchTarget,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -11,7 +11,7 @@ export function NotificationPreview({ name }: { name: ReminderName }) {
   return (
     <Column>
       <Text variant="label">{t('preview.title')}</Text>
-      <Card color="successContainer">
+      <Card color="breathing">
         <Row gap="md">
           <Kite size={40} />
           <View style={styles.text}>

@@ -111,5 +111,5 @@ export function ReminderSheet({ isVisible, onClose, state }: ReminderSheetProps)
 }
 
 const styles = StyleSheet.create({
-  enabledReminder: { paddingBottom: spacing.md },
+  enabledReminder: { gap: spacing.xs, paddingBottom: spacing.md },
 });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', marginHorizontal: -spacing.md },
   label: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.md },
   inline: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.md },
-  stacked: { minWidth: 68, paddingHorizontal: spacing.sm },
+  stacked: { minWidth: '23%', paddingHorizontal: spacing.sm, paddingTop: 6, paddingBottom: spacing.xxs },
 });

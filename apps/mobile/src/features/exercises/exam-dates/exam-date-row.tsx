@@ -1,6 +1,6 @@
 import { countDaysBetween, type ExamDate } from '@wellness/domain';
 import { EnvelopeOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeOpen';
-import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-current-time';
 import { useFormatters } from '../../../i18n/use-formatters';
@@ -21,7 +21,7 @@ export function ExamDateRow({ examDate, onPress }: { examDate: ExamDate; onPress
 
   return (
     <ListRow
-      icon={examDate.kind === 'exam' ? NotePencilIcon : EnvelopeOpenIcon}
+      icon={examDate.kind === 'exam' ? GraduationCapIcon : EnvelopeOpenIcon}
       tint={examDate.kind === 'exam' ? 'study' : 'cbt'}
       title={examDate.name || kind}
       description={examDate.name ? t('examDates.kindAndDate', { kind, date }) : date}

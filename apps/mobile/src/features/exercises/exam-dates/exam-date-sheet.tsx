@@ -75,7 +75,11 @@ export function ExamDateSheet({ record, isVisible, onClose }: ExamDateSheetProps
   // Both steps render the same Sheet, because iOS leaves the outer of two nested modals open when both unmount.
   if (isPickerVisible) {
     return (
-      <Sheet isVisible={isVisible} onClose={() => setIsPickerVisible(false)} title={t('examDates.date')}>
+      <Sheet
+        isVisible={isVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title={t(`examDates.pickerTitles.${kind}`)}
+      >
         <MonthCalendar value={date} onChange={handleDateChange} today={today} />
       </Sheet>
     );

@@ -15,7 +15,7 @@ import { StateView } from '../../../ui/state-view';
 import { spacing } from '../../../ui/tokens';
 import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
 import { ArtworkBanner } from '../artwork-banner';
-import { CALENDAR_ARTWORK } from '../exercise-artwork';
+import { CALENDAR_ARTWORK, EMPTY_CALENDAR_ARTWORK } from '../exercise-artwork';
 import { ExamDateRow } from './exam-date-row';
 import { ExamDateSheet } from './exam-date-sheet';
 
@@ -44,7 +44,6 @@ export function ExamDatesScreen() {
   const upcomingRecords = records.filter((record) => record.data.date >= today);
   const pastRecords = records.filter((record) => record.data.date < today).reverse();
   const isEmpty = records.length === 0;
-  const introduction = { title: t('examDates.heading'), message: t('examDates.message'), artwork: CALENDAR_ARTWORK };
 
   function renderRow({ item: record, index }: { item: LocalRecord<'exam_date'>; index: number }) {
     const startsSection = index === 0 || index === upcomingRecords.length;
@@ -70,13 +69,25 @@ export function ExamDatesScreen() {
       footer={<Button label={t('examDates.add')} icon={PlusIcon} onPress={() => setIsAdding(true)} />}
     >
       {isEmpty ? (
-        <StateView kind="empty" {...introduction} />
+        <StateView
+          kind="empty"
+          title={t('examDates.heading')}
+          message={t('examDates.emptyMessage')}
+          artwork={EMPTY_CALENDAR_ARTWORK}
+        />
       ) : (
         <ScreenList
           {...refreshProps}
           data={[...upcomingRecords, ...pastRecords]}
           renderItem={renderRow}
-          ListHeaderComponent={<ArtworkBanner tint="study" {...introduction} />}
+          ListHeaderComponent={
+            <ArtworkBanner
+              tint="study"
+              title={t('examDates.heading')}
+              message={t('examDates.message')}
+              artwork={CALENDAR_ARTWORK}
+            />
+          }
         />
       )}
       <ExamDateSheet record={null} isVisible={isAdding} onClose={() => setIsAdding(false)} />

@@ -26,7 +26,7 @@ import { spacing } from '../../../ui/tokens';
 import { usePullToRefresh } from '../../sync/use-pull-to-refresh';
 import { useDayLabel } from '../../mood/use-day-label';
 import { ArtworkBanner } from '../artwork-banner';
-import { getExerciseArtwork } from '../exercise-artwork';
+import { ARTWORK_BY_CATEGORY, getExerciseArtwork } from '../exercise-artwork';
 import { openExercise } from '../open-exercise';
 import { useExerciseText } from '../use-exercise-text';
 
@@ -89,7 +89,7 @@ function RecentSummary({ sessions }: { sessions: ExerciseSession[] }) {
     <Column style={styles.section}>
       <ArtworkBanner
         tint="grounding"
-        artwork={artworks.categoryGrounding}
+        artwork={ARTWORK_BY_CATEGORY.grounding}
         caption={t('history.recent')}
         title={t('history.sessionCount', { count: sessions.length })}
         message={t('history.minuteCount', { count: Math.max(1, countSessionMinutes(sessions)) })}

@@ -16,7 +16,7 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
 import { getExerciseArtwork } from '../exercise-artwork';
-import { TintedHero } from '../tinted-hero';
+import { TintedHero, type HeroSize } from '../tinted-hero';
 import { useExerciseText } from '../use-exercise-text';
 
 interface IntroductionViewProps {
@@ -28,6 +28,12 @@ interface IntroductionViewProps {
   children?: ReactNode;
 }
 
+/** The more options that player has, the less height is left for its artwork. */
+function getHeroSize(player: Exercise['player']): HeroSize {
+  if (player === 'breathing') return 'small';
+  return player === 'timer' ? 'regular' : 'large';
+}
+
 export function IntroductionView({ exercise, onStart, startLabel, canStart = true, children }: IntroductionViewProps) {
   const { t } = useTranslation('exercises');
   const { colorScheme } = useTheme();
@@ -36,7 +42,6 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
   const scrollViewRef = useRef<ScreenScrollHandle>(null);
   const [isEndVisible, setIsEndVisible] = useState(true);
   const { category, minutes, caution, player } = exercise;
-  const hasManyOptions = player === 'breathing' || player === 'timer';
   return (
     <Screen
       title={getText('title')}
@@ -49,7 +54,7 @@ export function IntroductionView({ exercise, onStart, startLabel, canStart = tru
         <TintedHero
           tint={category}
           artwork={getExerciseArtwork(exercise)}
-          size={hasManyOptions || isWindowShort ? 'small' : 'large'}
+          size={isWindowShort ? 'small' : getHeroSize(player)}
         />
       }
       footer={

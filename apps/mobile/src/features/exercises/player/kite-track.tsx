@@ -32,9 +32,9 @@ interface ReservedHeight {
   text: number;
 }
 
-const NOTICE_HEIGHT: ReservedHeight = { fixed: 48, text: 20 };
+const NOTICE_HEIGHT: ReservedHeight = { fixed: 50, text: 40 };
 
-/** Returns the largest size that leaves reservedHeight of the safe area free, plus a one-line Notice if hasNotice. */
+/** Returns the largest size that leaves reservedHeight of the safe area free, plus a two-line Notice if hasNotice. */
 export function useTrackSize(reservedHeight: ReservedHeight, hasNotice = false): number {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();

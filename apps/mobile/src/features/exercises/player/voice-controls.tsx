@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/icon-button';
 import { Notice } from '../../../ui/notice';
 import { Switch } from '../../../ui/switch';
+import { useTheme } from '../../../ui/theme';
+import { shapes } from '../../../ui/tokens';
 import type { Voice } from './use-voice';
 
 export function VoiceButton({ voice: { isEnabled, setIsEnabled } }: { voice: Voice }) {
@@ -20,9 +22,10 @@ export function VoiceButton({ voice: { isEnabled, setIsEnabled } }: { voice: Voi
 
 export function VoiceFailureNotice({ voice }: { voice: Voice }) {
   const { t } = useTranslation('exercises');
+  const { colors } = useTheme();
   if (!voice.hasFailed) return null;
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, { borderColor: colors.borderStrong }]}>
       <Notice isAnnounced icon={SpeakerSlashIcon} message={t('controls.voiceFailed')} />
     </View>
   );
@@ -41,5 +44,5 @@ export function VoiceSwitch({ voice }: { voice: Voice }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { alignSelf: 'stretch' },
+  notice: { ...shapes.card, alignSelf: 'stretch', borderWidth: 1 },
 });

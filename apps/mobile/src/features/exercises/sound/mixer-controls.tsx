@@ -5,6 +5,7 @@ import { CloudRainIcon } from 'phosphor-react-native/src/icons/CloudRain';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { FanIcon } from 'phosphor-react-native/src/icons/Fan';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { WavesIcon } from 'phosphor-react-native/src/icons/Waves';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { useTranslation } from 'react-i18next';
@@ -64,10 +65,14 @@ function SoundToggle({ sound, level, onLevelChange }: SoundControlProps) {
 
 function VolumeRow({ sound, level, onLevelChange }: SoundControlProps) {
   const { t } = useTranslation('exercises');
+  const { colors, iconScale } = useTheme();
   const name = t(`sound.names.${sound}`);
   return (
     <Row wrap gap="xxs" justify="space-between">
-      <Text variant="label">{name}</Text>
+      <Row>
+        <SpeakerHighIcon size={18 * iconScale} color={colors.textSecondary} />
+        <Text variant="label">{name}</Text>
+      </Row>
       <View role="radiogroup" aria-label={t('sound.volume', { sound: name })} style={styles.levels}>
         {LEVELS.map((value) => (
           <PressableScale

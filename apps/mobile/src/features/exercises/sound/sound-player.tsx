@@ -72,7 +72,7 @@ function SoundSession({ exercise, mixer, minutes, onMinutesChange, onComplete }:
         />
       }
     >
-      <Column gap="xs" align="center">
+      <Column gap="xxs" align="center" style={styles.countdown}>
         <CountdownTrack size={trackSize} remainingMs={endMs - elapsedMs} durationMs={endMs} />
         <PlayerCaption>{t(isRunning ? 'sound.untilFade' : 'controls.paused')}</PlayerCaption>
       </Column>
@@ -139,4 +139,5 @@ export function SoundPlayer({ exercise, onComplete }: PlayerProps<SoundExercise>
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  countdown: { marginTop: spacing.xs },
 });

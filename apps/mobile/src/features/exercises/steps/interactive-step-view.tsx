@@ -8,6 +8,7 @@ import { Column, Row } from '../../../ui/layout';
 import { useIsWindowShort } from '../../../ui/progress-screen';
 import type { ScreenScrollHandle } from '../../../ui/screen-scroll-view';
 import { Text } from '../../../ui/text';
+import { layout } from '../../../ui/tokens';
 import { PlayerCaption } from '../player/player-controls';
 import { RatingScale } from '../player/rating-scale';
 import { TintedPlayerScreen } from '../player/tinted-player-screen';
@@ -85,17 +86,18 @@ export function InteractiveStepView({
       progress={progress}
       scrollViewRef={scrollViewRef}
       footer={
-        <>
-          <Row gap="md">
+        <Row gap="md" align="flex-start">
+          <View style={styles.voiceButton}>
             <VoiceButton voice={voice} />
+          </View>
+          <Column style={styles.nextAction}>
             <Button
               label={t(progress.step === progress.stepCount ? 'controls.finish' : 'common:actions.next')}
               onPress={onNext}
-              style={styles.nextButton}
             />
-          </Row>
-          {!isWindowShort && <PlayerCaption>{t('steps.selfPaced')}</PlayerCaption>}
-        </>
+            {!isWindowShort && <PlayerCaption>{t('steps.selfPaced')}</PlayerCaption>}
+          </Column>
+        </Row>
       }
     >
       <VoiceFailureNotice voice={voice} />
@@ -118,5 +120,6 @@ export function InteractiveStepView({
 }
 
 const styles = StyleSheet.create({
-  nextButton: { flex: 1 },
+  voiceButton: { height: layout.buttonHeight, justifyContent: 'center' },
+  nextAction: { flex: 1 },
 });

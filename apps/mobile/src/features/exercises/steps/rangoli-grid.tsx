@@ -11,6 +11,7 @@ const SMALL_GRID_OFFSETS = [-2, -1, 0, 1, 2];
 const TILE_COLORS = ['cream', 'coral', 'marigold', 'teal', 'pink'] as const;
 const MAX_TILE_SIZE = 54;
 const GRID_PADDING = 6;
+const TILE_GAP = 6;
 const EMPTY_TILE_SIZE = 8;
 
 /** Tiles that mirror each other across an axis or a diagonal share a key. */
@@ -45,7 +46,7 @@ export function RangoliGrid() {
                 onPress={() => setTapCountByKey({ ...tapCountByKey, [key]: tapCount + 1 })}
                 style={[styles.tile, { width: tileSize, height: tileSize }]}
               >
-                <Diamond size={color === 'cream' ? EMPTY_TILE_SIZE : tileSize} color={artworkColors[color]}>
+                <Diamond size={color === 'cream' ? EMPTY_TILE_SIZE : tileSize - TILE_GAP} color={artworkColors[color]}>
                   {color !== 'cream' && <Diamond size={EMPTY_TILE_SIZE} color={artworkColors.cream} />}
                 </Diamond>
               </PressableScale>

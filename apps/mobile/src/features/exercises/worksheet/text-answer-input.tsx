@@ -1,8 +1,10 @@
 import { WORKSHEET_FIELD_MAX_GRAPHEME_COUNT } from '@wellness/domain';
+import { StyleSheet, View } from 'react-native';
 import { paperColors } from '../../../ui/colors';
 import { FieldError } from '../../../ui/field-frame';
 import { GraphemeCounter } from '../../../ui/grapheme-counter';
 import { HANDWRITING_LINE_HEIGHT } from '../../../ui/handwriting';
+import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { TextInput } from '../../../ui/text-input';
 import { useTheme } from '../../../ui/theme';
@@ -34,8 +36,14 @@ export function TextAnswerInput({ error, ...inputProps }: TextAnswerInputProps) 
         accessibilityHint={error}
         style={{ minHeight: MIN_LINE_COUNT * HANDWRITING_LINE_HEIGHT * fontScale }}
       />
-      <GraphemeCounter text={inputProps.value} limit={WORKSHEET_FIELD_MAX_GRAPHEME_COUNT} />
-      {error !== undefined && <FieldError message={error} />}
+      <Row wrap justify="flex-end">
+        <View style={styles.error}>{error !== undefined && <FieldError message={error} />}</View>
+        <GraphemeCounter text={inputProps.value} limit={WORKSHEET_FIELD_MAX_GRAPHEME_COUNT} />
+      </Row>
     </WorksheetPaper>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flexGrow: 1, maxWidth: '100%' },
+});

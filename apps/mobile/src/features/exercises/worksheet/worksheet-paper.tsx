@@ -21,7 +21,7 @@ export function WorksheetPaper({ gap, children }: { gap: SpacingName; children: 
 const styles = StyleSheet.create({
   paper: {
     ...shadows.paper,
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,
     borderRadius: radii.xs,
