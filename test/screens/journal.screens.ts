@@ -147,7 +147,13 @@ export const screens: ScreenDefinition[] = [
     states: {
       default: defineState('/pages', SAMPLE_RECORDS, 'January 2027'),
       results: defineState('/pages', SAMPLE_RECORDS, '2 results', createSearchStep('optics')),
-      'mood-filter': defineState('/pages', SAMPLE_RECORDS, '4 results', createRadioStep('Check-ins')),
+      'mood-filter': defineState(
+        '/pages',
+        SAMPLE_RECORDS,
+        '1 result',
+        createRadioStep('Check-ins'),
+        createRadioStep('Grateful'),
+      ),
       'no-results': defineState('/pages', SAMPLE_RECORDS, 'No pages like that', createSearchStep('giraffe')),
       'no-favorites': defineState('/pages?filter=favorite', CHECK_INS, 'No favourites yet'),
       'unreadable-page': defineCorruptRecordState('/pages?filter=favorite', 'wasn’t searched'),

@@ -4,7 +4,7 @@ import { PenIcon } from 'phosphor-react-native/src/icons/Pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { radii } from '../../ui/tokens';
 import { BRUSH_SIZES, INKS, type Brush } from './drawing-brush';
 import { Toolbar, ToolbarButton, ToolbarItem } from './toolbar';
 
@@ -54,7 +54,6 @@ export function BrushToolbars({ brush, onChange }: { brush: Brush; onChange: (br
             onPress={() => onChange({ ...brush, tool })}
           />
         ))}
-        <View style={[styles.divider, { backgroundColor: colors.borderStrong }]} />
         {BRUSH_SIZES.map((size) => (
           <DotOption
             key={size}
@@ -92,5 +91,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  divider: { width: 1, marginHorizontal: -0.5, marginVertical: spacing.lg, opacity: 0.5 },
 });

@@ -7,6 +7,7 @@ import { ButtonRow } from '../../ui/button-row';
 import { paperColors } from '../../ui/colors';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
+import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { radii, spacing } from '../../ui/tokens';
 import { DrawingImage } from '../attachments/drawing-image';
@@ -29,6 +30,7 @@ interface AttachmentSheetProps {
 /** Shows one attachment of the draft, to caption, edit, play or remove. */
 export function AttachmentSheet({ session, tools, attachment, font }: AttachmentSheetProps) {
   const { t } = useTranslation('journal-editor');
+  const { colors } = useTheme();
   const pictureStyle = [styles.picture, { height: useWindowDimensions().height * PICTURE_WINDOW_FRACTION }];
   const { owner } = session;
   const { kind } = attachment;
@@ -82,7 +84,7 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
         />
       )}
       {kind === 'drawing' && (
-        <View style={[pictureStyle, styles.drawing]}>
+        <View style={[pictureStyle, styles.drawing, { borderColor: colors.divider }]}>
           <DrawingImage owner={owner} drawing={attachment} isCompact />
         </View>
       )}
@@ -93,5 +95,5 @@ export function AttachmentSheet({ session, tools, attachment, font }: Attachment
 
 const styles = StyleSheet.create({
   picture: { overflow: 'hidden', borderRadius: radii.md },
-  drawing: { padding: spacing.md, backgroundColor: paperColors.dotted },
+  drawing: { padding: spacing.md, borderWidth: 1.5, backgroundColor: paperColors.dotted },
 });

@@ -7,6 +7,7 @@ import { getSeededRotation } from '../../ui/seeded-style';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, shadows, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import type { AttachmentOwner } from '../attachments/attachment-files';
 import { AttachmentPlaceholder } from '../attachments/attachment-placeholder';
 import { DrawingImage } from '../attachments/drawing-image';
@@ -38,6 +39,7 @@ interface AttachmentTrayProps {
 
 export function AttachmentTray({ owner, attachments, isBusy, onOpen }: AttachmentTrayProps) {
   const { t } = useTranslation('journal-editor');
+  const printStyle = [styles.print, useIsNarrowWindow() && styles.narrowPrint];
   if (attachments.length === 0 && !isBusy) return null;
 
   function getLabel(attachment: Attachment): string {
@@ -52,13 +54,13 @@ export function AttachmentTray({ owner, attachments, isBusy, onOpen }: Attachmen
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tray}>
       {attachments.map((attachment) => (
         <PressableScale key={attachment.id} label={getLabel(attachment)} onPress={() => onOpen(attachment.id)}>
-          <View style={[styles.print, { transform: [{ rotate: `${getSeededRotation(attachment.sha256)}deg` }] }]}>
+          <View style={[printStyle, { transform: [{ rotate: `${getSeededRotation(attachment.sha256)}deg` }] }]}>
             <Thumbnail owner={owner} attachment={attachment} />
           </View>
         </PressableScale>
       ))}
       {isBusy && (
-        <View style={styles.print}>
+        <View style={printStyle}>
           <AttachmentPlaceholder failure={null} />
         </View>
       )}
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     paddingBottom: 14,
     backgroundColor: PRINT_COLOR,
   },
+  narrowPrint: { width: 60, height: 66, paddingBottom: 10 },
   clip: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

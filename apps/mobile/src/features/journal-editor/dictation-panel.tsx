@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { CapturePanel } from '../attachments/capture-panel';
 
 const VISIBLE_WORD_COUNT = 10;
@@ -45,6 +46,6 @@ export function DictationPanel({ partialText, onStop }: { partialText: string; o
 }
 
 const styles = StyleSheet.create({
-  partialText: { minHeight: 2 * HANDWRITING_LINE_HEIGHT, textAlign: 'center' },
+  partialText: { minHeight: 2 * HANDWRITING_LINE_HEIGHT, marginBottom: spacing.sm, textAlign: 'center' },
   privacyNote: { flexShrink: 1 },
 });

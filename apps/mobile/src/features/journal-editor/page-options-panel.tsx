@@ -15,7 +15,8 @@ import type { EditorSession } from './editor-session';
 import { FontPicker, PaperPicker } from './page-style-pickers';
 import type { EditorTools } from './use-editor-tools';
 
-const MAX_WINDOW_FRACTION = 0.5;
+/** The height of the header, three lines of text and the toolbar, at font scale 1. */
+const PAGE_PREVIEW_HEIGHT = 336;
 
 /** It belongs to the phone rather than the account, because the keyboard does. */
 export const IS_PLAIN_EDITOR_ENABLED = defineValue('isPlainEditorEnabled', false);
@@ -23,9 +24,10 @@ export const IS_PLAIN_EDITOR_ENABLED = defineValue('isPlainEditorEnabled', false
 /** Takes the keyboard's place, so the page above shows each choice at once. */
 export function PageOptionsPanel({ session, tools }: { session: EditorSession; tools: EditorTools }) {
   const { t } = useTranslation('journal-editor');
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+  const windowHeight = useWindowDimensions().height;
+  const maxHeight = Math.max(windowHeight / 2, windowHeight - PAGE_PREVIEW_HEIGHT * fontScale);
   const [isPlain, setIsPlain] = useDeviceValue(IS_PLAIN_EDITOR_ENABLED);
   const { entry, baseVersion } = useStore(session.store, (state) => state.draft);
 

@@ -60,7 +60,7 @@ function SwatchGroup<Value extends string>(props: SwatchGroupProps<Value>) {
 export function PaperPicker(props: Pick<SwatchGroupProps<Paper>, 'value' | 'onChange'>) {
   const { t } = useTranslation('journal-editor');
   const { colors } = useTheme();
-  const swatchHeight = useIsNarrowWindow() ? 68 : 88;
+  const swatchHeight = useIsNarrowWindow() ? 60 : 80;
   return (
     <SwatchGroup
       {...props}
@@ -68,7 +68,7 @@ export function PaperPicker(props: Pick<SwatchGroupProps<Paper>, 'value' | 'onCh
       values={PAPERS}
       getLabel={(paper) => t(`style.papers.${paper}`)}
       renderSwatch={(paper, isSelected) => (
-        <View>
+        <View style={styles.paperSwatch}>
           <View style={[styles.paper, { height: swatchHeight }]}>
             <PaperBackground paper={paper} scale={0.5} />
           </View>
@@ -110,6 +110,8 @@ const styles = StyleSheet.create({
   option: { gap: 6 },
   // A long label extends into the gap between two swatches.
   label: { marginHorizontal: -spacing.xs },
+  // Leaves room for selectionFrame.
+  paperSwatch: { marginVertical: spacing.xs },
   paper: {
     ...shadows.paper,
     overflow: 'hidden',
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
   },
   selectionFrame: {
     position: 'absolute',
-    inset: -4,
+    inset: -spacing.xs,
     borderWidth: 2,
     borderRadius: radii.md,
     borderTopLeftRadius: radii.xs,

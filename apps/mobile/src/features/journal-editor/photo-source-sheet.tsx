@@ -80,7 +80,7 @@ export function PhotoSourceSheet({ session, freeSlotCount, onClose }: PhotoSourc
         />
       )}
       {isError && <Notice kind="error" message={t('photos.pickFailed')} />}
-      <IconLine icon={LockSimpleIcon}>{t('photos.privacy')}</IconLine>
+      <IconLine icon={LockSimpleIcon}>{t(isCameraDenied ? 'photos.cameraDenied.privacy' : 'photos.privacy')}</IconLine>
     </Sheet>
   );
 }

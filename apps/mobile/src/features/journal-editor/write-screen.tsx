@@ -23,7 +23,7 @@ function openSession(
 }
 
 function EditorLoader({ request }: { request: DraftRequest }) {
-  const { t } = useTranslation(['journal-editor', 'common']);
+  const { t } = useTranslation(['journal-editor', 'journal', 'common']);
   const dependencies = useAttachmentDependencies();
   const [result, setResult] = useState(() => openSession(dependencies, request));
   if (typeof result === 'object') return <EntryEditor session={result} initialTool={request.tool} />;
@@ -32,7 +32,7 @@ function EditorLoader({ request }: { request: DraftRequest }) {
     label: t('common:actions.retry'),
     onPress: () => setResult(openSession(dependencies, request)),
   };
-  const backAction = { label: t('common:actions.back'), onPress: navigateBack };
+  const backAction = { label: t('journal:backToJournal'), onPress: navigateBack };
   return (
     <Screen navigation="close">
       <StateView

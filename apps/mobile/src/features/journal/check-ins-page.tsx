@@ -75,7 +75,7 @@ function CheckInLabel({ record }: { record: CheckInRecord }) {
 }
 
 const styles = StyleSheet.create({
-  section: { ...pagePadding, paddingTop: spacing.md, paddingBottom: spacing.xxs },
+  section: { ...pagePadding, paddingTop: spacing.md, paddingBottom: spacing.sm },
   label: { ...shapes.card, paddingHorizontal: spacing.md, paddingVertical: 10 },
   title: { flexGrow: 1, maxWidth: '100%' },
   tag: {

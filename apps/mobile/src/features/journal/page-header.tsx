@@ -1,7 +1,7 @@
 import type { LocalDate, Mood } from '@wellness/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { paperColors } from '../../ui/colors';
 import { Column, Row } from '../../ui/layout';
@@ -24,17 +24,17 @@ export function PageHeader({ localDate, detail, mood, trailing, children }: Page
   return (
     <Column gap="md" style={styles.header}>
       <Row wrap gap="xxs" align="flex-start" justify="flex-end">
-        <View style={styles.title}>
+        <Column gap="xxs" style={styles.title}>
           <Text role="heading" variant="heading">
             {formatLocalDate(localDate, 'weekdayDay')}
           </Text>
-          <Row gap="xs">
+          <Row>
             <Text variant="caption" color={paperColors.textSecondary} style={styles.detail}>
               {mood ? `${detail} · ${t(`moods.${mood}`)}` : detail}
             </Text>
             {mood && <MoodCharacter mood={mood} size={24} isAnimated={false} />}
           </Row>
-        </View>
+        </Column>
         {trailing}
       </Row>
       {children}

@@ -72,7 +72,7 @@ function RecordSummary({
 
   const content = (
     <Row gap="md">
-      <Column gap="xxs" style={styles.fill}>
+      <Column gap="xs" style={styles.fill}>
         <Row wrap style={styles.heading}>
           <Text variant="heading">{hasDate ? formatLocalDate(record.localDate, 'weekdayDay') : time}</Text>
           <Row>

@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
   noteArea: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingLeft: 38,
-    paddingRight: 26,
+    paddingLeft: pagePadding.paddingLeft + spacing.xs,
+    paddingRight: pagePadding.paddingRight + spacing.xs,
     paddingTop: 24,
     paddingBottom: 48,
   },

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useAnnouncement } from '../../../ui/announce';
 import { IconButton } from '../../../ui/icon-button';
+import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
@@ -36,7 +37,7 @@ export function ReaderFooter({ pageIndex, pageCount, isReadOnly, onTurn, onShowL
   );
 
   return (
-    <View>
+    <Column>
       {isLargeText && positionText}
       <View style={styles.footer}>
         <IconButton
@@ -70,7 +71,7 @@ export function ReaderFooter({ pageIndex, pageCount, isReadOnly, onTurn, onShowL
           onPress={() => onTurn(1)}
         />
       </View>
-    </View>
+    </Column>
   );
 }
 

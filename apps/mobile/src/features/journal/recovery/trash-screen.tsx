@@ -45,7 +45,7 @@ export function TrashScreen() {
             artwork={journalArtworks.emptyTrash}
             title={t('trash.emptyTitle')}
             message={retentionMessage}
-            secondaryAction={{ label: t('backToJournal'), onPress: navigateBack }}
+            action={{ label: t('backToJournal'), onPress: navigateBack }}
           />
         )}
       </Screen>

@@ -48,10 +48,23 @@ export function PageBrowser({ bookId, initialFilter = 'all', onSelect, onClose }
     setFilter('all');
   }
 
+  const moodFilter = filter === 'mood' && (
+    <ChipGroup<Mood | 'any'>
+      variant="suggestion"
+      label={t('search.moodFilter')}
+      options={[
+        { value: 'any', label: t('search.anyMood') },
+        ...MOODS.map((value) => ({ value, label: t(`common:moods.${value}`) })),
+      ]}
+      value={mood}
+      onChange={setMood}
+    />
+  );
+
   function renderList() {
     if (criteria === null) return <RecordList keys={keys} onPress={onSelect} />;
     if (results === null) return <SkeletonList />;
-    return <SearchResults results={results} onSelect={onSelect} onClear={clearCriteria} />;
+    return <SearchResults results={results} moodFilter={moodFilter} onSelect={onSelect} onClear={clearCriteria} />;
   }
 
   const screenProps = { title: t('search.title'), navigation: onClose ? 'close' : 'back', onBack: onClose } as const;
@@ -84,18 +97,6 @@ export function PageBrowser({ bookId, initialFilter = 'all', onSelect, onClose }
         value={filter}
         onChange={setFilter}
       />
-      {filter === 'mood' && (
-        <ChipGroup<Mood | 'any'>
-          isScrollable
-          label={t('search.moodFilter')}
-          options={[
-            { value: 'any', label: t('search.anyMood') },
-            ...MOODS.map((value) => ({ value, label: t(`common:moods.${value}`) })),
-          ]}
-          value={mood}
-          onChange={setMood}
-        />
-      )}
       {renderList()}
     </Screen>
   );

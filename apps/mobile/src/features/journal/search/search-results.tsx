@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters';
@@ -13,11 +14,14 @@ import type { usePageSearch } from './use-page-search';
 
 interface SearchResultsProps {
   results: NonNullable<ReturnType<typeof usePageSearch>>;
+  /** Scrolls with the results, because it can be several rows high. */
+  moodFilter: ReactNode;
   onSelect: (recordId: string) => void;
   onClear: () => void;
 }
 
-export function SearchResults({ results: { criteria, keys, unreadableCount }, onSelect, onClear }: SearchResultsProps) {
+export function SearchResults({ results, moodFilter, onSelect, onClear }: SearchResultsProps) {
+  const { criteria, keys, unreadableCount } = results;
   const { t } = useTranslation('journal');
   const { formatNumber } = useFormatters();
   const summary = t('search.resultCount', { count: keys.length, total: formatNumber(keys.length) });
@@ -26,13 +30,14 @@ export function SearchResults({ results: { criteria, keys, unreadableCount }, on
 
   return (
     <RecordList
-      // New criteria start at the top of the list.
-      key={JSON.stringify(criteria)}
+      // New terms or a new filter start at the top of the list. A new mood leaves moodFilter mounted and focused.
+      key={JSON.stringify([criteria.terms, criteria.filter])}
       keys={keys}
       terms={criteria.terms}
       onPress={onSelect}
       header={
         <Column gap="md" style={styles.header}>
+          {moodFilter}
           {unreadableCount > 0 && <Notice kind="error" message={t('search.unreadable', { count: unreadableCount })} />}
           {keys.length > 0 && <Text variant="label">{summary}</Text>}
         </Column>
