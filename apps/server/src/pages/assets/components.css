@@ -254,6 +254,7 @@ ol.list li::before,
 
 .sticky-note:focus-within {
   outline: 2px solid var(--link);
+  outline-offset: 2px;
 }
 
 .sticky-note ::placeholder,
