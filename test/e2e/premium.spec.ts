@@ -1,5 +1,5 @@
 import { callApi, createAccount } from '../support/dev-api.ts';
-import { listPreviewEvents, openApp, setAirplaneMode } from '../support/device.ts';
+import { listPreviewEvents, openApp, setAirplaneMode, setDeviceValues } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { addSubscription, buyMonthlyPlan, createAccessCode, submitAccessCode } from './support/premium.ts';
 
@@ -47,6 +47,17 @@ test.describe('Premium', { tag: '@premium' }, () => {
 
     await expect(page.getByRole('heading', { name: 'Premium is on' })).toBeVisible();
   });
+
+  for (const textScale of [1, 2]) {
+    test(`a purchase error is in view on a small phone at text scale ${textScale}`, async ({ page }) => {
+      await page.setViewportSize({ width: 320, height: 568 });
+      await openApp(page, { session: await createAccount(), path: '/premium', settings: { purchaseResult: 'failed' } });
+      await setDeviceValues(page, { textScale });
+      await buyMonthlyPlan(page);
+
+      await expect(page.getByText('That didn’t go through')).toBeInViewport({ ratio: 1 });
+    });
+  }
 
   test("a subscriber reaches the store's page to cancel", async ({ page }) => {
     await openApp(page, { session: await createAccount(), path: '/premium' });

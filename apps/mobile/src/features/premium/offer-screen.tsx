@@ -46,31 +46,43 @@ interface OfferScreenProps {
   children?: ReactNode;
 }
 
+function useAreLinksPinned() {
+  const { script } = useTheme();
+  // In other scripts the links take two rows.
+  return !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS) && script === 'latin';
+}
+
 /** Replaces the paywall during a crisis window. Its text does not reveal the reason to someone who shares the phone. */
 function PausedOfferScreen({ onEnterSchoolCode }: OfferScreenProps) {
   const { t } = useTranslation(['premium', 'common']);
+  const areLinksPinned = useAreLinksPinned();
+  const links = <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />;
   return (
     <Screen
       navigation="close"
       contentStyle={styles.pausedContent}
-      footer={<Button variant="secondary" label={t('common:actions.done')} onPress={navigateBack} />}
+      footer={
+        <>
+          <Button variant="secondary" label={t('common:actions.done')} onPress={navigateBack} />
+          {areLinksPinned && links}
+        </>
+      }
     >
       <StepIllustration artwork={artworks.emptyTrends} />
       <PageHeading align="center" title={t('paused.title')} message={t('paused.message')} />
       <HotlineCard title={t('paused.hotlineTitle')} />
-      <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />
+      {!areLinksPinned && links}
     </Screen>
   );
 }
 
 function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, children }: OfferScreenProps) {
   const { t } = useTranslation(['premium', 'common']);
-  const { script } = useTheme();
+  const { isLargeText } = useTheme();
   const windowHeight = useWindowDimensions().height;
-  const hasHero = windowHeight >= MIN_WINDOW_HEIGHT_FOR_HERO;
+  const hasHero = windowHeight >= MIN_WINDOW_HEIGHT_FOR_HERO && !isLargeText;
   const heroHeight = useSafeAreaInsets().top + Math.min(MAX_HERO_HEIGHT, windowHeight * HERO_HEIGHT_FRACTION);
-  // In other scripts the links take two rows.
-  const areLinksPinned = !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS) && script === 'latin';
+  const areLinksPinned = useAreLinksPinned();
   const getErrorMessage = useErrorMessage();
   const { isPending, isLoadingError, error, refetch } = useEntitlementStatus();
   const plans = usePlans(offer);
@@ -110,6 +122,7 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
       {isLoadingError && (
         <Notice
           kind="error"
+          title={t('plans.loadFailed')}
           message={getErrorMessage(error)}
           action={{ label: t('common:actions.retry'), onPress: () => void refetch() }}
         />

@@ -15,9 +15,10 @@ interface OfferSummaryProps {
   title: string;
   message: string;
   benefits: Benefit[];
+  footnote?: string;
 }
 
-export function OfferSummary({ title, message, benefits }: OfferSummaryProps) {
+export function OfferSummary({ title, message, benefits, footnote }: OfferSummaryProps) {
   return (
     <Column>
       <Column gap="xxs">
@@ -33,6 +34,11 @@ export function OfferSummary({ title, message, benefits }: OfferSummaryProps) {
           <EmphasizedText textKey={textKey} values={values} />
         </IconLine>
       ))}
+      {footnote !== undefined && (
+        <Text variant="bodySmall" color="textSecondary">
+          {footnote}
+        </Text>
+      )}
     </Column>
   );
 }

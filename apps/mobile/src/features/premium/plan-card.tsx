@@ -49,7 +49,7 @@ export function PlanCard({ name, price, detail, isSelected, onSelect }: PlanCard
       <Text variant="caption" color="textSecondary" style={price === undefined && styles.besideMark}>
         {detail}
       </Text>
-      <View style={styles.mark}>
+      <View style={[styles.mark, price === undefined && styles.centeredMark]}>
         <ChoiceMark isSelected={isSelected} />
       </View>
     </PressableScale>
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
   },
   besideMark: { marginRight: spacing.xxxl },
   mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  centeredMark: { bottom: spacing.sm, justifyContent: 'center' },
 });

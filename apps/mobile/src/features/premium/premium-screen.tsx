@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { ChatTeardropIcon } from 'phosphor-react-native/src/icons/ChatTeardrop';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
-import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data/services-context';
@@ -21,7 +20,6 @@ const CHAT_BENEFIT: Benefit = {
   textKey: 'premium.benefits.chat',
   values: { messageCount: FREE_CHAT_MESSAGE_COUNT },
 };
-const CHAT_RESTRICTION: Benefit = { icon: InfoIcon, textKey: 'premium.chatRestricted' };
 const OTHER_BENEFITS: Benefit[] = [
   { icon: ChartLineIcon, textKey: 'premium.benefits.trends' },
   { icon: HeartbeatIcon, textKey: 'premium.benefits.health' },
@@ -47,7 +45,8 @@ function PremiumOfferScreen() {
           <OfferSummary
             title={t(`premium.headings.${offer.phase}.title`)}
             message={t(`premium.headings.${offer.phase}.message`)}
-            benefits={hasChat ? [CHAT_BENEFIT, ...OTHER_BENEFITS] : [...OTHER_BENEFITS, CHAT_RESTRICTION]}
+            benefits={hasChat ? [CHAT_BENEFIT, ...OTHER_BENEFITS] : OTHER_BENEFITS}
+            footnote={hasChat ? undefined : t('premium.chatRestricted')}
           />
         }
       >

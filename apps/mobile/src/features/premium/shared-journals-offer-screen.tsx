@@ -1,5 +1,5 @@
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
@@ -12,7 +12,7 @@ import { useOffer } from './use-offer';
 const BENEFITS: Benefit[] = [
   { icon: BookOpenIcon, textKey: 'sharedJournals.benefits.books' },
   { icon: UsersIcon, textKey: 'sharedJournals.benefits.members' },
-  { icon: LockSimpleIcon, textKey: 'sharedJournals.benefits.privacy' },
+  { icon: LockKeyIcon, textKey: 'sharedJournals.benefits.privacy' },
 ];
 
 export function SharedJournalsOfferScreen() {
