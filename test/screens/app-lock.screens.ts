@@ -87,7 +87,7 @@ export const screens: ScreenDefinition[] = [
       default: { path: twoDevicesPath, prepare: waitForText('iPhone 13') },
       'sign-out': {
         path: twoDevicesPath,
-        prepare: ({ page }) => clickToShow(page, 'button', 'Sign out iPhone 13', 'Your account closes'),
+        prepare: ({ page }) => clickToShow(page, 'button', 'Sign out iPhone 13', 'That phone is signed out'),
       },
       ...createRequestStates({ path: '/devices' }, '**/v1/devices'),
     },

@@ -19,7 +19,7 @@ async function openCodeStep({ page, session }: StateContext) {
 async function openConfirmationStep({ page, session }: StateContext) {
   await openCodeStep({ page, session });
   await page.getByRole('textbox').fill(await waitForCode(session));
-  await clickToShow(page, 'button', 'Continue', 'This can’t be undone');
+  await clickToShow(page, 'button', 'Continue', 'Before you go');
 }
 
 export const screens: ScreenDefinition[] = [

@@ -44,7 +44,7 @@ export const screens: ScreenDefinition[] = [
           await saveEntry(page, SENTENCE);
           const storageKeys = await page.evaluate(() => Object.keys(localStorage));
           await corruptStoredValue(page, String(storageKeys.find((key) => key.includes('/journal_entry/'))));
-          await page.getByRole('heading', { name: 'Something won’t open' }).waitFor();
+          await page.getByRole('heading', { name: 'Some saved data won’t open' }).waitFor();
         },
       },
       'server-error': {

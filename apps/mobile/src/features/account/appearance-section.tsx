@@ -19,6 +19,8 @@ export function AppearanceSection() {
   const [textScale, setTextScale] = useDeviceValue(TEXT_SCALE_SETTING);
   const themeOptions = THEMES.map((value) => ({ value, label: t(`theme.${value}`) }));
   const textSizeOptions = TEXT_SIZES.map(({ name, scale }) => ({ value: scale, label: t(`textSize.${name}`) }));
+  // The stored scale can be any number, so it is rounded down to an option.
+  const selectedSize = TEXT_SIZES.findLast(({ scale }) => scale <= textScale) ?? TEXT_SIZES[0];
 
   return (
     <>
@@ -31,7 +33,7 @@ export function AppearanceSection() {
         <Segments<number>
           label={t('textSize.title')}
           options={textSizeOptions}
-          value={textScale}
+          value={selectedSize.scale}
           onChange={setTextScale}
         />
         <Text variant="bodySmall" color="textSecondary">

@@ -1,5 +1,5 @@
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
-import { LockSimpleOpenIcon } from 'phosphor-react-native/src/icons/LockSimpleOpen';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { LockKeyOpenIcon } from 'phosphor-react-native/src/icons/LockKeyOpen';
 import { PasswordIcon } from 'phosphor-react-native/src/icons/Password';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,11 +42,8 @@ function LockOverview() {
     return <NewPinEntry currentPin={pinToChange} onSaved={handlePinChanged} onBack={() => setPinToChange(null)} />;
   }
   return (
-    <Screen
-      title={t('title')}
-      footer={<Button label={t('overview.lockNow')} icon={LockSimpleIcon} onPress={lockApp} />}
-    >
-      <Notice kind="success" icon={LockSimpleIcon} message={t('overview.status')} />
+    <Screen title={t('title')} footer={<Button label={t('overview.lockNow')} icon={LockKeyIcon} onPress={lockApp} />}>
+      <Notice kind="success" icon={LockKeyIcon} message={t('overview.status')} />
       <LockOptions />
       <ListSection title={t('overview.pin')}>
         <ListRow
@@ -57,7 +54,7 @@ function LockOverview() {
         />
         <ListRow
           title={t('overview.remove')}
-          icon={LockSimpleOpenIcon}
+          icon={LockKeyOpenIcon}
           tint="grounding"
           disabled={isPending}
           onPress={() =>

@@ -50,7 +50,7 @@ export function RestoreScreen() {
   const parentNotice = role === 'parent' && <Notice message={t('restore.parentNote')} />;
   return (
     <Screen
-      navigation="none"
+      onBack={() => signOut.mutate()}
       footer={
         <>
           {error && <Notice kind="error" message={getErrorMessage(error)} />}

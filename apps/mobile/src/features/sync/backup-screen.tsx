@@ -1,6 +1,6 @@
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -8,6 +8,7 @@ import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
+import { useTheme } from '../../ui/theme';
 import { BackupSummaryView } from './backup-summary-view';
 import { MalformedRecordsView } from './malformed-records-view';
 import { RejectedRecordList } from './rejected-record-list';
@@ -17,6 +18,7 @@ import { useBackupSummary } from './use-backup-summary';
 
 export function BackupScreen() {
   const { t } = useTranslation(['sync', 'common']);
+  const { isLargeText } = useTheme();
   const { data: summary, isError, retry } = useBackupSummary();
   const { mutate: backUpNow, isPending } = useBackUpNow();
 
@@ -40,16 +42,23 @@ export function BackupScreen() {
   const hasRejectedRecords = summary.status === 'rejected';
   const buttonLabel = hasRejectedRecords ? t('common:actions.retry') : t('backUpNow');
   return (
-    <Screen title={t('title')} footer={<Button label={buttonLabel} loading={isPending} onPress={() => backUpNow()} />}>
+    <Screen
+      title={isLargeText ? undefined : t('title')}
+      footer={
+        <>
+          <SyncFailureNotice />
+          <Button label={buttonLabel} loading={isPending} onPress={() => backUpNow()} />
+        </>
+      }
+    >
       <BackupSummaryView {...summary} />
-      <SyncFailureNotice />
       {hasRejectedRecords ? (
         <RejectedRecordList totalCount={summary.itemCount} />
       ) : (
         <Card>
           <Column gap="md">
             <IconLine icon={DeviceMobileIcon}>{t('facts.offline')}</IconLine>
-            <IconLine icon={LockSimpleIcon}>{t('facts.encrypted')}</IconLine>
+            <IconLine icon={LockKeyIcon}>{t('facts.encrypted')}</IconLine>
             <IconLine icon={CopyIcon}>{t('facts.conflict')}</IconLine>
           </Column>
         </Card>

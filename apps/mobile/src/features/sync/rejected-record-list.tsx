@@ -50,12 +50,12 @@ function RejectedRecordCard({ record, reason }: RejectedRecord) {
             {t(`recordTypes.${record.type}`)}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
-            {formatLocalDate(record.localDate, 'dayMonthYear')}
+            {t('rejected.date', { date: formatLocalDate(record.localDate, 'dayMonthYear') })}
           </Text>
         </Column>
       </Row>
       {excerpt !== '' && (
-        <HandwritingText color="textPrimary" numberOfLines={2}>
+        <HandwritingText color="textPrimary" numberOfLines={2} style={styles.excerpt}>
           {excerpt}
         </HandwritingText>
       )}
@@ -86,4 +86,9 @@ export function RejectedRecordList({ totalCount }: { totalCount: number }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  title: { flex: 1 },
+  // numberOfLines clips a slanted letter that overhangs the end of a line.
+  excerpt: { paddingRight: spacing.xs },
+});

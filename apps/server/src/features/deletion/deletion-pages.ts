@@ -64,11 +64,17 @@ function createRefusedFormPage(context: ServerContext, form: DeletionForm, error
 function createOutcomePage(context: ServerContext, language: Language, outcome: DeletionMode | 'noAccount'): Page {
   const t = context.translator.getFixedT(language, 'deletion');
   const restartLink = { label: t('noAccount.action'), path: `/delete-account?language=${language}` };
+  const privacyLink = {
+    label: t('consent-message:approval.storage.link'),
+    path: `/legal/privacy?language=${language}`,
+  };
   return createMessagePage({
     language,
     title: t(`${outcome}.outcomeTitle`),
     body: t(`${outcome}.outcome`, { dayCount: DELETED_ACCOUNT_RETENTION_DAY_COUNT }),
-    link: outcome === 'noAccount' ? restartLink : undefined,
+    ...(outcome === 'noAccount'
+      ? { link: restartLink }
+      : { link: privacyLink, footnote: t('consent-message:result.closePage') }),
     illustration: 'empty-permission',
   });
 }
