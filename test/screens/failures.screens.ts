@@ -42,7 +42,7 @@ export const screens: ScreenDefinition[] = [
         path: '/',
         async prepare({ page }) {
           await corruptStoredValue(page, 'secret/storageKeys');
-          await page.getByText('Your saved data didn’t open').waitFor();
+          await page.getByText('We couldn’t load your saved data').waitFor();
         },
       },
       'retry-failed': { path: '/', prepare: ({ page }) => retryFailedStorage(page) },

@@ -128,8 +128,10 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
         />
       )}
       {isEntitled && <GrantList grants={offer.activeGrants} />}
-      {(offer.canStartTrial || offer.canSubscribe) && <PlanPicker offer={offer} plans={plans} />}
-      {children}
+      <Column>
+        {(offer.canStartTrial || offer.canSubscribe) && <PlanPicker offer={offer} plans={plans} />}
+        {children}
+      </Column>
       {!areLinksPinned && links}
     </Screen>
   );

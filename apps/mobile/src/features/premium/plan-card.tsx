@@ -27,7 +27,8 @@ function Price({ price }: { price: string }) {
 }
 
 export function PlanCard({ name, price, detail, isSelected, onSelect }: PlanCardProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const isMarkCentered = price === undefined && !isLargeText;
   return (
     <PressableScale
       role="radio"
@@ -49,7 +50,7 @@ export function PlanCard({ name, price, detail, isSelected, onSelect }: PlanCard
       <Text variant="caption" color="textSecondary" style={price === undefined && styles.besideMark}>
         {detail}
       </Text>
-      <View style={[styles.mark, price === undefined && styles.centeredMark]}>
+      <View style={[styles.mark, isMarkCentered && styles.centeredMark]}>
         <ChoiceMark isSelected={isSelected} />
       </View>
     </PressableScale>

@@ -50,7 +50,7 @@ function RejectedRecordCard({ record, reason }: RejectedRecord) {
             {t(`recordTypes.${record.type}`)}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
-            {t('rejected.date', { date: formatLocalDate(record.localDate, 'dayMonthYear') })}
+            {t('rejected.date', { date: formatLocalDate(record.localDate, 'dayMonth') })}
           </Text>
         </Column>
       </Row>
