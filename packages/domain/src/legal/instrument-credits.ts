@@ -6,7 +6,7 @@ const PFIZER_NOTICE =
 /** Each notice is the rights holder's own wording, so it is not translated. */
 export const CREDIT_BY_SCREENING_TOOL: Record<ScreeningTool, { name: string; notice: string }> = {
   phq9: { name: 'PHQ-9', notice: `Patient Health Questionnaire (PHQ-9). ${PFIZER_NOTICE}` },
-  gad7: { name: 'GAD-7', notice: `Generalized Anxiety Disorder scale (GAD-7). ${PFIZER_NOTICE}` },
+  gad7: { name: 'GAD-7', notice: `Seven-item anxiety scale (GAD-7). ${PFIZER_NOTICE}` },
   pss10: {
     name: 'PSS-10',
     notice:
