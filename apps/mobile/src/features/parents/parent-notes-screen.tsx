@@ -188,6 +188,6 @@ export function ParentNotesScreen() {
 }
 
 const styles = StyleSheet.create({
-  muteCard: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  muteCard: { gap: spacing.xs, paddingTop: spacing.sm },
   header: { paddingBottom: spacing.xl },
 });

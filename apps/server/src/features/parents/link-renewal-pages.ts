@@ -48,11 +48,12 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
     return { templatePath: TEMPLATE_PATH, language, title: t('title'), data };
   }
 
-  async function requestLink(request: FastifyRequest, email: string, language: Language): Promise<Page> {
-    await requestParentPageLink(context, email, request.ip);
+  function createSentPage(language: Language, { isEmailTyped }: { isEmailTyped: boolean }): Page {
     const t = context.translator.getFixedT(language, 'parents');
-    const link = { label: t('renewal.changeEmail'), path: `/parent?language=${language}` };
-    return createMessagePage({ language, title: t('renewal.sentTitle'), body: t('renewal.sentBody'), link });
+    const nextStep = isEmailTyped
+      ? { link: { label: t('renewal.changeEmail'), path: `/parent?language=${language}` } }
+      : { footnote: t('consent-message:result.closePage') };
+    return createMessagePage({ language, title: t('renewal.sentTitle'), body: t('renewal.sentBody'), ...nextStep });
   }
 
   registerPageRoute(app, context, 'GET /parent', {
@@ -69,7 +70,8 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
     handler({ body, request }) {
       const email = parseEmail(body.email);
       if (email === null) return { ...createEmailFormPage(body.language, body.email), statusCode: 400 };
-      return requestLink(request, email, body.language);
+      await requestParentPageLink(context, email, request.ip);
+      return createSentPage(body.language, { isEmailTyped: true });
     },
   });
 
@@ -80,7 +82,8 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
       const { link } = await resolveParentPageLink(context, token);
       if (!link) return { redirectPath: getParentPagePath(token) };
       const { account } = await loadAccount(context, context.database, link.parentId);
-      return requestLink(request, account.email, getPageLanguage(request, account.language));
+      await requestParentPageLink(context, account.email, request.ip);
+      return createSentPage(getPageLanguage(request, account.language), { isEmailTyped: false });
     },
   });
 }
