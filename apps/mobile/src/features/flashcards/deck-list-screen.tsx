@@ -8,6 +8,7 @@ import { ArtworkTile } from '../../ui/artwork-tile';
 import { PageHeading, SectionHeader } from '../../ui/headings';
 import { Column, Grid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { DECK_APPEARANCE } from './deck-appearance';
 import { useSavedFlashcards } from './use-saved-flashcards';
@@ -49,14 +50,15 @@ function DeckSection({ title, decks }: { title: string; decks: FlashcardDeck[] }
 
 export function DeckListScreen() {
   const { t } = useTranslation('flashcards');
+  const isWindowShort = useIsWindowShort();
   const age = getAccountAge(useAccount(), useCurrentTime());
   const decks = listFlashcardDecks(getAgeGroup(age));
   const savedCardCount = useSavedFlashcards().savedCards.length;
 
   return (
-    <Screen title={t('title')}>
+    <Screen title={isWindowShort ? undefined : t('title')}>
       <Column>
-        <PageHeading title={t('list.heading')} message={t('list.message')} />
+        <PageHeading title={t(isWindowShort ? 'title' : 'list.heading')} message={t('list.message')} />
         <ListRow
           icon={BookmarkSimpleIcon}
           tint="study"

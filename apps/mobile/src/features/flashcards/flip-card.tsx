@@ -48,7 +48,7 @@ export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact
   return (
     <Animated.View style={[styles.card, { backgroundColor: colors[card.tint] }, cardStyle]}>
       <Row style={styles.header}>
-        <Text variant="label" style={styles.fill}>
+        <Text variant="label" style={styles.topic}>
           {card.topic}
         </Text>
         {card.action}
@@ -96,6 +96,7 @@ export function FlipCard({ card, isCompact }: { card: FlipCardContent; isCompact
 const styles = StyleSheet.create({
   card: { ...CARD_SHAPE, ...shadows.paper, flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   header: { minHeight: layout.minTouchTarget, marginRight: -spacing.sm },
+  topic: { flex: 1, paddingVertical: spacing.xs },
   fill: { flex: 1 },
   faces: { flexGrow: 1, flexDirection: 'row', paddingVertical: spacing.xs },
   face: { width: '100%', gap: spacing.sm, justifyContent: 'center' },

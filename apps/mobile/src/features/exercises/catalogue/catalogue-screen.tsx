@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, ChipScrollView } from '../../../ui/chip';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
+import { useTheme } from '../../../ui/theme';
 import { CatalogueLinks } from './catalogue-links';
 import { CategoryCards } from './category-cards';
 import { ExerciseSections } from './exercise-sections';
@@ -12,6 +13,12 @@ import { UnfinishedExercises } from './unfinished-exercises';
 const FILTERS = ['all', 'quick'] as const;
 const QUICK_MAX_MINUTES = 2;
 
+/** With large text the chips wrap, because a scrolling row would hide the last one completely. */
+function ChipRow({ children }: { children: ReactNode }) {
+  const { isLargeText } = useTheme();
+  return isLargeText ? <Row wrap>{children}</Row> : <ChipScrollView>{children}</ChipScrollView>;
+}
+
 export function CatalogueScreen() {
   const { t } = useTranslation(['exercises', 'common']);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
@@ -19,7 +26,7 @@ export function CatalogueScreen() {
   return (
     <Screen title={t('common:tabs.exercises')} navigation="none">
       <Column gap="md">
-        <ChipScrollView>
+        <ChipRow>
           <ChipGroup
             label={t('catalogue.filter')}
             options={FILTERS.map((value) => ({ value, label: t(`catalogue.${value}`) }))}
@@ -28,7 +35,7 @@ export function CatalogueScreen() {
           />
           <Chip label={t('catalogue.flashcards')} onPress={() => router.push('/flashcards')} />
           <Chip label={t('catalogue.screenings')} onPress={() => router.push('/screenings')} />
-        </ChipScrollView>
+        </ChipRow>
         <UnfinishedExercises player="timer" />
         <UnfinishedExercises player="worksheet" />
         {filter === 'all' ? <CategoryCards /> : <ExerciseSections maxMinutes={QUICK_MAX_MINUTES} />}

@@ -39,7 +39,7 @@ export function BreathingShape({ size, phases, timeline: { animatedElapsedMs, po
         variant={size < MIN_SIZE_FOR_NUMERAL ? 'displayLarge' : 'numeral'}
         script="latin"
         color="onAccent"
-        maxScale={1.2}
+        maxScale={1}
       >
         {Math.ceil(position.remainingMs / SECOND_MS)}
       </Text>

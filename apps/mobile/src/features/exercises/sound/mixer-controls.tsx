@@ -19,6 +19,7 @@ import { PressableScale } from '../../../ui/pressable-scale';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { layout, spacing } from '../../../ui/tokens';
+import { useIsNarrowWindow } from '../../../ui/use-is-narrow-window';
 
 const ICON_BY_SOUND: Record<AmbientSound, Icon> = {
   rain: CloudRainIcon,
@@ -66,11 +67,12 @@ function SoundToggle({ sound, level, onLevelChange }: SoundControlProps) {
 function VolumeRow({ sound, level, onLevelChange }: SoundControlProps) {
   const { t } = useTranslation('exercises');
   const { colors, iconScale } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const name = t(`sound.names.${sound}`);
   return (
     <Row wrap gap="xxs" justify="space-between">
       <Row>
-        <SpeakerHighIcon size={18 * iconScale} color={colors.textSecondary} />
+        {!isNarrowWindow && <SpeakerHighIcon size={18 * iconScale} color={colors.textSecondary} />}
         <Text variant="label">{name}</Text>
       </Row>
       <View role="radiogroup" aria-label={t('sound.volume', { sound: name })} style={styles.levels}>
