@@ -67,7 +67,7 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
       email: typedInputSchema,
       language: languageSchema,
     }),
-    handler({ body, request }) {
+    async handler({ body, request }) {
       const email = parseEmail(body.email);
       if (email === null) return { ...createEmailFormPage(body.language, body.email), statusCode: 400 };
       await requestParentPageLink(context, email, request.ip);
