@@ -70,7 +70,7 @@ export function CheckInEditor(target: CheckInTarget) {
     return <MoodPickerStep localDate={form.time?.localDate} onSelect={selectMood} onClose={closeEditor} />;
 
   const journalHint = (
-    <Text variant="caption" color="textSecondary" align="center" style={styles.journalHint}>
+    <Text variant="caption" color="textSecondary" align="center" style={isCompact && styles.inlineJournalHint}>
       {t(isNew ? 'form.addsPage' : 'form.changesPage')}
     </Text>
   );
@@ -108,5 +108,5 @@ export function CheckInEditor(target: CheckInTarget) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0 },
-  journalHint: { marginTop: 'auto' },
+  inlineJournalHint: { marginTop: 'auto', paddingTop: spacing.sm },
 });
