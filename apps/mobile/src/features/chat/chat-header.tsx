@@ -22,15 +22,16 @@ export function ChatHeader({ status }: { status: 'available' | 'offline' | 'rest
   const { t } = useTranslation('chat');
   const { colors, isLargeText } = useTheme();
   const availableWidth = useWindowDimensions().width - useOverlayStore((state) => state.helpButtonWidth);
+  const hasMark = !isLargeText && availableWidth >= MIN_WIDTH_FOR_MARK;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <PressableScale
         label={createAccessibleName(t('title'), t(`status.${status}`), t('about.open'))}
         onPress={() => setIsSheetVisible(true)}
-        style={styles.header}
+        style={[styles.header, hasMark && styles.headerWithMark]}
       >
-        {!isLargeText && availableWidth >= MIN_WIDTH_FOR_MARK && <CompanionMark size={layout.headerHeight} />}
+        {hasMark && <CompanionMark size={layout.headerHeight} />}
         <View style={styles.text}>
           <Text variant="heading" maxScale={MAX_TEXT_SCALE}>
             {t('title')}
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.sm,
     minHeight: layout.headerHeight,
-    marginLeft: -spacing.xs,
   },
+  headerWithMark: { marginLeft: -spacing.xs },
   text: { flexShrink: 1 },
 });

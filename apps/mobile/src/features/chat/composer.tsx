@@ -36,7 +36,8 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   const { lineHeight } = getTypeStyle('body', script, fontScale);
   // Centres one line of text on the buttons.
   const paddingVertical = Math.max(0, (layout.minTouchTarget - lineHeight) / 2);
-  const maxHeight = maxLineCount * lineHeight + 2 * paddingVertical;
+  // The top padding scrolls away with the text, so counting it would leave part of a line in view.
+  const maxHeight = maxLineCount * lineHeight + paddingVertical;
   const isNarrow = useWindowDimensions().width / fontScale < MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER;
   const { draft, setText, appendText } = useStore(draftStore);
   const dictation = useDictation({ onText: appendText });
@@ -60,9 +61,17 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
         </Text>
       )}
       {draft.text.length >= COUNTER_MIN_LENGTH && (
-        <GraphemeCounter text={draft.text} limit={CHAT_MESSAGE_MAX_GRAPHEME_COUNT} />
+        <View style={styles.hint}>
+          <GraphemeCounter text={draft.text} limit={CHAT_MESSAGE_MAX_GRAPHEME_COUNT} />
+        </View>
       )}
-      <View style={[styles.frame, { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong }]}>
+      <View
+        style={[
+          styles.frame,
+          isListening && styles.listeningFrame,
+          { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong },
+        ]}
+      >
         <View style={[styles.inputArea, { maxHeight }]}>
           {/* This invisible copy sets the height, so the input also shrinks when its text is cleared. */}
           <Text aria-hidden style={[styles.measuredText, { paddingVertical }]}>
@@ -120,6 +129,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: layout.inputHeight / 2,
   },
+  listeningFrame: { gap: spacing.sm },
   inputArea: { flex: 1, minHeight: layout.minTouchTarget, overflow: 'hidden' },
   measuredText: { opacity: 0 },
 });

@@ -19,6 +19,7 @@ import { GeneratingIndicator } from './generating-indicator';
 
 export const REPLY_MARK_SIZE = 32;
 
+const REPLY_INDENT = REPLY_MARK_SIZE + spacing.sm;
 const FADE_IN = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: motion.durationMs.fast,
@@ -77,13 +78,13 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
   const { t } = useTranslation('chat');
   const { text, exerciseId, riskCategories, isAiGenerated, fixedReplyId } = reply;
   const actionSize = layout.minTouchTarget * Math.max(1, useTheme().iconScale);
-  const isNarrowWindow = useIsNarrowWindow();
+  const hasFullWidthCard = useIsNarrowWindow() && exerciseId !== null;
   const hasHotline = isLatest && riskCategories.length > 0;
   return (
     <>
       <Text selectable>{text}</Text>
       {exerciseId !== null && (
-        <View style={isNarrowWindow && styles.fullWidthCard}>
+        <View style={hasFullWidthCard && styles.fullWidthCard}>
           <ExerciseCard exerciseId={exerciseId} />
         </View>
       )}
@@ -100,7 +101,7 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
           style={styles.button}
         />
       )}
-      <View style={styles.actions}>
+      <View style={[styles.actions, hasFullWidthCard && styles.fullWidthActions]}>
         <IconButton
           variant="plain"
           iconWeight="regular"
@@ -124,6 +125,7 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'flex-start' },
-  fullWidthCard: { marginLeft: -(REPLY_MARK_SIZE + spacing.sm) },
+  fullWidthCard: { marginLeft: -REPLY_INDENT },
+  fullWidthActions: { marginLeft: -REPLY_INDENT - spacing.md },
   actions: { flexDirection: 'row', marginTop: -spacing.sm, marginLeft: -spacing.md, opacity: 0.65 },
 });

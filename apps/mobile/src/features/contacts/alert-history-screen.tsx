@@ -9,6 +9,7 @@ import { ScreenList } from '../../ui/screen-list';
 import { StateView } from '../../ui/state-view';
 import { spacing } from '../../ui/tokens';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
+import { AlertHistorySkeleton } from './alert-history-skeleton';
 import { AlertStatus } from './alert-status';
 import { MissingListView } from './list-states';
 import { useAlerts } from './use-alerts';
@@ -21,7 +22,12 @@ export function AlertHistoryScreen() {
   if (alerts === undefined) {
     return (
       <Screen title={t('history.title')}>
-        <MissingListView isFullScreen query={query} errorTitle={t('history.loadFailed')} />
+        <MissingListView
+          isFullScreen
+          query={query}
+          errorTitle={t('history.loadFailed')}
+          skeleton={<AlertHistorySkeleton />}
+        />
       </Screen>
     );
   }

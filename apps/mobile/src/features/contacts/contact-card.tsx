@@ -6,7 +6,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { Card } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -36,7 +36,11 @@ export function ContactCard({ contact, onEdit }: { contact: EmergencyContact; on
       <Card style={styles.card}>
         <ContactIdentity
           contact={contact}
-          action={<IconButton variant="plain" icon={PencilSimpleIcon} label={t('edit', { name })} onPress={onEdit} />}
+          action={
+            <View style={styles.editButton}>
+              <IconButton variant="plain" icon={PencilSimpleIcon} label={t('edit', { name })} onPress={onEdit} />
+            </View>
+          }
         />
         <Switch
           label={t('autoAlert.switch')}
@@ -71,4 +75,6 @@ export function ContactCard({ contact, onEdit }: { contact: EmergencyContact; on
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.xxs },
+  // Aligns the icon with the switch's right edge.
+  editButton: { marginRight: -spacing.md },
 });

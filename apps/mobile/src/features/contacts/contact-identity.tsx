@@ -5,8 +5,7 @@ import { Avatar } from '../../ui/avatar';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-
-const VISIBLE_DIGIT_COUNT = 4;
+import { maskPhoneNumber } from './mask-phone-number';
 
 /** The number is masked, because others may see the screen. */
 export function ContactIdentity({ contact, action }: { contact: EmergencyContact; action: ReactNode }) {
@@ -18,7 +17,7 @@ export function ContactIdentity({ contact, action }: { contact: EmergencyContact
           {contact.name}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          {`•••••• ${contact.phoneNumber.slice(-VISIBLE_DIGIT_COUNT)}`}
+          {maskPhoneNumber(contact.phoneNumber)}
         </Text>
       </View>
       {action}

@@ -2,14 +2,12 @@ import type { ContactAlert, EmergencyContact } from '@wellness/domain';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
-import { useTheme } from '../../ui/theme';
 import { LaunchFailureCard } from '../hotlines/launch-failure-card';
 import { useLauncher } from '../hotlines/use-launcher';
 import { AlertStatus } from './alert-status';
@@ -29,9 +27,9 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
   const getErrorMessage = useErrorMessage();
   const { random } = useServices();
   const { dialNumber, failedTarget } = useLauncher();
-  const { isLargeText } = useTheme();
   const request = useSendManualAlert();
   const canSend = canUseServer && currentAlert?.status !== 'scheduled';
+  const isAlertSent = currentAlert?.status === 'sent' || currentAlert?.status === 'delivered';
 
   function sendAlert(): void {
     // A retry repeats the id, so a lost response cannot cause a second message.
@@ -53,9 +51,7 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
       />
       <LaunchFailureCard target={failedTarget} />
       {currentAlert && (
-        <View style={!isLargeText && styles.status}>
-          <AlertStatus isAnnounced={request.isSuccess} alert={currentAlert} serverTime={serverTime} />
-        </View>
+        <AlertStatus isBelowIdentity isAnnounced={request.isSuccess} alert={currentAlert} serverTime={serverTime} />
       )}
       {request.isError && <Notice kind="error" message={getErrorMessage(request.error)} />}
       {canSend && (
@@ -63,7 +59,7 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
           variant={currentAlert ? 'secondary' : 'primary'}
           size="small"
           icon={PaperPlaneTiltIcon}
-          label={t('notify.send', { name: contact.name })}
+          label={t(isAlertSent ? 'notify.sendAgain' : 'notify.send', { name: contact.name })}
           loading={request.isPending}
           onPress={sendAlert}
         />
@@ -72,8 +68,3 @@ export function NotifyContactCard({ contact, currentAlert, serverTime, canUseSer
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // Aligns the text with the contact's name. With large text, the row has no icon.
-  status: { paddingLeft: 10 },
-});

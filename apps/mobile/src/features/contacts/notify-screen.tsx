@@ -9,6 +9,7 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { AlertPreview } from './alert-preview';
@@ -16,6 +17,15 @@ import { MissingListView, NoContactsView } from './list-states';
 import { NotifyContactCard } from './notify-contact-card';
 import { useAlerts } from './use-alerts';
 import { useContacts } from './use-contacts';
+
+function ContactChoiceSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={188} color="surfaceRaised" />
+      <Skeleton height={188} color="surfaceRaised" />
+    </SkeletonGroup>
+  );
+}
 
 function ContactChoice() {
   const { t } = useTranslation('contacts');
@@ -30,7 +40,11 @@ function ContactChoice() {
       <Screen backgroundColor="crisisBackground">
         <PageHeading title={t('notify.title')} />
         <HotlineCard color="surfaceRaised" title={t('notify.hotlineTitle')} link={null} />
-        {isActive && !query.data ? <MissingListView query={query} errorTitle={t('loadFailed')} /> : <NoContactsView />}
+        {isActive && !query.data ? (
+          <MissingListView query={query} errorTitle={t('loadFailed')} skeleton={<ContactChoiceSkeleton />} />
+        ) : (
+          <NoContactsView />
+        )}
         {canUseServer && query.data && (
           <Button variant="secondary" icon={PlusIcon} label={t('add')} onPress={() => router.push('/contacts')} />
         )}
@@ -42,7 +56,7 @@ function ContactChoice() {
     <Screen backgroundColor="crisisBackground">
       <PageHeading title={t('notify.title')} message={t('notify.message')} />
       <Column gap="md">
-        {!canUseServer && <Notice icon={CloudSlashIcon} message={t('notify.phoneOnly')} />}
+        {!canUseServer && <Notice color="surfaceRaised" icon={CloudSlashIcon} message={t('notify.phoneOnly')} />}
         {contacts.map((contact) => (
           <NotifyContactCard
             key={contact.id}

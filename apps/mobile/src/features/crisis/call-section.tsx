@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { queueAnnouncement } from '../../ui/screen-reader';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { EmergencyCard } from '../hotlines/emergency-card';
+import { EmergencyButton, EmergencyCard } from '../hotlines/emergency-card';
 import { useCallOptions, useHotlines } from '../hotlines/use-hotlines';
 import { CallCard } from './call-card';
 
@@ -20,13 +21,16 @@ export interface CallSectionProps {
 
 export function CallSection({ match, isCompact, alerts, message }: CallSectionProps) {
   const { t } = useTranslation('crisis');
+  const { isLargeText } = useTheme();
   const { emergencyNumber } = useHotlines();
   const options = useCallOptions(match?.categories);
   const [skippedCount, setSkippedCount] = useState(0);
   const option = options[skippedCount % options.length] ?? options[0];
   const nextOption = options[(skippedCount + 1) % options.length] ?? options[0];
   const isEmergencyFirst = match?.severity === 'high' && match.categories.includes('violence');
-  const emergencyCard = !option.isEmergency && <EmergencyCard emergencyNumber={emergencyNumber} />;
+  // With large text, the card's button would be out of view below the alert that match may start.
+  const EmergencyOption = isLargeText && match !== null ? EmergencyButton : EmergencyCard;
+  const emergencyOption = !option.isEmergency && <EmergencyOption emergencyNumber={emergencyNumber} />;
 
   function showNextOption(): void {
     setSkippedCount(skippedCount + 1);
@@ -40,10 +44,10 @@ export function CallSection({ match, isCompact, alerts, message }: CallSectionPr
   // An alert's countdown must be in view, so it precedes the emergency card when there may be no room for both.
   return (
     <>
-      {isEmergencyFirst && emergencyCard}
+      {isEmergencyFirst && emergencyOption}
       <CallCard key={option.phoneNumber} {...option} isCompact={isCompact} />
       {isCompact ? alerts : nextOptionLink}
-      {!isEmergencyFirst && emergencyCard}
+      {!isEmergencyFirst && emergencyOption}
       {isCompact && message}
       {isCompact ? nextOptionLink : alerts}
     </>

@@ -19,6 +19,8 @@ import { useLauncher } from '../hotlines/use-launcher';
 
 interface CompactBannerProps {
   categories: readonly CrisisCategory[];
+  /** The editor's cards are wider than those of other screens. */
+  isInEditor: boolean;
   onDismiss: () => void;
 }
 
@@ -27,7 +29,7 @@ function reserveHeight(bannerHeight: number): void {
 }
 
 /** One row that dials the primary hotline. Screens leave its height free, so it covers nothing. */
-export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
+export function CompactBanner({ categories, isInEditor, onDismiss }: CompactBannerProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
   const { name, phoneNumber, isEmergency } = usePrimaryHotline(categories);
   const { dialNumber, failedTarget } = useLauncher();
@@ -38,7 +40,7 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
 
   return (
     <Column
-      style={{ paddingTop: isLargeText ? spacing.md : spacing.xs }}
+      style={[{ paddingTop: isLargeText ? spacing.md : spacing.xs }, isInEditor && styles.editorWidth]}
       onLayout={(event) => reserveHeight(event.nativeEvent.layout.height + spacing.xs)}
     >
       <Card color="successContainer" style={styles.card}>
@@ -67,4 +69,5 @@ export function CompactBanner({ categories, onDismiss }: CompactBannerProps) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.md },
   row: { flex: 1 },
+  editorWidth: { marginHorizontal: -spacing.xs },
 });

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from '../../ui/layout';
+import { useOverlayStore } from '../../ui/overlay-store';
+import { ThemeOverride } from '../../ui/theme';
 import { layout, spacing } from '../../ui/tokens';
 import { useAppLock } from '../app-lock/app-lock-context';
 import { AlertBanner } from '../contacts/alert-banner';
@@ -13,6 +15,7 @@ import { useCanShowAlerts } from './use-personal-help';
 /** Shows banners below the header of whichever screen is open. It unmounts at sign-out. */
 export function CrisisBannerHost() {
   const bannerMatch = useCrisisStore((state) => state.bannerMatch);
+  const screenColorScheme = useOverlayStore((state) => state.screenColorScheme);
   const canShowAlerts = useCanShowAlerts();
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
@@ -23,10 +26,12 @@ export function CrisisBannerHost() {
   if (pathname.startsWith('/help') || isContentHidden) return null;
   return (
     <View style={[styles.host, { top: insets.top + layout.headerHeight + spacing.xs }]}>
-      <ContentColumn style={styles.banners}>
-        {bannerMatch && <CrisisBanner match={bannerMatch} />}
-        {canShowAlerts && pathname !== '/alert-history' && <AlertBanner />}
-      </ContentColumn>
+      <ThemeOverride colorScheme={screenColorScheme}>
+        <ContentColumn style={styles.banners}>
+          {bannerMatch && <CrisisBanner match={bannerMatch} />}
+          {canShowAlerts && pathname !== '/alert-history' && <AlertBanner />}
+        </ContentColumn>
+      </ThemeOverride>
     </View>
   );
 }

@@ -11,8 +11,9 @@ import { useCrisisStore } from './crisis-store';
 
 /** A check-in or an editor closes as its text is checked, so the banner may start on a screen that is leaving. */
 const NAVIGATION_DELAY_MS = 1000;
+const EDITOR_PATHNAME = '/write';
 /** Here the full banner would cover the text that the user is writing or answering. */
-const TEXT_ENTRY_PATHNAMES = ['/chat', '/write'];
+const TEXT_ENTRY_PATHNAMES = ['/chat', EDITOR_PATHNAME];
 
 function hideBanner(): void {
   useCrisisStore.setState({ bannerMatch: null });
@@ -47,7 +48,9 @@ export function CrisisBanner({ match }: { match: CrisisMatch }) {
   useAnnouncement(`${title}\n${message}`);
 
   if (!isOnFirstScreen || TEXT_ENTRY_PATHNAMES.includes(pathname))
-    return <CompactBanner categories={match.categories} onDismiss={hideBanner} />;
+    return (
+      <CompactBanner categories={match.categories} isInEditor={pathname === EDITOR_PATHNAME} onDismiss={hideBanner} />
+    );
   return (
     <BannerFrame>
       <HotlineCard

@@ -55,7 +55,7 @@ export function CrisisScreen() {
           isCompact={isCompact}
           alerts={canShowAlerts && <AlertPanel match={match} />}
           message={
-            <Text variant="bodySmall" color="textSecondary" align="center" style={styles.message}>
+            <Text variant="bodySmall" color="textSecondary" style={styles.message}>
               {message}
             </Text>
           }

@@ -16,7 +16,7 @@ export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) 
   const isNarrowWindow = useIsNarrowWindow();
   return (
     <Column>
-      <Card color="surfaceRaised" style={[styles.card, isNarrowWindow && styles.narrowCard]}>
+      <Card color="surfaceRaised" style={styles.card}>
         <View style={styles.description}>
           <Text variant="bodyStrong">{t('emergency.title')}</Text>
           <Text variant="bodySmall" color="textSecondary">
@@ -26,12 +26,29 @@ export function EmergencyCard({ emergencyNumber }: { emergencyNumber: string }) 
         <Button
           variant="emergency"
           size="small"
-          icon={PhoneIcon}
+          icon={isNarrowWindow ? undefined : PhoneIcon}
           label={t('emergency.call', { number: emergencyNumber })}
           onPress={() => dialNumber(emergencyNumber)}
-          style={[styles.button, isNarrowWindow && styles.narrowButton]}
+          style={styles.button}
         />
       </Card>
+      <LaunchFailureCard target={failedTarget} />
+    </Column>
+  );
+}
+
+/** Replaces EmergencyCard where only one line fits. */
+export function EmergencyButton({ emergencyNumber }: { emergencyNumber: string }) {
+  const { t } = useTranslation('hotlines');
+  const { dialNumber, failedTarget } = useLauncher();
+  return (
+    <Column>
+      <Button
+        variant="emergency"
+        size="small"
+        label={t('emergency.callInDanger', { number: emergencyNumber })}
+        onPress={() => dialNumber(emergencyNumber)}
+      />
       <LaunchFailureCard target={failedTarget} />
     </Column>
   );
@@ -42,6 +59,4 @@ const styles = StyleSheet.create({
   // The button grows only when it wraps onto its own row.
   description: { flexGrow: 100, flexShrink: 1 },
   button: { flexGrow: 1 },
-  narrowCard: { columnGap: spacing.xs, paddingHorizontal: spacing.md },
-  narrowButton: { gap: spacing.xs, paddingHorizontal: 10 },
 });

@@ -41,7 +41,7 @@ h1 {
 }
 
 .call-card .number.short {
-  background: url('illustration-help.svg') right bottom / auto 88px no-repeat;
+  background: url('illustration-help.svg') right 0 top -0.15em / auto 1.5em no-repeat;
   font-size: min(58px, 15vw);
 }
 
