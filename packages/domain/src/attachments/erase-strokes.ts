@@ -11,10 +11,11 @@ function interpolatePoints(points: readonly DrawingPoint[]): DrawingPoint[] {
   return points.flatMap((point, index) => {
     const [startX, startY] = points[index - 1] ?? point;
     const stepCount = Math.max(1, Math.round(getDistance([startX, startY], point) / MAX_POINT_SPACING));
-    return Array.from({ length: stepCount }, (_, stepIndex) => {
+    const insertedPoints = Array.from({ length: stepCount - 1 }, (_, stepIndex) => {
       const fraction = (stepIndex + 1) / stepCount;
       return roundDrawingPoint([startX + (point[0] - startX) * fraction, startY + (point[1] - startY) * fraction]);
     });
+    return [...insertedPoints, point];
   });
 }
 
@@ -42,6 +43,11 @@ function hasOverlap(first: DrawingBounds, second: DrawingBounds): boolean {
   );
 }
 
+/** Keeps the ends of segment. Smoothing depends on point spacing, so interpolated points would change its shape. */
+function removeInterpolatedPoints(segment: DrawingPoint[], recordedPoints: ReadonlySet<DrawingPoint>): DrawingPoint[] {
+  return segment.filter((point, index) => index === 0 || index === segment.length - 1 || recordedPoints.has(point));
+}
+
 function splitStroke(stroke: DrawingStroke, eraserPoints: DrawingPoint[], eraserWidth: number): DrawingStroke[] {
   const radius = (eraserWidth + stroke.width) / 2;
   if (!hasOverlap(getPointBounds(stroke.points, 0), getPointBounds(eraserPoints, radius))) return [stroke];
@@ -52,7 +58,10 @@ function splitStroke(stroke: DrawingStroke, eraserPoints: DrawingPoint[], eraser
     else segments.at(-1)?.push(point);
   }
   if (segments.length === 1) return [stroke];
-  return segments.filter((points) => points.length > 1).map((points) => ({ ...stroke, points }));
+  const recordedPoints = new Set(stroke.points);
+  return segments
+    .filter((segment) => segment.length > 1)
+    .map((segment) => ({ ...stroke, points: removeInterpolatedPoints(segment, recordedPoints) }));
 }
 
 /** Cuts out what lies under eraserPath, so erased ink is absent from the file. Untouched strokes keep their identity. */

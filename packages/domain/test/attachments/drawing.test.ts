@@ -30,6 +30,11 @@ describe('eraseStrokes', () => {
     expect(strokes.map(({ points }) => `${points[0][0]}-${points.at(-1)[0]}`)).toEqual(['0-40', '60-100']);
   });
 
+  it('adds only the cut point to the remainder of a stroke', () => {
+    const [remainder] = eraseStrokes([createStroke([0, 0], [0, 50], [100, 50])], [[100, 50]], 10);
+    expect(remainder.points.join(' ')).toBe('0,0 0,50 92,50');
+  });
+
   it('removes a stroke that the eraser covers', () => {
     expect(eraseStrokes([LINE], LINE.points, 10)).toEqual([]);
   });
