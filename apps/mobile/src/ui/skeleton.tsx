@@ -11,6 +11,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { resolveColor, type Color } from './colors';
 import { Column, Row } from './layout';
 import { useReduceMotion } from './reduce-motion';
 import { useTheme } from './theme';
@@ -45,12 +46,12 @@ interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
-  color?: 'skeleton' | 'surfaceRaised';
+  color?: Color;
 }
 
 export function Skeleton({ height, width = '100%', radius = radii.lg, color = 'skeleton' }: SkeletonProps) {
   const { colors } = useTheme();
-  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors[color] }} />;
+  return <View style={{ height, width, borderRadius: radius, backgroundColor: resolveColor(color, colors) }} />;
 }
 
 export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {

@@ -37,7 +37,7 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   // Centres one line of text on the buttons.
   const paddingVertical = Math.max(0, (layout.minTouchTarget - lineHeight) / 2);
   // The top padding scrolls away with the text, so counting it would leave part of a line in view.
-  const maxHeight = maxLineCount * lineHeight + paddingVertical;
+  const maxHeight = Math.ceil(maxLineCount * lineHeight + paddingVertical);
   const isNarrow = useWindowDimensions().width / fontScale < MIN_WINDOW_WIDTH_FOR_FULL_PLACEHOLDER;
   const { draft, setText, appendText } = useStore(draftStore);
   const dictation = useDictation({ onText: appendText });

@@ -9,23 +9,14 @@ import { PageHeading } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { AlertPreview } from './alert-preview';
 import { MissingListView, NoContactsView } from './list-states';
 import { NotifyContactCard } from './notify-contact-card';
+import { NotifySkeleton } from './notify-skeleton';
 import { useAlerts } from './use-alerts';
 import { useContacts } from './use-contacts';
-
-function ContactChoiceSkeleton() {
-  return (
-    <SkeletonGroup>
-      <Skeleton height={188} color="surfaceRaised" />
-      <Skeleton height={188} color="surfaceRaised" />
-    </SkeletonGroup>
-  );
-}
 
 function ContactChoice() {
   const { t } = useTranslation('contacts');
@@ -41,7 +32,7 @@ function ContactChoice() {
         <PageHeading title={t('notify.title')} />
         <HotlineCard color="surfaceRaised" title={t('notify.hotlineTitle')} link={null} />
         {isActive && !query.data ? (
-          <MissingListView query={query} errorTitle={t('loadFailed')} skeleton={<ContactChoiceSkeleton />} />
+          <MissingListView query={query} errorTitle={t('loadFailed')} skeleton={<NotifySkeleton />} />
         ) : (
           <NoContactsView />
         )}

@@ -42,7 +42,7 @@ export function CallCard({ name, phoneNumber, details, isCompact }: CallCardProp
         style={isCompact ? styles.compactCard : styles.card}
       >
         {hasArtwork && <Illustration artwork={artworks.help} width={ARTWORK_WIDTH} style={styles.artwork} />}
-        <View style={styles.description}>
+        <View style={!isCompact && styles.description}>
           <Text variant="bodyStrong" color="onCall" style={hasArtwork && styles.nameBesideArtwork}>
             {t('nameAndCountry', { name, country: t(`places:countries.${countryCode}`) })}
           </Text>

@@ -7,14 +7,15 @@ import { Illustration, type Artwork } from '../../ui/illustration';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { TWO_KITES_ARTWORK } from '../contacts/two-kites-artwork';
+import { ARTWORK_BY_CATEGORY } from '../exercises/exercise-artwork';
 import { getSectionTint, STEPPING_STONES_ARTWORK } from './section-appearance';
 
 const ARTWORK_BY_SECTION: Record<SafetyPlanSection, Artwork> = {
   warningSigns: artworks.emptyOffline,
-  copingStrategies: artworks.categoryRelaxation,
+  copingStrategies: ARTWORK_BY_CATEGORY.relaxation,
   distractions: TWO_KITES_ARTWORK,
   supportPeople: artworks.mail,
-  professionals: artworks.categoryCbt,
+  professionals: ARTWORK_BY_CATEGORY.cbt,
   environmentSteps: STEPPING_STONES_ARTWORK,
   reasonsForLiving: artworks.emptyTrends,
 };

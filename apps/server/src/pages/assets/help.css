@@ -20,6 +20,7 @@ h1 {
 
 .card {
   margin: 8px 0;
+  padding: 16px;
 }
 
 .call-card {
