@@ -31,8 +31,8 @@ interface PhotoPrintProps {
 export function PhotoPrint({ owner, photo, number, font, onOpen }: PhotoPrintProps) {
   const { t } = useTranslation('attachments');
   const { error } = useAttachmentContent(owner, photo, encodePhotoUrl);
-  const failureText = error && t(`failures.${getAttachmentFailure(error)}`);
-  const label = [t('photo.open', { number }), failureText, photo.caption].filter(Boolean).join(', ');
+  const placeholderTexts = error ? [t('photo.name'), t(`failures.${getAttachmentFailure(error)}`)] : [];
+  const label = [t('photo.open', { number }), ...placeholderTexts, photo.caption].filter(Boolean).join(', ');
   const rotation = getSeededRotation(photo.sha256);
   const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, photo.width / photo.height));
   return (

@@ -42,7 +42,7 @@ export function NoteForm({ inviterName: name, languageButton, isSending, sendErr
   const { t } = useTranslation(['invite-message', 'supporters', 'invites']);
   const getErrorMessage = useErrorMessage();
   const { clipboard } = useServices();
-  const minLineCount = useIsWindowShort() ? 4 : 7;
+  const minLineCount = useIsWindowShort() ? 5.5 : 7;
   const [text, setText] = useState('');
   const [shouldShowError, setShouldShowError] = useState(false);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
