@@ -134,7 +134,7 @@ export function CompletionView({ durationMs, onRetryRecord, onRestart }: Complet
       {hasTitle ? (
         <PageHeading align="center" title={title} message={prompt} />
       ) : (
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant={isLargeText ? 'bodyStrong' : 'heading'} align="center">
           {prompt}
         </Text>
       )}

@@ -8,8 +8,9 @@ import { ArtworkTile } from '../../ui/artwork-tile';
 import { PageHeading, SectionHeader } from '../../ui/headings';
 import { Column, Grid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { DECK_APPEARANCE } from './deck-appearance';
 import { useSavedFlashcards } from './use-saved-flashcards';
 
@@ -50,15 +51,17 @@ function DeckSection({ title, decks }: { title: string; decks: FlashcardDeck[] }
 
 export function DeckListScreen() {
   const { t } = useTranslation('flashcards');
-  const isWindowShort = useIsWindowShort();
+  const { isLargeText } = useTheme();
+  // A title that does not fit the header row replaces the page heading, which it would otherwise crowd.
+  const isTitleHeading = useIsNarrowWindow() || isLargeText;
   const age = getAccountAge(useAccount(), useCurrentTime());
   const decks = listFlashcardDecks(getAgeGroup(age));
   const savedCardCount = useSavedFlashcards().savedCards.length;
 
   return (
-    <Screen title={isWindowShort ? undefined : t('title')}>
+    <Screen title={isTitleHeading ? undefined : t('title')}>
       <Column>
-        <PageHeading title={t(isWindowShort ? 'title' : 'list.heading')} message={t('list.message')} />
+        <PageHeading title={t(isTitleHeading ? 'title' : 'list.heading')} message={t('list.message')} />
         <ListRow
           icon={BookmarkSimpleIcon}
           tint="study"
