@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../ui/announce';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
+import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { useIsWindowShort } from '../../ui/progress-screen';
