@@ -59,7 +59,7 @@ test(
   'an adult signs up from an invite, and two members write in one book',
   { tag: ['@shared-books'] },
   async ({ page, secondPage: memberPage }) => {
-    await openApp(page, { session: await createAccount(BOOK_OWNER), path: '/shared-books' });
+    await openApp(page, { session: await createAccount(BOOK_OWNER), path: '/journal/shared-books' });
     await clickButton(page, 'Start a shared book');
     await page.getByRole('textbox', { name: 'Name of the book' }).fill('Family table');
     await clickButton(page, 'Start the book');
@@ -116,7 +116,7 @@ test('a removed member’s offline writing moves to their own journal', { tag: [
 test('a member reports a page', { tag: ['@shared-books'] }, async ({ page }) => {
   const member = await createAccount();
   await createFriendsBook(member);
-  await openApp(page, { session: member, path: '/shared-books' });
+  await openApp(page, { session: member, path: '/journal/shared-books' });
   await clickButton(page, 'Riya wrote a page');
   await clickButton(page, /^More/);
   await clickButton(page, 'Report this page');

@@ -112,7 +112,7 @@ const scriptStates = Object.entries(TEXT_BY_SCRIPT).map(([script, text]) => [
 export const screens: ScreenDefinition[] = [
   {
     name: 'shelf',
-    route: '(youth)/(tabs)/journal',
+    route: '(youth)/(tabs)/journal/index',
     states: {
       default: defineState('/journal', SAMPLE_RECORDS, 'Today’s prompt'),
       empty: defineState('/journal', [], 'Page one is yours'),

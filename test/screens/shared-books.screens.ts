@@ -44,6 +44,7 @@ function createJoinPath(target: 'path' | 'url', language: Language = 'en'): Scre
   };
 }
 
+const LIST_PATH = '/journal/shared-books';
 const account = BOOK_OWNER;
 const SUPPORTER = { role: 'supporter', displayName: 'Paati', age: 71 } as const;
 
@@ -62,18 +63,18 @@ function createMemberState(prepareSheet: ScreenState['prepare']): ScreenState {
 export const screens: ScreenDefinition[] = [
   {
     name: 'shared-books',
-    route: '(active)/shared-books/index',
+    route: '(youth)/(tabs)/journal/shared-books',
     states: {
-      books: { account, path: seedBeforePath('/shared-books', seedSharing), prepare: waitForText('Riya wrote a page') },
-      empty: { path: '/shared-books', prepare: waitForText('See the add-on') },
+      books: { account, path: seedBeforePath(LIST_PATH, seedSharing), prepare: waitForText('Riya wrote a page') },
+      empty: { path: LIST_PATH, prepare: waitForText('See the add-on') },
       create: {
         account,
-        path: '/shared-books',
+        path: LIST_PATH,
         prepare: ({ page }) => clickToShow(page, 'button', 'Start a shared book', 'Start the book'),
       },
       'requested-and-blocked': {
         account,
-        path: seedBeforePath('/shared-books', async (session) => {
+        path: seedBeforePath(LIST_PATH, async (session) => {
           const { owner } = await createFriendsBook(session);
           await callApi(session, `PUT /v1/blocks/${owner.account.id}`);
           const requestedBook = await createBook(await createAccount({ ...BOOK_OWNER, displayName: 'Appa' }));
@@ -82,7 +83,7 @@ export const screens: ScreenDefinition[] = [
         prepare: waitForText('Unblock'),
       },
       'moved-writing': {
-        path: '/shared-books',
+        path: LIST_PATH,
         async prepare({ page, session }) {
           const { owner, bookId } = await createFriendsBook(session);
           await page.reload();
@@ -95,7 +96,18 @@ export const screens: ScreenDefinition[] = [
           await page.getByText('Page saved').waitFor({ state: 'detached' });
         },
       },
-      ...createRequestStates({ path: '/shared-books' }, '**/v1/books'),
+      ...createRequestStates({ path: LIST_PATH }, '**/v1/books'),
+    },
+  },
+  {
+    name: 'shared-books-for-adult',
+    route: '(active)/shared-books/index',
+    states: {
+      books: {
+        account: SUPPORTER,
+        path: seedBeforePath('/shared-books', createFriendsBook),
+        prepare: waitForText('Riya wrote a page'),
+      },
     },
   },
   {
@@ -127,7 +139,7 @@ export const screens: ScreenDefinition[] = [
         prepare: ({ page }) => clickToShow(page, 'button', 'Leave this book', 'Keep a copy'),
       },
       report: {
-        path: seedBeforePath('/shared-books', createFriendsBook),
+        path: seedBeforePath(LIST_PATH, createFriendsBook),
         async prepare({ page }) {
           await page.getByRole('button', { name: 'Riya wrote a page' }).click();
           await page.getByRole('button', { name: /^More/ }).click();
@@ -140,7 +152,7 @@ export const screens: ScreenDefinition[] = [
   },
   {
     name: 'shared-shelf',
-    route: '(youth)/(tabs)/journal',
+    route: '(youth)/(tabs)/journal/index',
     states: {
       spines: {
         account: { ...account, hasHistory: true },

@@ -28,7 +28,7 @@ export async function clickToShow(
   text: string,
 ): Promise<void> {
   await page.getByRole(role, { name }).first().click();
-  await page.getByText(text).first().scrollIntoViewIfNeeded();
+  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
 }
 
 /** The states of a screen whose first request to apiPattern is pending, fails, or has no connection. */

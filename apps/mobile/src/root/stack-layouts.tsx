@@ -6,17 +6,17 @@ import { ScreenLanguage } from '../i18n/screen-language';
 import { useOverlayStore } from '../ui/overlay-store';
 import { useStackOptions } from './use-stack-options';
 
-export function PublicLayout() {
+export function StackLayout() {
   return <Stack screenOptions={useStackOptions()} />;
 }
 
 /** Keeps the language of the screen that opened it, so a visitor on a link screen can read the helplines. */
 export function HelpLayout() {
   const [language] = useState(useOverlayStore((state) => state.screenLanguage));
-  if (language === undefined) return <PublicLayout />;
+  if (language === undefined) return <StackLayout />;
   return (
     <ScreenLanguage language={language}>
-      <PublicLayout />
+      <StackLayout />
     </ScreenLanguage>
   );
 }

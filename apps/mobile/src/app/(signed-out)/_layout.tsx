@@ -1,3 +1,3 @@
-export { PublicLayout as default } from '../../root/stack-layouts';
+export { StackLayout as default } from '../../root/stack-layouts';
 
 export const unstable_settings = { anchor: 'welcome' };

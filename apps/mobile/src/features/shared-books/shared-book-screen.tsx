@@ -28,6 +28,7 @@ import { MovedWritingNotice } from './moved-writing-notice';
 import { useAddOnAction } from './use-add-on-action';
 import { useBookSummary } from './use-book-summary';
 import { useBookOverview } from './use-books';
+import { useSharedBooksPath } from './use-shared-books-path';
 
 function BookDetailScreen({ book }: { book: SharedBook }) {
   const { t } = useTranslation('shared-books');
@@ -100,6 +101,7 @@ export function SharedBookScreen() {
   const { t } = useTranslation('shared-books');
   const { bookId } = useLocalSearchParams<{ bookId: string }>();
   const query = useBookOverview();
+  const sharedBooksPath = useSharedBooksPath();
   const book = query.data?.books.find(({ id }) => id === bookId);
   if (book) return <BookDetailScreen book={book} />;
   return (
@@ -109,7 +111,7 @@ export function SharedBookScreen() {
           kind="empty"
           title={t('book.missingTitle')}
           message={t('book.missingMessage')}
-          action={{ label: t('book.seeBooks'), onPress: () => router.dismissTo('/shared-books') }}
+          action={{ label: t('book.seeBooks'), onPress: () => router.dismissTo(sharedBooksPath) }}
         />
       ) : (
         <MissingListView isFullScreen query={query} errorTitle={t('book.loadFailed')} skeleton={<BookSkeleton />} />

@@ -1,1 +1,0 @@
-export { ShelfScreen as default } from '../../../features/journal/shelf/shelf-screen';

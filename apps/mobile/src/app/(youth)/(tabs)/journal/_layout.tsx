@@ -1,0 +1,3 @@
+export { StackLayout as default } from '../../../../root/stack-layouts';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { SharedBooksScreen as default } from '../../../../features/shared-books/shared-books-screen';
