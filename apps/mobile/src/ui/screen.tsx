@@ -24,6 +24,8 @@ import { useHardwareBack } from './use-hardware-back';
 
 interface ScreenProps {
   title?: string;
+  /** Omits a title that does not fit the header row, instead of stacking it on the heading that starts children. */
+  hasPageHeading?: boolean;
   navigation?: ScreenNavigation;
   /** Replaces the action of the navigation button, Android's back button and iOS's edge swipe. */
   onBack?: () => void;
@@ -78,6 +80,7 @@ export function Screen(props: ScreenProps) {
 function ScreenLayout({
   title,
   titleRef,
+  hasPageHeading = false,
   navigation = 'back',
   onBack,
   headerLeading,
@@ -128,7 +131,7 @@ function ScreenLayout({
 
   const body = (
     <>
-      {titleLayout.isOverflowing && !hasHero && (
+      {titleLayout.isOverflowing && !hasHero && !hasPageHeading && (
         <ContentColumn style={styles.title}>
           <Text ref={titleRef} role="heading" variant={navigation === 'none' ? 'display' : 'heading'}>
             {title}

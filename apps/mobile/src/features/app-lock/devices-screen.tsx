@@ -12,7 +12,6 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { MissingListView } from '../contacts/list-states';
@@ -64,7 +63,6 @@ function RemoteSignOutSheet({ device: { id, name }, onClose }: { device: SignedI
 
 export function DevicesScreen() {
   const { t } = useTranslation('app-lock');
-  const { isLargeText } = useTheme();
   const hasPin = useAccount().pinId !== null;
   const query = useDevices();
   const refreshProps = usePullToRefresh();
@@ -80,7 +78,7 @@ export function DevicesScreen() {
   }
 
   return (
-    <Screen title={isLargeText ? undefined : t('devices.title')} {...refreshProps}>
+    <Screen title={t('devices.title')} hasPageHeading {...refreshProps}>
       <PageHeading
         title={t('devices.heading')}
         message={t(query.data?.length === 1 ? 'devices.onlyDevice' : 'devices.message')}

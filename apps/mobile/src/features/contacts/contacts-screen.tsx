@@ -15,7 +15,6 @@ import { Notice } from '../../ui/notice';
 import { useIsWindowShort } from '../../ui/progress-screen';
 import { Screen } from '../../ui/screen';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
-import { useTheme } from '../../ui/theme';
 import { ContactOfferCard } from '../parents/contact-offer-card';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AlertPreview } from './alert-preview';
@@ -68,7 +67,6 @@ export function ContactsScreen() {
   const query = useContacts();
   const refreshProps = usePullToRefresh();
   const isWindowShort = useIsWindowShort();
-  const { isLargeText } = useTheme();
   // A dismissed form stays mounted, so reopening it shows what was typed.
   const [form, setForm] = useState(() => ({ contactId: random.generateId(), isVisible: false }));
   const editedContact = query.data?.contacts.find(({ id }) => id === form.contactId);
@@ -89,7 +87,8 @@ export function ContactsScreen() {
   return (
     <Screen
       // A title that moves below the header would stack on the page heading.
-      title={isWindowShort || isLargeText ? undefined : t('title')}
+      title={t('title')}
+      hasPageHeading
       {...refreshProps}
       footer={
         canAdd && (

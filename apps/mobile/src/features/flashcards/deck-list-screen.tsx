@@ -9,8 +9,6 @@ import { PageHeading, SectionHeader } from '../../ui/headings';
 import { Column, Grid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { useTheme } from '../../ui/theme';
-import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { DECK_APPEARANCE } from './deck-appearance';
 import { useSavedFlashcards } from './use-saved-flashcards';
 
@@ -51,17 +49,14 @@ function DeckSection({ title, decks }: { title: string; decks: FlashcardDeck[] }
 
 export function DeckListScreen() {
   const { t } = useTranslation('flashcards');
-  const { isLargeText } = useTheme();
-  // A title that does not fit the header row replaces the page heading, which it would otherwise crowd.
-  const isTitleHeading = useIsNarrowWindow() || isLargeText;
   const age = getAccountAge(useAccount(), useCurrentTime());
   const decks = listFlashcardDecks(getAgeGroup(age));
   const savedCardCount = useSavedFlashcards().savedCards.length;
 
   return (
-    <Screen title={isTitleHeading ? undefined : t('title')}>
+    <Screen title={t('title')} hasPageHeading>
       <Column>
-        <PageHeading title={t(isTitleHeading ? 'title' : 'list.heading')} message={t('list.message')} />
+        <PageHeading title={t('list.heading')} message={t('list.message')} />
         <ListRow
           icon={BookmarkSimpleIcon}
           tint="study"

@@ -35,7 +35,7 @@ export function ScreeningListScreen() {
   const { isLargeText } = useTheme();
   const historyAction = { label: t('history.title'), onPress: () => router.push('/screenings/history') };
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} hasPageHeading>
       <PageHeading title={t('list.heading')} message={t('list.message')} />
       <Column>
         <SectionHeader title={t('list.section')} action={isLargeText ? undefined : historyAction} />

@@ -8,7 +8,6 @@ import { IconLine } from '../../ui/icon-line';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
-import { useTheme } from '../../ui/theme';
 import { BackupSummaryView } from './backup-summary-view';
 import { MalformedRecordsView } from './malformed-records-view';
 import { RejectedRecordList } from './rejected-record-list';
@@ -18,7 +17,6 @@ import { useBackupSummary } from './use-backup-summary';
 
 export function BackupScreen() {
   const { t } = useTranslation(['sync', 'common']);
-  const { isLargeText } = useTheme();
   const { data: summary, isError, retry } = useBackupSummary();
   const { mutate: backUpNow, isPending } = useBackUpNow();
 
@@ -43,7 +41,8 @@ export function BackupScreen() {
   const buttonLabel = hasRejectedRecords ? t('common:actions.retry') : t('backUpNow');
   return (
     <Screen
-      title={isLargeText ? undefined : t('title')}
+      title={t('title')}
+      hasPageHeading
       footer={
         <>
           <SyncFailureNotice />

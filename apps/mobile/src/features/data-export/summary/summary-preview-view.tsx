@@ -35,6 +35,7 @@ export function SummaryPreviewView({ html, onBack }: { html: string; onBack: () 
   return (
     <Screen
       title={t('summary.title')}
+      hasPageHeading
       onBack={onBack}
       contentStyle={styles.content}
       footer={<Button label={t('ready.share')} icon={ExportIcon} loading={share.isPending} onPress={confirmShare} />}

@@ -13,7 +13,6 @@ import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { useTheme } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { useDocumentContext } from '../documents/use-document-context';
 import { readSummaryRecords, selectSummaryRecords, SUMMARY_RECORD_TYPES, type SummaryPart } from './read-summary';
@@ -26,7 +25,6 @@ const MESSAGE_DRAFT = defineValue(`${DRAFT_KEY_PREFIX}summary`, '');
 export function SummaryScreen() {
   const { t } = useTranslation(['data-export', 'common']);
   const documentContext = useDocumentContext();
-  const { isLargeText } = useTheme();
   const today = useToday();
   const query = useRecordQuery(
     SUMMARY_RECORD_TYPES,
@@ -74,7 +72,7 @@ export function SummaryScreen() {
     </>
   );
   return (
-    <Screen title={isLargeText ? undefined : t('summary.title')} footer={footer}>
+    <Screen title={t('summary.title')} hasPageHeading footer={footer}>
       <PageHeading title={t('summary.heading')} message={t('summary.message')} />
       <TextField
         label={t('summary.messageLabel')}
