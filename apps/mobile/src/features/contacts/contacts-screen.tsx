@@ -86,7 +86,6 @@ export function ContactsScreen() {
 
   return (
     <Screen
-      // A title that moves below the header would stack on the page heading.
       title={t('title')}
       hasPageHeading
       {...refreshProps}
