@@ -18,7 +18,7 @@ import { useDeleteChatHistory } from './use-chat-history';
 
 /** Both steps render the same Sheet, because iOS cannot present a modal while another is closing. */
 export function AboutSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const getErrorMessage = useErrorMessage();
   const { mutate: deleteHistory, isPending, error } = useDeleteChatHistory();
   const isWindowShort = useIsWindowShort();
@@ -46,7 +46,7 @@ export function AboutSheet({ onClose }: { onClose: () => void }) {
               loading={isPending}
               onPress={() => deleteHistory(undefined, { onSuccess: handleDeleted })}
             />
-            <Button variant="secondary" label={t('common:actions.cancel')} onPress={onClose} />
+            <Button variant="secondary" label={t('deleteHistory.cancel')} onPress={onClose} />
           </>
         }
       />

@@ -1,4 +1,4 @@
-import { CHAT_MESSAGE_MAX_GRAPHEME_COUNT } from '@wellness/domain';
+import { CHAT_MESSAGE_MAX_GRAPHEME_COUNT, countGraphemes } from '@wellness/domain';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
@@ -44,6 +44,8 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
   const { isListening, partialText } = dictation;
   const text = partialText === '' ? draft.text : joinWords(draft.text, partialText);
   const hasText = text.trim() !== '';
+  const hasCounter = draft.text.length >= COUNTER_MIN_LENGTH;
+  const isTooLong = hasCounter && countGraphemes(draft.text) > CHAT_MESSAGE_MAX_GRAPHEME_COUNT;
   const onlinePlaceholder = t(isNarrow ? 'composer.label' : 'composer.placeholder');
   const placeholder = isOnline ? onlinePlaceholder : t('composer.offlinePlaceholder');
 
@@ -60,7 +62,7 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
           {t('composer.offlineHint')}
         </Text>
       )}
-      {draft.text.length >= COUNTER_MIN_LENGTH && (
+      {hasCounter && (
         <View style={styles.hint}>
           <GraphemeCounter text={draft.text} limit={CHAT_MESSAGE_MAX_GRAPHEME_COUNT} />
         </View>
@@ -69,7 +71,8 @@ export function Composer({ draftStore, isOnline, onSubmit }: ComposerProps) {
         style={[
           styles.frame,
           isListening && styles.listeningFrame,
-          { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong },
+          isTooLong && styles.invalidFrame,
+          { backgroundColor: colors.surfaceRaised, borderColor: isTooLong ? colors.error : colors.borderStrong },
         ]}
       >
         <View style={[styles.inputArea, { maxHeight }]}>
@@ -130,6 +133,7 @@ const styles = StyleSheet.create({
     borderRadius: layout.inputHeight / 2,
   },
   listeningFrame: { gap: spacing.sm },
+  invalidFrame: { borderWidth: 2, padding: 4, paddingLeft: spacing.lg - 1 },
   inputArea: { flex: 1, minHeight: layout.minTouchTarget, overflow: 'hidden' },
   measuredText: { opacity: 0 },
 });

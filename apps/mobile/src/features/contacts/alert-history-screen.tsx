@@ -1,3 +1,4 @@
+import type { ContactAlert } from '@wellness/domain';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,14 +11,25 @@ import { StateView } from '../../ui/state-view';
 import { spacing } from '../../ui/tokens';
 import { usePullToRefresh } from '../sync/use-pull-to-refresh';
 import { AlertHistorySkeleton } from './alert-history-skeleton';
+import { AlertOutcome } from './alert-outcome';
 import { AlertStatus } from './alert-status';
 import { MissingListView } from './list-states';
 import { useAlerts } from './use-alerts';
+import { useContacts } from './use-contacts';
 
 export function AlertHistoryScreen() {
   const { t } = useTranslation('contacts');
-  const { alerts, serverTime, query } = useAlerts();
+  const { alerts, currentAlerts, serverTime, query } = useAlerts();
+  const contacts = useContacts().data?.contacts ?? [];
   const refreshProps = usePullToRefresh();
+
+  function renderAlert({ item: alert }: { item: ContactAlert }) {
+    return currentAlerts.some(({ id }) => id === alert.id) ? (
+      <AlertOutcome alert={alert} contacts={contacts} serverTime={serverTime} />
+    ) : (
+      <AlertStatus alert={alert} serverTime={serverTime} />
+    );
+  }
 
   if (alerts === undefined) {
     return (
@@ -47,7 +59,7 @@ export function AlertHistoryScreen() {
     <Screen title={t('history.title')} isScrollable={false} isPadded={false}>
       <ScreenList
         data={alerts}
-        renderItem={({ item }) => <AlertStatus alert={item} serverTime={serverTime} />}
+        renderItem={renderAlert}
         ItemSeparatorComponent={ListDivider}
         ListHeaderComponent={query.isError ? <Notice icon={CloudSlashIcon} message={t('history.outdated')} /> : null}
         ListFooterComponent={<Notice message={t('history.explanation')} />}

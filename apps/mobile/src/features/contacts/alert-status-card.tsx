@@ -1,13 +1,10 @@
-import { isAlertOverdue, type ContactAlert, type EmergencyContact } from '@wellness/domain';
+import type { ContactAlert, EmergencyContact } from '@wellness/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../data/api/query-client';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
 import { List } from '../../ui/list-row';
 import { spacing } from '../../ui/tokens';
-import { AlertStatus } from './alert-status';
-import { ComposeAlertButton } from './compose-alert-button';
+import { AlertOutcome } from './alert-outcome';
 
 interface AlertStatusCardProps {
   alerts: ContactAlert[];
@@ -16,33 +13,15 @@ interface AlertStatusCardProps {
   children?: ReactNode;
 }
 
-/** Shows what happened to each alert, and offers the SMS composer for one that may not have arrived. */
 export function AlertStatusCard({ alerts, contacts, serverTime, children }: AlertStatusCardProps) {
-  const isOnline = useIsOnline();
   if (alerts.length === 0) return null;
-
-  function shouldOfferComposer(alert: ContactAlert): boolean {
-    return (
-      alert.status === 'failed' || isAlertOverdue(alert, serverTime) || (alert.status === 'scheduled' && !isOnline)
-    );
-  }
 
   return (
     <Card color="surfaceRaised" style={styles.card}>
       <List>
-        {alerts.map((alert) => {
-          const contact = contacts.find(({ id }) => id === alert.contactId);
-          return (
-            <View key={alert.id}>
-              <AlertStatus isAnnounced alert={alert} serverTime={serverTime} />
-              {contact && shouldOfferComposer(alert) && (
-                <Column style={styles.composer}>
-                  <ComposeAlertButton contact={contact} />
-                </Column>
-              )}
-            </View>
-          );
-        })}
+        {alerts.map((alert) => (
+          <AlertOutcome key={alert.id} isAnnounced alert={alert} contacts={contacts} serverTime={serverTime} />
+        ))}
       </List>
       {children}
     </Card>
@@ -51,5 +30,4 @@ export function AlertStatusCard({ alerts, contacts, serverTime, children }: Aler
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
-  composer: { paddingBottom: spacing.md },
 });

@@ -71,11 +71,7 @@ export function ContactFormSheet({ contactId, contact, isVisible, onClose, onCom
               loading={removal.isPending}
               onPress={() => removal.mutate(contactId, { onSuccess: onComplete })}
             />
-            <Button
-              variant="secondary"
-              label={t('common:actions.cancel')}
-              onPress={() => setIsConfirmingRemoval(false)}
-            />
+            <Button variant="secondary" label={t('remove.cancel')} onPress={() => setIsConfirmingRemoval(false)} />
           </>
         }
       />

@@ -2,6 +2,7 @@ import { addDaysToLocalDate, type Hotline, type HotlineOpeningPeriod } from '@we
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { NO_BREAK_SPACE } from '../../ui/line-breaks';
+import { findWeekdayRange } from './weekday-range';
 
 /** Any Sunday. Weekday names and clock times are formatted from dates that follow it. */
 const REFERENCE_SUNDAY = '2024-01-07';
@@ -16,14 +17,15 @@ export function useHotlineText() {
   const { t } = useTranslation('hotlines');
   const { formatLocalDate, formatClockTime } = useFormatters();
 
+  function formatWeekday(weekday: number): string {
+    return formatLocalDate(addDaysToLocalDate(REFERENCE_SUNDAY, weekday), 'shortWeekday');
+  }
+
   function formatWeekdays(weekdays: number[]): string {
-    const names = weekdays.map((weekday) =>
-      formatLocalDate(addDaysToLocalDate(REFERENCE_SUNDAY, weekday), 'shortWeekday'),
-    );
-    const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
-    return isConsecutive && weekdays.length >= MIN_DAY_COUNT_FOR_RANGE
-      ? t('hours.dayRange', { firstDay: names[0], lastDay: names.at(-1) })
-      : names.join(', ');
+    const range = findWeekdayRange(weekdays);
+    return range && weekdays.length >= MIN_DAY_COUNT_FOR_RANGE
+      ? t('hours.dayRange', { firstDay: formatWeekday(range.first), lastDay: formatWeekday(range.last) })
+      : weekdays.map(formatWeekday).join(', ');
   }
 
   function formatOpeningTime(time: string): string {

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { SafetyPlan } from '@wellness/domain';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../data/services-context';
@@ -16,7 +17,7 @@ interface RevisionSheetProps {
 
 /** Both steps render the same Sheet, because iOS cannot present a modal while another is closing. */
 export function RevisionSheet({ revisionId, plan, onClose }: RevisionSheetProps) {
-  const { t } = useTranslation(['safety-plan', 'common']);
+  const { t } = useTranslation('safety-plan');
   const { recordStore } = useAccountServices();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { mutate: runWrite, isError } = useMutation({
@@ -37,14 +38,11 @@ export function RevisionSheet({ revisionId, plan, onClose }: RevisionSheetProps)
             {errorNotice}
             <Button
               variant="destructive"
+              icon={TrashIcon}
               label={t('revision.discard')}
               onPress={() => runWrite(() => recordStore.deleteForever(revisionId))}
             />
-            <Button
-              variant="secondary"
-              label={t('common:actions.cancel')}
-              onPress={() => setIsConfirmingDeletion(false)}
-            />
+            <Button variant="secondary" label={t('revision.keep')} onPress={() => setIsConfirmingDeletion(false)} />
           </>
         }
       />

@@ -18,7 +18,7 @@ import { RecordSyncLabel } from '../sync/record-sync-label';
 import { PlanReadError } from './plan-read-error';
 import { PlanRevisions } from './plan-revisions';
 import { PlanView } from './plan-view';
-import { STEPPING_STONES_ARTWORK } from './section-appearance';
+import { SUNRISE_PATH_ARTWORK } from './section-appearance';
 import { useSafetyPlan } from './use-safety-plan';
 
 function openEditor(section?: SafetyPlanSection): void {
@@ -42,7 +42,7 @@ function SafetyPlanContent() {
         <StateView
           isCompact={isWindowShort}
           kind="empty"
-          artwork={STEPPING_STONES_ARTWORK}
+          artwork={SUNRISE_PATH_ARTWORK}
           title={t('empty.title')}
           message={t('empty.message')}
         >

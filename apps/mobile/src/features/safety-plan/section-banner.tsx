@@ -8,7 +8,7 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { TWO_KITES_ARTWORK } from '../contacts/two-kites-artwork';
 import { ARTWORK_BY_CATEGORY } from '../exercises/exercise-artwork';
-import { getSectionTint, STEPPING_STONES_ARTWORK } from './section-appearance';
+import { getSectionTint, SUNRISE_PATH_ARTWORK } from './section-appearance';
 
 const ARTWORK_BY_SECTION: Record<SafetyPlanSection, Artwork> = {
   warningSigns: artworks.emptyOffline,
@@ -16,7 +16,7 @@ const ARTWORK_BY_SECTION: Record<SafetyPlanSection, Artwork> = {
   distractions: TWO_KITES_ARTWORK,
   supportPeople: artworks.mail,
   professionals: ARTWORK_BY_CATEGORY.cbt,
-  environmentSteps: STEPPING_STONES_ARTWORK,
+  environmentSteps: SUNRISE_PATH_ARTWORK,
   reasonsForLiving: artworks.emptyTrends,
 };
 
