@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../data/services-context';
 import { artworks } from '../../ui/artworks';
 import { Button } from '../../ui/button';
 import { Illustration } from '../../ui/illustration';
 import { Sheet } from '../../ui/sheet';
+import { spacing } from '../../ui/tokens';
 import type { DictationProblem } from './use-dictation';
 
 interface MicrophoneProblemSheetProps {
@@ -22,11 +24,12 @@ export function MicrophoneProblemSheet({ problem, onClose }: MicrophoneProblemSh
   }
 
   const isDenied = problem === 'denied';
+  const artwork = isDenied ? artworks.emptyPermission : artworks.emptyError;
   return (
     <Sheet
       isVisible
       onClose={onClose}
-      header={<Illustration artwork={isDenied ? artworks.emptyPermission : artworks.emptyError} width={150} />}
+      header={<Illustration artwork={artwork} width={150} style={styles.artwork} />}
       title={t(`microphoneProblems.${problem}.title`)}
       message={t(`microphoneProblems.${problem}.message`)}
       footer={
@@ -38,3 +41,8 @@ export function MicrophoneProblemSheet({ problem, onClose }: MicrophoneProblemSh
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the SVG's transparent left margin, so that the artwork aligns with the title.
+  artwork: { marginLeft: -spacing.lg },
+});

@@ -20,6 +20,12 @@ import { useRecordTitle } from './use-record-title';
 
 const EXCERPT_SCALE = 0.9;
 
+// Slanted glyphs overhang backgroundColor, so textColor must also contrast with the card.
+const MATCH_COLORS = {
+  light: { textColor: 'onAccent', backgroundColor: 'accent' },
+  dark: { textColor: 'accent', backgroundColor: 'study' },
+} as const;
+
 interface RecordCardProps {
   recordId: string;
   /** False below a heading that names the date. */
@@ -68,6 +74,7 @@ function RecordSummary({
     ...getHandwritingStyle('latin', entry.font, EXCERPT_SCALE * fontScale),
     color: colors.textPrimary,
   };
+  const matchColors = MATCH_COLORS[colorScheme];
   const cardProps = { color: getCardColor(record, colorScheme), style: styles.card };
 
   const content = (
@@ -96,8 +103,8 @@ function RecordSummary({
                 key={index}
                 font={entry.font}
                 scale={EXCERPT_SCALE}
-                color={isMatch ? 'onAccent' : 'textPrimary'}
-                style={isMatch && { backgroundColor: colors.accent }}
+                color={isMatch ? matchColors.textColor : 'textPrimary'}
+                style={isMatch && { backgroundColor: colors[matchColors.backgroundColor] }}
               >
                 {text}
               </HandwritingText>

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PressableCard } from '../../../ui/card';
 import { IconDiamond } from '../../../ui/diamond';
-import { Row } from '../../../ui/layout';
+import { Grid } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { useTheme } from '../../../ui/theme';
 import { spacing } from '../../../ui/tokens';
 
 const TILES = [
@@ -18,33 +19,33 @@ const TILES = [
 
 export function BrowseTiles() {
   const { t } = useTranslation('journal');
+  const { isLargeText } = useTheme();
   return (
-    <Row wrap align="stretch">
+    <Grid columnCount={TILES.length}>
       {TILES.map(({ name, icon, tint, href }) => (
         <PressableCard
           key={name}
           label={t(`shelf.tiles.${name}`)}
           onPress={() => router.push(href)}
-          style={styles.tile}
+          style={[styles.tile, isLargeText && styles.fullWidthTile]}
         >
           <IconDiamond icon={icon} tint={tint} size={34} />
-          <Text variant="label" align="center">
+          <Text variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {t(`shelf.tiles.${name}`)}
           </Text>
         </PressableCard>
       ))}
-    </Row>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    // The tiles are equal unless a label needs more.
-    minWidth: '24%',
     alignItems: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  fullWidthTile: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
