@@ -64,7 +64,14 @@ const styles = StyleSheet.create({
     paddingTop: 24,
     paddingBottom: 48,
   },
-  lowerNote: { ...shadows.paper, position: 'absolute', inset: 0, backgroundColor: colorsByScheme.light.cbt },
+  lowerNote: {
+    ...shadows.paper,
+    position: 'absolute',
+    inset: 0,
+    // The rotation would move a taller sheet's corners past the page edge.
+    maxHeight: 300,
+    backgroundColor: colorsByScheme.light.cbt,
+  },
   note: {
     justifyContent: 'space-between',
     gap: spacing.md,
