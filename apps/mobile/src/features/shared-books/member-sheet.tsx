@@ -124,7 +124,7 @@ export function MemberSheet({ bookId, userId, entryId, onClose }: MemberSheetPro
       isVisible
       onClose={onClose}
       title={t(`member.${step}.title`, { name })}
-      message={t(`member.${step}.message`)}
+      message={t(`member.${step}.message`, { name })}
       footer={
         <>
           {error && <Notice kind="error" message={getErrorMessage(error)} />}

@@ -2,6 +2,7 @@ import type { BookOverview } from '@wellness/domain';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useAccountServices } from '../../data/services-context';
 import { Button } from '../../ui/button';
@@ -10,6 +11,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { spacing } from '../../ui/tokens';
 import { useDiscardJoinRequest, useSetBlock } from './use-books';
 
 export function RequestedBookList({ requestedBooks }: Pick<BookOverview, 'requestedBooks'>) {
@@ -35,6 +37,7 @@ export function RequestedBookList({ requestedBooks }: Pick<BookOverview, 'reques
                 icon={XIcon}
                 label={t('requested.withdraw', { title })}
                 onPress={() => withdrawRequest({ bookId: id, userId })}
+                style={styles.withdrawButton}
               />
             }
           />
@@ -74,3 +77,6 @@ export function BlockedPeopleList({ blockedPeople }: Pick<BookOverview, 'blocked
     </Column>
   );
 }
+
+// The margin aligns the icon, not its touch target, with the content edge.
+const styles = StyleSheet.create({ withdrawButton: { marginRight: -spacing.md } });

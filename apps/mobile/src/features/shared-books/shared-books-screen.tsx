@@ -25,7 +25,14 @@ export function SharedBooksScreen() {
   const isAddOnOffered = isLoaded && !hasSharedJournals && addOnAction !== undefined;
 
   function renderFooter() {
-    if (isAddOnOffered) return <Button variant="secondary" {...addOnAction} />;
+    if (isAddOnOffered) {
+      return (
+        <>
+          <Notice message={t('addOn.message')} />
+          <Button variant="secondary" {...addOnAction} />
+        </>
+      );
+    }
     if (!isLoaded || !hasSharedJournals) return undefined;
     return <Button icon={PlusIcon} label={t('start')} onPress={() => setIsCreating(true)} />;
   }
@@ -33,7 +40,6 @@ export function SharedBooksScreen() {
   return (
     <Screen title={t('title')} {...refreshProps} footer={renderFooter()}>
       <BookOverviewContent query={query} />
-      {isAddOnOffered && <Notice message={t('addOn.message')} />}
       {isCreating && <BookFormSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );
