@@ -14,7 +14,6 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { DataSection } from '../account/data-section';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { SignUpProgress } from '../auth/sign-up-progress';
@@ -38,8 +37,6 @@ function useIsCallButtonPinned(): boolean {
 export function ParentApprovalScreen() {
   const { t } = useTranslation(['consent', 'account', 'hotlines']);
   const { formatDate } = useFormatters();
-  const { isLargeText } = useTheme();
-  const hasApprovalStepSpace = !useIsNarrowWindow() && !isLargeText;
   const isCallButtonPinned = useIsCallButtonPinned();
   const query = useConsentOverview();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -70,7 +67,7 @@ export function ParentApprovalScreen() {
             onPress={() => router.push('/settings')}
             style={styles.settingsButton}
           />
-          {purgeAt !== null && <SignUpProgress stepName="code" hasApprovalStep={hasApprovalStepSpace} />}
+          {purgeAt !== null && <SignUpProgress stepName="code" />}
         </>
       }
       footer={isCallButtonPinned && <HotlineCallButton />}
