@@ -10,6 +10,7 @@ import calendar from './artwork/calendar.svg';
 import chai from './artwork/chai.svg';
 import emptyCalendar from './artwork/empty-calendar.svg';
 import flowers from './artwork/flowers.svg';
+import forest from './artwork/forest.svg';
 import kite from './artwork/kite.svg';
 import lotus from './artwork/lotus.svg';
 import moon from './artwork/moon.svg';
@@ -65,7 +66,7 @@ const SOURCE_BY_EXERCISE_ID: Record<string, number> = {
   'gentle-start': sunrise,
   'rain-sounds': rain,
   'sea-sounds': wave,
-  'forest-sounds': stream,
+  'forest-sounds': forest,
 };
 
 export function getExerciseArtwork({ id, category }: Exercise): Artwork {

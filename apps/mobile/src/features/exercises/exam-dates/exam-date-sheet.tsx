@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { countGraphemes, EXAM_DATE_KINDS, EXAM_NAME_MAX_GRAPHEME_COUNT, type LocalDate } from '@wellness/domain';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalRecord } from '../../../data/records/record-reader';
@@ -97,7 +98,8 @@ export function ExamDateSheet({ record, isVisible, onClose }: ExamDateSheetProps
           <Button label={t('common:actions.save')} onPress={handleSave} />
           {record && (
             <Button
-              variant="link"
+              variant="destructive"
+              icon={TrashIcon}
               label={t('common:actions.delete')}
               onPress={() => applyChange(() => deleteExamDate(record))}
             />
