@@ -1,4 +1,4 @@
-import type { ScoredScreeningTool } from '@wellness/domain';
+import { findExercise, type ScoredScreeningTool } from '@wellness/domain';
 import { router } from 'expo-router';
 import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
@@ -16,10 +16,19 @@ import { List, ListRow } from '../../ui/list-row';
 /** A tool's name stands for the self-help step that suits it. */
 type StepName = ScoredScreeningTool | 'talk' | 'safetyPlan' | 'help';
 
-const STEPS: Record<StepName, { icon: Icon; tint: Tint; path: string }> = {
+interface StepTarget {
+  path: string;
+  minuteCount?: number;
+}
+
+function getExerciseTarget(exerciseId: string): StepTarget {
+  return { path: `/exercise/${exerciseId}`, minuteCount: findExercise(exerciseId)?.minutes };
+}
+
+const STEPS: Record<StepName, StepTarget & { icon: Icon; tint: Tint }> = {
   phq9: { icon: CardsIcon, tint: 'relaxation', path: '/flashcards/heavy-days' },
-  gad7: { icon: ClockCountdownIcon, tint: 'cbt', path: '/exercise/worry-window' },
-  pss10: { icon: WindIcon, tint: 'breathing', path: '/exercise/box-breathing' },
+  gad7: { icon: ClockCountdownIcon, tint: 'cbt', ...getExerciseTarget('worry-window') },
+  pss10: { icon: WindIcon, tint: 'breathing', ...getExerciseTarget('box-breathing') },
   who5: { icon: CardsIcon, tint: 'grounding', path: '/flashcards/small-moments' },
   talk: { icon: ChatsCircleIcon, tint: 'study', path: '/talk-to-someone' },
   safetyPlan: { icon: ListChecksIcon, tint: 'breathing', path: '/help/safety-plan' },
@@ -38,7 +47,7 @@ export function NextSteps({ stepNames }: { stepNames: StepName[] }) {
             icon={STEPS[name].icon}
             tint={STEPS[name].tint}
             title={t(`nextSteps.${name}.title`)}
-            description={t(`nextSteps.${name}.description`)}
+            description={t(`nextSteps.${name}.description`, { minuteCount: STEPS[name].minuteCount })}
             onPress={() => router.push(STEPS[name].path)}
           />
         ))}

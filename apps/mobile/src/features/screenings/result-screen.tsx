@@ -53,6 +53,7 @@ function ResultDetails({ record }: { record: ResultRecord }) {
   return (
     <Screen
       title={t('result.title')}
+      hasPageHeading={hasHelpline}
       navigation="close"
       footer={isCallPinned ? <HotlineCallButton categories={hotlineCategories} /> : nextAction}
     >

@@ -26,7 +26,7 @@ export function ScoreCard({ result, explanation }: ScoreCardProps) {
   const isProminent = explanation !== undefined;
   const bandName = t(`bands.${band.name}`);
   // The name of the 'adequate' band is already a range.
-  const title = isProminent && band.name !== 'adequate' ? t('result.bandRange', { band: bandName }) : bandName;
+  const title = band.name === 'adequate' ? bandName : t('result.bandRange', { band: bandName });
   // iOS takes a line's height from its first character, and some languages put the larger score last.
   const scoreLineHeight = getTypeStyle('display', 'latin', fontScale).lineHeight;
 
