@@ -6,6 +6,7 @@ import { useAccount } from '../../data/services-context';
 import { useCurrentTime } from '../../data/use-current-time';
 import type { StoreProduct } from '../../ports/premium-ports';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -55,11 +56,13 @@ function SubscribeAction({ productId, displayPrice: price, checkout, onPending }
 
   return (
     <>
-      {purchaseErrorMessage !== null && <Notice kind="error" message={purchaseErrorMessage} />}
-      <Text variant="bodySmall">
-        <EmphasizedText textKey={`terms.${billingPeriod}`} values={{ price, store: storeLabel }} />{' '}
-        {isMinor && t('terms.minor')}
-      </Text>
+      <Column gap="md">
+        {purchaseErrorMessage !== null && <Notice kind="error" message={purchaseErrorMessage} />}
+        <Text variant="bodySmall">
+          <EmphasizedText textKey={`terms.${billingPeriod}`} values={{ price, store: storeLabel }} />{' '}
+          {isMinor && t('terms.minor')}
+        </Text>
+      </Column>
       <Button label={t(`actions.subscribe.${billingPeriod}`, { price })} loading={isBuying} onPress={handlePress} />
     </>
   );

@@ -47,16 +47,10 @@ interface OfferScreenProps {
   children?: ReactNode;
 }
 
-function useAreLinksPinned() {
-  const { script } = useTheme();
-  // In other scripts the links take two rows.
-  return !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS) && script === 'latin';
-}
-
 /** Replaces the paywall during a crisis window. Its text does not reveal the reason to someone who shares the phone. */
 function PausedOfferScreen({ onEnterSchoolCode }: OfferScreenProps) {
   const { t } = useTranslation(['premium', 'common']);
-  const areLinksPinned = useAreLinksPinned();
+  const areLinksPinned = !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS);
   const links = <OfferLinks onEnterSchoolCode={onEnterSchoolCode} />;
   return (
     <Screen
@@ -83,7 +77,7 @@ function PlansScreen({ offer, title, declineLabel, onEnterSchoolCode, summary, c
   const windowHeight = useWindowDimensions().height;
   const hasHero = windowHeight >= MIN_WINDOW_HEIGHT_FOR_HERO && !isLargeText;
   const heroHeight = useSafeAreaInsets().top + Math.min(MAX_HERO_HEIGHT, windowHeight * HERO_HEIGHT_FRACTION);
-  const areLinksPinned = useAreLinksPinned();
+  const areLinksPinned = !useIsWindowShort(MIN_WINDOW_HEIGHT_FOR_PINNED_LINKS);
   const getErrorMessage = useErrorMessage();
   const { isPending, isLoadingError, error, refetch } = useEntitlementStatus();
   const plans = usePlans(offer);
