@@ -24,8 +24,10 @@ function readRejectedRecords(store: RecordStore): RejectedRecord[] {
 }
 
 function getExcerpt({ data }: SyncRecord): string {
-  if (data !== null && 'body' in data) return getPlainText(data.body).trim().slice(0, EXCERPT_MAX_LENGTH);
-  return data !== null && 'moodEntry' in data ? data.moodEntry.note : '';
+  if (data === null) return '';
+  if ('body' in data) return getPlainText(data.body).trim().slice(0, EXCERPT_MAX_LENGTH);
+  if ('moodEntry' in data) return data.moodEntry.note;
+  return 'name' in data ? data.name : '';
 }
 
 /** Returns null for a record that has no editor. */
