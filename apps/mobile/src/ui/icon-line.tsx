@@ -6,11 +6,19 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { getTypeStyle } from './typography';
 
-export function IconLine({ icon: LineIcon, children }: { icon: Icon; children: ReactNode }) {
+interface IconLineProps {
+  icon: Icon;
+  /** The width of a larger icon above this line, so that both icons and both texts align. */
+  iconColumnWidth?: number;
+  children: ReactNode;
+}
+
+export function IconLine({ icon: LineIcon, iconColumnWidth, children }: IconLineProps) {
   const { colors, script, fontScale, iconScale } = useTheme();
+  const { lineHeight } = getTypeStyle('bodySmall', script, fontScale);
   return (
     <Row align="flex-start">
-      <View style={[styles.icon, { height: getTypeStyle('bodySmall', script, fontScale).lineHeight }]}>
+      <View style={[styles.icon, { width: iconColumnWidth, height: lineHeight }]}>
         <LineIcon size={19 * iconScale} weight="bold" color={colors.link} />
       </View>
       <Text variant="bodySmall" style={styles.text}>
@@ -21,6 +29,6 @@ export function IconLine({ icon: LineIcon, children }: { icon: Icon; children: R
 }
 
 const styles = StyleSheet.create({
-  icon: { justifyContent: 'center' },
+  icon: { alignItems: 'center', justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -8,7 +8,6 @@ import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/card';
@@ -19,23 +18,29 @@ import { IconLine } from '../../ui/icon-line';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
+const DIAMOND_SIZE = 36;
+
 interface LocationCardProps {
   title: string;
   icon: Icon;
   tint: Tint;
-  children: ReactNode;
+  lines: { icon: Icon; text: string }[];
 }
 
-function LocationCard({ title, icon, tint, children }: LocationCardProps) {
+function LocationCard({ title, icon, tint, lines }: LocationCardProps) {
   return (
     <Card>
       <Row>
-        <IconDiamond icon={icon} tint={tint} size={36} />
+        <IconDiamond icon={icon} tint={tint} size={DIAMOND_SIZE} />
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
       </Row>
-      {children}
+      {lines.map((line) => (
+        <IconLine key={line.text} icon={line.icon} iconColumnWidth={DIAMOND_SIZE}>
+          {line.text}
+        </IconLine>
+      ))}
     </Card>
   );
 }
@@ -45,17 +50,27 @@ export function DataStorageSummary({ region }: { region: Region }) {
   const { t } = useTranslation('auth');
   return (
     <Column>
-      <LocationCard title={t(`dataConsent.server.title.${region}`)} icon={CloudIcon} tint="relaxation">
-        <IconLine icon={UserIcon}>{t('dataConsent.server.profile')}</IconLine>
-        <IconLine icon={BookOpenIcon}>{t('dataConsent.server.records')}</IconLine>
-        <IconLine icon={ChatTeardropIcon}>{t('dataConsent.server.chat')}</IconLine>
-        <IconLine icon={LifebuoyIcon}>{t('dataConsent.server.safety')}</IconLine>
-        <IconLine icon={LockKeyIcon}>{t('dataConsent.server.note')}</IconLine>
-      </LocationCard>
-      <LocationCard title={t('dataConsent.phone.title')} icon={DeviceMobileIcon} tint="breathing">
-        <IconLine icon={HeartbeatIcon}>{t('dataConsent.phone.health')}</IconLine>
-        <IconLine icon={PencilSimpleIcon}>{t('dataConsent.phone.drafts')}</IconLine>
-      </LocationCard>
+      <LocationCard
+        title={t(`dataConsent.server.title.${region}`)}
+        icon={CloudIcon}
+        tint="relaxation"
+        lines={[
+          { icon: UserIcon, text: t('dataConsent.server.profile') },
+          { icon: BookOpenIcon, text: t('dataConsent.server.records') },
+          { icon: ChatTeardropIcon, text: t('dataConsent.server.chat') },
+          { icon: LifebuoyIcon, text: t('dataConsent.server.safety') },
+          { icon: LockKeyIcon, text: t('dataConsent.server.note') },
+        ]}
+      />
+      <LocationCard
+        title={t('dataConsent.phone.title')}
+        icon={DeviceMobileIcon}
+        tint="breathing"
+        lines={[
+          { icon: HeartbeatIcon, text: t('dataConsent.phone.health') },
+          { icon: PencilSimpleIcon, text: t('dataConsent.phone.drafts') },
+        ]}
+      />
     </Column>
   );
 }
