@@ -3,6 +3,7 @@ import { createAccount, createSecondSession, generateEmail, listMessages } from 
 import { DEVICE_OPTIONS, openApp, openPath, setAirplaneMode } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectAccessibleText } from './support/accessibility-tree.ts';
+import { PIN, setPin } from './support/app-lock.ts';
 import { signUp } from './support/auth.ts';
 import { saveSampleCheckIn } from './support/check-ins.ts';
 import {
@@ -12,6 +13,7 @@ import {
   createFamily,
   PENDING_CHILD,
   requestConsent,
+  requestParentPageLink,
   revokeConsent,
   sendNote,
   waitForLink,
@@ -206,3 +208,15 @@ test(
     await expect(secondPage.getByText('Exams · Sleep')).toBeVisible();
   },
 );
+
+test('Enter in the PIN field of the parent page sends the note', { tag: '@parents' }, async ({ page }) => {
+  const { parent } = await createFamily();
+  const { href } = await requestParentPageLink(parent);
+  await setPin(parent);
+  await page.goto(href);
+
+  await page.getByRole('textbox', { name: 'Your note' }).fill('Chai at five?');
+  await page.getByLabel('Your app PIN').fill(PIN);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Sent. We don’t show when a note is read.')).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Account, DeviceSession } from '../../../packages/domain/src/index.ts';
 import { callApi, callInbox, waitForMessage } from '../../support/dev-api.ts';
 
-const PIN = '482913';
+export const PIN = '482913';
 
 /** Sets the PIN on the server and in session, so that an app opened with session starts locked. */
 export async function setPin(session: DeviceSession): Promise<DeviceSession> {
