@@ -17,6 +17,8 @@ export interface Page {
   statusCode?: number;
   /** The language menu submits this form with a selectedLanguage field, so that its typed text is kept. */
   languageFormId?: string;
+  /** Keeps the language menu's links after a POST. The same URL must serve the form for GET. */
+  hasLanguageLinks?: boolean;
 }
 
 export type PageResult = Page | { redirectPath: string };
@@ -45,12 +47,12 @@ export function createMessagePage({
 function sendPage(
   translator: Translator,
   reply: FastifyReply,
-  { templatePath, language, title, data, statusCode = 200, languageFormId }: Page,
+  { templatePath, language, title, data, statusCode = 200, languageFormId, hasLanguageLinks = false }: Page,
 ): FastifyReply {
   const contentHtml = renderTemplate(templatePath, { title, ...data });
   const t = translator.getFixedT(language, 'common');
   // After a POST, a link would discard the submitted form.
-  const hasLanguageMenu = reply.request.method !== 'POST' || languageFormId !== undefined;
+  const hasLanguageMenu = reply.request.method !== 'POST' || languageFormId !== undefined || hasLanguageLinks;
   const languageLinks = hasLanguageMenu ? listLanguageLinks(reply.request) : [];
   const html = renderTemplate('pages/layout', {
     t,

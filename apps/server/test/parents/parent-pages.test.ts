@@ -67,6 +67,11 @@ describe('the link to the parent page', () => {
     expect(response.body).toContain('Please enter your email address.');
   });
 
+  it('keeps the language menu when the address is refused', async () => {
+    const response = await submitForm('/parent', { email: '', language: 'en' });
+    expect(response.body).toContain('href="?language=ta"');
+  });
+
   it('can be requested again with another address', async () => {
     const response = await submitForm('/parent', { email: 'mistyped@example.test', language: 'en' });
     expect(response.body).toContain('href="/parent?language=en"');
@@ -97,6 +102,11 @@ describe('the parent page', () => {
     const { body } = await submitNote('Chai at five?', { selectedLanguage: 'ta' });
     expect(body).toContain('<html lang="ta">');
     expect(body).toContain('>Chai at five?</textarea>');
+  });
+
+  it('shows the length of a note that is too long', async () => {
+    const { submitNote } = await createFamilyWithPage();
+    expect((await submitNote('a'.repeat(529))).body).toContain('Too long: 529 / 500');
   });
 
   it('sends no note when its language changes', async () => {

@@ -36,6 +36,7 @@ function createConfirmationPage(
     language,
     title: t(`consentChange.${change}.title`),
     statusCode: errorCode && HTTP_STATUS_BY_ERROR_CODE[errorCode],
+    hasLanguageLinks: true,
     data: { t, child, change, paths, errorCode, hasPin: parent.pinId !== null },
   };
 }

@@ -45,7 +45,7 @@ export function registerLinkRenewalPages(app: FastifyInstance, context: ServerCo
   function createEmailFormPage(language: Language, invalidEmail?: string): Page {
     const t = context.translator.getFixedT(language, 'parents');
     const data = { t, language, body: t('renewal.introduction'), hasEmailForm: true, invalidEmail };
-    return { templatePath: TEMPLATE_PATH, language, title: t('title'), data };
+    return { templatePath: TEMPLATE_PATH, language, title: t('title'), data, hasLanguageLinks: true };
   }
 
   function createSentPage(language: Language, { isEmailTyped }: { isEmailTyped: boolean }): Page {

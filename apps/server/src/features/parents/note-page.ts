@@ -1,5 +1,8 @@
 import {
   appendNoteOpening,
+  countGraphemes,
+  normalizeNoteText,
+  NOTE_MAX_GRAPHEME_COUNT,
   PARENT_NOTE_OPENINGS,
   type ErrorCode,
   type Language,
@@ -60,10 +63,13 @@ function createNotePage(
   errorCode?: ErrorCode,
 ): Page {
   const t = translator.getFixedT(form.language, 'consent-message');
+  const length = countGraphemes(normalizeNoteText(form.text));
+  const limit = NOTE_MAX_GRAPHEME_COUNT;
   const data = {
     t,
     form,
     formId: NOTE_FORM_ID,
+    counterText: length > limit ? t('parents:note.counterOverLimit', { length, limit }) : undefined,
     errorText: errorCode && t(listErrorTextKeys(errorCode)),
     hasPin: form.pin !== undefined || errorCode === 'pin_required',
     paths: getChildPagePaths(params, form.language),
