@@ -174,3 +174,15 @@ test.describe('the editor', { tag: '@journal' }, () => {
     ]);
   });
 });
+
+test('dragging the handle down closes the paper picker', { tag: '@journal' }, async ({ page }) => {
+  await openApp(page, { session: await createAccount(), path: '/write' });
+  await pressButton(page, 'Paper and page options');
+
+  await page.getByTestId('sheet-handle').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 700, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('radio', { name: 'Kraft' })).toHaveCount(0);
+});

@@ -2,13 +2,14 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppFrame, MAX_FRAME_WIDTH } from './app-frame';
 import { HelpButton } from './help-button';
 import { IconButton } from './icon-button';
+import { SheetHandle } from './sheet-handle';
 import { useTheme } from './theme';
 import { layout, radii, shadows, spacing } from './tokens';
 import { useSheetMotion } from './use-sheet-motion';
@@ -37,11 +38,7 @@ export function SheetPanel({ title, onClose, children }: { title: string; onClos
               onAccessibilityEscape={dismissSheet}
               style={[styles.panel, { backgroundColor: colors.surfaceRaised }, slideStyle]}
             >
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false} style={styles.handleArea}>
-                  <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
-                </View>
-              </GestureDetector>
+              <SheetHandle dragGesture={dragGesture} />
               <IconButton
                 variant="plain"
                 icon={XIcon}
@@ -74,6 +71,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   closeButton: { position: 'absolute', top: spacing.xs, right: spacing.sm, zIndex: 1 },
-  handleArea: { height: 40, alignItems: 'center', paddingTop: 10 },
-  handle: { width: 36, height: 4, borderRadius: radii.full },
 });

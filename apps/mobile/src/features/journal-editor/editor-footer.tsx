@@ -74,7 +74,7 @@ export function EditorFooter({ session, tools, commandState, appColorScheme }: E
       />
       {areOptionsOpen && (
         <ThemeOverride colorScheme={appColorScheme}>
-          <PageOptionsPanel session={session} tools={tools} />
+          <PageOptionsPanel session={session} tools={tools} onClose={() => setAreOptionsRequested(false)} />
         </ThemeOverride>
       )}
     </View>
