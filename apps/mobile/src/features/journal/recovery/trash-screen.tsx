@@ -82,6 +82,7 @@ export function TrashScreen() {
         isDestructive
         confirmIcon={TrashIcon}
         confirmLabel={t('trash.deleteForever')}
+        cancelLabel={t('trash.keep')}
         onConfirm={deleteRecords}
       />
     </Screen>
