@@ -23,6 +23,7 @@ import { BookCover } from './book-cover';
 import { BookMembers } from './book-members';
 import { BookSettings } from './book-settings';
 import { BookSkeleton } from './book-skeletons';
+import { APPEARANCE_BY_COVER } from './cover-appearance';
 import { JoinRequestCard } from './join-request-card';
 import { MovedWritingNotice } from './moved-writing-notice';
 import { useAddOnAction } from './use-add-on-action';
@@ -74,7 +75,11 @@ function BookDetailScreen({ book }: { book: SharedBook }) {
     >
       {isWindowShort && requestCards}
       <Column align="center" gap="md">
-        <ClosedBook label={t('book.open', { title: book.title })} onOpen={openReader}>
+        <ClosedBook
+          label={t('book.open', { title: book.title })}
+          coverColor={APPEARANCE_BY_COVER[book.cover].color}
+          onOpen={openReader}
+        >
           <BookCover cover={book.cover} title={book.title} width={coverWidth} />
         </ClosedBook>
         <Text variant="bodySmall" color="textSecondary">

@@ -25,13 +25,15 @@ const NAVIGATION_PROGRESS = 0.8;
 
 interface ClosedBookProps {
   label: string;
+  /** The background color of children, which the back cover shares. */
+  coverColor?: string;
   onOpen: () => void;
   /** The front cover, which determines the size. */
   children: ReactNode;
 }
 
 /** The cover rotates on its spine when pressed, and closes when its screen regains focus. */
-export function ClosedBook({ label, onOpen, children }: ClosedBookProps) {
+export function ClosedBook({ label, coverColor = artworkColors.darkGreen, onOpen, children }: ClosedBookProps) {
   const isReduceMotionEnabled = useReduceMotion();
   const openProgress = useSharedValue(0);
   const coverStyle = useAnimatedStyle(() => ({
@@ -59,12 +61,12 @@ export function ClosedBook({ label, onOpen, children }: ClosedBookProps) {
 
   return (
     <PressableScale label={label} haptic="soft" onPress={openCover} style={styles.book}>
-      <View collapsable={false} style={styles.backCover}>
+      <View collapsable={false} style={[styles.backCover, { backgroundColor: coverColor }]}>
         <View style={styles.pages}>
           <PaperBackground paper="lined" scale={0.55} />
         </View>
       </View>
-      <Animated.View style={[styles.frontCover, coverStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.frontCover, { backgroundColor: coverColor }, coverStyle]}>{children}</Animated.View>
     </PressableScale>
   );
 }
@@ -78,8 +80,7 @@ const styles = StyleSheet.create({
     ...shadows.book,
     position: 'absolute',
     inset: 0,
-    backgroundColor: artworkColors.darkGreen,
   },
   pages: { ...pageShape, flex: 1, marginVertical: 5, marginLeft: 4, marginRight: 2, overflow: 'hidden' },
-  frontCover: { ...coverShape, overflow: 'hidden', transformOrigin: 'left', backgroundColor: artworkColors.darkGreen },
+  frontCover: { ...coverShape, overflow: 'hidden', transformOrigin: 'left' },
 });
