@@ -40,7 +40,7 @@ function StatusBadge({ isKept }: { isKept: boolean }) {
   const { isLargeText } = useTheme();
   const StatusIcon = isKept ? CheckIcon : HourglassMediumIcon;
   return (
-    <Row gap="xs" style={[styles.badge, isLargeText && styles.largeBadge]}>
+    <Row gap="xs" style={styles.badge}>
       {!isLargeText && <StatusIcon size={16} weight="bold" color={paperColors.textSecondary} />}
       <Text variant="label" style={styles.badgeText}>
         {t(isKept ? 'review.kept' : 'waiting.title')}
@@ -58,9 +58,9 @@ function NoteReview({ note }: { note: SupporterNote }) {
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const { id, text, authorName: name, createdAt } = note;
   const { isLargeText, script } = useTheme();
+  const isNoteTall = isLargeText || text.length > SHORT_NOTE_MAX_LENGTH;
   // On a page that scrolls, the buttons would be out of view.
-  const areButtonsPinned =
-    useIsNarrowWindow() || isLargeText || script !== 'latin' || text.length > SHORT_NOTE_MAX_LENGTH;
+  const areButtonsPinned = useIsNarrowWindow() || isNoteTall || script !== 'latin';
   const outlineStyle = !areButtonsPinned && styles.outlineOnPaper;
   useAnnouncement(isKept ? t('review.keptTitle') : null);
 
@@ -121,7 +121,8 @@ function NoteReview({ note }: { note: SupporterNote }) {
           seed={id}
           text={text}
           signature={name}
-          isRaised={!isKept}
+          // Scaling a tall note would make it overlap the badge and the question.
+          isRaised={!isKept && !isNoteTall}
           header={<StatusBadge isKept={isKept} />}
           footer={decision}
         />
@@ -156,7 +157,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: paperColors.lined,
   },
-  largeBadge: { marginBottom: spacing.xl },
   outlineOnPaper: { borderColor: paperColors.textSecondary },
   buttons: { paddingVertical: spacing.xs },
   sender: { flex: 1 },
