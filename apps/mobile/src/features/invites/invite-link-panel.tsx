@@ -1,11 +1,12 @@
-import { APP_NAME, INVITE_VALIDITY_DAY_COUNT, SCRIPT_BY_LANGUAGE, type Invite } from '@wellness/domain';
+import { APP_NAME, SCRIPT_BY_LANGUAGE, type Invite } from '@wellness/domain';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
-import { useServices } from '../../data/services-context';
+import { useAccount, useServices } from '../../data/services-context';
+import { createFormatters } from '../../i18n/formatters';
 import { useTranslationIn } from '../../i18n/use-translation-in';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -33,15 +34,17 @@ export function InviteLinkPanel({ invite, onSharingChange, onRevoked }: InviteLi
   const { t } = useTranslation('invites');
   const translateMessage = useTranslationIn(invite.language, 'invite-message');
   const { linkSharer, clipboard } = useServices();
+  const { countryCode } = useAccount();
   const getErrorMessage = useErrorMessage();
   const revocation = useRevokeInvite();
   const [outcome, setOutcome] = useState<'copied' | 'copyFailed' | 'shareFailed' | null>(null);
   if (translateMessage === null) return <SkeletonList rowCount={2} />;
 
+  const { formatDate } = createFormatters(`${invite.language}-${countryCode}`);
   const formatMessage = (url: string) =>
     translateMessage(invite.bookId === null ? 'note.shareText' : 'join.shareText', {
       url,
-      dayCount: INVITE_VALIDITY_DAY_COUNT,
+      date: formatDate(invite.expiresAt, 'dayMonth'),
       appName: APP_NAME,
     }).trim();
   const message = formatMessage(invite.url);

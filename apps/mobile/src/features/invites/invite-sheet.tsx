@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../data/api/use-error-message';
 import { useLanguage } from '../../data/values/use-locale';
-import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { Column } from '../../ui/layout';
@@ -20,7 +19,6 @@ import { useCreateInvite, useInvites } from './use-invites';
 /** Shows the link of the invite with this id. For a new id, it first shows the form that creates the invite. */
 export function InviteSheet({ id, bookId, onClose }: Pick<Invite, 'id' | 'bookId'> & { onClose: () => void }) {
   const { t } = useTranslation('invites');
-  const { formatDate } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const invite = useInvites().data?.invites.find((candidate) => candidate.id === id);
   const creation = useCreateInvite();
@@ -39,14 +37,13 @@ export function InviteSheet({ id, bookId, onClose }: Pick<Invite, 'id' | 'bookId
 
   // Both steps return a Sheet at the root, so that one native modal stays open.
   if (invite) {
-    const message = t('link.message', { date: formatDate(invite.expiresAt, 'dayMonth') });
     return (
       <Sheet
         isVisible
         hasSystemView={isSharing}
         onClose={onClose}
         title={t('link.title', { name: invite.name })}
-        message={message}
+        message={t('link.message')}
       >
         <InviteLinkPanel invite={invite} onSharingChange={setIsSharing} onRevoked={onClose} />
       </Sheet>
