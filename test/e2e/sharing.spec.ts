@@ -86,7 +86,7 @@ test(
 
     await memberPage.reload();
     await expect(memberPage.getByText('Meera wrote a page')).toBeVisible();
-    await clickButton(memberPage, /^You were let into a shared book/);
+    await clickButton(memberPage, /^Family table.*1 page/);
     await writeBookEntry(memberPage, 'Family table', 'I will be at the station.');
     await clickButton(memberPage, /^Read$/);
     await expect(memberPage.getByText('Backed up')).toBeVisible();

@@ -19,7 +19,8 @@ export function SupporterHomeScreen() {
   const { displayName } = useAccount();
   const query = useBookOverview();
   const refreshProps = usePullToRefresh();
-  // BookOverviewContent lists the new pages itself.
+  // BookOverviewContent lists the joined books and their new pages itself.
+  useClearNotifications('join_approval');
   useClearNotifications('shared_entry');
   const books = query.data?.books ?? [];
   const onlyBook = books.length === 1 ? books[0] : undefined;
