@@ -27,7 +27,7 @@ export const screens: ScreenDefinition[] = [
     route: '(youth)/contacts',
     states: {
       default: createFilledState('/contacts', ({ page }) => page.getByText('Kabir').waitFor()),
-      empty: { path: '/contacts', prepare: ({ page }) => page.getByText('Nobody here yet').waitFor() },
+      empty: { path: '/contacts', prepare: ({ page }) => page.getByText('Start with one person').waitFor() },
       'offline-cached': createOfflineState('/contacts'),
       paused: {
         async path({ session }) {
@@ -62,7 +62,7 @@ export const screens: ScreenDefinition[] = [
         await page.getByText('Sent to Amma').waitFor();
       }),
       'offline-cached': createOfflineState('/help/notify'),
-      empty: { path: '/help/notify', prepare: ({ page }) => page.getByText('Nobody here yet').waitFor() },
+      empty: { path: '/help/notify', prepare: ({ page }) => page.getByText('Start with one person').waitFor() },
       ...createRequestStates({ path: '/help/notify' }, '**/v1/contacts'),
     },
   },

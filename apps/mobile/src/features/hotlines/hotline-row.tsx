@@ -57,5 +57,10 @@ export function HotlineRow({ hotline }: { hotline: Hotline }) {
 
 const styles = StyleSheet.create({
   description: { flex: 1 },
-  action: { ...shapes.button, minHeight: layout.minTouchTarget, paddingHorizontal: spacing.lg },
+  action: {
+    ...shapes.button,
+    minHeight: layout.minTouchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

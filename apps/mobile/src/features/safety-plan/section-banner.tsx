@@ -17,7 +17,7 @@ const ARTWORK_BY_SECTION: Record<SafetyPlanSection, Artwork> = {
   supportPeople: artworks.mail,
   professionals: ARTWORK_BY_CATEGORY.cbt,
   environmentSteps: SUNRISE_PATH_ARTWORK,
-  reasonsForLiving: artworks.emptyTrends,
+  reasonsForLiving: ARTWORK_BY_CATEGORY.breathing,
 };
 
 /** Names section with the title that it has in the finished plan. */
