@@ -30,7 +30,8 @@ export function TextAnswerInput({ error, ...inputProps }: TextAnswerInputProps) 
       <TextInput
         {...inputProps}
         multiline
-        handwritingFont="quick"
+        // In handwriting, the placeholder would look like an answer.
+        handwritingFont={inputProps.value === '' ? undefined : 'quick'}
         // The paper is always light, but the keyboard follows the app's theme.
         keyboardAppearance={colorScheme}
         accessibilityHint={error}
