@@ -28,9 +28,10 @@ export function StickyNote({
   style,
   children,
 }: StickyNoteProps) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const isPaper = variant === 'paper';
-  const degrees = getSeededRotation(seed, MAX_ROTATION_DEGREES);
+  // The height grows with the square of fontScale, and a tall note at the full angle would leave the margins.
+  const degrees = getSeededRotation(seed, MAX_ROTATION_DEGREES) / Math.max(1, fontScale) ** 2;
   return (
     <View
       style={[

@@ -52,7 +52,14 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
     <View style={[styles.screen, { backgroundColor: isHelpVisible ? colors.crisisBackground : colors.background }]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <HeaderRow>
-        {isHelpVisible && <IconButton icon={ArrowLeftIcon} label={t('back')} onPress={() => setIsHelpVisible(false)} />}
+        {isHelpVisible && (
+          <IconButton
+            icon={ArrowLeftIcon}
+            label={t('back')}
+            onPress={() => setIsHelpVisible(false)}
+            style={styles.backButton}
+          />
+        )}
       </HeaderRow>
       {isHelpVisible ? (
         <InlineHelp />
@@ -72,5 +79,6 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  backButton: { marginLeft: -spacing.xs },
   content: { gap: spacing.xl, paddingVertical: spacing.md },
 });

@@ -62,6 +62,7 @@ async function createConsentPage(
     templatePath: 'features/consent/approval',
     language,
     statusCode: form.statusCode,
+    hasLanguageLinks: true,
     title: t('request.title', { name: preview.childName }),
     data: { ...preview, t, language, form, isNameInvalid },
   };
