@@ -21,7 +21,7 @@ function storePersonalHelp({ getAccountServices }) {
 }
 
 /** The phone's clock is in January, so these tests also cover a clock that differs from the server's. */
-function renderScheduledAlert(serverTime) {
+function renderScheduledAlert(serverTime, path = '/help') {
   const ports = createFakePorts();
   const alert = {
     id: 'alert',
@@ -31,7 +31,7 @@ function renderScheduledAlert(serverTime) {
     dueAt: '2027-06-01T10:00:00.000Z',
   };
   ports.api.setHandler('GET /v1/alerts', () => ({ alerts: [alert], serverTime }));
-  return renderApp('/help', { ports, prepare: storePersonalHelp });
+  return renderApp(path, { ports, prepare: storePersonalHelp });
 }
 
 function renderWithCorruptTheme() {
@@ -96,6 +96,11 @@ describe('crisis screen', () => {
 
   it('offers the composer 30 seconds past due', async () => {
     await renderScheduledAlert('2027-06-01T10:00:30.000Z');
+    expect(await screen.findByRole('button', { name: COMPOSER_LABEL })).toBeOnTheScreen();
+  });
+
+  it('offers the composer for an overdue alert in the alert history', async () => {
+    await renderScheduledAlert('2027-06-01T10:00:30.000Z', '/alert-history');
     expect(await screen.findByRole('button', { name: COMPOSER_LABEL })).toBeOnTheScreen();
   });
 
