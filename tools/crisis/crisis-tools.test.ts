@@ -9,6 +9,17 @@ import { trainLinearModel } from './logistic-regression.ts';
 
 const trainingRows = readLabelledRows(path.join(import.meta.dirname, 'corpus/training'));
 
+it('has no text in both the test split and the training corpus', () => {
+  const normalizeText = ({ text }) =>
+    text
+      .toLowerCase()
+      .replaceAll(/[\s.,!?।]+/g, ' ')
+      .trim();
+  const trainingTexts = new Set(trainingRows.map(normalizeText));
+  const testRows = readLabelledRows(path.join(import.meta.dirname, 'corpus/test'));
+  expect(testRows.filter((row) => trainingTexts.has(normalizeText(row))).map(({ id }) => id)).toEqual([]);
+});
+
 describe('detectCrisis on the training corpus', () => {
   it.each(['en', 'hi', 'mr', 'bn', 'ta', 'te', 'kn'])(
     'keeps explicit %s disclosures high at a rate of 0.97',
