@@ -27,7 +27,7 @@ test(
     await openApp(page, { session, path: '/import' });
     await chooseImportFile(page, DAYLIO_CSV);
     await expect(page.getByText('Daylio’s file has no photos')).toBeVisible();
-    await page.getByRole('button', { name: /a bit foggy.*Pick a mood/ }).click();
+    await page.getByRole('button', { name: /a bit foggy.*Choose/ }).click();
     await page.getByRole('button', { name: 'Tired', exact: true }).click();
     await pressButton(page, 'Add 7 entries');
     await expect
