@@ -1,4 +1,10 @@
-import { appendNoteOpening, countGraphemes, NOTE_MAX_GRAPHEME_COUNT, PARENT_NOTE_OPENINGS } from '@wellness/domain';
+import {
+  appendNoteOpening,
+  countGraphemes,
+  normalizeNoteText,
+  NOTE_MAX_GRAPHEME_COUNT,
+  PARENT_NOTE_OPENINGS,
+} from '@wellness/domain';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
@@ -39,7 +45,7 @@ export function NoteComposer({ form }: { form: NoteForm }) {
 
 export function SendNoteFooter({ form, childName }: { form: NoteForm; childName: string }) {
   const { t } = useTranslation(['consent-message', 'ui']);
-  const length = countGraphemes(form.text);
+  const length = countGraphemes(normalizeNoteText(form.text));
   const limit = NOTE_MAX_GRAPHEME_COUNT;
   // A note over the limit pushes its own counter off the screen.
   const errorTitle = length > limit ? t('ui:field.counterOverLimit', { length, limit }) : undefined;

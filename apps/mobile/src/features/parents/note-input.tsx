@@ -1,3 +1,4 @@
+import { normalizeNoteText } from '@wellness/domain';
 import { StyleSheet } from 'react-native';
 import { GraphemeCounter } from '../../ui/grapheme-counter';
 import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
@@ -10,7 +11,7 @@ export function NoteInput({ maxGraphemeCount, ...inputProps }: TextInputProps & 
   return (
     <StickyNote seed="note-input" style={styles.note}>
       <TextInput multiline handwritingFont="quick" color="textPrimary" style={styles.input} {...inputProps} />
-      <GraphemeCounter text={inputProps.value} limit={maxGraphemeCount} />
+      <GraphemeCounter text={normalizeNoteText(inputProps.value)} limit={maxGraphemeCount} />
     </StickyNote>
   );
 }
