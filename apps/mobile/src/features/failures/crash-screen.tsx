@@ -35,7 +35,7 @@ function InlineHelp() {
         {!primaryHotline.isEmergency && <CallCard {...primaryHotline} isCompact={isCompact} />}
         <HotlineDirectory {...hotlineList} featuredPhoneNumber={primaryHotline.phoneNumber} />
         <SectionHeader title={t('changeCountry')} />
-        <ChipGroup {...countryChoice} />
+        <ChipGroup {...countryChoice} variant="suggestion" />
       </ContentColumn>
     </ScrollView>
   );
