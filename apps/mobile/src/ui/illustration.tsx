@@ -16,17 +16,31 @@ interface IllustrationProps {
   width?: DimensionValue;
   height?: DimensionValue;
   contentFit?: ImageProps['contentFit'];
+  contentPosition?: ImageProps['contentPosition'];
   style?: StyleProp<ViewStyle>;
 }
 
 /** Decorative. The SVG is an asset outside the JavaScript bundle, and is drawn in one native view. */
-export function Illustration({ artwork, width, height, contentFit = 'contain', style }: IllustrationProps) {
+export function Illustration({
+  artwork,
+  width,
+  height,
+  contentFit = 'contain',
+  contentPosition,
+  style,
+}: IllustrationProps) {
   const { colorScheme } = useTheme();
   const source = colorScheme === 'dark' ? (artwork.darkSource ?? artwork.source) : artwork.source;
   const aspectRatio = width === undefined || height === undefined ? artwork.aspectRatio : undefined;
   return (
     <View aria-hidden style={[styles.frame, { width, height, aspectRatio }, style]}>
-      <Image source={source} accessibilityLabel="" contentFit={contentFit} style={StyleSheet.absoluteFill} />
+      <Image
+        source={source}
+        accessibilityLabel=""
+        contentFit={contentFit}
+        contentPosition={contentPosition}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -25,6 +25,7 @@ const ASPECT_RATIO = 200 / 160;
 
 export const CALENDAR_ARTWORK: Artwork = { source: calendar, aspectRatio: ASPECT_RATIO };
 export const EMPTY_CALENDAR_ARTWORK: Artwork = { source: emptyCalendar, aspectRatio: ASPECT_RATIO };
+export const KITE_ARTWORK: Artwork = { source: kite, aspectRatio: ASPECT_RATIO };
 
 /** The dark green of the light artwork has too little contrast with the dark tints. */
 export const ARTWORK_BY_CATEGORY: Record<ExerciseCategory, Artwork> = {

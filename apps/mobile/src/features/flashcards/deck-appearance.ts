@@ -1,7 +1,7 @@
 import type { FlashcardDeck } from '@wellness/domain';
 import type { Tint } from '../../ui/colors';
 import type { Artwork } from '../../ui/illustration';
-import { ARTWORK_BY_CATEGORY } from '../exercises/exercise-artwork';
+import { ARTWORK_BY_CATEGORY, KITE_ARTWORK } from '../exercises/exercise-artwork';
 import { screeningArtworks } from '../screenings/screening-artworks';
 import cardStack from './artwork/card-stack.svg';
 import paperBoat from './artwork/paper-boat.svg';
@@ -16,6 +16,6 @@ export const DECK_APPEARANCE: Record<FlashcardDeck['id'], { tint: Tint; artwork:
   'work-and-future': { tint: 'study', artwork: ARTWORK_BY_CATEGORY.study },
   'big-feelings': { tint: 'breathing', artwork: { source: paperBoat, aspectRatio: 200 / 160 } },
   'cooling-down': { tint: 'relaxation', artwork: screeningArtworks.kettle },
-  'here-and-now': { tint: 'grounding', artwork: ARTWORK_BY_CATEGORY.grounding },
+  'here-and-now': { tint: 'grounding', artwork: KITE_ARTWORK },
   'small-moments': { tint: 'cbt', artwork: screeningArtworks.flowers },
 };

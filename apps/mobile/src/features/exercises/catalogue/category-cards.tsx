@@ -97,6 +97,7 @@ export function CategoryCards() {
               artwork={ARTWORK_BY_CATEGORY[category]}
               width="112%"
               height={116}
+              contentPosition="bottom"
               style={styles.tileArtwork}
             />
           </PressableCard>
