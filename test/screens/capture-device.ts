@@ -8,6 +8,8 @@ const LAYOUT_DELAY_MS = 500;
 const CONTENT_TOP = 120;
 const MIN_HIDDEN_HEIGHT = 40;
 const MAX_FULL_LENGTH_HEIGHT = 6000;
+/** A resize can add content, such as a hero that a short window omits, and then needs another. */
+const MAX_RESIZE_COUNT = 3;
 
 export interface CaptureDevice {
   page: Page;
@@ -64,12 +66,17 @@ function getHiddenHeight(): number {
   return Math.max(...hiddenHeights);
 }
 
-/** Lengthens the viewport until nothing scrolls, and captures it. Does nothing when the content already fits. */
-export async function captureFullLength(page: Page, path: string): Promise<void> {
+async function lengthenViewport(page: Page): Promise<void> {
   const hiddenHeight = await page.evaluate(getHiddenHeight);
   const viewport = page.viewportSize();
-  if (viewport === null || hiddenHeight < MIN_HIDDEN_HEIGHT) return;
+  if (viewport === null || hiddenHeight === 0) return;
   await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + hiddenHeight, MAX_FULL_LENGTH_HEIGHT) });
   await waitForLayout(page);
+}
+
+/** Lengthens the viewport until nothing scrolls, and captures it. Does nothing when the content already fits. */
+export async function captureFullLength(page: Page, path: string): Promise<void> {
+  if ((await page.evaluate(getHiddenHeight)) < MIN_HIDDEN_HEIGHT) return;
+  for (let index = 0; index < MAX_RESIZE_COUNT; index++) await lengthenViewport(page);
   await page.screenshot({ path });
 }
