@@ -39,17 +39,19 @@ function useTileText({ timeOfDay, topMoods, maxCount, checkInCount }: TimeOfDayD
 }
 
 function TimeOfDayTile({ distribution, isWide }: { distribution: TimeOfDayDistribution; isWide: boolean }) {
+  const { colors } = useTheme();
   const size = Math.min(useWindowDimensions().width, layout.maxContentWidth) * CHARACTER_WIDTH_FRACTION;
   const { name, title, detail, description } = useTileText(distribution);
   return (
     <Column accessible role="img" aria-label={description} gap="xs">
-      <View style={[styles.picture, isWide && styles.widePicture]}>
+      <View style={[styles.shape, styles.picture, isWide && styles.widePicture]}>
         <Scene
           name={distribution.timeOfDay}
           hasContentEdge={false}
           isAnimated={false}
           style={[styles.scene, isWide && styles.wideScene]}
         />
+        <View style={[StyleSheet.absoluteFill, styles.shape, styles.outline, { borderColor: colors.divider }]} />
         {distribution.topMoods.length > 0 && (
           <Diamond size={size * DIAMOND_SCALE} color={colorsByScheme.light.background}>
             <MoodCluster moods={distribution.topMoods} size={size} />
@@ -91,14 +93,10 @@ export function TimeOfDayMoods({ timesOfDay }: { timesOfDay: TimeOfDayDistributi
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    ...shapes.card,
-    aspectRatio: 1,
-    alignItems: 'center',
-    paddingTop: spacing.xs,
-    borderRadius: 16,
-    overflow: 'hidden',
-  },
+  shape: { ...shapes.card, borderRadius: 16 },
+  // Separates a cream house at the edge of the crop from the screen's background.
+  outline: { borderWidth: 1 },
+  picture: { aspectRatio: 1, alignItems: 'center', paddingTop: spacing.xs, overflow: 'hidden' },
   widePicture: { aspectRatio: 2 },
   // Crops the scene to a few houses under the sky.
   scene: { position: 'absolute', left: '-70%', bottom: '-34%', width: '280%' },
