@@ -66,12 +66,10 @@ export function EntryAttachments({ record }: { record: AttachmentOwner & { data:
           <VoiceClipPlayer key={clip.id} owner={record} clip={clip} />
         </View>
       )}
-      {uploadFailure !== undefined && (
-        <Notice
-          icon={CloudSlashIcon}
-          message={t(uploadFailure === 'over_quota' ? 'errors.attachment_quota_exceeded' : 'uploadRejected')}
-        />
+      {uploadFailure === 'over_quota' && (
+        <Notice icon={CloudSlashIcon} title={t('errors.attachment_quota_exceeded')} message={t('overQuota')} />
       )}
+      {uploadFailure === 'rejected' && <Notice icon={CloudSlashIcon} message={t('uploadRejected')} />}
       {viewedIndex !== null && (
         <PhotoViewer
           owner={record}
