@@ -4,6 +4,7 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -65,6 +66,7 @@ export function ContactCard({ contact, onEdit }: { contact: EmergencyContact; on
         <Column gap="md">
           <IconLine icon={NotePencilIcon}>{t('autoAlert.writingTrigger')}</IconLine>
           <IconLine icon={ClipboardTextIcon}>{t('autoAlert.questionnaireTrigger')}</IconLine>
+          <IconLine icon={UsersIcon}>{t('autoAlert.abuseException')}</IconLine>
           <IconLine icon={TimerIcon}>{t('autoAlert.delay')}</IconLine>
           <IconLine icon={EyeSlashIcon}>{t('autoAlert.limits')}</IconLine>
         </Column>
