@@ -72,6 +72,10 @@ describe('GET /help', () => {
     expect(await getHelpPage('/help?country=ES')).toContain('href="tel:024"');
   });
 
+  it('names WhatsApp on a link that opens it', async () => {
+    expect(await getHelpPage('/help?country=IN')).toContain('href="https://wa.me/919999666555">Chat on WhatsApp<');
+  });
+
   it('falls back to the country of the region for a damaged link', async () => {
     expect(await getHelpPage('/help?country=x&country=y&source=mail')).toContain('href="tel:14416"');
   });

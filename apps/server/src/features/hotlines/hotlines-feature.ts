@@ -24,8 +24,20 @@ function getDefaultCountryCode(request: FastifyRequest, region: Region): Country
   return countryCodes?.find((code) => getRegion(code) === region) ?? DEFAULT_COUNTRY_CODE_BY_REGION[region];
 }
 
+/** Uses no-break spaces, and a word joiner after each hyphen. */
+function preventLineBreaks(phoneNumber: string): string {
+  return phoneNumber.replaceAll(' ', '\u00A0').replaceAll('-', '-\u2060');
+}
+
+function formatActionLabel({ channel, phoneNumber, smsKeyword }: Hotline, t: TFunction): string {
+  if (phoneNumber === null) return t('actions.chat');
+  if (channel === 'chat') return t('actions.whatsApp');
+  const number = preventLineBreaks(phoneNumber);
+  return t(`actions.${smsKeyword ? 'textWithKeyword' : channel}`, { number, keyword: smsKeyword });
+}
+
 function describeHotline(hotline: Hotline, t: TFunction, language: Language): Record<string, string> {
-  const { name, topics, channel, phoneNumber, chatUrl, smsKeyword, minAge, maxAge, languages = [] } = hotline;
+  const { name, topics, channel, phoneNumber, chatUrl, minAge, maxAge, languages = [] } = hotline;
   const languageNames = new Intl.DisplayNames(language, { type: 'language' });
   const details = [
     hotline.openingHours === 'always' && t('alwaysOpen'),
@@ -37,7 +49,7 @@ function describeHotline(hotline: Hotline, t: TFunction, language: Language): Re
     name: name ?? t(topics.includes('youth') ? 'names.youth' : 'names.crisis'),
     phoneNumber: phoneNumber ?? '',
     details: details.filter(Boolean).join(' · '),
-    actionLabel: t(`actions.${smsKeyword ? 'textWithKeyword' : channel}`, { number: phoneNumber, keyword: smsKeyword }),
+    actionLabel: formatActionLabel(hotline, t),
     url: chatUrl ?? `${channel === 'call' ? 'tel' : 'sms'}:${getDialString(phoneNumber ?? '')}`,
   };
 }
