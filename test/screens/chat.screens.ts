@@ -10,7 +10,14 @@ import {
 import { DEVICE_OPTIONS } from '../support/device.ts';
 import { saveRecords } from '../support/records.ts';
 import type { ScreenDefinition, ScreenState } from './screen-definition.ts';
-import { clickToShow, createRequestStates, seedBeforePath, waitForText } from './state-helpers.ts';
+import {
+  clickToShow,
+  createRequestStates,
+  disableTimers,
+  seedBeforePath,
+  TOAST_DURATION_MS,
+  waitForText,
+} from './state-helpers.ts';
 
 const FIRST_MESSAGE = 'mock is on monday and my mind starts racing every time i open the physics book';
 const SHORT_MESSAGE = 'i think i’ll ask sir about it tomorrow';
@@ -183,7 +190,10 @@ export const screens: ScreenDefinition[] = [
       home: {
         path: '/',
         time: '07:41',
-        prepare: ({ page }) => clickToShow(page, 'button', 'Save this affirmation', 'Saved to your'),
+        async prepare({ page }) {
+          await disableTimers(page, TOAST_DURATION_MS);
+          await clickToShow(page, 'button', 'Save this affirmation', 'Saved to your');
+        },
       },
     },
   },

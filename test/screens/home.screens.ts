@@ -1,22 +1,10 @@
-import type { Page } from '@playwright/test';
 import { saveSampleCheckIn, selectMood } from '../e2e/support/check-ins.ts';
 import { createFamily, sendNote } from '../e2e/support/families.ts';
-import { openPath } from '../support/device.ts';
 import { failStorage } from '../support/storage-failure.ts';
 import type { ScreenDefinition } from './screen-definition.ts';
+import { disableTimers, TOAST_DURATION_MS } from './state-helpers.ts';
 
 const FIRST_SYNC_TIMEOUT_MS = 3000;
-const TOAST_DURATION_MS = 4000;
-
-/** Restarts the app without its timers of delayMs, so that a temporary state lasts through every variant. */
-async function disableTimers(page: Page, delayMs: number): Promise<void> {
-  await page.addInitScript((disabledDelayMs) => {
-    const startTimer = window.setTimeout;
-    window.setTimeout = (handler, timeoutMs, ...args) =>
-      timeoutMs === disabledDelayMs ? 0 : startTimer(handler, timeoutMs, ...args);
-  }, delayMs);
-  await openPath(page, '/');
-}
 
 export const screens: ScreenDefinition[] = [
   {

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 import { NATIVE_NAME_BY_LANGUAGE, type DeviceSession, type Language } from '../../packages/domain/src/index.ts';
 import { waitForMessage } from '../support/dev-api.ts';
+import { openPath } from '../support/device.ts';
 import type { ScreenDefinition, ScreenState, StateContext } from './screen-definition.ts';
 
 /** Well-formed, so the app requests its preview. */
 export const UNKNOWN_LINK_TOKEN = `in-${'0'.repeat(40)}`;
+
+export const TOAST_DURATION_MS = 4000;
 
 const LANGUAGE_BUTTON_PATTERN = /^(Language|भाषा|மொழி|భాష|ಭಾಷೆ|ভাষা)$/;
 
@@ -18,6 +21,16 @@ export function seedBeforePath(
 
 export function waitForText(text: string): ScreenState['prepare'] {
   return ({ page }) => page.getByText(text).first().waitFor();
+}
+
+/** Restarts the app without its timers of delayMs, so that a temporary state lasts through every variant. */
+export async function disableTimers(page: Page, delayMs: number): Promise<void> {
+  await page.addInitScript((disabledDelayMs) => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (handler, timeoutMs, ...args) =>
+      timeoutMs === disabledDelayMs ? 0 : startTimer(handler, timeoutMs, ...args);
+  }, delayMs);
+  await openPath(page, '/');
 }
 
 /** Clicks a control, then scrolls to the text that the click shows. */
