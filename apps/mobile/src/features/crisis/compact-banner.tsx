@@ -1,21 +1,19 @@
 import type { CrisisCategory } from '@wellness/domain';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
 import { Diamond } from '../../ui/diamond';
 import { IconButton } from '../../ui/icon-button';
-import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useOverlayStore } from '../../ui/overlay-store';
 import { useIsWindowShort } from '../../ui/progress-screen';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { LaunchFailureCard } from '../hotlines/launch-failure-card';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
 import { useLauncher } from '../hotlines/use-launcher';
+import { DockedBannerFrame } from './docked-banner-frame';
 
 interface CompactBannerProps {
   categories: readonly CrisisCategory[];
@@ -24,11 +22,7 @@ interface CompactBannerProps {
   onDismiss: () => void;
 }
 
-function reserveHeight(bannerHeight: number): void {
-  useOverlayStore.setState({ bannerHeight });
-}
-
-/** One row that dials the primary hotline. Screens leave its height free, so it covers nothing. */
+/** One row that dials the primary hotline. */
 export function CompactBanner({ categories, isInEditor, onDismiss }: CompactBannerProps) {
   const { t } = useTranslation(['hotlines', 'ui']);
   const { name, phoneNumber, isEmergency } = usePrimaryHotline(categories);
@@ -36,13 +30,8 @@ export function CompactBanner({ categories, isInEditor, onDismiss }: CompactBann
   const { colors, isLargeText } = useTheme();
   const isWindowShort = useIsWindowShort();
 
-  useEffect(() => () => reserveHeight(0), []);
-
   return (
-    <Column
-      style={[{ paddingTop: isLargeText ? spacing.md : spacing.xs }, isInEditor && styles.editorWidth]}
-      onLayout={(event) => reserveHeight(event.nativeEvent.layout.height + spacing.xs)}
-    >
+    <DockedBannerFrame style={isInEditor && styles.editorWidth}>
       <Card color="successContainer" style={styles.card}>
         <View style={styles.row}>
           <ListRow
@@ -62,7 +51,7 @@ export function CompactBanner({ categories, isInEditor, onDismiss }: CompactBann
         <IconButton variant="plain" icon={XIcon} label={t('ui:dismiss')} onPress={onDismiss} />
       </Card>
       <LaunchFailureCard target={failedTarget} />
-    </Column>
+    </DockedBannerFrame>
   );
 }
 

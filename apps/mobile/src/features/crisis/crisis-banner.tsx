@@ -2,18 +2,21 @@ import type { CrisisMatch } from '@wellness/domain';
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnnouncement } from '../../ui/announce';
 import { openHelp } from '../../ui/help-button';
+import { useIsWindowShort } from '../../ui/progress-screen';
+import { useTheme } from '../../ui/theme';
 import { HotlineCard } from '../hotlines/hotline-card';
 import { BannerFrame } from './banner-frame';
 import { CompactBanner } from './compact-banner';
 import { useCrisisStore } from './crisis-store';
+import { DockedBannerFrame } from './docked-banner-frame';
 
 /** A check-in or an editor closes as its text is checked, so the banner may start on a screen that is leaving. */
 const NAVIGATION_DELAY_MS = 1000;
 const EDITOR_PATHNAME = '/write';
-/** Here the full banner would cover the text that the user is writing or answering. */
-const TEXT_ENTRY_PATHNAMES = ['/chat', EDITOR_PATHNAME];
+const CHAT_PATHNAME = '/chat';
 
 function hideBanner(): void {
   useCrisisStore.setState({ bannerMatch: null });
@@ -38,6 +41,14 @@ function useIsOnFirstScreen(match: CrisisMatch, pathname: string): boolean {
   return !hasOrigin || origin.pathname === pathname;
 }
 
+/** True when the full banner leaves enough height to read a conversation. */
+function useHasSpaceInChat(): boolean {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isWindowShort = useIsWindowShort();
+  const { isLargeText } = useTheme();
+  return !isKeyboardVisible && !isWindowShort && !isLargeText;
+}
+
 export function CrisisBanner({ match }: { match: CrisisMatch }) {
   const { t } = useTranslation('crisis');
   const textKey = match.isOwnRisk ? match.primaryCategory : 'someone_else';
@@ -45,14 +56,17 @@ export function CrisisBanner({ match }: { match: CrisisMatch }) {
   const message = t(`banner.${textKey}.message`);
   const pathname = usePathname();
   const isOnFirstScreen = useIsOnFirstScreen(match, pathname);
+  const hasSpaceInChat = useHasSpaceInChat();
   useAnnouncement(`${title}\n${message}`);
 
-  if (!isOnFirstScreen || TEXT_ENTRY_PATHNAMES.includes(pathname))
-    return (
-      <CompactBanner categories={match.categories} isInEditor={pathname === EDITOR_PATHNAME} onDismiss={hideBanner} />
-    );
+  const isInEditor = pathname === EDITOR_PATHNAME;
+  const isInChat = pathname === CHAT_PATHNAME;
+  if (!isOnFirstScreen || isInEditor || (isInChat && !hasSpaceInChat))
+    return <CompactBanner categories={match.categories} isInEditor={isInEditor} onDismiss={hideBanner} />;
+
+  const Frame = isInChat ? DockedBannerFrame : BannerFrame;
   return (
-    <BannerFrame>
+    <Frame>
       <HotlineCard
         title={title}
         message={message}
@@ -60,6 +74,6 @@ export function CrisisBanner({ match }: { match: CrisisMatch }) {
         link={{ label: t('moreHelp'), onPress: handleMoreHelp }}
         onDismiss={hideBanner}
       />
-    </BannerFrame>
+    </Frame>
   );
 }
