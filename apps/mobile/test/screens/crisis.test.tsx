@@ -1,6 +1,6 @@
 import { EMPTY_SAFETY_PLAN } from '@wellness/domain';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { defineValue } from '../../src/data/values/value-store';
 import { useCrisisStore } from '../../src/features/crisis/crisis-store';
 import { createFakePorts } from '../fakes/create-fake-ports';
@@ -85,7 +85,7 @@ describe('crisis screen', () => {
   it('keeps each number in the details on the line of its noun', async () => {
     await renderApp('/help/hotlines', { account: null });
     const options = { normalizer: (text) => text };
-    expect(screen.getAllByText('24\u00A0hours\u00A0· 20\u00A0languages', options)).toHaveLength(2);
+    expect(screen.getAllByText('Free\u00A0· 24\u00A0hours\u00A0· 20\u00A0languages', options)).toHaveLength(2);
   });
 
   it('offers no composer 29 seconds past due', async () => {
@@ -130,7 +130,14 @@ describe('banner', () => {
     expect(screen.getByText('That sounds frightening')).toBeOnTheScreen();
   });
 
-  it('is one row that dials in chat', async () => {
+  it('shows its message in chat at the default text size', async () => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 1 });
+    await renderBanner('/chat');
+    expect(screen.getByText('That sounds frightening')).toBeOnTheScreen();
+  });
+
+  it('is one row that dials in chat with large text', async () => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
     const { dialer } = await renderBanner('/chat');
     await pressButton(/^Call Tele-MANAS 14416/);
     expect(dialer.dialedNumbers).toEqual(['14416']);

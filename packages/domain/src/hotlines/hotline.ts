@@ -44,6 +44,8 @@ export interface Hotline {
   languages?: HotlineLanguage[];
   /** For a line with too many languages to list. */
   languageCount?: number;
+  /** Set only where the line's operator states that the number is toll-free. */
+  isFree?: boolean;
   /** Both limits are inclusive. */
   minAge?: number;
   maxAge?: number;

@@ -53,11 +53,12 @@ export function useHotlineText() {
     return smsKeyword ? t('addresses.textWithKeyword', { keyword: smsKeyword, number: phoneNumber }) : phoneNumber;
   }
 
-  /** The topic, hours, age limits and languages. */
+  /** The topic, cost, hours, age limits and languages. */
   function formatDetails(hotline: Hotline): string {
-    const { name, topics, openingHours, languages, languageCount } = hotline;
+    const { name, topics, isFree, openingHours, languages, languageCount } = hotline;
     return [
       name !== undefined && topics[0] !== 'crisis' && t(`names.${topics[0]}`),
+      isFree && t('free'),
       ...(typeof openingHours === 'string' ? [t(`hours.${openingHours}`)] : openingHours.map(formatPeriod)),
       formatAges(hotline),
       languageCount && t('languageCount', { languageCount }),
