@@ -68,6 +68,10 @@ describe('findCrisisWindow', () => {
 });
 
 describe('GET /help', () => {
+  it('says that a free helpline is free', async () => {
+    expect(await getHelpPage('/help?country=IN')).toContain('Free · 24 hours');
+  });
+
   it('links to the hotlines of the requested country', async () => {
     expect(await getHelpPage('/help?country=ES')).toContain('href="tel:024"');
   });

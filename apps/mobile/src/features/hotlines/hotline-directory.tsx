@@ -27,6 +27,8 @@ interface HotlineDirectoryProps extends HotlineList {
 export function HotlineDirectory({ emergencyNumber, hotlines, featuredPhoneNumber }: HotlineDirectoryProps) {
   const { t } = useTranslation('hotlines');
   const openHotlines = hotlines.filter((hotline) => hotline.isOpen);
+  const unconfirmedHotlines = hotlines.filter(({ openingHours }) => openingHours === 'unknown');
+  const closedHotlines = hotlines.filter(({ isOpen, openingHours }) => !isOpen && openingHours !== 'unknown');
   const listedHotlines = openHotlines.filter(
     ({ channel, phoneNumber }) => channel !== 'call' || phoneNumber !== featuredPhoneNumber,
   );
@@ -35,7 +37,8 @@ export function HotlineDirectory({ emergencyNumber, hotlines, featuredPhoneNumbe
       <EmergencyCard emergencyNumber={emergencyNumber} />
       {openHotlines.length === 0 && <Notice color="surfaceRaised" message={t('noneOpen')} />}
       <HotlineSection title={t('openNow')} hotlines={listedHotlines} />
-      <HotlineSection title={t('otherTimes')} hotlines={hotlines.filter((hotline) => !hotline.isOpen)} />
+      <HotlineSection title={t('mayBeOpen')} hotlines={unconfirmedHotlines} />
+      <HotlineSection title={t('otherTimes')} hotlines={closedHotlines} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('hoursNote')}
       </Text>

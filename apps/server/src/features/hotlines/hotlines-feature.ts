@@ -37,12 +37,14 @@ function formatActionLabel({ channel, phoneNumber, smsKeyword }: Hotline, t: TFu
 }
 
 function describeHotline(hotline: Hotline, t: TFunction, language: Language): Record<string, string> {
-  const { name, topics, channel, phoneNumber, chatUrl, minAge, maxAge, languages = [] } = hotline;
+  const { name, topics, channel, phoneNumber, chatUrl, minAge, maxAge, languageCount, languages = [] } = hotline;
   const languageNames = new Intl.DisplayNames(language, { type: 'language' });
   const details = [
+    hotline.isFree && t('free'),
     hotline.openingHours === 'always' && t('alwaysOpen'),
     minAge && t('minAge', { age: minAge }),
     maxAge && t('maxAge', { age: maxAge }),
+    languageCount && t('languageCount', { languageCount }),
     ...languages.map((code) => languageNames.of(code)),
   ];
   return {
