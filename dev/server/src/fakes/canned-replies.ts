@@ -74,7 +74,7 @@ export const REPLIES_BY_PATTERN: [RegExp, string[]][] = [
 ];
 
 export const RISK_REPLIES = [
-  'That sounds really heavy, and it makes sense that you’re worn down. You deserve support from a person too. Are you safe right now?',
+  'That’s a lot to carry, and it makes sense that you’re worn down. Are you safe right now?',
   'Thank you for putting it into words. Who is someone you feel safe with, who could be with you today?',
 ];
 
