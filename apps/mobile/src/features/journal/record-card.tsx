@@ -80,7 +80,7 @@ function RecordSummary({
   const content = (
     <Row gap="md">
       <Column gap="xs" style={styles.fill}>
-        <Row wrap style={styles.heading}>
+        <Row wrap style={[styles.heading, { columnGap: spacing.sm * fontScale }]}>
           <Text variant="heading">{hasDate ? formatLocalDate(record.localDate, 'weekdayDay') : time}</Text>
           <Row>
             {hasDate && (

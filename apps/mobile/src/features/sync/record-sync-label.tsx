@@ -21,7 +21,7 @@ interface RecordSyncLabelProps {
 /** Renders nothing for a record that has not been saved. */
 export function RecordSyncLabel({ recordId, attachments = [] }: RecordSyncLabelProps) {
   const { t } = useTranslation('sync');
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const readStatus = useCallback((store: RecordStore) => store.findKey(recordId)?.syncStatus, [recordId]);
   const { data: recordStatus } = useRecordQuery(RECORD_TYPES, readStatus);
   const fileStatus = useFileSyncStatus(attachments, recordStatus === 'synced');
@@ -32,7 +32,7 @@ export function RecordSyncLabel({ recordId, attachments = [] }: RecordSyncLabelP
   const color = status === 'rejected' ? 'error' : 'textSecondary';
   return (
     <Row gap="xs" align="center">
-      <StatusIcon size={ICON_SIZE} color={colors[color]} />
+      <StatusIcon size={ICON_SIZE * iconScale} color={colors[color]} />
       <Text variant="caption" color={color} style={styles.text}>
         {t(`status.${status}`)}
       </Text>
