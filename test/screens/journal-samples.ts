@@ -51,7 +51,7 @@ export const SUPPORTER_NOTE = createEntryInput(
   'note',
   '2027-01-05',
   'You explained optics to me three times and never once sighed. Whatever happens on Monday, chai is on me.',
-  { kind: 'supporter', supporterName: 'Riya' },
+  { kind: 'supporter', supporterName: 'Riya', paper: 'kraft', font: 'neat' },
 );
 
 export const ENTRY_BY_PAPER = {
