@@ -1,7 +1,7 @@
 import { SCREENING_FORMATS } from '@wellness/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../ui/announce';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -10,6 +10,7 @@ import type { ScreenScrollHandle } from '../../ui/screen-scroll-view';
 import { spacing } from '../../ui/tokens';
 import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { HotlineCard } from '../hotlines/hotline-card';
+import { InlineFootnote } from './inline-footnote';
 import { RISK_CATEGORIES } from './instruments';
 import { Question } from './question';
 import { CompactQuestionFooter, QuestionFooter } from './question-footer';
@@ -70,15 +71,18 @@ export function Questionnaire(props: QuestionnaireOptions) {
       onEndVisibleChange={setIsEndVisible}
       contentStyle={[styles.content, isHelplinePinned && styles.contentAboveHelpline]}
     >
-      <Question
-        key={itemIndex}
-        tool={tool}
-        itemIndex={itemIndex}
-        questionNumber={questionNumber}
-        isHeightLimited={isHeightLimited}
-        answer={answer}
-        onAnswer={actions.selectAnswer}
-      />
+      <View style={styles.question}>
+        <Question
+          key={itemIndex}
+          tool={tool}
+          itemIndex={itemIndex}
+          questionNumber={questionNumber}
+          isHeightLimited={isHeightLimited}
+          answer={answer}
+          onAnswer={actions.selectAnswer}
+        />
+        {isFooterCompact && <InlineFootnote />}
+      </View>
       {hasRiskAnswer && !isHelplinePinned && (
         <Column justify="flex-end" style={styles.helpline}>
           <HotlineCard title={t('question.helpTitle')} categories={RISK_CATEGORIES} link={null} />
@@ -91,5 +95,6 @@ export function Questionnaire(props: QuestionnaireOptions) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   contentAboveHelpline: { paddingBottom: spacing.sm },
+  question: { flexGrow: 1 },
   helpline: { flexGrow: 1 },
 });
