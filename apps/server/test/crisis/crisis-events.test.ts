@@ -83,4 +83,9 @@ describe('GET /help', () => {
   it('falls back to the country of the region for a damaged link', async () => {
     expect(await getHelpPage('/help?country=x&country=y&source=mail')).toContain('href="tel:14416"');
   });
+
+  it('states the closing time of a line with limited hours', async () => {
+    server.clock.setTime('2027-08-10T12:00:00+05:30');
+    expect(await getHelpPage('/help?country=IN')).toMatch(/Open until 8:00\sPM \(India Time\)/);
+  });
 });

@@ -1,2 +1,3 @@
 export * from './hotline.ts';
 export * from './list-hotlines.ts';
+export * from './opening-hours.ts';

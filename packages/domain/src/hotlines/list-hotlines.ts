@@ -2,7 +2,7 @@ import { MINIMUM_AGE, type CountryCode } from '../account/index.ts';
 import type { CrisisCategory } from '../crisis-detection/crisis-match.ts';
 import directory from './hotline-directory.json' with { type: 'json' };
 import type { Hotline, HotlineTopic } from './hotline.ts';
-import { isWithinOpeningHours } from './opening-hours.ts';
+import { findHotlineOpeningPeriod } from './opening-hours.ts';
 
 interface DirectoryEntry extends Omit<Hotline, 'id' | 'phoneNumber' | 'timeZone' | 'isOpen' | 'isRelevant'> {
   phoneNumber?: string;
@@ -67,7 +67,8 @@ export function listHotlines(query: HotlineQuery): HotlineList {
       id: `${countryCode}/${entry.channel}/${entry.chatUrl ?? phoneNumber}`,
       phoneNumber,
       timeZone,
-      isOpen: isWithinOpeningHours(entry.openingHours, timeZone, now),
+      isOpen:
+        entry.openingHours === 'always' || findHotlineOpeningPeriod(entry.openingHours, timeZone, now) !== undefined,
       isRelevant: getTopicRank(entry) < relevantTopics.length,
     }))
     .sort((a, b) => Number(b.isOpen) - Number(a.isOpen) || getTopicRank(a) - getTopicRank(b));

@@ -1,5 +1,6 @@
 import {
   COUNTRY_CODES,
+  findHotlineOpeningPeriod,
   getDialString,
   getRegion,
   isCountryCode,
@@ -36,12 +37,34 @@ function formatActionLabel({ channel, phoneNumber, smsKeyword }: Hotline, t: TFu
   return t(`actions.${smsKeyword ? 'textWithKeyword' : channel}`, { number, keyword: smsKeyword });
 }
 
-function describeHotline(hotline: Hotline, t: TFunction, language: Language): Record<string, string> {
+/** Null unless now is within one of the line's opening periods. */
+function formatClosingTime(
+  { openingHours, timeZone }: Hotline,
+  t: TFunction,
+  language: Language,
+  now: Date,
+): string | null {
+  const period = findHotlineOpeningPeriod(openingHours, timeZone, now);
+  if (period === undefined) return null;
+  const timeFormat = new Intl.DateTimeFormat(language, {
+    timeStyle: 'short',
+    timeZone: 'UTC',
+    numberingSystem: 'latn',
+  });
+  const zoneFormat = new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'shortGeneric' });
+  return t('openUntil', {
+    time: timeFormat.format(new Date(`1970-01-01T${period.to}Z`)),
+    timeZone: zoneFormat.formatToParts(now).find(({ type }) => type === 'timeZoneName')?.value,
+  });
+}
+
+function describeHotline(hotline: Hotline, t: TFunction, language: Language, now: Date): Record<string, string> {
   const { name, topics, channel, phoneNumber, chatUrl, minAge, maxAge, languageCount, languages = [] } = hotline;
   const languageNames = new Intl.DisplayNames(language, { type: 'language' });
   const details = [
     hotline.isFree && t('free'),
     hotline.openingHours === 'always' && t('alwaysOpen'),
+    formatClosingTime(hotline, t, language, now),
     minAge && t('minAge', { age: minAge }),
     maxAge && t('maxAge', { age: maxAge }),
     languageCount && t('languageCount', { languageCount }),
@@ -67,11 +90,8 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
       const t = context.translator.getFixedT(language, 'hotlines');
       const countryCode = isCountryCode(query.country) ? query.country : getDefaultCountryCode(request, context.region);
       const countryNames = new Intl.DisplayNames(language, { type: 'region' });
-      const { emergencyNumber, hotlines } = listHotlines({
-        countryCode,
-        age: null,
-        now: context.clock.getCurrentTime(),
-      });
+      const now = context.clock.getCurrentTime();
+      const { emergencyNumber, hotlines } = listHotlines({ countryCode, age: null, now });
       const openHotlines = hotlines.filter(({ isOpen, isRelevant }) => isOpen && isRelevant);
       const primaryHotline = openHotlines.find(({ channel }) => channel === 'call');
       const data = {
@@ -81,10 +101,10 @@ export function registerHotlinesFeature(app: FastifyInstance, context: ServerCon
         countryName: countryNames.of(countryCode),
         countries: COUNTRY_CODES.map((code) => ({ code, name: countryNames.of(code) })),
         emergencyNumber,
-        primaryLine: primaryHotline && describeHotline(primaryHotline, t, language),
+        primaryLine: primaryHotline && describeHotline(primaryHotline, t, language, now),
         otherLines: openHotlines
           .filter((hotline) => hotline !== primaryHotline)
-          .map((hotline) => describeHotline(hotline, t, language)),
+          .map((hotline) => describeHotline(hotline, t, language, now)),
       };
       return { templatePath: 'features/hotlines/help', language, title: t('title'), data };
     },
