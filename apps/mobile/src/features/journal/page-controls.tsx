@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountServices } from '../../data/services-context';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Chip } from '../../ui/chip';
-import { artworkColors, colorsByScheme } from '../../ui/colors';
+import { artworkColors, colorsByScheme, paperColors } from '../../ui/colors';
 import { IconButton } from '../../ui/icon-button';
 import { PressableScale } from '../../ui/pressable-scale';
 import { useTheme } from '../../ui/theme';
@@ -112,7 +112,14 @@ export function RevisionsLink({ record }: { record: JournalRecord }) {
 export function PagePinButton({ record }: { record: JournalRecord }) {
   const { body, supporterName } = getRecordEntry(record);
   if (usePageActions(record) === null) return null;
-  return <PinNoteButton noteId={record.id} text={getPlainText(body)} authorName={supporterName ?? ''} />;
+  return (
+    <PinNoteButton
+      noteId={record.id}
+      text={getPlainText(body)}
+      authorName={supporterName ?? ''}
+      style={styles.pinButton}
+    />
+  );
 }
 
 /** Has its own background, because the label's colors lack contrast on kraft paper. */
@@ -134,6 +141,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   revisionsLink: { alignItems: 'flex-start' },
+  pinButton: { borderColor: paperColors.textSecondary },
   syncLabel: {
     alignSelf: 'flex-end',
     maxWidth: '100%',
