@@ -47,6 +47,8 @@ export function createPageCss(paper: Paper, font: HandwritingFont, fontScale: nu
     }
     .ProseMirror p { margin: 0; }
     .ProseMirror ul, .ProseMirror ol { margin: 0; padding-left: ${lineHeight}px; }
+    .ProseMirror ul { list-style-type: "•  "; }
+    .ProseMirror ul > li::marker { font-weight: bold; }
     .ProseMirror em { color: ${ITALIC_INK_COLOR}; }
     .ProseMirror u { text-underline-offset: 3px; }
     .ProseMirror mark {
