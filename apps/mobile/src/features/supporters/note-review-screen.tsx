@@ -21,7 +21,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { layout, radii, spacing } from '../../ui/tokens';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { MissingListView } from '../contacts/list-states';
 import { OpenBookScreen } from '../journal/book-frame';
@@ -92,7 +92,7 @@ function NoteReview({ note }: { note: SupporterNote }) {
     </>
   );
   const senderRow = (
-    <Row>
+    <Row style={styles.senderRow}>
       <View style={styles.sender}>
         <Text variant="label">{t('review.from', { name })}</Text>
         <Text variant="caption" color={areButtonsPinned ? 'textPrimary' : 'textSecondary'}>
@@ -159,6 +159,8 @@ const styles = StyleSheet.create({
   },
   outlineOnPaper: { borderColor: paperColors.textSecondary },
   buttons: { paddingVertical: spacing.xs },
+  // The height of the options button, so that the book keeps its size when the button is removed.
+  senderRow: { minHeight: layout.minTouchTarget },
   sender: { flex: 1 },
   badgeText: { flexShrink: 1 },
 });
