@@ -2,12 +2,9 @@ import { SAFETY_PLAN_SECTIONS, type SafetyPlanSection } from '@wellness/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { PageHeading } from '../../ui/headings';
-import { KiteProgress } from '../../ui/kite-progress';
-import { useIsWindowShort } from '../../ui/progress-screen';
-import { Screen } from '../../ui/screen';
+import { ProgressScreen, useIsWindowShort } from '../../ui/progress-screen';
 import { PersonalHelpGate } from '../crisis/personal-help-gate';
 import { useCanEditSafetyPlan } from '../crisis/use-personal-help';
 import { EditableItems } from './editable-items';
@@ -20,15 +17,17 @@ import { useSafetyPlan } from './use-safety-plan';
 
 interface SectionEditorProps {
   section: SafetyPlanSection;
-  isLast: boolean;
+  step: number;
+  stepCount: number;
   onBack: () => void;
   onNext: () => void;
 }
 
-function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) {
+function SectionEditor({ section, step, stepCount, onBack, onNext }: SectionEditorProps) {
   const { t } = useTranslation(['safety-plan', 'common']);
   const form = useItemForm(section);
   const isWindowShort = useIsWindowShort();
+  const isLast = step === stepCount;
   const question = t(`sections.${section}.question`);
 
   function handleNext(): void {
@@ -36,15 +35,12 @@ function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) 
   }
 
   return (
-    <Screen
+    <ProgressScreen
+      isCompact
+      progress={stepCount > 1 ? { step, stepCount } : undefined}
+      title={t('title')}
+      hasPageHeading
       onBack={onBack}
-      headerLeading={
-        <KiteProgress
-          step={SAFETY_PLAN_SECTIONS.indexOf(section) + 1}
-          stepCount={SAFETY_PLAN_SECTIONS.length}
-          style={styles.progress}
-        />
-      }
       footer={<Button label={t(isLast ? 'common:actions.done' : 'common:actions.next')} onPress={handleNext} />}
     >
       {!isWindowShort && <SectionBanner section={section} />}
@@ -56,7 +52,7 @@ function SectionEditor({ section, isLast, onBack, onNext }: SectionEditorProps) 
       <EditableItems section={section} form={form} />
       <ItemFields section={section} form={form} />
       <ItemSuggestions section={section} />
-    </Screen>
+    </ProgressScreen>
   );
 }
 
@@ -80,7 +76,8 @@ function PlanEditor() {
     <SectionEditor
       key={section}
       section={section}
-      isLast={index === sections.length - 1}
+      step={index + 1}
+      stepCount={sections.length}
       onBack={() => openSection(index - 1)}
       onNext={() => openSection(index + 1)}
     />
@@ -94,7 +91,3 @@ export function EditSafetyPlanScreen() {
     </PersonalHelpGate>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flex: 1 },
-});
