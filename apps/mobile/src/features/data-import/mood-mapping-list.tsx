@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { IconDiamond } from '../../ui/diamond';
-import { PageHeading } from '../../ui/headings';
+import { SectionHeader } from '../../ui/headings';
 import { Column } from '../../ui/layout';
 import { List, ListRow } from '../../ui/list-row';
 import { MoodCharacter } from '../../ui/mood-character';
@@ -36,7 +36,8 @@ export function MoodMappingList({ entries, mapping, onChange }: MoodMappingListP
 
   return (
     <Column gap="xs">
-      <PageHeading variant="title" title={t('moods.title')} message={t('moods.message')} />
+      <SectionHeader title={t('moods.title')} />
+      <Text color="textSecondary">{t('moods.message')}</Text>
       <List>
         {labels.map(({ label, count }) => {
           const mood = mapping.get(label);

@@ -34,6 +34,7 @@ export function UndoImportButton({ onUndone }: { onUndone?: () => void }) {
         title={t('undo.title')}
         message={t('undo.message')}
         confirmLabel={t('undo.confirm')}
+        cancelLabel={t('undo.cancel')}
         onConfirm={() => undo.mutate()}
         isDestructive
         loading={undo.isPending}

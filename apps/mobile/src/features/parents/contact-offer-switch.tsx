@@ -64,6 +64,7 @@ function WithdrawOfferSheet({ child: { id, name }, isVisible, onClose }: OfferSh
       title={t('offer.withdrawTitle')}
       message={t('offer.withdrawMessage', { name })}
       confirmLabel={t('offer.withdraw')}
+      cancelLabel={t('offer.withdrawCancel')}
       loading={isPending}
       error={error && getErrorMessage(error)}
       onConfirm={() => withdrawOffer(undefined, { onSuccess: onClose })}
