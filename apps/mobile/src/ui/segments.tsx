@@ -5,8 +5,20 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { layout, radii, spacing } from './tokens';
 
-export function Segments<Value extends OptionValue>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
-  const { colors, isLargeText } = useTheme();
+export type SegmentsProps<Value extends OptionValue> = SingleChoiceProps<Value> & {
+  /** Aligns the columns of stacked controls with short labels. Ignored above fontScale 1, where a label may not fit. */
+  hasEqualWidths?: boolean;
+};
+
+export function Segments<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  hasEqualWidths = false,
+}: SegmentsProps<Value>) {
+  const { colors, fontScale, isLargeText } = useTheme();
+  const usesEqualWidths = hasEqualWidths && fontScale <= 1;
   return (
     <View
       role="radiogroup"
@@ -23,9 +35,15 @@ export function Segments<Value extends OptionValue>({ label, options, value, onC
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, usesEqualWidths && styles.equalWidthTarget]}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+            <View
+              style={[
+                styles.segment,
+                usesEqualWidths && styles.equalWidthSegment,
+                isSelected && { backgroundColor: colors.primary },
+              ]}
+            >
               <Text
                 variant="label"
                 align="center"
@@ -53,4 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.lg - spacing.xs,
   },
+  equalWidthTarget: { flexBasis: 0 },
+  equalWidthSegment: { paddingHorizontal: spacing.xs },
 });

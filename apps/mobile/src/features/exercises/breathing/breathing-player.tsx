@@ -67,6 +67,7 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
         <MinuteSegments
           label={t('breathing.length')}
           isLabelInline={isLabelInline}
+          hasEqualWidths
           minuteOptions={MINUTE_OPTIONS}
           value={minutes}
           onChange={setMinutes}
@@ -75,6 +76,7 @@ export function BreathingPlayer({ exercise, onComplete }: PlayerProps<BreathingE
       <LabelledSegments
         label={t('breathing.pace')}
         isLabelInline={isLabelInline}
+        hasEqualWidths
         options={BREATHING_PACES.map((value) => ({ value, label: t(`breathing.paces.${value}`) }))}
         value={options.pace}
         onChange={(pace) => updateOptions({ pace })}

@@ -46,7 +46,7 @@ function SessionRow({ record: { data, createdAt } }: { record: LocalRecord<'exer
     <ListRow
       leading={
         <Diamond size={52} color={exercise.category}>
-          <Illustration artwork={getExerciseArtwork(exercise)} width={36} />
+          <Illustration artwork={getExerciseArtwork(exercise)} width={32} />
         </Diamond>
       }
       title={getText('title')}

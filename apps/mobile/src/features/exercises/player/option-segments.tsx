@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../ui/layout';
-import type { OptionValue, SingleChoiceProps } from '../../../ui/option';
-import { Segments } from '../../../ui/segments';
+import type { OptionValue } from '../../../ui/option';
+import { Segments, type SegmentsProps } from '../../../ui/segments';
 import { Text } from '../../../ui/text';
 
-type LabelledSegmentsProps<Value extends OptionValue> = SingleChoiceProps<Value> & { isLabelInline?: boolean };
+type LabelledSegmentsProps<Value extends OptionValue> = SegmentsProps<Value> & { isLabelInline?: boolean };
 
 export function LabelledSegments<Value extends OptionValue>({ isLabelInline, ...props }: LabelledSegmentsProps<Value>) {
   return (
