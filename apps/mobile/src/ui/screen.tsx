@@ -36,6 +36,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Draws footer on a rounded panel in the theme background. */
   hasFooterPanel?: boolean;
+  /** Called on mount, and whenever footer moves between its pinned position and the end of the content. */
+  onFooterInlineChange?: (isFooterInline: boolean) => void;
   /** False when children scroll themselves or fill the screen. */
   isScrollable?: boolean;
   /** The content scrolls to the top when this changes, for a screen that shows one step at a time. */
@@ -87,6 +89,7 @@ function ScreenLayout({
   headerTrailing,
   footer,
   hasFooterPanel = false,
+  onFooterInlineChange,
   isScrollable = true,
   scrollResetKey,
   scrollViewRef,
@@ -128,6 +131,9 @@ function ScreenLayout({
   useEffect(() => {
     if (isVisible) useOverlayStore.setState({ screenColorScheme, bottomOffset, footerHeight });
   }, [isVisible, screenColorScheme, bottomOffset, footerHeight]);
+  useEffect(() => {
+    onFooterInlineChange?.(isFooterInline);
+  }, [onFooterInlineChange, isFooterInline]);
 
   const body = (
     <>

@@ -158,6 +158,19 @@ describe('results', () => {
     expect(screen.getByRole('radio')).toHaveAccessibleName('Well-being');
   });
 
+  // React Native's Jest preset has a font scale of 2, so a result with a helpline has its call button in the footer.
+  it('shows one call button while the footer is pinned', async () => {
+    await renderApp('/screenings/results/first', { prepare: saveResults });
+    expect(screen.getAllByText(/^Call /)).toHaveLength(1);
+  });
+
+  it('adds a call button to the helpline card when the footer is too tall to pin', async () => {
+    await renderApp('/screenings/results/first', { prepare: saveResults });
+    const footer = screen.getByRole('button', { name: /^Call / }).parent;
+    await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 300 } } });
+    expect(screen.getAllByText(/^Call /)).toHaveLength(2);
+  });
+
   it('deletes only the open result', async () => {
     const app = await renderApp('/screenings/results/first', { prepare: saveResults });
     await pressButton('Delete this result');

@@ -1,5 +1,6 @@
 import { getScreeningSeverity } from '@wellness/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useRecords } from '../../data/records/use-records';
 import { artworks } from '../../ui/artworks';
@@ -30,6 +31,7 @@ function ResultDetails({ record }: { record: ResultRecord }) {
   const { t } = useTranslation(['screenings', 'common']);
   const { isLargeText, script } = useTheme();
   const isWindowShort = useIsWindowShort(INDIC_RESULT_MIN_HEIGHT);
+  const [isFooterInline, setIsFooterInline] = useState(false);
   // An unreadable earlier result hides the chart, but not this result and its advice.
   const { data: records = [] } = useRecords('screening_result');
   const { tool, answers } = record.data;
@@ -39,8 +41,8 @@ function ResultDetails({ record }: { record: ResultRecord }) {
     result === null || getBandGuidance(result.tool, result.band.name, hasRiskAnswer).kind === 'support';
   const isHelplineCardHidden = isLargeText || (isWindowShort && script !== 'latin');
   const isCallPinned = hasHelpline && isHelplineCardHidden;
-  // With large text, Screen may move the footer to the end of the content, so the card keeps its own button.
-  const hasCallInCard = !isCallPinned || isLargeText;
+  // With large text, Screen may move the footer to the end of the content, and the card then needs its own button.
+  const hasCallInCard = !isCallPinned || isFooterInline;
   const hotlineCategories = tool === 'cssrs' || hasRiskAnswer ? RISK_CATEGORIES : [];
 
   const nextAction =
@@ -56,6 +58,7 @@ function ResultDetails({ record }: { record: ResultRecord }) {
       hasPageHeading={hasHelpline}
       navigation="close"
       footer={isCallPinned ? <HotlineCallButton categories={hotlineCategories} /> : nextAction}
+      onFooterInlineChange={setIsFooterInline}
     >
       {result === null ? (
         <CssrsResultView record={record} hasCallButton={hasCallInCard} />
