@@ -8,6 +8,8 @@ import { useReduceMotion } from './reduce-motion';
 import { useIsScreenVisible } from './screen-visibility';
 
 const MIN_ANIMATED_SIZE = 40;
+/** Each animation has this margin around the character, so that its motion is not clipped. */
+const ANIMATION_MARGIN_FRACTION = 0.1;
 
 interface MoodCharacterProps {
   mood: Mood;
@@ -27,9 +29,12 @@ export function MoodCharacter({ mood, size, isAnimated = true }: MoodCharacterPr
   if (!isAnimated || !hasBeenVisible || isReduceMotionEnabled || size < MIN_ANIMATED_SIZE) {
     return <Illustration artwork={{ source: image, aspectRatio: 1 }} width={size} height={size} />;
   }
+  // A canvas with a fractional size is resampled, which blurs it.
+  const frameSize = Math.round(size);
+  const margin = Math.round(size * ANIMATION_MARGIN_FRACTION);
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <View style={styles.canvas}>
+    <View aria-hidden style={[styles.frame, { width: frameSize, height: frameSize }]}>
+      <View style={[styles.canvas, { inset: -margin }]}>
         <LottieView
           key={mood}
           source={animation}
@@ -45,7 +50,6 @@ export function MoodCharacter({ mood, size, isAnimated = true }: MoodCharacterPr
 
 const styles = StyleSheet.create({
   frame: { pointerEvents: 'none' },
-  // Each animation has a 10% margin around the character, so that its motion is not clipped.
-  canvas: { position: 'absolute', top: '-10%', left: '-10%', width: '120%', height: '120%' },
+  canvas: { position: 'absolute' },
   animation: { flex: 1 },
 });
