@@ -88,6 +88,11 @@ describe('crisis screen', () => {
     expect(screen.getAllByText('Free\u00A0· 24\u00A0hours\u00A0· 20\u00A0languages', options)).toHaveLength(2);
   });
 
+  it('lists a line with unconfirmed hours as possibly open', async () => {
+    await renderApp('/help/hotlines', { account: null });
+    expect(screen.getByText('May be open')).toBeOnTheScreen();
+  });
+
   it('offers no composer 29 seconds past due', async () => {
     await renderScheduledAlert('2027-06-01T10:00:29.000Z');
     await screen.findByText('Sending to Amma');
