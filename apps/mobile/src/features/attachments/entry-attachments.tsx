@@ -1,4 +1,4 @@
-import type { JournalEntry } from '@wellness/domain';
+import type { DrawingAttachment, JournalEntry } from '@wellness/domain';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,10 @@ import { DrawingImage } from './drawing-image';
 import { findIndexedFile } from './file-index';
 import { PhotoPrint } from './photo-print';
 import { PhotoViewer } from './photo-viewer';
+import { TapedPrint } from './taped-print';
 import { VoiceClipPlayer } from './voice-clip-player';
+
+type EntryOwner = AttachmentOwner & { data: JournalEntry };
 
 function useUploadFailure({ attachments }: JournalEntry) {
   const { accountValues } = useAccountServices();
@@ -24,8 +27,19 @@ function useUploadFailure({ attachments }: JournalEntry) {
   );
 }
 
+/** Light stroke colors lack contrast on kraft paper, so there the drawing has a white background. */
+function PageDrawing({ record, drawing }: { record: EntryOwner; drawing: DrawingAttachment }) {
+  const image = <DrawingImage owner={record} drawing={drawing} />;
+  if (record.data.paper !== 'kraft') return image;
+  return (
+    <View style={styles.drawingPrint}>
+      <TapedPrint seed={drawing.sha256}>{image}</TapedPrint>
+    </View>
+  );
+}
+
 /** The photos, drawing and voice clip of a saved entry, as they lie on its page. */
-export function EntryAttachments({ record }: { record: AttachmentOwner & { data: JournalEntry } }) {
+export function EntryAttachments({ record }: { record: EntryOwner }) {
   const { t } = useTranslation('attachments');
   const { isLargeText } = useTheme();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
@@ -56,7 +70,7 @@ export function EntryAttachments({ record }: { record: AttachmentOwner & { data:
           ))}
           {drawing && (
             <View style={photos.length % 2 === 1 ? columnStyle : styles.fullWidth}>
-              <DrawingImage owner={record} drawing={drawing} />
+              <PageDrawing record={record} drawing={drawing} />
             </View>
           )}
         </View>
@@ -96,5 +110,6 @@ const styles = StyleSheet.create({
   singlePhoto: { width: '78%' },
   halfWidth: { width: '48%' },
   fullWidth: { width: '100%' },
+  drawingPrint: { alignSelf: 'center', width: '90%' },
   clip: { maxWidth: 264 },
 });

@@ -13,7 +13,7 @@ import { AttachmentPlaceholder } from '../attachments/attachment-placeholder';
 import { DrawingImage } from '../attachments/drawing-image';
 import { formatDuration } from '../attachments/format-duration';
 import { PhotoImage } from '../attachments/photo-image';
-import { PRINT_COLOR } from '../attachments/photo-print';
+import { PRINT_COLOR } from '../attachments/taped-print';
 
 function Thumbnail({ owner, attachment }: { owner: AttachmentOwner; attachment: Attachment }) {
   const { colors } = useTheme();
