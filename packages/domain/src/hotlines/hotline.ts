@@ -7,6 +7,7 @@ export type HotlineTopic =
   | 'dating_abuse'
   | 'domestic_abuse'
   | 'sexual_abuse'
+  | 'abuse_of_women'
   | 'eating'
   | 'substance'
   | 'lgbtq'
