@@ -76,6 +76,8 @@ function saveAffirmation(page: Page, itemId: string, text: string | null = null)
   return saveRecords(page, [{ type: 'saved_item', id: `saved.affirmation.${itemId}`, data }]);
 }
 
+const bannerState = createSendState('/chat', 'nothing i do is ever going to be enough for them', 'Are you safe');
+
 const openAboutSheet = (page: Page) => clickToShow(page, 'button', 'AI companion', 'About the companion');
 
 export const screens: ScreenDefinition[] = [
@@ -101,7 +103,14 @@ export const screens: ScreenDefinition[] = [
         'Not sent',
         (route) => route.abort(),
       ),
-      banner: createSendState('/chat', 'nothing i do is ever going to be enough for them', 'A person can help too'),
+      banner: bannerState,
+      'banner-dismissed': {
+        ...bannerState,
+        async prepare(context) {
+          await bannerState.prepare(context);
+          await clickToShow(context.page, 'button', 'Dismiss', 'A person can help too');
+        },
+      },
       'fixed-reply': {
         path: createChatPath('I want to kill myself', 'just kidding'),
         prepare: waitForText('still taking it seriously'),

@@ -31,6 +31,16 @@ async function renderChat(messages = []) {
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
+async function sendLowRiskMessage() {
+  const text = 'I feel so hopeless';
+  const { api } = await renderChat();
+  const message = { ...MESSAGE, text, reply: { ...REPLY, riskCategories: ['hopelessness'] } };
+  api.setHandler(SEND_ROUTE, () => new Response(`${JSON.stringify({ type: 'message', message, quota: null })}\n`));
+  await fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await pressButton('Send');
+  await screen.findByText('That sounds hard.');
+}
+
 describe('chat', () => {
   it('retries a failed reply under the id of its message', async () => {
     const { api } = await renderChat([{ ...MESSAGE, reply: null }]);
@@ -54,6 +64,20 @@ describe('chat', () => {
 
     expect(await screen.findByRole('button', { name: 'Call Tele-MANAS 14416' })).toBeTruthy();
     expect(screen.queryByText('See Premium')).toBeNull();
+  });
+
+  it('does not repeat the hotline of the banner under a generated reply', async () => {
+    await sendLowRiskMessage();
+    expect(screen.getAllByRole('button', { name: 'Call Tele-MANAS 14416' })).toHaveLength(1);
+  });
+
+  it('shows the hotline under the reply after the banner is dismissed', async () => {
+    await sendLowRiskMessage();
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByText('A person can help too, any time you want.')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Call Tele-MANAS 14416' })).toBeTruthy();
   });
 
   it('makes the emergency number the main action after an overdose', async () => {

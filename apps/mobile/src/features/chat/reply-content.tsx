@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { layout, motion, spacing } from '../../ui/tokens';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
+import { useCrisisStore } from '../crisis/crisis-store';
 import { ExerciseCard } from '../exercises/exercise-card';
 import { HotlineCallButton } from '../hotlines/hotline-call-button';
 import { usePrimaryHotline } from '../hotlines/use-hotlines';
@@ -79,7 +80,10 @@ export function CompletedReply({ reply, isLatest, onSave, onReport }: CompletedR
   const { text, exerciseId, riskCategories, isAiGenerated, fixedReplyId } = reply;
   const actionSize = layout.minTouchTarget * Math.max(1, useTheme().iconScale);
   const hasFullWidthCard = useIsNarrowWindow() && exerciseId !== null;
-  const hasHotline = isLatest && riskCategories.length > 0;
+  const bannerMatch = useCrisisStore((state) => state.bannerMatch);
+  const isRiskInBanner = riskCategories.every((category) => bannerMatch?.categories.includes(category));
+  // A fixed reply asks the user to call, so it keeps its button while the banner is shown.
+  const hasHotline = isLatest && riskCategories.length > 0 && !(isAiGenerated && isRiskInBanner);
   return (
     <>
       <Text selectable>{text}</Text>
