@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     borderColor: artworkColors.darkGreen,
   },
-  name: { textAlign: 'center' },
+  // The negative margin trims the line height, so that the label fits between the pattern rows of a small cover.
+  name: { textAlign: 'center', marginBottom: -spacing.xs },
 });
