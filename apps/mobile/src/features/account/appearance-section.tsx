@@ -26,7 +26,7 @@ export function AppearanceSection() {
     <>
       <Column>
         <SectionHeader variant="caption" title={t('theme.title')} />
-        <Segments label={t('theme.title')} options={themeOptions} value={theme} onChange={setTheme} />
+        <Segments label={t('theme.title')} options={themeOptions} value={theme} onChange={setTheme} hasEqualWidths />
       </Column>
       <Column>
         <SectionHeader variant="caption" title={t('textSize.title')} />
@@ -35,6 +35,7 @@ export function AppearanceSection() {
           options={textSizeOptions}
           value={selectedSize.scale}
           onChange={setTextScale}
+          hasEqualWidths
         />
         <Text variant="bodySmall" color="textSecondary">
           {t('textSize.hint')}
