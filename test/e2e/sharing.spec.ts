@@ -125,3 +125,11 @@ test('a member reports a page', { tag: ['@shared-books'] }, async ({ page }) => 
 
   await expect(page.getByText('Report sent.')).toBeVisible();
 });
+
+test('the Journal tab returns from the shared books to the shelf', { tag: ['@shared-books'] }, async ({ page }) => {
+  await openApp(page, { session: await createAccount(), path: '/journal' });
+  await clickButton(page, /^Shared books/);
+  await expect(page.getByRole('heading', { name: 'One book, many hands' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await expect(page.getByRole('heading', { name: 'Page one is yours' })).toBeVisible();
+});
