@@ -19,7 +19,7 @@ const COLORS_BY_VARIANT: Record<IconButtonVariant, { foreground: ColorName; back
   inverse: { foreground: 'onInverseSurface', background: 'inverseSurface' },
 };
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: Icon;
   /** The accessible name. */
   label: string;

@@ -4,10 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { HeaderRow } from './header-row';
-import { IconButton } from './icon-button';
+import { HeaderLeadingButton } from './header-leading-button';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { spacing } from './tokens';
 
 /** Wider than any title, so that a title is measured without wrapping. */
 const MEASUREMENT_WIDTH = 4000;
@@ -44,11 +43,10 @@ export function ScreenHeader({ title, titleLayout, navigation, onBack, leading, 
   return (
     <HeaderRow>
       {navigation !== 'none' && (
-        <IconButton
+        <HeaderLeadingButton
           icon={navigation === 'back' ? ArrowLeftIcon : XIcon}
           label={t(navigation)}
           onPress={onBack}
-          style={styles.navigationButton}
         />
       )}
       {leading}
@@ -74,7 +72,6 @@ export function ScreenHeader({ title, titleLayout, navigation, onBack, leading, 
 }
 
 const styles = StyleSheet.create({
-  navigationButton: { marginLeft: -spacing.xs },
   titleSlot: { flex: 1, overflow: 'hidden' },
   measurementArea: { width: MEASUREMENT_WIDTH, alignItems: 'flex-start' },
 });

@@ -10,7 +10,7 @@ import { HANDWRITING_LINE_HEIGHT } from '../../ui/handwriting';
 import { HandwritingText } from '../../ui/handwriting-text';
 import { HeaderRow } from '../../ui/header-row';
 import { HelpButton } from '../../ui/help-button';
-import { IconButton } from '../../ui/icon-button';
+import { HeaderLeadingButton } from '../../ui/header-leading-button';
 import { useIsScreenVisible } from '../../ui/screen-visibility';
 import { Text } from '../../ui/text';
 import { ThemeOverride } from '../../ui/theme';
@@ -47,7 +47,7 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
       <ThemeOverride colorScheme="dark">
         <GestureHandlerRootView style={[styles.viewer, { paddingBottom: insets.bottom }]}>
           <HeaderRow>
-            <IconButton icon={XIcon} label={t('photo.close')} onPress={onClose} style={styles.close} />
+            <HeaderLeadingButton icon={XIcon} label={t('photo.close')} onPress={onClose} />
             <Text role="heading" variant="heading" maxScale={1.2} style={styles.fill}>
               {title}
             </Text>
@@ -77,6 +77,5 @@ export function PhotoViewer({ owner, photos, font, index, onIndexChange, onClose
 const styles = StyleSheet.create({
   viewer: { flex: 1, gap: spacing.sm, backgroundColor: colorsByScheme.dark.background },
   fill: { flex: 1 },
-  close: { marginLeft: -spacing.xs },
   caption: { minHeight: HANDWRITING_LINE_HEIGHT, paddingHorizontal: spacing.xl, textAlign: 'center' },
 });

@@ -5,15 +5,14 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
+import { HeaderLeadingButton } from '../../ui/header-leading-button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
 import { DataSection } from '../account/data-section';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { SignUpProgress } from '../auth/sign-up-progress';
@@ -61,11 +60,10 @@ export function ParentApprovalScreen() {
       navigation="none"
       headerLeading={
         <>
-          <IconButton
+          <HeaderLeadingButton
             icon={GearSixIcon}
             label={t('account:settings.title')}
             onPress={() => router.push('/settings')}
-            style={styles.settingsButton}
           />
           {purgeAt !== null && <SignUpProgress stepName="code" />}
         </>
@@ -95,7 +93,3 @@ export function ParentApprovalScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  settingsButton: { marginLeft: -spacing.xs },
-});

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../ui/chip';
 import { HeaderRow } from '../../ui/header-row';
 import { PageHeading, SectionHeader } from '../../ui/headings';
 import { HelpButton } from '../../ui/help-button';
-import { IconButton } from '../../ui/icon-button';
+import { HeaderLeadingButton } from '../../ui/header-leading-button';
 import { ContentColumn } from '../../ui/layout';
 import { useIsWindowShort } from '../../ui/progress-screen';
 import { useTheme } from '../../ui/theme';
@@ -53,12 +53,7 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <HeaderRow>
         {isHelpVisible && (
-          <IconButton
-            icon={ArrowLeftIcon}
-            label={t('back')}
-            onPress={() => setIsHelpVisible(false)}
-            style={styles.backButton}
-          />
+          <HeaderLeadingButton icon={ArrowLeftIcon} label={t('back')} onPress={() => setIsHelpVisible(false)} />
         )}
       </HeaderRow>
       {isHelpVisible ? (
@@ -79,6 +74,5 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  backButton: { marginLeft: -spacing.xs },
   content: { gap: spacing.xl, paddingVertical: spacing.md },
 });

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   option: { gap: 6 },
   // A long label extends into the gap between two swatches.
   label: { marginHorizontal: -spacing.xs },
-  // Leaves room for selectionFrame.
+  // The margin equals the negative inset of selectionFrame.
   paperSwatch: { marginVertical: spacing.xs },
   paper: {
     ...shadows.paper,

@@ -4,15 +4,13 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAccount } from '../../data/services-context';
 import { PageHeading } from '../../ui/headings';
-import { IconButton } from '../../ui/icon-button';
+import { HeaderLeadingButton } from '../../ui/header-leading-button';
 import { List, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { NotificationList } from '../notifications/notification-list';
 import { SharedBooksRow } from '../shared-books/shared-books-row';
@@ -38,11 +36,10 @@ export function DashboardFrame({ isOutdated = false, footer, children }: Dashboa
       title={hasTitleSpace ? t('dashboard.title') : undefined}
       navigation="none"
       headerLeading={
-        <IconButton
+        <HeaderLeadingButton
           icon={GearSixIcon}
           label={t('dashboard.settings')}
           onPress={() => router.push('/settings')}
-          style={styles.settingsButton}
         />
       }
       footer={footer}
@@ -65,5 +62,3 @@ export function DashboardFrame({ isOutdated = false, footer, children }: Dashboa
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ settingsButton: { marginLeft: -spacing.xs } });

@@ -13,7 +13,7 @@ const SPINE_HEIGHTS = [236, 212];
 const TITLE_INSET = 72;
 
 export function BookSpines({ books }: { books: SharedBook[] }) {
-  // A narrow shelf has no room for a tilted spine.
+  // A rotated spine would overflow a narrow window.
   const isNarrowWindow = useIsNarrowWindow();
   return SPINE_HEIGHTS.map((height, index) => {
     const book = books[index];
